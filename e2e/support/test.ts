@@ -1,0 +1,17 @@
+// Playwright's `test`, with the web build served to each worker.
+import { test as base } from '@playwright/test';
+import { serveWebBuild } from '../../scripts/serveWebBuild';
+
+export { expect } from '@playwright/test';
+
+export const test = base.extend({
+  site: [
+    async ({}, provide) => {
+      const site = await serveWebBuild();
+      await provide(site);
+      site.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site.url),
+});

@@ -1,0 +1,12 @@
+// A plain file server for the web build, on a free loopback port.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+export async function serveWebBuild(): Promise<{ url: string; close: () => void }> {
+  const server = createServer(sirv('apps/mobile/dist')).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => void server.close().closeAllConnections() };
+}
