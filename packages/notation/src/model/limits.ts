@@ -1,0 +1,29 @@
+// The limits that forms, edits and file readers share.
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const LIMITS = {
+  titleLength: { min: 1, max: 80 },
+  rehearsalMarkLength: { min: 0, max: 8 },
+  meterNum: { min: 1, max: 16 },
+  keyFifths: { min: -7, max: 7 },
+  tempoBpm: { min: 20, max: 300 },
+  initialMeasures: { min: 1, max: 200 },
+  insertedMeasures: { min: 1, max: 50 },
+  measures: { min: 1, max: 10_000 },
+  /** Up to the longest regular measure, 16/1. */
+  actualTicks: { min: 15, max: 30_720 },
+  repeatTimes: { min: 2, max: 16 },
+  tupletCount: { min: 2, max: 16 },
+  /** What the pad enters, at concert pitch. */
+  enteredMidi: { min: 21, max: 108 },
+  storedMidi: { min: 0, max: 127 },
+} as const satisfies Record<string, Range>;
+
+export const METER_DENOMINATORS = [1, 2, 4, 8, 16, 32] as const;
+
+export function within(value: number, { min, max }: Range): boolean {
+  return value >= min && value <= max;
+}

@@ -1,0 +1,78 @@
+// Facts about one measure: its length, its fullness and its changes of setting.
+import { valueTicks, WHOLE_TICKS } from './duration';
+import type { Item, Key, Measure, Meter, Settings } from './score';
+
+export const DEFAULT_SETTINGS: Settings = {
+  meter: { num: 4, den: 4 },
+  key: { fifths: 0 },
+  tempoBpm: 120,
+  clef: 'treble',
+};
+
+export function meterTicks({ num, den }: Meter): number {
+  return (num * WHOLE_TICKS) / den;
+}
+
+/** 6/8, 9/8, 12/8, 6/4 and so on. */
+export function isCompound({ num }: Meter): boolean {
+  return num > 3 && num % 3 === 0;
+}
+
+/** The beat that is counted: dotted in a compound meter. */
+export function beatTicks(meter: Meter): number {
+  return (WHOLE_TICKS / meter.den) * (isCompound(meter) ? 3 : 1);
+}
+
+export function measureTicks(measure: Measure): number {
+  return measure.actualTicks ?? meterTicks(measure.settings.meter);
+}
+
+export function itemTicks(item: Item, measure: Measure): number {
+  return item.kind === 'measureRest' ? measureTicks(measure) : valueTicks(item.value);
+}
+
+export function filledTicks(measure: Measure): number {
+  let ticks = 0;
+  for (const item of measure.items) ticks += itemTicks(item, measure);
+  return ticks;
+}
+
+export function isFull(measure: Measure): boolean {
+  return filledTicks(measure) >= measureTicks(measure);
+}
+
+/** Begun, but not full. */
+export function isShort(measure: Measure): boolean {
+  return measure.items.length > 0 && !isFull(measure);
+}
+
+export function sameMeter(a: Meter, b: Meter): boolean {
+  return a.num === b.num && a.den === b.den;
+}
+
+export function sameKey(a: Key, b: Key): boolean {
+  return a.fifths === b.fifths && a.writtenFifths === b.writtenFifths;
+}
+
+export function sameSetting(name: keyof Settings, a: Settings, b: Settings): boolean {
+  if (name === 'meter') return sameMeter(a.meter, b.meter);
+  return name === 'key' ? sameKey(a.key, b.key) : a[name] === b[name];
+}
+
+/** Whether `measure` states the setting: the first measure states them all. */
+export function changesSetting(
+  name: keyof Settings,
+  measure: Measure,
+  previous: Measure | undefined,
+): boolean {
+  return !previous || !sameSetting(name, measure.settings, previous.settings);
+}
+
+export function emptyMeasures(settings: Settings, count: number): Measure[] {
+  return Array.from({ length: count }, () => ({ settings, items: [] }));
+}
+
+/** The number that is printed: an irregular first measure is 0. */
+export function measureNumber(measures: readonly Measure[], index: number): number {
+  return measures[0]?.actualTicks === undefined ? index + 1 : index;
+}

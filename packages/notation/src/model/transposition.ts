@@ -1,0 +1,54 @@
+// Between concert pitch, which is stored, and written pitch, which is shown and typed.
+import { diatonicOf, spell, type Pitch } from './pitch';
+import type { Key } from './score';
+
+/** Written minus concert. */
+export interface Transposition {
+  readonly transposeSemitones: number;
+  readonly transposeSteps: number;
+}
+
+const ENHARMONIC_FIFTHS = 12;
+
+function fifthsMoved({ transposeSemitones, transposeSteps }: Transposition): number {
+  return 7 * transposeSemitones - 12 * transposeSteps;
+}
+
+/** A key past ±7 becomes its enharmonic. */
+export function usableFifths(fifths: number): number {
+  return Math.abs(fifths) > 7 ? usableFifths(fifths - Math.sign(fifths) * ENHARMONIC_FIFTHS) : fifths;
+}
+
+export function writtenFifths(key: Key, transposition: Transposition): number {
+  const computed = usableFifths(key.fifths + fifthsMoved(transposition));
+  const typed = key.writtenFifths;
+  return typed !== undefined && (typed - computed) % ENHARMONIC_FIFTHS === 0 ? typed : computed;
+}
+
+/** The key to store so that `written` is the key shown. */
+export function keyFromWritten(written: number, transposition: Transposition): Key {
+  const fifths = usableFifths(written - fifthsMoved(transposition));
+  return writtenFifths({ fifths }, transposition) === written
+    ? { fifths }
+    : { fifths, writtenFifths: written };
+}
+
+/** The staff steps between concert and written notes. A key shown as its enharmonic respells its notes. */
+export function stepsMoved(key: Key, transposition: Transposition): number {
+  const exact = key.fifths + fifthsMoved(transposition);
+  return transposition.transposeSteps + (exact - writtenFifths(key, transposition)) / ENHARMONIC_FIFTHS;
+}
+
+export function toWritten(concert: Pitch, key: Key, transposition: Transposition): Pitch {
+  return spell(
+    concert.midi + transposition.transposeSemitones,
+    diatonicOf(concert) + stepsMoved(key, transposition),
+  );
+}
+
+export function toConcert(written: Pitch, key: Key, transposition: Transposition): Pitch {
+  return spell(
+    written.midi - transposition.transposeSemitones,
+    diatonicOf(written) - stepsMoved(key, transposition),
+  );
+}
