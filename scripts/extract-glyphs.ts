@@ -1,0 +1,84 @@
+// Writes the Bravura outlines that the engraver and the buttons use. Run: npx tsx scripts/extract-glyphs.ts
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+import opentype from 'opentype.js';
+
+const FONT_FOLDER = 'node_modules/@vexflow-fonts/bravura';
+const OUTPUT = 'packages/notation/src/engrave/glyphs.generated.ts';
+const UNITS_PER_SPACE = 250;
+
+/** SMuFL names, each list on consecutive code points. A dash skips one. */
+const RANGES: readonly (readonly [number, string])[] = [
+  [0xe040, 'repeatLeft repeatRight - - repeatDot dalSegno daCapo segno coda'],
+  [0xe050, 'gClef'],
+  [0xe05c, 'cClef'],
+  [0xe062, 'fClef'],
+  [0xe07a, 'gClefChange cClefChange fClefChange'],
+  [0xe080, [...'0123456789'].map((digit) => `timeSig${digit}`).join(' ')],
+  [0xe0a2, 'noteheadWhole noteheadHalf noteheadBlack'],
+  [0xe1d2, 'noteWhole noteHalfUp - noteQuarterUp noteQuarterDown note8thUp - note16thUp - note32ndUp'],
+  [0xe1e7, 'augmentationDot'],
+  [0xe240, ['8th', '16th', '32nd', '64th', '128th'].map((name) => `flag${name}Up flag${name}Down`).join(' ')],
+  [0xe260, 'accidentalFlat accidentalNatural accidentalSharp accidentalDoubleSharp accidentalDoubleFlat'],
+  [0xe4a0, 'articAccentAbove - articStaccatoAbove - articTenutoAbove'],
+  [0xe4ac, 'articMarcatoAbove'],
+  [0xe4c0, 'fermataAbove'],
+  [0xe4e3, 'restWhole restHalf restQuarter rest8th rest16th rest32nd rest64th rest128th'],
+  [0xe520, 'dynamicPiano dynamicMezzo dynamicForte dynamicRinforzando dynamicSforzando dynamicZ'],
+  [0xe880, [...'0123456789'].map((digit) => `tuplet${digit}`).join(' ')],
+];
+
+const font = opentype.parse(new Uint8Array(readFileSync(`${FONT_FOLDER}/bravura.otf`)).buffer);
+const metadata = JSON.parse(readFileSync(`${FONT_FOLDER}/metadata.json`, 'utf8'));
+
+/** Relative commands only, so that one "M x y" in front places the glyph. */
+function relativeOutline(codePoint: number): string {
+  const { commands } = font.charToGlyph(String.fromCodePoint(codePoint)).getPath(0, 0, 4 * UNITS_PER_SPACE);
+  let pen = { x: 0, y: 0 };
+  let start = pen;
+  let outline = '';
+  for (const command of commands) {
+    if (command.type === 'Z') continue;
+    if (command.type === 'M' && outline) {
+      outline += 'z';
+      pen = start;
+    }
+    const end = { x: Math.round(command.x), y: Math.round(command.y) };
+    const controls = command.type === 'C' ? [command.x1, command.y1, command.x2, command.y2] : [];
+    const offsets = [...controls, end.x, end.y].map(
+      (at, index) => Math.round(at) - (index % 2 ? pen.y : pen.x),
+    );
+    outline += command.type.toLowerCase() + offsets.join(' ');
+    pen = end;
+    if (command.type === 'M') start = end;
+  }
+  return `${outline}z`;
+}
+
+function glyphLine(name: string, codePoint: number): string {
+  const { bBoxSW, bBoxNE } = metadata.glyphBBoxes[name];
+  const [left, bottom, right, top] = [...bBoxSW, ...bBoxNE].map((edge: number) => Number(edge.toFixed(3)));
+  const anchors = metadata.glyphsWithAnchors[name] ?? {};
+  const stem = anchors.stemUpSE ?? anchors.stemUpNW ?? anchors.stemDownSW;
+  const fields = [
+    `left: ${left}, top: ${-top!}, right: ${right}, bottom: ${-bottom!}`,
+    `advance: ${metadata.glyphAdvanceWidths[name]}`,
+    ...(stem ? [`stemY: ${-stem[1]}`] : []),
+    `outline: '${relativeOutline(codePoint)}'`,
+  ];
+  return `  ${name}: { ${fields.join(', ')} },\n`;
+}
+
+const lines = RANGES.flatMap(([first, names]) =>
+  names.split(' ').flatMap((name, offset) => (name === '-' ? [] : glyphLine(name, first + offset))),
+);
+writeFileSync(
+  OUTPUT,
+  `// Written by scripts/extract-glyphs.ts from Bravura ${metadata.fontVersion} (licenses/Bravura.txt). Do not edit.
+// Boxes and anchors are in staff spaces and outlines in font units, all with y pointing down.
+export const UNITS_PER_SPACE = ${UNITS_PER_SPACE};
+
+export const GLYPHS = {
+${lines.join('')}};
+`,
+);
+copyFileSync(`${FONT_FOLDER}/LICENSE.txt`, 'licenses/Bravura.txt');
