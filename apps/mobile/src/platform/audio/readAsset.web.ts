@@ -1,0 +1,8 @@
+// The bytes of a bundled file, in the browser.
+import { Asset } from 'expo-asset';
+
+export async function readAsset(module: number): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(module).uri);
+  if (!response.ok) throw new Error(`${response.url}: ${response.status}`);
+  return new Uint8Array(await response.arrayBuffer());
+}

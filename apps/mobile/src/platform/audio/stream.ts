@@ -1,0 +1,67 @@
+// Playback on a phone. expo-audio cannot schedule, so each chunk becomes a WAV file at the end of a playlist.
+import { encodeWav } from '@shafu/notation/formats/wav';
+import { SAMPLE_RATE } from '@shafu/notation/perform';
+import { createAudioPlaylist, type AudioPlaylist, type AudioPlaylistStatus } from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { setAudioMode } from './audioMode';
+import { quietly } from './quietly';
+import type { SoundStream } from './types';
+
+const STATUS_INTERVAL_MS = 40;
+
+export async function openStream(): Promise<SoundStream> {
+  await setAudioMode('playback');
+  const folder = new Directory(Paths.cache, 'playback');
+  /** The chunks that have not been heard to their end, by their index in the playlist. */
+  const queued = new Map<number, { file: File; start: number }>();
+  let playlist: AudioPlaylist | undefined;
+  let subscription: { remove(): void } | undefined;
+  let chunks = 0;
+  let appended = 0;
+  let heard = 0;
+
+  function follow({ currentIndex, currentTime, didJustFinish }: AudioPlaylistStatus): void {
+    const current = queued.get(currentIndex);
+    if (!current) return;
+    heard = didJustFinish ? appended : current.start + currentTime;
+    // Only the file goes. On iOS, removing a played track rebuilds the queue and restarts the current one.
+    for (const [index, { file }] of queued) {
+      if (index >= currentIndex) break;
+      queued.delete(index);
+      quietly(() => file.delete());
+    }
+  }
+
+  function start(uri: string): void {
+    playlist = createAudioPlaylist({ sources: [{ uri }], updateInterval: STATUS_INTERVAL_MS });
+    subscription = playlist.addListener('playlistStatusUpdate', follow);
+    playlist.play();
+  }
+
+  return {
+    append(chunk) {
+      if (!playlist) {
+        // Whatever a crash during playback left behind goes too.
+        if (folder.exists) folder.delete();
+        folder.create();
+      }
+      const file = new File(folder, `${chunks}.wav`);
+      file.write(encodeWav(chunk));
+      queued.set(chunks++, { file, start: appended });
+      appended += chunk.length / SAMPLE_RATE;
+      if (playlist) playlist.add({ uri: file.uri });
+      else start(file.uri);
+    },
+    seconds: () => heard,
+    close() {
+      quietly(() => setAudioMode('entry'));
+      if (!playlist) return;
+      subscription?.remove();
+      playlist.pause();
+      // A playlist that is only paused starts again when the app returns to the foreground.
+      playlist.destroy();
+      playlist.release();
+      folder.delete();
+    },
+  };
+}

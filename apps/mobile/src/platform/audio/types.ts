@@ -1,0 +1,15 @@
+// What the audio interface needs from a phone or a browser. Any of it may throw; the interface catches it.
+export interface Previewer {
+  /** Cuts off the pitch before. */
+  play(midi: number): void;
+  silence(): void;
+  release(): void;
+}
+
+/** Mono sound at the mixer's rate. It starts with the first chunk, and plays each one straight after the last. */
+export interface SoundStream {
+  append(chunk: Int16Array): void;
+  /** How much has been heard. */
+  seconds(): number;
+  close(): void;
+}

@@ -1,0 +1,7 @@
+export { jumpsWithoutTarget, jumpTargets } from './jumps';
+export { createMixer } from './mixer';
+export { playingOrder } from './playingOrder';
+export { renditionFrom, type Rendition } from './rendition';
+export { passagesByMeasure, sameEnding } from './repeats';
+export { SAMPLE_PITCHES, SAMPLE_RATE, sampleFor, type SamplePitch, type Samples } from './samples';
+export { barsOf, tonesOf, type Bar, type Tone } from './timeline';
