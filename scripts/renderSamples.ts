@@ -44,8 +44,13 @@ for (const pitch of SAMPLE_PITCHES) {
   writeFileSync(midi, heldNote(pitch));
   run('fluidsynth', '-niq -R 0 -C 0 -g 1 -O float -F % % %', raw, soundfont, midi);
   for (const { name, seconds, fade } of KINDS) {
-    // The low-pass leaves room to speed a sample up by five semitones without aliasing.
-    const effects = `remix - sinc -8000 norm -1 silence 1 1s 1% rate ${SAMPLE_RATE} fade h 0 ${seconds} ${fade}`;
+    const effects = [
+      // Keeps the hammer's thump out, and leaves room to speed up by five semitones without aliasing.
+      `remix - highpass ${Math.round(220 * 2 ** ((pitch - 69) / 12))} sinc -8000 norm -6 silence 1 1s 0.5%`,
+      // Slows the decay, so that a wind part's long notes are heard to their end.
+      'compand 0.002,0.05 -100,-60,-70,-36,0,-6 0 -6 0.005',
+      `rate ${SAMPLE_RATE} fade h 0.001 ${seconds} ${fade} norm -1`,
+    ].join(' ');
     run('sox', `-V1 -D % -b 16 -e signed % ${effects}`, raw, join(SAMPLES_FOLDER, `${name}-${pitch}.wav`));
   }
 }
