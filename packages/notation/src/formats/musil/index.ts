@@ -1,0 +1,3 @@
+export { readOtherVoices, type OtherVoice, type OtherVoices } from './otherVoices';
+export { readMusil, summarizeMusil, type MusilSummary } from './read';
+export { writeMusil } from './write';

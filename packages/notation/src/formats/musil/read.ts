@@ -1,0 +1,30 @@
+// Opens a native file.
+import type { Score } from '../../model';
+import { attributesOf, childSpans } from '../xml';
+import { readOriginalEnd } from './originalEnd';
+import { readVoice } from './readVoice';
+import { openSource, type SourceExtras } from './source';
+
+export interface MusilSummary {
+  readonly title: string;
+  readonly instrumentId: string;
+  readonly measureCount: number;
+  readonly modifiedAt?: string;
+}
+
+export function readMusil(fileText: string): Score {
+  const source = openSource(fileText);
+  const { text, voice, header, hasOtherVoices } = source;
+  const measures = readVoice(text, voice, header.instrumentId, hasOtherVoices);
+  const originalEnd = hasOtherVoices ? readOriginalEnd(attributesOf(text, voice), measures) : 0;
+  const sourceExtras: SourceExtras = { ...source, originalEnd };
+  return { ...header, measures, sourceExtras };
+}
+
+/** What a library row shows. The notes are not read, so a file that passes here may still be refused. */
+export function summarizeMusil(fileText: string): MusilSummary {
+  const { header, voice } = openSource(fileText);
+  const { title, instrumentId, modifiedAt } = header;
+  const measureCount = childSpans(voice, 'measure').length;
+  return { title, instrumentId, measureCount, ...(modifiedAt && { modifiedAt }) };
+}

@@ -1,0 +1,129 @@
+// The notes, rests and tuplets of one measure.
+import {
+  ARTICULATIONS,
+  DURATION_BASES,
+  Refusal,
+  STEPS,
+  tupletRatio,
+  type Alter,
+  type Dots,
+  type Extras,
+  type Item,
+  type Member,
+  type Note,
+  type NoteValue,
+  type Rest,
+  type Timed,
+  type Tuplet,
+} from '../../model';
+import { musilStrings } from '../../strings/musil';
+import type { Attributes, XmlElement } from '../xml';
+import { contentEnd, readExtras } from './extras';
+import { badValue, choice, flag, integer, required, subset } from './values';
+
+export type Writable<Fields> = { -readonly [Name in keyof Fields]: Fields[Name] };
+
+export interface Reading {
+  readonly text: string;
+  readonly inventId: () => string;
+}
+
+const EVENT_ELEMENTS = new Set(['note', 'rest', 'tuplet', 'slot']);
+const NOTE_TIES = ['true', 'split'] as const;
+const REST_TIES = ['split'] as const;
+const STEM_DIRECTIONS = ['up', 'down'] as const;
+const SLUR_ENDS = ['start', 'stop'] as const;
+
+export function eventElements(parent: XmlElement): XmlElement[] {
+  return parent.children.filter(({ name }) => EVENT_ELEMENTS.has(name));
+}
+
+function readChildren<Child extends { readonly extras?: Extras }>(
+  parent: XmlElement,
+  reading: Reading,
+  read: (element: XmlElement) => Child,
+): Child[] {
+  return eventElements(parent).map((element, index, elements) => {
+    const child: Writable<Child> = read(element);
+    const firstMember = element.name === 'tuplet' ? eventElements(element)[0] : undefined;
+    const next = elements[index + 1]?.start ?? contentEnd(reading.text, parent);
+    const extras = readExtras(reading.text, element, firstMember, next);
+    if (extras) child.extras = extras;
+    return child;
+  });
+}
+
+function readValue(attributes: Attributes, name: 'durationBase' | 'baseValue'): NoteValue {
+  const dots = integer(attributes, 'dots') ?? 0;
+  if (dots < 0 || dots > 2) throw badValue('dots', dots);
+  return { base: required(name, choice(attributes, name, DURATION_BASES)), dots: dots as Dots };
+}
+
+function readNote(attributes: Attributes, id: string): Writable<Note> {
+  const pitch = {
+    midi: required('concertMidi', integer(attributes, 'concertMidi')),
+    step: required('spellingStep', choice(attributes, 'spellingStep', STEPS)),
+    alter: (integer(attributes, 'alter') ?? 0) as Alter,
+  };
+  const note: Writable<Note> = { kind: 'note', id, pitch };
+  const stemDir = choice(attributes, 'stemDir', STEM_DIRECTIONS, 'auto');
+  const slur = subset(attributes, 'slur', SLUR_ENDS);
+  const articulations = subset(attributes, 'articulations', ARTICULATIONS);
+  if (stemDir) note.stemDir = stemDir;
+  if (slur?.includes('start')) note.slurStart = true;
+  if (slur?.includes('stop')) note.slurStop = true;
+  if (articulations) note.articulations = articulations;
+  return note;
+}
+
+/** A note or rest, without its length. */
+function readEvent({ name, attributes }: XmlElement, reading: Reading): Writable<Note | Rest> {
+  const id = attributes.id || reading.inventId();
+  const event: Writable<Note | Rest> = name === 'note' ? readNote(attributes, id) : { kind: 'rest', id };
+  const tie = choice(attributes, 'tie', name === 'note' ? NOTE_TIES : REST_TIES, 'false');
+  if (event.kind === 'note' && tie === 'true') event.tie = true;
+  if (attributes.dynamic) event.dynamic = attributes.dynamic;
+  if (flag(attributes, 'fermata')) event.fermata = true;
+  return event;
+}
+
+function readMember(element: XmlElement, drawn: NoteValue, reading: Reading): Member {
+  const { name, attributes } = element;
+  if (name === 'slot') return { kind: 'slot' };
+  if (name === 'tuplet') throw new Refusal(musilStrings.nestedTuplet);
+  const { base, dots } = readValue({ durationBase: drawn.base, ...attributes }, 'durationBase');
+  if (base !== drawn.base || dots > 0 || flag(attributes, 'wholeMeasure')) {
+    throw new Refusal(musilStrings.unequalMember);
+  }
+  const member = readEvent(element, reading);
+  // No barline cuts a group, so a member that goes on is simply tied.
+  if (member.kind === 'note' && attributes.tie === 'split') member.tie = true;
+  return member;
+}
+
+function readTuplet(element: XmlElement, reading: Reading): Tuplet {
+  const { attributes } = element;
+  const id = attributes.id || reading.inventId();
+  const count = required('count', integer(attributes, 'count'));
+  const value = readValue(attributes, 'baseValue');
+  const ratio = tupletRatio(count, value);
+  if (!ratio) throw new Refusal(musilStrings.offGrid);
+  const members = readChildren(element, reading, (child) => readMember(child, ratio.memberValue, reading));
+  if (members.length !== count) throw new Refusal(musilStrings.memberCount(count, members.length));
+  return { kind: 'tuplet', id, value, members };
+}
+
+function readItem(element: XmlElement, reading: Reading): Item {
+  const { name, attributes } = element;
+  if (name === 'tuplet') return readTuplet(element, reading);
+  if (name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);
+  const event = readEvent(element, reading) as (Note | Rest) & Writable<Timed>;
+  if (name === 'rest' && flag(attributes, 'wholeMeasure')) return { ...event, kind: 'measureRest' };
+  event.value = readValue(attributes, 'durationBase');
+  if (attributes.tie === 'split') event.split = true;
+  return event;
+}
+
+export function readItems(measure: XmlElement, reading: Reading): Item[] {
+  return readChildren(measure, reading, (element) => readItem(element, reading));
+}

@@ -1,0 +1,84 @@
+// Saves a score by splicing what may change into the text that it came from.
+import { LIMITS, Refusal, type Score } from '../../model';
+import { musilStrings } from '../../strings/musil';
+import { xmlStrings } from '../../strings/xml';
+import { checkXmlTextSize, childSpans, escapeXml, type Span } from '../xml';
+import { impliedEnd, ORIGINAL_END } from './originalEnd';
+import { openSource, sourceExtrasOf, type Header, type Source, type SourceExtras } from './source';
+import { startTagAt, withAttribute } from './tags';
+import { writeMeasures } from './writeMeasures';
+
+const NEW_FILE = `<?xml version="1.0" encoding="UTF-8"?>
+<musil version="1">
+  <title>${musilStrings.untitled}</title>
+  <part id="P1" instrumentId="concert">
+    <voice>
+      <measure/>
+    </voice>
+  </part>
+</musil>
+`;
+
+interface Splice {
+  readonly start: number;
+  readonly end: number;
+  readonly text: string;
+}
+
+function attributeSplice(source: Source, element: Span, change: (attributes: string) => string): Splice {
+  const { attributes, attributesStart, attributesEnd } = startTagAt(source.text, element.start);
+  return { start: attributesStart, end: attributesEnd, text: change(attributes) };
+}
+
+function headerSplice(source: Source, element: Span, score: Score, names: (keyof Header)[]): Splice {
+  const changed = names.filter((name) => score[name] !== undefined && score[name] !== source.header[name]);
+  return attributeSplice(source, element, (attributes) =>
+    changed.reduce((text, name) => withAttribute(text, name, score[name]), attributes),
+  );
+}
+
+function titleSplices({ header, title, root, lineEnd }: Source, score: Score): Splice[] {
+  if (score.title === header.title) return [];
+  const text = escapeXml(score.title);
+  if (!title) {
+    return [{ start: root.contentStart, end: root.contentStart, text: `${lineEnd}  <title>${text}</title>` }];
+  }
+  const selfClosing = title.contentStart === title.end;
+  if (selfClosing) return [{ start: title.end - '/>'.length, end: title.end, text: `>${text}</title>` }];
+  return [{ start: title.contentStart, end: title.contentEnd, text }];
+}
+
+function voiceSplices(source: SourceExtras, { measures }: Score): Splice[] {
+  const { voice, lineEnd, hasOtherVoices, originalEnd } = source;
+  const music: Splice = {
+    start: childSpans(voice, 'measure')[0]!.start,
+    end: voice.contentEnd,
+    text: `${writeMeasures(measures, lineEnd, hasOtherVoices)}${lineEnd}    `,
+  };
+  if (!hasOtherVoices) return [music];
+  const stated = originalEnd > impliedEnd(measures) ? String(originalEnd) : undefined;
+  return [attributeSplice(source, voice, (text) => withAttribute(text, ORIGINAL_END, stated)), music];
+}
+
+/** Throws a Refusal rather than give a file that `readMusil` would refuse. */
+export function writeMusil(score: Score): string {
+  if (score.measures.length < LIMITS.measures.min) throw new Refusal(musilStrings.noMeasures);
+  if (score.measures.length > LIMITS.measures.max) throw new Refusal(xmlStrings.tooManyMeasures);
+  const source = sourceExtrasOf(score) ?? { ...openSource(NEW_FILE), originalEnd: 0 };
+  const splices = [
+    headerSplice(source, source.root, score, ['id', 'createdAt', 'modifiedAt']),
+    ...titleSplices(source, score),
+    headerSplice(source, source.part, score, ['instrumentId']),
+    ...voiceSplices(source, score),
+  ].sort((a, b) => a.start - b.start);
+
+  let file = '';
+  let kept = 0;
+  for (const { start, end, text } of splices) {
+    file += source.text.slice(kept, start) + text;
+    kept = end;
+  }
+  file += source.text.slice(kept);
+  checkXmlTextSize(file);
+  return file;
+}

@@ -1,0 +1,221 @@
+// One quick pass over a document that enforces well-formedness and the limits, and finds its large elements.
+// fast-xml-parser's own validator passes second roots and broken references, rejects some legal DOCTYPEs,
+// knows no limits, and takes as long as parsing. After this pass, only the pieces in use need to be parsed.
+import { LIMITS, Refusal } from '../../model';
+import { excerpt, xmlStrings } from '../../strings/xml';
+import { referencedText } from './escape';
+import { checkXmlTextSize, MAX_XML_DEPTH } from './limits';
+import type { Steps } from './steps';
+
+/** Where an element lies in the text. In `<a/>`, the content starts and ends at the element's end. */
+export interface Span {
+  readonly name: string;
+  readonly start: number;
+  readonly contentStart: number;
+  contentEnd: number;
+  end: number;
+  /** Only those that were asked for. */
+  readonly children: Span[];
+}
+
+const SPACE = '[ \\t\\r\\n]';
+const NAME_START =
+  ':A-Z_a-z\\xC0-\\xD6\\xD8-\\xF6\\xF8-\\u02FF\\u0370-\\u037D\\u037F-\\u1FFF\\u200C\\u200D\\u2070-\\u218F' +
+  '\\u2C00-\\u2FEF\\u3001-\\uDFFF\\uF900-\\uFDCF\\uFDF0-\\uFFFD';
+const NAME = `[${NAME_START}][${NAME_START}\\-.0-9\\xB7\\u0300-\\u036F\\u203F\\u2040]*`;
+
+const TAG_NAME = new RegExp(`<(${NAME})`, 'y');
+const ATTRIBUTE = new RegExp(`${SPACE}+(${NAME})${SPACE}*=${SPACE}*(?:"[^"<]*"|'[^'<]*')`, 'y');
+const TAG_END = new RegExp(`${SPACE}*/?>`, 'y');
+const END_TAG_END = new RegExp(`${SPACE}*>`, 'y');
+const INSTRUCTION = new RegExp(`<\\?(${NAME})(?:${SPACE}|\\?>)`, 'y');
+const REFERENCE = new RegExp(`&(#[0-9]+|#x[0-9a-fA-F]+|${NAME});`, 'y');
+const DOCTYPE_TOKEN = /"[^"]*"|'[^']*'|<!--[^]*?-->|<\?[^]*?\?>|<!(?=[A-Z])|>|[^"'<>]+/y;
+const ILLEGAL_CHARACTER = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/;
+const NOT_SPACE = /[^ \t\r\n]/;
+
+const CHARACTERS_PER_STEP = 32_768;
+
+interface OpenElement {
+  readonly name: string;
+  readonly span: Span | undefined;
+  measureCount: number;
+}
+
+/** Each method that takes the position of some markup returns the position after it. */
+class Scanner {
+  root: Span | undefined;
+  readonly open: OpenElement[] = [];
+  private hasDoctype = false;
+  private nextAmpersand: number;
+  private nextCdataEnd: number;
+  /** For each attribute name, the last tag that had it. */
+  private readonly lastTagWith = new Map<string, number>();
+
+  constructor(
+    private readonly text: string,
+    private readonly wanted: readonly string[],
+    private readonly origin: number,
+  ) {
+    this.nextAmpersand = this.find('&', 0);
+    this.nextCdataEnd = this.find(']]>', 0);
+  }
+
+  broken(at: number, cause: string): Refusal {
+    let line = 1;
+    for (let end = this.find('\n', 0); end < at; end = this.find('\n', end + 1)) line++;
+    return new Refusal(xmlStrings.broken(line, cause));
+  }
+
+  /** Takes the text at `from` and the markup that follows it. */
+  advance(from: number): number {
+    const at = this.find('<', from);
+    if (at > from) this.characterData(from, at);
+    if (at === this.text.length) return at;
+    const kind = this.text[at + 1];
+    if (kind === '/') return this.endTag(at);
+    if (kind !== '!' && kind !== '?') return this.startTag(at);
+    const end = kind === '?' ? this.instruction(at) : this.declaration(at);
+    if (this.nextAmpersand < end) this.nextAmpersand = this.find('&', end);
+    return end;
+  }
+
+  private find(needle: string, from: number): number {
+    const at = this.text.indexOf(needle, from);
+    return at < 0 ? this.text.length : at;
+  }
+
+  private match(pattern: RegExp, at: number): RegExpExecArray | null {
+    pattern.lastIndex = at;
+    return pattern.exec(this.text);
+  }
+
+  private past(terminator: string, from: number): number {
+    const at = this.text.indexOf(terminator, from);
+    if (at < 0) throw new Refusal(xmlStrings.cutOff);
+    return at + terminator.length;
+  }
+
+  private badMarkup(at: number, cause: string = xmlStrings.badMarkup): Refusal {
+    return this.text.includes('>', at) ? this.broken(at, cause) : new Refusal(xmlStrings.cutOff);
+  }
+
+  private characterData(from: number, to: number): void {
+    if (this.open.length === 0) {
+      const junk = this.text.slice(from, to).search(NOT_SPACE);
+      if (junk < 0) return;
+      throw this.root ? this.broken(from + junk, xmlStrings.outsideRoot) : new Refusal(xmlStrings.notXml);
+    }
+    if (this.nextCdataEnd < from) this.nextCdataEnd = this.find(']]>', from);
+    if (this.nextCdataEnd < to) throw this.badMarkup(this.nextCdataEnd);
+    if (this.nextAmpersand < to) this.references(to);
+  }
+
+  private references(to: number): void {
+    for (; this.nextAmpersand < to; this.nextAmpersand = this.find('&', this.nextAmpersand + 1)) {
+      const name = this.match(REFERENCE, this.nextAmpersand)?.[1];
+      const legal = name && (referencedText(name) || (this.hasDoctype && name[0] !== '#'));
+      if (!legal) throw this.badMarkup(this.nextAmpersand, xmlStrings.badReference);
+    }
+  }
+
+  private startTag(start: number): number {
+    const name = this.match(TAG_NAME, start)?.[1];
+    if (!name) throw this.badMarkup(start);
+    let at = TAG_NAME.lastIndex;
+    while (this.text[at] !== '>') {
+      const attribute = this.match(ATTRIBUTE, at)?.[1];
+      if (!attribute) break;
+      if (this.lastTagWith.get(attribute) === start) {
+        throw this.broken(at, xmlStrings.repeatedAttribute(excerpt(attribute)));
+      }
+      this.lastTagWith.set(attribute, start);
+      at = ATTRIBUTE.lastIndex;
+    }
+    if (!this.match(TAG_END, at)) throw this.badMarkup(at);
+    const end = TAG_END.lastIndex;
+    if (this.nextAmpersand < end) this.references(end);
+    const span = this.enter(name, start, end);
+    if (this.text[end - 2] !== '/') this.open.push({ name, span, measureCount: 0 });
+    return end;
+  }
+
+  private enter(name: string, start: number, end: number): Span | undefined {
+    const parent = this.open[this.open.length - 1];
+    if (!parent && this.root) throw this.broken(start, xmlStrings.outsideRoot);
+    if (this.open.length >= MAX_XML_DEPTH) throw new Refusal(xmlStrings.tooDeep(MAX_XML_DEPTH));
+    if (parent && !(parent.span && this.wanted.includes(name))) return undefined;
+    if (parent && name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
+      throw new Refusal(xmlStrings.tooManyMeasures);
+    }
+    const span: Span = { name, start, contentStart: end, contentEnd: end, end, children: [] };
+    parent?.span?.children.push(span);
+    this.root ??= span;
+    return span;
+  }
+
+  private endTag(start: number): number {
+    const element = this.open.pop();
+    if (!element) throw this.broken(start, xmlStrings.outsideRoot);
+    const { name, span } = element;
+    if (!this.text.startsWith(name, start + 2) || !this.match(END_TAG_END, start + 2 + name.length)) {
+      throw this.badMarkup(start, xmlStrings.wrongEndTag(excerpt(name)));
+    }
+    if (span) {
+      span.contentEnd = start;
+      span.end = END_TAG_END.lastIndex;
+    }
+    return END_TAG_END.lastIndex;
+  }
+
+  private instruction(start: number): number {
+    const target = this.match(INSTRUCTION, start)?.[1];
+    if (!target) throw this.badMarkup(start);
+    if (target.toLowerCase() === 'xml' && start !== this.origin) {
+      throw this.broken(start, xmlStrings.misplacedDeclaration);
+    }
+    return this.past('?>', start + 2);
+  }
+
+  /** A comment, a CDATA section or the DOCTYPE. */
+  private declaration(start: number): number {
+    if (this.text.startsWith('<!--', start)) {
+      const end = this.past('--', start + 4);
+      if (this.text[end] !== '>') throw this.badMarkup(end);
+      return end + 1;
+    }
+    if (this.open.length > 0 && this.text.startsWith('<![CDATA[', start)) return this.past(']]>', start);
+    if (this.root || this.hasDoctype || !this.text.startsWith('<!DOCTYPE', start))
+      throw this.badMarkup(start);
+    this.hasDoctype = true;
+    let [at, depth] = [start, 0];
+    do {
+      const token = this.match(DOCTYPE_TOKEN, at)?.[0];
+      if (!token) throw this.badMarkup(at);
+      depth += Number(token === '<!') - Number(token === '>');
+      at += token.length;
+    } while (depth > 0);
+    return at;
+  }
+}
+
+/** Returns the root, with those of its descendants whose whole path is made of `wanted` names. */
+export function* outlineXml(text: string, wanted: readonly string[]): Steps<Span> {
+  checkXmlTextSize(text);
+  let at = text[0] === '\uFEFF' ? 1 : 0;
+  if (!/\S/.test(text)) throw new Refusal(xmlStrings.empty);
+  const scanner = new Scanner(text, wanted, at);
+  while (at < text.length) {
+    const from = at;
+    if (from > 1) yield from / text.length;
+    while (at < text.length && at < from + CHARACTERS_PER_STEP) at = scanner.advance(at);
+    const illegal = text.slice(from, at).search(ILLEGAL_CHARACTER);
+    if (illegal >= 0) throw scanner.broken(from + illegal, xmlStrings.illegalCharacter);
+  }
+  if (!scanner.root || scanner.open.length > 0) throw new Refusal(xmlStrings.cutOff);
+  return scanner.root;
+}
+
+export function childSpans(parent: Span, name: string): Span[] {
+  return parent.children.filter((child) => child.name === name);
+}
