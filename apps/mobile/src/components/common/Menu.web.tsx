@@ -1,0 +1,93 @@
+// The browser has no system menu, so a popover shows the same items.
+import { useRef, useState, type ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FLOATING_SHADOW, iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { AppText } from './AppText';
+import { IconFace } from './IconButton';
+import type { MenuProps } from './menuTypes';
+import { Touchable } from './Touchable';
+
+const WIDTH = 248;
+
+export function Menu({ label, items, testID, ...face }: MenuProps): ReactElement {
+  const colors = useColors();
+  const window = useWindowDimensions();
+  const button = useRef<View>(null);
+  const [corner, setCorner] = useState<{ top: number; left: number } | null>(null);
+  const close = (): void => setCorner(null);
+  const open = (): void =>
+    button.current?.measureInWindow((x, y, width, height) =>
+      setCorner({ top: y + height + space.xs, left: Math.max(space.sm, x + width - WIDTH) }),
+    );
+
+  return (
+    <View ref={button}>
+      <Touchable
+        aria-label={label}
+        aria-haspopup="menu"
+        aria-expanded={corner !== null}
+        onPress={open}
+        testID={testID}
+      >
+        <IconFace {...face} />
+      </Touchable>
+      {corner && (
+        <Modal transparent onRequestClose={close}>
+          <ScrollView
+            role="menu"
+            aria-label={label}
+            style={[
+              styles.popover,
+              corner,
+              {
+                maxHeight: window.height - corner.top - space.sm,
+                backgroundColor: colors.card,
+                borderColor: colors.faintLine,
+              },
+            ]}
+          >
+            {items.map(({ id, title, icon: Icon, onSelect }) => (
+              <Touchable
+                key={id}
+                role="menuitem"
+                testID={id}
+                style={styles.item}
+                onPress={() => {
+                  close();
+                  onSelect();
+                }}
+              >
+                <AppText variant="row" style={styles.title}>
+                  {title}
+                </AppText>
+                <Icon size={iconSize.row} color={colors.text} />
+              </Touchable>
+            ))}
+          </ScrollView>
+          <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  popover: {
+    position: 'absolute',
+    zIndex: 1,
+    width: WIDTH,
+    paddingVertical: space.xs,
+    borderRadius: radius.dialog,
+    borderWidth: 1,
+    boxShadow: FLOATING_SHADOW,
+  },
+  item: {
+    minHeight: TOUCH_TARGET + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,106 @@
+// One row of a section: icon, title, subtitle, and a value or control at the right.
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { DISABLED_OPACITY, iconSize, space, TOUCH_TARGET, useColors } from '../../theme';
+import { CheckIcon, ChevronRightIcon, type IconComponent } from '../icons';
+import { AppText } from './AppText';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  /** In place of an icon: a music glyph, say. */
+  leading?: ReactNode;
+  value?: string;
+  /** A control at the right. */
+  children?: ReactNode;
+  /** Shown in red beneath the row. */
+  error?: string;
+  onPress?: () => void;
+  /** A row that acts at once is tinted or red; one that leads on has a chevron. */
+  kind?: 'action' | 'destructive' | 'link';
+  /** Makes the row one of a set of choices, ticked when true. */
+  checked?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    icon: Icon,
+    leading,
+    value,
+    children,
+    error,
+    onPress,
+    kind,
+    checked,
+    disabled,
+    testID,
+  } = props;
+  const colors = useColors();
+  const ink = kind === 'destructive' ? 'dangerText' : kind === 'action' ? 'tintText' : 'text';
+  const content = (
+    <>
+      <View style={[styles.line, disabled && styles.disabled]}>
+        {Icon ? (
+          <Icon size={iconSize.row} color={kind === 'destructive' ? colors.danger : colors.tint} />
+        ) : (
+          leading
+        )}
+        <View style={styles.words}>
+          <AppText variant="row" color={ink}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="secondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="row" color="secondary" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+        {children}
+        {checked && <CheckIcon size={iconSize.row} color={colors.tint} />}
+        {kind === 'link' && <ChevronRightIcon size={iconSize.row} color={colors.secondary} />}
+      </View>
+      {error ? (
+        <AppText variant="secondary" color="dangerText" role="alert" style={styles.error}>
+          {error}
+        </AppText>
+      ) : null}
+    </>
+  );
+  if (!onPress) return <View testID={testID}>{content}</View>;
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      disabled={disabled}
+      testID={testID}
+      style={({ pressed }) => pressed && { backgroundColor: colors.fill }}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TOUCH_TARGET + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+  },
+  words: { flex: 1, paddingVertical: 10 },
+  value: { maxWidth: '60%', textAlign: 'right', paddingVertical: 10 },
+  error: { paddingHorizontal: space.md, paddingBottom: 10, textAlign: 'right' },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,38 @@
+// The one stack: Library, then Editor, with every sheet presented as a modal.
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
+import { common } from '../strings/common';
+import { useColors, useScheme } from '../theme';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator(): ReactElement {
+  const { tint, page, card, text, line } = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...base,
+    colors: { ...base.colors, primary: tint, background: page, card, text, border: line },
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={navigatorReady}
+      theme={theme}
+      documentTitle={{ formatter: () => common.appName }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* A back swipe would take drags from the pad. */}
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="Library" component={LibraryScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <></>
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

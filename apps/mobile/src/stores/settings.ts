@@ -1,0 +1,41 @@
+// The user's preferences, kept in AsyncStorage.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CONCERT_INSTRUMENT, isKnownInstrument } from '@shafu/notation/model';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { common } from '../strings/common';
+import { showToast } from './dialogs';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+const STORAGE_KEY = 'settings';
+
+/** A value that is missing or damaged takes its default, and leaves the others as they are. */
+const preferencesSchema = z.object({
+  lastInstrumentId: z.string().refine(isKnownInstrument).catch(CONCERT_INSTRUMENT.id),
+  audioPreview: z.boolean().catch(true),
+  theme: z.enum(THEME_CHOICES).catch('system'),
+  /** An accidental lasts to the barline, as it does in print. */
+  accidentalsLast: z.boolean().catch(false),
+  padHintSeen: z.boolean().catch(false),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const useSettingsStore = create<Preferences>(() => preferencesSchema.parse({}));
+
+export async function loadSettings(): Promise<void> {
+  try {
+    const stored = await AsyncStorage.getItem(STORAGE_KEY);
+    if (stored) useSettingsStore.setState(preferencesSchema.parse(JSON.parse(stored)));
+  } catch {
+    // Unreadable settings must not keep the user from their scores: the defaults stand.
+  }
+}
+
+export function updateSettings(changes: Partial<Preferences>): void {
+  useSettingsStore.setState(changes);
+  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useSettingsStore.getState())).catch(() =>
+    showToast('error', common.settingsNotSaved),
+  );
+}

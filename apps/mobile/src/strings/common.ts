@@ -1,0 +1,23 @@
+// Words that many screens share.
+export const common = {
+  appName: '写譜パッド',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  done: '完了',
+  ok: '決定',
+  clearSearch: '検索をクリア',
+  settingsNotSaved: '設定を保存できませんでした',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容は、まだ反映されていません。',
+    confirmLabel: '破棄する',
+    cancelLabel: '入力に戻る',
+  },
+  crash: {
+    title: '問題が発生しました',
+    saving: '編集中の内容を下書きに保存しています…',
+    saved: '編集中の内容は、下書きに残っています。',
+    notSaved: '下書きを保存できませんでした。アプリを終了せず、端末の空き容量を確認してください。',
+    restart: 'ライブラリに戻る',
+  },
+};
