@@ -6,6 +6,9 @@ export interface StoredFile {
   readonly modifiedAt: number;
 }
 
+/** Changes whenever the file does. */
+export const stampOf = ({ size, modifiedAt }: StoredFile): string => `${size}:${modifiedAt}`;
+
 /** The library's `.musil` files. */
 export interface ScoreStore {
   list(): Promise<StoredFile[]>;

@@ -11,3 +11,6 @@ export async function claimDraft(_id: string): Promise<() => Promise<void>> {
 export async function claimedDrafts(): Promise<string[]> {
   return [];
 }
+
+/** A phone gives an app no say in being closed. */
+export function warnBeforeClosing(_hasWorkAtRisk: () => boolean): void {}

@@ -27,3 +27,9 @@ export function claimDraft(id: string): Promise<() => Promise<void>> {
 export async function claimedDrafts(): Promise<string[]> {
   return (await locks?.query())?.held?.flatMap(({ name }) => name ?? []) ?? [];
 }
+
+export function warnBeforeClosing(hasWorkAtRisk: () => boolean): void {
+  window.addEventListener('beforeunload', (event) => {
+    if (hasWorkAtRisk()) event.preventDefault();
+  });
+}
