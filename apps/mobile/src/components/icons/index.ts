@@ -39,3 +39,4 @@ export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
 export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';
 export { default as XIcon } from 'lucide-react-native/icons/x';
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
+export { MusicGlyph } from './MusicGlyph';
