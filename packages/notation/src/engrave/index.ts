@@ -8,3 +8,17 @@ export {
   type Box,
   type GlyphName,
 } from './glyphs';
+export { drawSystem, drawSystemTight, type MeasureBox, type SystemDrawing } from './drawing';
+export { layoutScore, systemAtY, systemOfMeasure, type Layout, type LayoutOptions } from './layout';
+export {
+  caretBox,
+  drawEvent,
+  drawPreview,
+  hitTest,
+  type Overlay,
+  type PendingEvent,
+  type Preview,
+} from './overlay';
+export type { Ink, TextRun } from './sheet';
+export type { System } from './system';
+export { textWidth } from './text';

@@ -11,6 +11,8 @@ export interface NotatedNote {
   readonly written: Pitch;
   /** Staff steps above the middle line. */
   readonly step: number;
+  /** The written note that is tied to this one. */
+  readonly tiedFrom: Pitch | undefined;
   /** The sign that is printed, if any. */
   readonly accidental: Alter | undefined;
   /** A whole note has one too, which decides the side of its tie and marks. */
@@ -68,6 +70,7 @@ export function notatedEvents(
     const note = written && {
       written,
       step: steps[index]!,
+      tiedFrom,
       accidental: accidentalOf(written, tiedFrom),
       stem,
       beams: states,

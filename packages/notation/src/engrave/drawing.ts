@@ -1,0 +1,66 @@
+// A system as the staff view draws it: a few filled paths, text, and the measures' boxes, all in points.
+import { engraveWithin, engravingOf, type Engraving } from './engraving';
+import type { Box } from './glyphs';
+import { boxOf, rounded, shapePath, staffLines } from './paths';
+import { STAFF_EDGE, type Ink, type TextRun } from './sheet';
+import { isExtra, type System } from './system';
+
+export interface MeasureBox extends Box {
+  readonly index: number;
+  readonly extra: boolean;
+}
+
+export interface SystemDrawing {
+  /** One path for each ink, to be filled in this order. An unused ink has an empty one. */
+  readonly paths: Readonly<Record<Ink, string>>;
+  readonly texts: readonly TextRun[];
+  /** From barline to barline, and a little higher than the staff. */
+  readonly measures: readonly MeasureBox[];
+}
+
+/** How far measure boxes and the caret reach from the middle line. */
+export const BOX_REACH = STAFF_EDGE + 1.25;
+
+function drawingOf({ sheet, bars, width, placement }: Engraving, first: number): SystemDrawing {
+  const last = bars.at(-1)!;
+  const inkedWidth = isExtra(last.measure) ? last.left : width;
+  const paths = { staff: '', faint: '', warning: '', ink: '' };
+  const lines = [
+    ...(inkedWidth > 0 ? staffLines('staff', 0, inkedWidth) : []),
+    ...(inkedWidth < width ? staffLines('faint', inkedWidth, width) : []),
+  ];
+  for (const shape of lines.concat(sheet.shapes)) paths[shape.ink] += shapePath(shape, placement);
+  const { space, x, y } = placement;
+  return {
+    paths,
+    texts: sheet.texts.map((run) => ({
+      ...run,
+      x: rounded(x + run.x * space),
+      y: rounded(y + run.y * space),
+      size: rounded(run.size * space),
+    })),
+    measures: bars.map(({ measure, left, right }, offset) => ({
+      index: first + offset,
+      extra: isExtra(measure),
+      ...boxOf({ left, top: -BOX_REACH, right, bottom: BOX_REACH }, placement),
+    })),
+  };
+}
+
+const drawings = new WeakMap<System, SystemDrawing>();
+
+export function drawSystem(system: System): SystemDrawing {
+  if (!drawings.has(system)) drawings.set(system, drawingOf(engravingOf(system), system.first));
+  return drawings.get(system)!;
+}
+
+/** For print, where a system takes just the height of its ink: from `top` to `bottom` in its own points. */
+export function drawSystemTight(system: System): { drawing: SystemDrawing; top: number; bottom: number } {
+  const engraving = engraveWithin(system, Infinity);
+  const { above, below, placement } = engraving;
+  return {
+    drawing: drawingOf(engraving, system.first),
+    top: placement.y - above * placement.space,
+    bottom: placement.y + below * placement.space,
+  };
+}

@@ -1,0 +1,71 @@
+// Marks on one note or rest: articulations by the head, a fermata above, a dynamic below.
+import type { Column } from './columns';
+import { ARTICULATION_GLYPHS, dynamicGlyphs, glyphRow, type GlyphName } from './glyphs';
+import { GLYPHS } from './glyphs.generated';
+import { headSide, headY } from './notes';
+import { ABOVE, BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
+import { TEXT_ASCENT, textWidth } from './text';
+
+const INNER_FIRST = ['staccato', 'tenuto', 'accent', 'marcato'] as const;
+const DYNAMIC_SCALE = 0.9;
+const DYNAMIC_BASELINE = STAFF_EDGE + 2.3;
+const WORDS_SIZE = 1.6;
+const LONGEST_WORDS = 16;
+
+function drawCentred(sheet: Sheet, name: GlyphName, centre: number, y: number): void {
+  const { right, top } = GLYPHS[name];
+  sheet.glyph('mark', name, centre - right / 2, y - top / 2);
+}
+
+function drawOutside(sheet: Sheet, name: GlyphName, centre: number, side: Side, gap: number): void {
+  const { right, top } = GLYPHS[name];
+  const reach = sheet.reach(side, centre - right / 2, centre + right / 2);
+  drawCentred(sheet, name, centre, side * (reach + gap - top / 2));
+}
+
+/** Dots and dashes go in the nearest free space of the staff; accents stay outside it, and a marcato above. */
+export function drawArticulations(sheet: Sheet, { placed: { event, note }, centre }: Column): void {
+  if (event.kind !== 'note' || !event.articulations || !note) return;
+  const side = headSide(note);
+  for (const articulation of INNER_FIRST) {
+    if (!event.articulations.includes(articulation)) continue;
+    const name = ARTICULATION_GLYPHS[articulation];
+    if (articulation === 'accent' || articulation === 'marcato') {
+      drawOutside(sheet, name, centre, articulation === 'marcato' ? ABOVE : side, 0.35);
+      continue;
+    }
+    const half = GLYPHS[name].right / 2;
+    const nearest = sheet.reach(side, centre - half, centre + half, side * headY(note)) + 0.45;
+    const height = nearest < STAFF_EDGE + 0.5 ? Math.ceil(nearest - 0.5) + 0.5 : nearest;
+    drawCentred(sheet, name, centre, side * height);
+  }
+}
+
+function shortened(words: string): string {
+  const characters = [...words];
+  return characters.length > LONGEST_WORDS ? `${characters.slice(0, LONGEST_WORDS - 1).join('')}…` : words;
+}
+
+export function dynamicWidth(dynamic: string): number {
+  const letters = dynamicGlyphs(dynamic);
+  return letters.length > 0
+    ? glyphRow(letters).box.width * DYNAMIC_SCALE
+    : textWidth(shortened(dynamic), WORDS_SIZE);
+}
+
+function drawDynamic(sheet: Sheet, dynamic: string, centre: number, lineWidth: number): void {
+  const width = dynamicWidth(dynamic);
+  const left = clamp(centre - width / 2, 0, lineWidth - width);
+  const letters = dynamicGlyphs(dynamic);
+  const ascent = letters.length > 0 ? -glyphRow(letters).box.y * DYNAMIC_SCALE : TEXT_ASCENT * WORDS_SIZE;
+  const y = Math.max(DYNAMIC_BASELINE, sheet.reach(BELOW, left - 0.1, left + width + 0.1) + 0.45 + ascent);
+  if (letters.length > 0) sheet.glyphs('mark', letters, left, y, DYNAMIC_SCALE);
+  else sheet.text({ text: shortened(dynamic), x: left, y, size: WORDS_SIZE, weight: 400, anchor: 'start' });
+}
+
+/** These stand outside slurs and brackets. */
+export function drawOuterMarks(sheet: Sheet, { placed: { event }, centre }: Column, lineWidth: number): void {
+  if (event.kind === 'slot') return;
+  if (event.fermata) drawOutside(sheet, 'fermataAbove', centre, ABOVE, 0.55);
+  if (event.dynamic) drawDynamic(sheet, event.dynamic, centre, lineWidth);
+}

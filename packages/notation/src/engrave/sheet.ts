@@ -1,0 +1,163 @@
+// What is being engraved: filled shapes and text, in staff spaces, with y pointing down from the middle line.
+import { glyphRow, type GlyphName } from './glyphs';
+import { GLYPHS } from './glyphs.generated';
+import { TEXT_ASCENT, TEXT_DESCENT, textWidth } from './text';
+
+export type Ink = 'staff' | 'ink' | 'faint' | 'warning';
+
+/** The sign of y: −1 is above the staff and 1 below it. */
+export type Side = -1 | 1;
+export const ABOVE = -1;
+export const BELOW = 1;
+/** How far the outer staff lines are from the middle one. */
+export const STAFF_EDGE = 2;
+
+export type Role =
+  | 'sign'
+  | 'barline'
+  | 'head'
+  | 'rest'
+  | 'ledger'
+  | 'accidental'
+  | 'dot'
+  | 'stem'
+  | 'flag'
+  | 'beam'
+  | 'tie'
+  | 'slur'
+  | 'tuplet'
+  | 'mark'
+  | 'gap';
+
+export interface Bounds {
+  readonly left: number;
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+}
+
+export interface Obstacle extends Bounds {
+  readonly role: Role;
+}
+
+/** Outlines run anticlockwise, as Bravura's do, so that shapes merged into one path never cancel out. */
+export type Shape = { readonly ink: Ink } & (
+  | {
+      readonly kind: 'glyph';
+      readonly name: GlyphName;
+      readonly x: number;
+      readonly y: number;
+      readonly scale: number;
+    }
+  | { readonly kind: 'rectangle'; readonly bounds: Bounds }
+  /** A polygon's corners, or a curve's start and then three points for each cubic, as x, y, x, y… */
+  | { readonly kind: 'polygon' | 'curve'; readonly points: readonly number[] }
+);
+
+export interface TextRun {
+  readonly text: string;
+  /** The left end of the baseline, or its middle or right end, as `anchor` says. */
+  readonly x: number;
+  readonly y: number;
+  readonly size: number;
+  readonly weight: 400 | 600;
+  readonly anchor: 'start' | 'middle' | 'end';
+  readonly ink: Ink;
+}
+
+const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 } as const;
+
+export class Sheet {
+  readonly shapes: Shape[] = [];
+  readonly texts: TextRun[] = [];
+  /** The room that everything so far takes up, for later marks to keep clear of. */
+  readonly obstacles: Obstacle[] = [];
+  ink: Ink = 'ink';
+
+  /** Draws with another ink for the length of `draw`. */
+  inInk(ink: Ink, draw: () => void): void {
+    const before = this.ink;
+    this.ink = ink;
+    draw();
+    this.ink = before;
+  }
+
+  occupy(role: Role, left: number, top: number, right: number, bottom: number): Obstacle {
+    const obstacle = { role, left, top, right, bottom };
+    this.obstacles.push(obstacle);
+    return obstacle;
+  }
+
+  glyph(role: Role, name: GlyphName, x: number, y: number, scale = 1): void {
+    const { left, top, right, bottom } = GLYPHS[name];
+    this.shapes.push({ kind: 'glyph', ink: this.ink, name, x, y, scale });
+    this.occupy(role, x + left * scale, y + top * scale, x + right * scale, y + bottom * scale);
+  }
+
+  /** Glyphs in a row, with the left edge of their ink at `left`. */
+  glyphs(role: Role, names: readonly GlyphName[], left: number, y: number, scale = 1): void {
+    const { offsets, box } = glyphRow(names);
+    names.forEach((name, index) => {
+      this.shapes.push({
+        kind: 'glyph',
+        ink: this.ink,
+        name,
+        x: left + (offsets[index]! - box.x) * scale,
+        y,
+        scale,
+      });
+    });
+    this.occupy(role, left, y + box.y * scale, left + box.width * scale, y + (box.y + box.height) * scale);
+  }
+
+  /** `y1` and `y2` may come in either order. */
+  rectangle(role: Role, left: number, y1: number, right: number, y2: number): void {
+    const bounds = this.occupy(role, left, Math.min(y1, y2), right, Math.max(y1, y2));
+    this.shapes.push({ kind: 'rectangle', ink: this.ink, bounds });
+  }
+
+  /** A sloping line with upright ends, given by its centre. */
+  band(role: Role, left: number, leftY: number, right: number, rightY: number, thickness: number): void {
+    const half = thickness / 2;
+    const points = [left, leftY - half, left, leftY + half, right, rightY + half, right, rightY - half];
+    this.shapes.push({ kind: 'polygon', ink: this.ink, points });
+    const slices = leftY === rightY ? 1 : Math.ceil(right - left);
+    this.occupyAlong(role, slices, half, (t) => [left + (right - left) * t, leftY + (rightY - leftY) * t]);
+  }
+
+  /** Follows a line in slices, since one box round a slope or a curve would keep marks too far away. */
+  occupyAlong(role: Role, slices: number, half: number, pointAt: (t: number) => [number, number]): void {
+    let [x, y] = pointAt(0);
+    for (let slice = 1; slice <= slices; slice++) {
+      const [nextX, nextY] = pointAt(slice / slices);
+      this.occupy(role, x, Math.min(y, nextY) - half, nextX, Math.max(y, nextY) + half);
+      x = nextX;
+      y = nextY;
+    }
+  }
+
+  text(run: Omit<TextRun, 'ink'>): void {
+    const width = textWidth(run.text, run.size);
+    const left = run.x - width * ANCHOR_SHARE[run.anchor];
+    this.texts.push({ ...run, ink: this.ink });
+    this.occupy('mark', left, run.y - TEXT_ASCENT * run.size, left + width, run.y + TEXT_DESCENT * run.size);
+  }
+
+  /** How far from the middle line things reach on one side between `left` and `right`, and at least `least`. */
+  reach(side: Side, left: number, right: number, least = STAFF_EDGE): number {
+    let reach = least;
+    for (const obstacle of this.obstacles) {
+      if (obstacle.right > left && obstacle.left < right) reach = Math.max(reach, outerEdge(obstacle, side));
+    }
+    return reach;
+  }
+}
+
+/** The distance of the edge that faces `side`, which is negative if it lies beyond the middle line. */
+export function outerEdge(bounds: Bounds, side: Side): number {
+  return side === ABOVE ? -bounds.top : bounds.bottom;
+}
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
