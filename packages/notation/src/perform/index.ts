@@ -1,5 +1,6 @@
 export { jumpsWithoutTarget, jumpTargets } from './jumps';
 export { createMixer } from './mixer';
+export { pitfallsOf, type Pitfall } from './pitfalls';
 export { playingOrder } from './playingOrder';
 export { renditionFrom, type Rendition } from './rendition';
 export { passagesByMeasure, sameEnding } from './repeats';

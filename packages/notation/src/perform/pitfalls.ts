@@ -1,0 +1,29 @@
+// What in a score would mislead a metronome that follows its export.
+import { isShort, type Measure } from '../model';
+import { jumpsWithoutTarget } from './jumps';
+import { playingOrder } from './playingOrder';
+import { passagesByMeasure } from './repeats';
+
+export interface Pitfall {
+  readonly kind: 'short' | 'emptyAtEnd' | 'neverPlayed' | 'jumpWithoutTarget' | 'endingWithoutRepeat';
+  /** Indices, ascending, and never empty. */
+  readonly measures: readonly number[];
+}
+
+export function pitfallsOf(measures: readonly Measure[]): Pitfall[] {
+  const played = new Set(playingOrder(measures));
+  const passages = passagesByMeasure(measures);
+  const lastFilled = measures.findLastIndex(({ items }) => items.length > 0);
+  const where = (test: (index: number) => boolean): number[] => [...measures.keys()].filter(test);
+  const all: Pitfall[] = [
+    { kind: 'short', measures: where((index) => isShort(measures[index]!)) },
+    { kind: 'emptyAtEnd', measures: where((index) => index > lastFilled) },
+    { kind: 'neverPlayed', measures: where((index) => !played.has(index)) },
+    { kind: 'jumpWithoutTarget', measures: jumpsWithoutTarget(measures) },
+    {
+      kind: 'endingWithoutRepeat',
+      measures: where((index) => !!measures[index]!.ending && !passages[index]),
+    },
+  ];
+  return all.filter((pitfall) => pitfall.measures.length > 0);
+}
