@@ -2,7 +2,7 @@
 import { Refusal, type Measure } from '../model';
 import { PERFORM_TEXT } from '../strings/perform';
 import { jumpTargets } from './jumps';
-import { passagesByMeasure, playsOnPass } from './repeats';
+import { goesBack, passagesByMeasure, playsOnPass } from './repeats';
 
 /** Above the longest score repeated 16 times. Only a file with hundreds of jumps gets here. */
 const MAX_PLAYED_MEASURES = 200_000;
@@ -20,10 +20,10 @@ export function playingOrder(measures: readonly Measure[]): number[] {
     const passage = passages[index];
     let next = index + 1;
 
-    if (!passage || playsOnPass(measure, afterJump ? passage.passes : pass)) {
+    if (!passage || playsOnPass(measure, afterJump ? passage.lastPass : pass)) {
       if (order.push(index) > MAX_PLAYED_MEASURES)
         throw new Refusal(PERFORM_TEXT.tooManyPlayed(MAX_PLAYED_MEASURES));
-      if (passage && measure.repeatEnd && !afterJump && pass < passage.passes) {
+      if (passage && !afterJump && goesBack(measure, pass, passage.highestEnding)) {
         pass++;
         index = passage.first;
         continue;

@@ -5,8 +5,9 @@ import type { Measure } from '../model';
 export interface Passage {
   readonly first: number;
   readonly last: number;
-  /** How many times it is begun. */
-  readonly passes: number;
+  /** 0 if it has no endings. */
+  readonly highestEnding: number;
+  readonly lastPass: number;
 }
 
 export function playsOnPass({ ending }: Measure, pass: number): boolean {
@@ -23,14 +24,17 @@ function continuesEndings(previous: Measure, measure: Measure | undefined): bool
 }
 
 /** Under an ending, a sign goes back as often as the endings need, whatever its own count says. */
-function countPasses(passage: readonly Measure[]): number {
-  const highestEnding = passage.reduce((highest, { ending }) => Math.max(highest, ending?.at(-1) ?? 0), 0);
-  const signs = passage.filter(({ repeatEnd }) => repeatEnd);
-  const goesBack = (sign: Measure, pass: number): boolean =>
-    playsOnPass(sign, pass) && pass < Math.max(sign.repeatEnd!, sign.ending ? highestEnding : 0);
-  let passes = 1;
-  while (signs.some((sign) => goesBack(sign, passes))) passes++;
-  return passes;
+export function goesBack(measure: Measure, pass: number, highestEnding: number): boolean {
+  const { repeatEnd, ending } = measure;
+  return !!repeatEnd && playsOnPass(measure, pass) && pass < Math.max(repeatEnd, ending ? highestEnding : 0);
+}
+
+function passageOf(measures: readonly Measure[], first: number, last: number): Passage {
+  const own = measures.slice(first, last + 1);
+  const highestEnding = own.reduce((highest, { ending }) => Math.max(highest, ending?.at(-1) ?? 0), 0);
+  let lastPass = 1;
+  while (own.some((measure) => goesBack(measure, lastPass, highestEnding))) lastPass++;
+  return { first, last, highestEnding, lastPass };
 }
 
 /** The passage of each measure that is in one. With no start sign, it starts after the passage before. */
@@ -41,7 +45,7 @@ export function passagesByMeasure(measures: readonly Measure[]): (Passage | unde
     if (measures[last]!.repeatStart) first = last;
     if (!measures[last]!.repeatEnd) continue;
     while (continuesEndings(measures[last]!, measures[last + 1])) last++;
-    passages.fill({ first, last, passes: countPasses(measures.slice(first, last + 1)) }, first, last + 1);
+    passages.fill(passageOf(measures, first, last), first, last + 1);
     first = last + 1;
   }
   return passages;

@@ -24,6 +24,7 @@ describe('playing order', () => {
     ['first and second endings', '{,[1],[1]},[2],', '1 2 3 1 4 5'],
     ['an ending for two passes needs no count on its sign', '{,[12]},[3]', '1 2 1 2 1 3'],
     ['three endings', '{,[1]},[2]},[3]', '1 2 1 3 1 4'],
+    ['each sign keeps its own count', '[12]},[2]}3,', '1 1 2 3'],
     ['a first ending without a second', '{,[1]},', '1 2 1 3'],
     ['two passages with endings, back to back', '{,[1]},[2],{,[1]},[2]', '1 2 1 3 4 5 4 6'],
     ['an ending without a repeat is ignored', ',[1],[2],', '1 2 3 4'],

@@ -1,8 +1,8 @@
 // The shapes that several MusicXML elements share.
 
 /** Nothing, when there is no content. */
-export function wrapped(name: string, content: string, attributes = ''): string {
-  return content && `<${name}${attributes}>${content}</${name}>`;
+export function wrapped(name: string, content: string): string {
+  return content && `<${name}>${content}</${name}>`;
 }
 
 /** What is printed, and the attributes of the <sound> that tells a player or metronome what it means. */

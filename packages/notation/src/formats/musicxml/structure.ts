@@ -2,7 +2,7 @@
 import { changesSetting, type Measure } from '../../model';
 import { jumpTargets, passagesByMeasure, sameEnding } from '../../perform';
 import { escapeXml } from '../xml';
-import { direction, wrapped } from './markup';
+import { direction } from './markup';
 
 /** Barlines go in every part, and directions in the first. Each string may be empty. */
 export interface MeasureStructure {
@@ -63,28 +63,34 @@ function navigationReader(measures: readonly Measure[]): (index: number) => [sta
 const sharesBracket = (a: Measure | undefined, b: Measure | undefined): boolean =>
   sameEnding(a, b) && !a?.repeatEnd && !b?.repeatStart;
 
+/** Even a regular barline names its style: MuseScore complains otherwise. */
+function barline(location: 'left' | 'right', style: string, signs: string): string {
+  if (style === 'regular' && !signs) return '';
+  return `<barline location="${location}"><bar-style>${style}</bar-style>${signs}</barline>`;
+}
+
 function leftBarline(measure: Measure, previous: Measure | undefined, startsRepeat: boolean): string {
   const { ending } = measure;
-  let xml = startsRepeat ? '<bar-style>heavy-light</bar-style>' : '';
+  let xml = '';
   if (ending && !sharesBracket(previous, measure)) {
     xml += `<ending number="${ending.join(', ')}" type="start">${ending.join(', ')}.</ending>`;
   }
   if (startsRepeat) xml += '<repeat direction="forward"/>';
-  return wrapped('barline', xml, ' location="left"');
+  return barline('left', startsRepeat ? 'heavy-light' : 'regular', xml);
 }
 
-function rightBarline(measure: Measure, next: Measure | undefined, passes: number): string {
+function rightBarline(measure: Measure, next: Measure | undefined, highestEnding: number): string {
   const { ending, repeatEnd } = measure;
-  let xml = repeatEnd || !next ? '<bar-style>light-heavy</bar-style>' : '';
+  let xml = '';
   if (ending && !sharesBracket(measure, next)) {
     xml += `<ending number="${ending.join(', ')}" type="${repeatEnd ? 'stop' : 'discontinue'}"/>`;
   }
   if (repeatEnd) {
     // Other programs go by the count alone, so it must cover every pass of the ending.
-    const times = Math.max(repeatEnd, 1 + (ending?.filter((pass) => pass < passes).length ?? 0));
+    const times = Math.max(repeatEnd, 1 + (ending?.filter((pass) => pass < highestEnding).length ?? 0));
     xml += `<repeat direction="backward"${times > 2 ? ` times="${times}"` : ''}/>`;
   }
-  return wrapped('barline', xml, ' location="right"');
+  return barline('right', repeatEnd || !next ? 'light-heavy' : 'regular', xml);
 }
 
 export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
@@ -106,7 +112,7 @@ export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
         sign,
       ],
       closing,
-      rightBarline: rightBarline(measure, measures[index + 1], passage?.passes ?? 1),
+      rightBarline: rightBarline(measure, measures[index + 1], passage?.highestEnding ?? 0),
     };
   });
 }
