@@ -36,13 +36,11 @@ export type CheckedAttribute = keyof typeof ATTRIBUTE_NAMES;
 
 export const musilStrings = {
   untitled: '無題',
-  otherRoot: (name: string): string => `楽譜のファイルではありません（内容は<${excerpt(name)}>です）。`,
   newerVersion: (version: string): string =>
     `新しいバージョン（${excerpt(version)}）の形式です。アプリを更新してください。`,
   badVersion: (version: string): string => `形式のバージョン「${excerpt(version)}」を読み取れません。`,
   noVoice: '編集できるパート（声部）がありません。',
   noMeasures: '小節がひとつもありません。',
-  inMeasure: (position: number, cause: string): string => `${position}小節目：${cause}`,
   badValue: (name: CheckedAttribute, value: string | number): string =>
     `${ATTRIBUTE_NAMES[name]}（${name}）に「${excerpt(value)}」は使えません。`,
   missingValue: (name: CheckedAttribute): string => `${ATTRIBUTE_NAMES[name]}（${name}）がありません。`,

@@ -6,6 +6,8 @@ export const xmlStrings = {
   tooLarge: (megabytes: number): string => `ファイルが大きすぎます（上限は${megabytes} MBです）。`,
   tooDeep: (levels: number): string => `XMLの入れ子が深すぎます（上限は${levels}階層です）。`,
   tooManyMeasures: '小節が多すぎます（上限は10,000小節です）。',
+  inMeasure: (position: number, cause: string): string => `${position}小節目：${cause}`,
+  otherRoot: (name: string): string => `楽譜のファイルではありません（内容は<${excerpt(name)}>です）。`,
   cutOff: 'ファイルが途中で切れています。',
   unreadable: 'XMLの内容を読み取れません。',
   broken: (line: number, cause: string): string => `XMLの${line}行目が壊れています（${cause}）。`,

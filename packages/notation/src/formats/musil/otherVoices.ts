@@ -9,6 +9,7 @@ import {
   type Score,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
+import { xmlStrings } from '../../strings/xml';
 import { childSpans, type Span } from '../xml';
 import { readVoice } from './readVoice';
 import { instrumentIdOf, sourceExtrasOf } from './source';
@@ -47,7 +48,7 @@ function readMusic(text: string, voice: Span, instrumentId: string): Music {
     const measures = readVoice(text, voice, instrumentId, false);
     if (measures.length === 0) return { reason: musilStrings.noMeasures };
     const faulty = measures.findIndex((measure) => !isOneLine(measure));
-    if (faulty >= 0) return { reason: musilStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };
+    if (faulty >= 0) return { reason: xmlStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };
     return { measures };
   } catch (error) {
     if (error instanceof Refusal) return { reason: error.message };

@@ -17,11 +17,9 @@ import {
   type Tuplet,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
-import type { Attributes, XmlElement } from '../xml';
+import type { Attributes, Writable, XmlElement } from '../xml';
 import { contentEnd, readExtras } from './extras';
 import { badValue, choice, flag, integer, required, subset } from './values';
-
-export type Writable<Fields> = { -readonly [Name in keyof Fields]: Fields[Name] };
 
 export interface Reading {
   readonly text: string;

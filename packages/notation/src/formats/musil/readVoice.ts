@@ -8,11 +8,19 @@ import {
   type Measure,
   type Settings,
 } from '../../model';
-import { childSpans, parseSpan, type Attributes, type Span, type XmlElement } from '../xml';
+import {
+  childSpans,
+  inMeasure,
+  parseSpan,
+  type Attributes,
+  type Span,
+  type Writable,
+  type XmlElement,
+} from '../xml';
 import { checkMeasure } from './checkMeasure';
 import { readExtras } from './extras';
-import { eventElements, readItems, type Reading, type Writable } from './readItems';
-import { choice, flag, inMeasure, integer, integers } from './values';
+import { eventElements, readItems, type Reading } from './readItems';
+import { choice, flag, integer, integers } from './values';
 
 /** The same file always gets the same ids, and none that it holds already. */
 function idInventor(text: string): () => string {

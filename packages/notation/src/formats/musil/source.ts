@@ -1,6 +1,7 @@
 // The file that a score came from: its text, and where in it the parts that a save may change lie.
 import { CONCERT_INSTRUMENT, Refusal, type Score } from '../../model';
 import { musilStrings } from '../../strings/musil';
+import { xmlStrings } from '../../strings/xml';
 import {
   attributesOf,
   childSpans,
@@ -59,7 +60,7 @@ function readTitle(text: string, span: Span | undefined): string {
 export function openSource(fileText: string): Source {
   const text = declaredAsUtf8(fileText);
   const root = finish(outlineXml(text, ['title', 'part', 'voice', 'measure']));
-  if (root.name !== 'musil') throw new Refusal(musilStrings.otherRoot(root.name));
+  if (root.name !== 'musil') throw new Refusal(xmlStrings.otherRoot(root.name));
   const attributes = attributesOf(text, root);
   checkVersion(attributes);
 

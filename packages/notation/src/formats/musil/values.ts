@@ -59,12 +59,3 @@ export function subset<Choice extends string>(
   if (unknown) throw badValue(name, unknown);
   return choices.filter((word) => words.includes(word));
 }
-
-/** Runs `work`, and names the measure in whatever it refuses. */
-export function inMeasure<Result>(index: number, work: () => Result): Result {
-  try {
-    return work();
-  } catch (error) {
-    throw error instanceof Refusal ? new Refusal(musilStrings.inMeasure(index + 1, error.message)) : error;
-  }
-}

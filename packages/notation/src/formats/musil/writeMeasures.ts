@@ -9,10 +9,10 @@ import {
   type Note,
   type NoteValue,
 } from '../../model';
+import { inMeasure } from '../xml';
 import { checkMeasure } from './checkMeasure';
 import { KNOWN_ATTRIBUTES, type KnownElement } from './extras';
 import { attribute, withoutAttributes } from './tags';
-import { inMeasure } from './values';
 
 const INDENT = '  ';
 const MEASURE_INDENT = INDENT.repeat(3);

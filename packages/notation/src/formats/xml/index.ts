@@ -1,6 +1,8 @@
 export { declaredAsUtf8, decodeXml } from './decode';
 export { escapeXml } from './escape';
+export { inMeasure } from './inMeasure';
 export { checkXmlSize, checkXmlTextSize, MAX_XML_BYTES } from './limits';
 export { childSpans, outlineXml, type Span } from './outline';
 export { attributesOf, parseSpan, type Attributes, type XmlElement } from './parse';
 export { finish, type Steps } from './steps';
+export type { Writable } from './writable';

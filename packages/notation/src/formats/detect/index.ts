@@ -1,0 +1,26 @@
+// Which kind of file some bytes are, by their content: a shared file often has no usable name.
+import { decodeXml } from '../xml';
+import { unzipScore } from './unzipScore';
+
+export interface DetectedFile {
+  /** Whatever is not MusicXML counts as native, so that `readMusil` names what is wrong with it. */
+  readonly format: 'musil' | 'musicxml';
+  /** Unzipped and decoded, ready for `readMusil` or `openMusicXml`. */
+  readonly text: string;
+}
+
+const isZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
+
+function rootName(text: string): string | undefined {
+  const markup = /<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)|"[^"]*"|<([^\s!?/<>]+)/g;
+  for (let match = markup.exec(text); match; match = markup.exec(text)) {
+    if (match[1]) return match[1];
+  }
+  return undefined;
+}
+
+/** Throws a Refusal for a file that is too large, a broken archive, or bytes that are not text. */
+export function detectFile(bytes: Uint8Array): DetectedFile {
+  const text = decodeXml(isZip(bytes) ? unzipScore(bytes) : bytes);
+  return { format: rootName(text)?.startsWith('score-') ? 'musicxml' : 'musil', text };
+}

@@ -1,0 +1,113 @@
+// One voice of a measure as an unbroken line of notes and rests with exact times.
+import { GRID_TICKS, LIMITS, Refusal, type Note, type Rest } from '../../model';
+import { importStrings } from '../../strings/musicxmlImport';
+import type { Writable } from '../xml';
+import { EPSILON, isSameTime, type SourceMeasure, type SourceNote } from './sourceMeasure';
+
+/** What a note or rest carries, before it is written as one or more values. */
+export type Marks = Writable<Omit<Note, 'kind' | 'id' | 'pitch'> & Omit<Rest, 'kind' | 'id'>>;
+
+export interface Sound {
+  readonly onset: number;
+  readonly end: number;
+  /** Absent for a gap. */
+  readonly source?: SourceNote;
+  readonly marks: Marks;
+}
+
+/** Programs that round durations put the whole error on a tuplet's last member, so it can be several divisions. */
+function isRounding({ duration, written = duration, ratio }: SourceNote, division: number): boolean {
+  const error = Math.abs(written - duration);
+  return error < Math.min(division, written / 2) || (ratio !== undefined && error < written / 5);
+}
+
+/** Files round positions as they round durations; the nearest 128th is meant if it is within a division. */
+export function unrounded(ticks: number, division: number): number {
+  const onGrid = Math.round(ticks / GRID_TICKS) * GRID_TICKS;
+  return Math.abs(onGrid - ticks) < Math.min(division, GRID_TICKS / 4) + EPSILON ? onGrid : ticks;
+}
+
+function place(
+  notes: readonly SourceNote[],
+  division: number,
+  lengthOf: (note: SourceNote) => number,
+): Sound[] {
+  const sounds: Sound[] = [];
+  let statedEnd = 0;
+  let end = 0;
+  for (const source of notes) {
+    const follows = isSameTime(source.onset, statedEnd);
+    const onset = follows ? end : Math.max(end, unrounded(source.onset, division));
+    if (onset > end + EPSILON) sounds.push({ onset: end, end: onset, marks: {} });
+    statedEnd = source.onset + source.duration;
+    end = onset + lengthOf(source);
+    sounds.push({ onset, end, source, marks: {} });
+  }
+  return sounds;
+}
+
+function notesOfVoice({ notes, losses }: SourceMeasure, voice: string): SourceNote[] {
+  let end = 0;
+  return [...notes]
+    .sort((a, b) => a.onset - b.onset)
+    .filter((note) => {
+      const belongs = note.voice === voice && note.onset > end - EPSILON;
+      if (belongs) end = note.onset + note.duration;
+      else if (note.pitch) losses.add('otherVoices');
+      return belongs;
+    });
+}
+
+const endOf = (sounds: readonly Sound[]): number => sounds.at(-1)?.end ?? 0;
+
+/** Written values win over durations, unless they plainly disagree and only the durations fill the measure. */
+function exactSounds(measure: SourceMeasure, voice: string, meterTicks: number | undefined): Sound[] {
+  const division = measure.ticksPerDivision;
+  const notes = notesOfVoice(measure, voice);
+  const byWritten = place(
+    notes,
+    division,
+    ({ written, duration }) => written ?? unrounded(duration, division),
+  );
+  if (notes.every((note) => isRounding(note, division))) return byWritten;
+  measure.losses.add('lengthDisagrees');
+  if (isSameTime(endOf(byWritten), meterTicks ?? measure.extent)) return byWritten;
+  return place(notes, division, (note) =>
+    isRounding(note, division) ? (note.written ?? note.duration) : note.duration,
+  );
+}
+
+/** Rounded durations add up to a little more or less than the measure; this is how much is overlooked. */
+const slackOf = ({ notes, ticksPerDivision }: SourceMeasure): number =>
+  ticksPerDivision *
+  notes.filter(({ written, duration }) => written && !isSameTime(written, duration)).length;
+
+export interface Line {
+  readonly sounds: Sound[];
+  readonly ticks: number;
+}
+
+/** The measure lasts as long as its longest voice, and `atLeast` as long as other parts show it to be. */
+export function lineOf(
+  measure: SourceMeasure,
+  voice: string,
+  meterTicks: number | undefined,
+  atLeast: number,
+): Line {
+  const all = exactSounds(measure, voice, meterTicks);
+  const sounds = all.filter(({ onset, end }) => end > onset + EPSILON);
+  if (sounds.length < all.length) measure.losses.add('tooShort');
+
+  const end = endOf(sounds);
+  const near = [meterTicks, end].find(
+    (ticks) => ticks && Math.abs(ticks - measure.extent) <= slackOf(measure),
+  );
+  const longest = Math.max(end, near ?? measure.extent, atLeast) || (meterTicks ?? 0);
+  const ticks = Math.ceil((longest - EPSILON) / GRID_TICKS) * GRID_TICKS;
+  if (ticks > LIMITS.actualTicks.max) throw new Refusal(importStrings.measureTooLong);
+  if (ticks > longest + EPSILON) measure.losses.add('rhythmRounded');
+  if (meterTicks && longest > meterTicks + EPSILON) measure.losses.add('overfull');
+  if (end < ticks - EPSILON && measure.extent > 0) sounds.push({ onset: end, end: ticks, marks: {} });
+  for (const { source } of sounds) source?.losses.forEach((kind) => measure.losses.add(kind));
+  return { sounds, ticks };
+}

@@ -1,0 +1,112 @@
+// <attributes>: divisions, transposition, key, meter and clef.
+import {
+  keyFromWritten,
+  LIMITS,
+  METER_DENOMINATORS,
+  meterTicks,
+  QUARTER_TICKS,
+  usableFifths,
+  WHOLE_TICKS,
+  within,
+  type Clef,
+  type Range,
+  type Transposition,
+} from '../../model';
+import type { XmlElement } from '../xml';
+import { badValue, child, childNumber, children, childText, isFirstStaff, textOf } from './elements';
+import type { Losses } from './losses';
+import type { PartState, SourceMeasure, StatedMeter } from './sourceMeasure';
+
+const DIVISIONS: Range = { min: 0.001, max: Number.MAX_SAFE_INTEGER };
+const SEMITONES: Range = { min: -60, max: 60 };
+const OCTAVES: Range = { min: -5, max: 5 };
+const FIFTHS: Range = { min: -48, max: 48 };
+
+function readTransposition(element: XmlElement, losses: Losses): Transposition {
+  const chromatic = childNumber(element, 'chromatic', SEMITONES) ?? 0;
+  const octaves = Math.round(childNumber(element, 'octave-change', OCTAVES) ?? 0);
+  const semitones = Math.round(chromatic);
+  const usual = Math.round((semitones * 7) / 12);
+  const diatonic = Math.round(childNumber(element, 'diatonic', SEMITONES) ?? usual);
+  const steps = Math.abs(diatonic - usual) > 1 ? usual : diatonic;
+  if (semitones !== chromatic) losses.add('microtone');
+  if (child(element, 'double')) losses.add('otherMark');
+  return { transposeSemitones: 0 - semitones - 12 * octaves, transposeSteps: 0 - steps - 7 * octaves };
+}
+
+function readFifths(key: XmlElement, losses: Losses): number {
+  const stated = childNumber(key, 'fifths', FIFTHS);
+  const fifths = usableFifths(Math.round(stated ?? 0)) || 0;
+  if (fifths !== stated && key.children.length > 0) losses.add('key');
+  return fifths;
+}
+
+function positiveInteger(name: string, text: string | undefined): number {
+  if (!text || !/^ ?0*[1-9]\d{0,3} ?$/.test(text)) throw badValue(name, text);
+  return Number(text);
+}
+
+/** 3+2/8, or 3/8 + 2/4, becomes one fraction of the same length. */
+function readMeter(time: XmlElement, losses: Losses): StatedMeter {
+  const dens = children(time, 'beat-type').map((type) => positiveInteger('beat-type', textOf(type)));
+  const terms = children(time, 'beats').flatMap((beats, index) =>
+    (textOf(beats) ?? '').split('+').map((num) => ({
+      num: positiveInteger('beats', num),
+      den: dens[index] ?? positiveInteger('beat-type', undefined),
+    })),
+  );
+  const ticks = terms.reduce((sum, term) => sum + meterTicks(term), 0) || undefined;
+  const finest = dens.reduce((most, den) => Math.max(most, den), 1);
+  const shown = METER_DENOMINATORS.filter((den) => den <= finest)
+    .map((den) => ({ num: ((ticks ?? 0) * den) / WHOLE_TICKS, den }))
+    .findLast(({ num }) => Number.isInteger(num) && within(num, LIMITS.meterNum));
+  if (terms.length !== 1 || shown?.den !== finest) losses.add('meter');
+  else if ((time.attributes.symbol ?? 'normal') !== 'normal') losses.add('meterSymbol');
+  return { shown, ticks };
+}
+
+const USUAL_LINES: Record<Clef, number> = { treble: 2, bass: 4, alto: 3, tenor: 4 };
+
+function readClef(element: XmlElement, losses: Losses): Clef {
+  const sign = childText(element, 'sign');
+  const line = Number(childText(element, 'line'));
+  const clef = sign === 'F' ? 'bass' : sign === 'C' ? (line > 3 ? 'tenor' : 'alto') : 'treble';
+  const isUsual = (clef !== 'treble' || sign === 'G') && (!line || line === USUAL_LINES[clef]);
+  if (!isUsual || Number(childText(element, 'clef-octave-change'))) losses.add('clef');
+  return clef;
+}
+
+function noteStaffStyles(element: XmlElement, losses: Losses): void {
+  for (const style of children(element, 'measure-style')) {
+    losses.add(child(style, 'multiple-rest') ? 'multiRest' : 'otherMark');
+  }
+  if ((childText(child(element, 'staff-details'), 'staff-lines') ?? '5') !== '5') losses.add('otherMark');
+  if (child(element, 'directive')) losses.add('words');
+}
+
+export function readAttributes(
+  element: XmlElement,
+  onset: number,
+  measure: SourceMeasure,
+  state: PartState,
+): void {
+  const { changes, losses } = measure;
+  const [transpose, key, time, clef] = ['transpose', 'key', 'time', 'clef'].map((name) =>
+    children(element, name).find(({ attributes }) => isFirstStaff(attributes.number)),
+  );
+  const divisions = childNumber(element, 'divisions', DIVISIONS);
+  if (divisions) state.ticksPerDivision = QUARTER_TICKS / divisions;
+  if (transpose) {
+    const transposition = readTransposition(transpose, losses);
+    const isChange = transposition.transposeSemitones !== state.transposition.transposeSemitones;
+    if (isChange && state.firstTransposition) losses.add('transpositionChange');
+    state.transposition = transposition;
+  }
+  if (key) state.writtenFifths = readFifths(key, losses);
+  if (key || transpose) {
+    changes.push({ onset, marks: { key: keyFromWritten(state.writtenFifths, state.transposition) } });
+  }
+  if (time) changes.push({ onset, marks: { meter: readMeter(time, losses) } });
+  if (clef) changes.push({ onset, marks: { clef: readClef(clef, losses) } });
+  noteStaffStyles(element, losses);
+}
