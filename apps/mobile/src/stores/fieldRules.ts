@@ -4,7 +4,7 @@ import { z, type ZodType } from 'zod';
 import { validation } from '../strings/validation';
 
 /** Japanese keyboards type １２０ as readily as 120. */
-export function halfWidth(text: string): string {
+function halfWidth(text: string): string {
   return text.normalize('NFKC').trim();
 }
 
@@ -30,4 +30,12 @@ export function digitsSchema(range: Range): ZodType<string, string> {
 
 export function integerSchema(range: Range): ZodType<number, string> {
   return digitsSchema(range).transform(Number);
+}
+
+/** Lets a field be left empty, which gives null. */
+export function orBlank<Output>(schema: ZodType<Output, string>): ZodType<Output | null, string> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? null : text))
+    .pipe(schema.nullable());
 }

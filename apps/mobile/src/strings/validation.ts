@@ -5,5 +5,4 @@ export const validation = {
   titleRequired: '曲名を入力してください',
   tooLong: (max: number): string => `${max}文字以内で入力してください`,
   wholeNumber: ({ min, max }: Range): string => `${min}〜${max}の整数で入力してください`,
-  number: ({ min, max }: Range): string => `${min}〜${max}の数で入力してください`,
 };

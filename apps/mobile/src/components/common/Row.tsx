@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY, iconSize, space, TOUCH_TARGET, useColors } from '../../theme';
-import { CheckIcon, ChevronRightIcon, type IconComponent } from '../icons';
+import { CheckIcon, ChevronDownIcon, ChevronRightIcon, type IconComponent } from '../icons';
 import { AppText } from './AppText';
 
 export interface RowProps {
@@ -14,13 +14,17 @@ export interface RowProps {
   value?: string;
   /** A control at the right. */
   children?: ReactNode;
-  /** Shown in red beneath the row. */
+  /** Beneath the value: what it amounts to. */
+  note?: string;
+  /** In red, in the note's place. */
   error?: string;
   onPress?: () => void;
   /** A row that acts at once is tinted or red; one that leads on has a chevron. */
   kind?: 'action' | 'destructive' | 'link';
   /** Makes the row one of a set of choices, ticked when true. */
   checked?: boolean;
+  /** Makes the row one that opens and closes what follows it. */
+  expanded?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -33,15 +37,18 @@ export function Row(props: RowProps): ReactElement {
     leading,
     value,
     children,
+    note,
     error,
     onPress,
     kind,
     checked,
+    expanded,
     disabled,
     testID,
   } = props;
   const colors = useColors();
   const ink = kind === 'destructive' ? 'dangerText' : kind === 'action' ? 'tintText' : 'text';
+  const Chevron = expanded ? ChevronDownIcon : ChevronRightIcon;
   const content = (
     <>
       <View style={[styles.line, disabled && styles.disabled]}>
@@ -67,11 +74,18 @@ export function Row(props: RowProps): ReactElement {
         ) : null}
         {children}
         {checked && <CheckIcon size={iconSize.row} color={colors.tint} />}
-        {kind === 'link' && <ChevronRightIcon size={iconSize.row} color={colors.secondary} />}
+        {(kind === 'link' || expanded !== undefined) && (
+          <Chevron size={iconSize.row} color={colors.secondary} />
+        )}
       </View>
-      {error ? (
-        <AppText variant="secondary" color="dangerText" role="alert" style={styles.error}>
-          {error}
+      {error || note ? (
+        <AppText
+          variant="secondary"
+          color={error ? 'dangerText' : 'secondary'}
+          role={error ? 'alert' : undefined}
+          style={styles.note}
+        >
+          {error || note}
         </AppText>
       ) : null}
     </>
@@ -81,6 +95,7 @@ export function Row(props: RowProps): ReactElement {
     <Pressable
       role={checked === undefined ? 'button' : 'radio'}
       aria-checked={checked}
+      aria-expanded={expanded}
       onPress={() => onPress()}
       disabled={disabled}
       testID={testID}
@@ -100,7 +115,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   words: { flex: 1, paddingVertical: 10 },
-  value: { maxWidth: '60%', textAlign: 'right', paddingVertical: 10 },
-  error: { paddingHorizontal: space.md, paddingBottom: 10, textAlign: 'right' },
+  value: { maxWidth: '70%', textAlign: 'right', paddingVertical: 10 },
+  note: { marginTop: -space.xs, paddingHorizontal: space.md, paddingBottom: 10, textAlign: 'right' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -7,19 +7,19 @@ import { Row, type RowProps } from './Row';
 import { chosenLabel, Select, type SelectProps } from './Select';
 
 export type SelectRowProps<Value extends string> = Omit<SelectProps<Value>, 'label'> &
-  Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'error'>;
+  Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'note'>;
 
 export function SelectRow<Value extends string>({
   title,
   subtitle,
   icon,
-  error,
+  note,
   ...select
 }: SelectRowProps<Value>): ReactElement {
   const colors = useColors();
   return (
-    <Select {...select} label={[title, subtitle, error].filter(Boolean).join('、')}>
-      <Row title={title} subtitle={subtitle} icon={icon} error={error} value={chosenLabel(select)}>
+    <Select {...select} label={[title, subtitle, note].filter(Boolean).join('、')}>
+      <Row title={title} subtitle={subtitle} icon={icon} note={note} value={chosenLabel(select)}>
         <View style={styles.chevrons}>
           <ChevronsUpDownIcon size={iconSize.small} color={colors.secondary} />
         </View>

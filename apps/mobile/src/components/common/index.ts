@@ -17,3 +17,4 @@ export { SelectRow } from './SelectRow';
 export { Sheet } from './Sheet';
 export { SwitchRow } from './SwitchRow';
 export { Touchable } from './Touchable';
+export { searched } from './searchText';

@@ -2,6 +2,7 @@
 export { default as ArrowLeftToLineIcon } from 'lucide-react-native/icons/arrow-left-to-line';
 export { default as ArrowRightToLineIcon } from 'lucide-react-native/icons/arrow-right-to-line';
 export { default as CheckIcon } from 'lucide-react-native/icons/check';
+export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as ChevronsUpDownIcon } from 'lucide-react-native/icons/chevrons-up-down';

@@ -1,0 +1,87 @@
+// The names of clefs, keys, note values and transpositions, and the labels of the fields that take them.
+import type { Clef, DurationBase, Instrument, NoteValue, Transposition } from '@shafu/notation/model';
+
+export const clefNames: Record<Clef, string> = {
+  treble: 'ト音記号',
+  bass: 'ヘ音記号',
+  alto: 'アルト記号',
+  tenor: 'テノール記号',
+};
+
+const BASE_NAMES: Record<DurationBase, string> = {
+  whole: '全',
+  half: '2分',
+  quarter: '4分',
+  eighth: '8分',
+  '16th': '16分',
+  '32nd': '32分',
+  '64th': '64分',
+  '128th': '128分',
+};
+
+export function noteValueName({ base, dots }: NoteValue): string {
+  return `${['', '付点', '複付点'][dots]}${BASE_NAMES[base]}音符`;
+}
+
+/** The circle of fifths, from the major key of seven flats to the minor key of seven sharps. */
+const TONICS = '変ハ 変ト 変ニ 変イ 変ホ 変ロ ヘ ハ ト ニ イ ホ ロ 嬰ヘ 嬰ハ 嬰ト 嬰ニ 嬰イ'.split(' ');
+
+export function keyName(fifths: number): string {
+  const signs = fifths === 0 ? 'なし' : `${fifths > 0 ? '♯' : '♭'}${Math.abs(fifths)}`;
+  return `${signs} ${TONICS[fifths + 7]}長調・${TONICS[fifths + 10]}短調`;
+}
+
+/** By staff steps, then by semitones. */
+const INTERVALS: readonly Record<number, string>[] = [
+  { 0: '' },
+  { 1: '短2度', 2: '長2度' },
+  { 3: '短3度', 4: '長3度' },
+  { 5: '完全4度' },
+  { 7: '完全5度' },
+  { 8: '短6度', 9: '長6度' },
+  { 10: '短7度', 11: '長7度' },
+];
+
+export function transpositionInWords({ transposeSemitones, transposeSteps }: Transposition): string {
+  if (transposeSemitones === 0) return '記譜どおりに鳴る';
+  const steps = Math.abs(transposeSteps);
+  const octaves = Math.floor(steps / 7);
+  const interval = INTERVALS[steps % 7]?.[Math.abs(transposeSemitones) - 12 * octaves];
+  const distance = [octaves > 0 && `${octaves}オクターブ`, interval].filter(Boolean).join('と');
+  return `記譜より${distance}${transposeSemitones > 0 ? '低く' : '高く'}鳴る`;
+}
+
+export const fields = {
+  title: '曲名',
+  instrument: '楽器',
+  clef: '音部記号',
+  meter: '拍子',
+  meterNum: '拍子の分子',
+  meterDen: '拍子の分母',
+  key: '調号',
+  concertKey: (fifths: number): string => `実音では ${keyName(fifths)}`,
+  tempo: 'テンポ',
+  tempoBeat: 'テンポの基準の音符',
+  quarterEquals: '♩＝',
+  storedTempo: (bpm: number): string => `♩＝${bpm} として保存します`,
+};
+
+/** What else players call an instrument, by a part of its listed name. */
+const OTHER_NAMES = Object.entries({
+  サクソフォーン: 'サックス',
+  ヴァイオリン: 'バイオリン',
+  ヴィオラ: 'ビオラ',
+  ヴィブラフォン: 'ビブラフォン',
+  ユーフォニアム: 'ユーフォニウム',
+  'E♭クラリネット': 'エスクラリネット',
+  イングリッシュホルン: 'コールアングレ',
+  コントラバス: '弦バス',
+  シロフォン: '木琴',
+  グロッケンシュピール: '鉄琴',
+});
+
+/** Every name that a search should find an instrument by. */
+export function searchableNames({ id, nameJa }: Instrument): string {
+  const others = OTHER_NAMES.filter(([listed]) => nameJa.includes(listed));
+  return [nameJa, id, ...others.map(([listed, other]) => nameJa.replace(listed, other))].join(' ');
+}
