@@ -6,6 +6,7 @@ export { expect } from '@playwright/test';
 
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures used from this pattern.
     async ({}, provide) => {
       const site = await serveWebBuild();
       await provide(site);

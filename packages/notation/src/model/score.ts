@@ -137,6 +137,8 @@ export interface Measure {
   readonly alignsWith?: number;
   /** Appended by a push, and removed again when it empties. Never saved. */
   readonly appended?: true;
+  /** The measure rest that gave way to pushed notes, and returns when they leave. Never saved. */
+  readonly displacedRest?: MeasureRest;
   readonly extras?: Extras;
 }
 

@@ -1,0 +1,26 @@
+// The last steps of every edit that changes lengths: re-flow, mend ties, and say how far notes moved.
+import { measureNumber, type Cursor, type Measure, type Position, type Score } from '../model';
+import { EDIT_TEXT } from '../strings/edit';
+import { validCursor } from './cursor';
+import { reflow, type ReflowOutcome, type ReflowRequest } from './reflow';
+import { withMeasures, type EditResult } from './state';
+import { repairTies } from './ties';
+
+export function resultOf(score: Score, measures: readonly Measure[], cursor: Cursor): EditResult {
+  const edited = withMeasures(score, measures);
+  return { score: edited, cursor: validCursor(edited, cursor) };
+}
+
+export function flowedResult(
+  score: Score,
+  measures: Measure[],
+  request: ReflowRequest,
+  cursorAfter: (followed: Position) => Cursor,
+  flow: (measures: Measure[], request: ReflowRequest) => ReflowOutcome = reflow,
+): EditResult {
+  const { first, last, farthest, followed } = flow(measures, request);
+  repairTies(measures, first, last);
+  const result = resultOf(score, measures, cursorAfter(followed!));
+  if (farthest <= request.from + 1) return result;
+  return { ...result, notice: EDIT_TEXT.movedAsFarAs(measureNumber(measures, farthest)) };
+}

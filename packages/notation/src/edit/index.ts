@@ -1,0 +1,58 @@
+export { NAVIGATION_NAMES } from '../strings/edit';
+export {
+  selectedValue,
+  setAccidental,
+  setLength,
+  setPitch,
+  shiftOctave,
+  toggleTie,
+  turnIntoRest,
+} from './correction';
+export {
+  cursorAfterTap,
+  endOfMusic,
+  entryPoint,
+  hasExtraMeasure,
+  measureAt,
+  selectedEvent,
+  selectedPositions,
+  startOfMeasure,
+  steppedCursor,
+  validCursor,
+} from './cursor';
+export { deleteEvent, removeUntouchedTuplet } from './deletion';
+export {
+  continueTuplets,
+  enterNote,
+  enterRest,
+  enterTiedNote,
+  enterTuplet,
+  TUPLET_COUNTS,
+  tupletCountsFor,
+  tupletObstacle,
+} from './entry';
+export {
+  addSlur,
+  removeSlur,
+  slurAnchor,
+  targetMarks,
+  toggleArticulation,
+  toggleDynamic,
+  toggleFermata,
+  toggleStem,
+  type TargetMarks,
+} from './marks';
+export { deleteMeasures, insertMeasures, marksDroppedWith } from './measures';
+export { setMeasure, type MeasureChanges } from './measureSettings';
+export { padOrigin, padPitch, selectedWrittenPitch, type PadChoice, type PadPitch } from './pad';
+export { changeInstrument, correctInstrument } from './repitch';
+export { createScore, settle, type NewScore } from './score';
+export { acceptLength, canCloseGap, closeGap, isInMarkedShortMeasure } from './shortMeasure';
+export type { Edit, EditResult, EditState } from './state';
+export {
+  copyMeasures,
+  enterMeasureRests,
+  pasteMeasures,
+  repeatPreviousMeasure,
+  type Clip,
+} from './wholeMeasures';

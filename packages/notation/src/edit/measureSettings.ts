@@ -1,0 +1,94 @@
+// Applies the Measure Settings sheet to the cursor's measure, as one edit.
+import {
+  DEFAULT_SETTINGS,
+  instrumentOf,
+  sameMeter,
+  storableText,
+  type Clef,
+  type Measure,
+  type Meter,
+  type NavigationMark,
+} from '../model';
+import { measureAt, startOfMeasure } from './cursor';
+import { resultOf } from './flow';
+import { withTieNotice } from './measures';
+import { changeMeter } from './meter';
+import { atHome, reflow } from './reflow';
+import { changeClef, changeKey, setFrom } from './repitch';
+import { withLength } from './shortMeasure';
+import { patched, sameElements, type EditResult, type EditState, type Patch } from './state';
+
+/** A field that is left out stays as it is. `null` removes a mark or a change. */
+export interface MeasureChanges {
+  readonly meter?: Meter;
+  readonly writtenFifths?: number;
+  readonly tempoBpm?: number | null;
+  readonly clef?: Clef | null;
+  /** 「音符も合わせる」: the notes follow the new key, and keep their staff positions under the new clef. */
+  readonly notesFollow?: boolean;
+  readonly actualTicks?: number | null;
+  readonly rehearsalMark?: string | null;
+  readonly navigation?: NavigationMark | null;
+  readonly repeatStart?: boolean;
+  readonly repeatEnd?: number | null;
+  /** Goes to every measure of the range; all else goes to its first. */
+  readonly ending?: readonly number[] | null;
+}
+
+function setMarks(measures: Measure[], first: number, count: number, changes: MeasureChanges): void {
+  const { rehearsalMark, navigation, repeatStart, repeatEnd, ending } = changes;
+  const marks: Patch<Measure> = {
+    ...(rehearsalMark !== undefined && {
+      rehearsalMark: storableText(rehearsalMark ?? '').trim() || undefined,
+    }),
+    ...(navigation !== undefined && { navigation: navigation ?? undefined }),
+    ...(repeatStart !== undefined && { repeatStart: repeatStart || undefined }),
+    ...(repeatEnd !== undefined && { repeatEnd: repeatEnd ?? undefined }),
+  };
+  measures[first] = patched(measures[first]!, marks);
+  if (ending === undefined) return;
+  for (let index = first; index < Math.min(first + count, measures.length); index++) {
+    const measure = measures[index]!;
+    if (sameElements(measure.ending ?? [], ending ?? [])) continue;
+    measures[index] = patched(measure, { ending: ending?.length ? ending : undefined });
+  }
+}
+
+function setSettings(state: EditState, measures: Measure[], changes: MeasureChanges): void {
+  const first = state.cursor.measure;
+  const instrument = instrumentOf(state.score.instrumentId);
+  const reading = { instrument, notesFollow: changes.notesFollow ?? false };
+  const inherited = measures[first - 1]?.settings ?? { ...DEFAULT_SETTINGS, clef: instrument.defaultClef };
+  if (changes.tempoBpm !== undefined) {
+    const old = measures[first]!.settings.tempoBpm;
+    setFrom(measures, first, ({ tempoBpm }) => tempoBpm === old, {
+      tempoBpm: changes.tempoBpm ?? inherited.tempoBpm,
+    });
+  }
+  if (changes.writtenFifths !== undefined) changeKey(measures, first, changes.writtenFifths, reading);
+  if (changes.clef !== undefined) changeClef(measures, first, changes.clef ?? inherited.clef, reading);
+}
+
+export function setMeasure(state: EditState, changes: MeasureChanges, rangeCount = 1): EditResult {
+  const { score, cursor } = state;
+  const first = cursor.measure;
+  const untouched = score.measures.map(atHome);
+  untouched[first] = measureAt(untouched, first);
+  let measures = untouched.slice();
+  setSettings(state, measures, changes);
+  setMarks(measures, first, rangeCount, changes);
+  const marked = measures[first];
+
+  let tieCut = false;
+  if (changes.meter && !sameMeter(changes.meter, measures[first]!.settings.meter)) {
+    ({ measures, tieCut } = changeMeter(measures, first, changes.meter));
+  }
+  if (changes.actualTicks !== undefined) {
+    measures[first] = withLength(measures[first]!, changes.actualTicks ?? undefined);
+    reflow(measures, { from: first });
+  }
+  if (sameElements(measures, untouched)) return state;
+  const notesMoved = measures[first]!.items !== marked!.items;
+  const result = resultOf(score, measures.map(atHome), notesMoved ? startOfMeasure(first) : cursor);
+  return withTieNotice(result, tieCut);
+}

@@ -1,0 +1,83 @@
+// Inserting and deleting measures. Marks and settings live on their measures, so they move with them.
+import { emptyMeasures, measureNumber, placedEvents, Refusal, type Measure, type Score } from '../model';
+import { EDIT_TEXT, NAVIGATION_NAMES } from '../strings/edit';
+import { startOfMeasure } from './cursor';
+import { resultOf } from './flow';
+import { atHome } from './reflow';
+import { retreatSlurs } from './slurs';
+import { checkMeasureCount, patched, type EditResult, type EditState } from './state';
+import { cutTieAfter } from './ties';
+
+export function withTieNotice(result: EditResult, tieCut: boolean): EditResult {
+  return tieCut ? { ...result, notice: EDIT_TEXT.tieCut } : result;
+}
+
+/** Between two endings, the side of the repeat sign decides which one a new measure belongs to. */
+function endingBetween(before: Measure | undefined, after: Measure | undefined): Measure['ending'] {
+  if (!before?.ending || !after?.ending) return undefined;
+  return before.repeatEnd ? after.ending : before.ending;
+}
+
+/** Inserts into an edit's own copy of the measures, and tells whether that cut a tie. */
+export function openMeasures(measures: Measure[], index: number, count: number): boolean {
+  checkMeasureCount(measures.length + count);
+  const tieCut = cutTieAfter(measures, index - 1);
+  const ending = endingBetween(measures[index - 1], measures[index]);
+  const added = emptyMeasures(measures[Math.max(0, index - 1)]!.settings, count);
+  measures.splice(index, 0, ...added.map((measure) => patched(measure, { ending })));
+  return tieCut;
+}
+
+/** Inserts before the cursor's measure, or after the range of `rangeCount` measures that starts there. */
+export function insertMeasures(
+  { score, cursor }: EditState,
+  side: 'before' | 'after',
+  count: number,
+  rangeCount = 1,
+): EditResult {
+  const measures = score.measures.map(atHome);
+  const index = Math.min(cursor.measure + (side === 'after' ? rangeCount : 0), measures.length);
+  const tieCut = openMeasures(measures, index, count);
+  return withTieNotice(resultOf(score, measures, startOfMeasure(index)), tieCut);
+}
+
+/** Deletes `count` measures from the cursor's. */
+export function deleteMeasures(state: EditState, count: number): EditResult {
+  const { score, cursor } = state;
+  const first = cursor.measure;
+  const measures = score.measures.map(atHome);
+  const going = measures.slice(first, first + count);
+  if (going.length === 0) return state;
+  if (going.length === measures.length) throw new Refusal(EDIT_TEXT.lastMeasure);
+  const last = first + going.length - 1;
+  const events = going.flatMap(placedEvents).map(({ event }) => event);
+  retreatSlurs(
+    measures,
+    events,
+    { measure: first, item: 0 },
+    { measure: last, item: going.at(-1)!.items.length },
+  );
+  const tiesCut = [cutTieAfter(measures, first - 1), cutTieAfter(measures, last)];
+  measures.splice(first, going.length);
+  const caret = startOfMeasure(Math.min(first, measures.length - 1));
+  return withTieNotice(resultOf(score, measures, caret), tiesCut.includes(true));
+}
+
+/** The marks that deleting these measures would drop, named for the warning. */
+export function marksDroppedWith({ measures }: Score, first: number, count: number): string[] {
+  const outside = [measures[first - 1], measures[first + count]];
+  return measures.slice(first, first + count).flatMap((measure, offset) => {
+    const { rehearsalMark, navigation, repeatStart, repeatEnd, ending } = measure;
+    const sharesEnding = (other: Measure | undefined): boolean => `${other?.ending}` === `${ending}`;
+    const endingGoes = !sharesEnding(measures[first + offset - 1]) && !outside.some(sharesEnding);
+    return [
+      rehearsalMark && EDIT_TEXT.rehearsalMark(rehearsalMark),
+      navigation && NAVIGATION_NAMES[navigation],
+      repeatStart && EDIT_TEXT.repeatStart,
+      repeatEnd && EDIT_TEXT.repeatEnd,
+      ending && endingGoes && EDIT_TEXT.ending(ending),
+    ]
+      .filter((name): name is string => Boolean(name))
+      .map((name) => EDIT_TEXT.markIn(measureNumber(measures, first + offset), name));
+  });
+}

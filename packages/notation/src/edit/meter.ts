@@ -1,0 +1,100 @@
+// A change of meter: re-bars each run of music, up to the next change of meter.
+import { measureNumber, sameMeter, tieSoundsInto, type Measure, type Meter } from '../model';
+import { lastMeasureWithMusic } from './cursor';
+import { pour } from './reflow';
+import { endOfRun, holdsEvents, withLength } from './shortMeasure';
+import { checkMeasureCount, patched } from './state';
+import { cutTieAfter } from './ties';
+
+type EndMarks = Pick<Measure, 'navigation' | 'repeatEnd'>;
+
+function endMarksOf(measure: Measure, leavesForCoda: boolean): EndMarks | undefined {
+  const { navigation, repeatEnd } = measure;
+  const atEnd = navigation === 'coda' ? leavesForCoda : navigation !== 'segno' && navigation !== undefined;
+  if (!atEnd && !repeatEnd) return undefined;
+  return { ...(atEnd && { navigation }), ...(repeatEnd && { repeatEnd }) };
+}
+
+interface Run {
+  /** The run's measures, then the empty ones that it may grow into. */
+  readonly measures: Measure[];
+  /** The end-of-measure marks that must stay after the run's last note, and the measure that has them. */
+  readonly closing?: { readonly index: number; readonly marks: EndMarks };
+}
+
+function runWithRoom(section: readonly Measure[], first: number, last: number, toCodas: Set<number>): Run {
+  const measures = section.slice(first, last + 1);
+  let closing: Run['closing'];
+  for (let index = last; ; index++) {
+    const marks = endMarksOf(section[index]!, toCodas.has(index));
+    if (marks) closing = { index: index - first, marks };
+    const next = section[index + 1];
+    if (!next || next.items.length > 0) break;
+    // Closing marks never pass another part of the form; new measures go in before it instead.
+    const opensOwnPart =
+      next.navigation ||
+      next.repeatStart ||
+      next.repeatEnd ||
+      `${next.ending}` !== `${section[index]!.ending}`;
+    if (closing && opensOwnPart) break;
+    measures.push(next);
+  }
+  return { measures, closing };
+}
+
+function moveClosingMarks({ measures, closing }: Run, to: number): void {
+  if (!closing || closing.index >= to) return;
+  const { index, marks } = closing;
+  const cleared = { repeatEnd: undefined, ...(marks.navigation && { navigation: undefined }) };
+  measures[index] = patched(measures[index]!, cleared);
+  measures[to] = { ...measures[to]!, ...marks };
+}
+
+/** Returns the new measures, and whether a tie had to be cut. */
+export function changeMeter(
+  measures: readonly Measure[],
+  from: number,
+  meter: Meter,
+): { measures: Measure[]; tieCut: boolean } {
+  const old = measures[from]!.settings.meter;
+  let end = from;
+  while (end < measures.length && sameMeter(measures[end]!.settings.meter, old)) end++;
+  const before = measures.slice(from, end);
+  const section = before.map((measure) =>
+    withLength({ ...measure, settings: { ...measure.settings, meter } }, measure.actualTicks),
+  );
+  // Coda marks pair off in order, and the first of a pair stands at its measure's end.
+  const codas = measures.flatMap(({ navigation }, index) => (navigation === 'coda' ? [index - from] : []));
+  const toCodas = new Set(codas.filter((_, order) => order % 2 === 0));
+  const result = measures.slice(0, from);
+  const runEnds: number[] = [];
+
+  for (let first = 0; first < section.length;) {
+    if (!holdsEvents(section[first])) {
+      result.push(section[first++]!);
+      continue;
+    }
+    const last = endOfRun(before, first);
+    const run = runWithRoom(section, first, last, toCodas);
+    const available = run.measures.length;
+    const numberOf = (index: number): number => measureNumber(measures, from + first + index);
+    pour(run.measures, { from: 0, through: last - first, numberOf });
+    for (let added = available; added < run.measures.length; added++) {
+      run.measures[added] = patched(run.measures[added]!, { ending: run.measures[added - 1]!.ending });
+    }
+    const newLast = lastMeasureWithMusic(run.measures);
+    moveClosingMarks(run, newLast);
+    runEnds.push(result.length + newLast);
+    for (const measure of run.measures) result.push(measure);
+    first += available;
+    checkMeasureCount(result.length);
+  }
+
+  const rebarred = result.concat(measures.slice(end));
+  let tieCut = false;
+  for (const last of runEnds) {
+    const next = rebarred[last + 1];
+    if (next && !tieSoundsInto(rebarred[last]!, next)) tieCut = cutTieAfter(rebarred, last) || tieCut;
+  }
+  return { measures: rebarred, tieCut };
+}

@@ -1,0 +1,45 @@
+// Whole scores: making a new one, and settling one that came from a file.
+import {
+  emptyMeasures,
+  filledTicks,
+  instrumentOf,
+  keyFromWritten,
+  measureTicks,
+  storableText,
+  type Clef,
+  type Meter,
+  type Score,
+} from '../model';
+import { atHome, reflow } from './reflow';
+import { repairSlurs } from './slurs';
+import { withMeasures } from './state';
+import { repairTies } from './ties';
+
+export interface NewScore {
+  readonly title: string;
+  readonly instrumentId: string;
+  readonly clef: Clef;
+  readonly meter: Meter;
+  readonly writtenFifths: number;
+  readonly tempoBpm: number;
+  readonly measureCount: number;
+}
+
+export function createScore(fields: NewScore): Score {
+  const { title, instrumentId, clef, meter, writtenFifths, tempoBpm, measureCount } = fields;
+  const key = keyFromWritten(writtenFifths, instrumentOf(instrumentId));
+  const measures = emptyMeasures({ meter, key, tempoBpm, clef }, measureCount);
+  return { title: storableText(title), instrumentId, measures };
+}
+
+/** Drops ties and slurs that lead nowhere, re-flows overfull measures, and leaves every event at home. */
+export function settle(score: Score): Score {
+  const measures = score.measures.slice();
+  repairTies(measures, 0, measures.length);
+  repairSlurs(measures);
+  for (let index = 0; index < measures.length; index++) {
+    const measure = measures[index]!;
+    if (filledTicks(measure) > measureTicks(measure)) index = reflow(measures, { from: index }).last;
+  }
+  return withMeasures(score, measures.map(atHome));
+}

@@ -1,0 +1,146 @@
+// Music on the move during a re-flow: an item of any length, which can be cut, joined and written as values again.
+import {
+  fewestValues,
+  newEventId,
+  valueTicks,
+  type Drift,
+  type Extras,
+  type Item,
+  type TimedNote,
+  type TimedRest,
+  type Tuplet,
+} from '../model';
+import { patched } from './state';
+
+export type MovingItem = TimedNote | TimedRest | Tuplet;
+
+interface Home {
+  readonly ticks: number;
+  /** −∞ for a note being entered: each of its pieces is at home wherever it lands. */
+  readonly measure: number;
+}
+
+export interface Stretch {
+  readonly item: MovingItem;
+  readonly ticks: number;
+  readonly homes: readonly Home[];
+}
+
+export function stretchOf(item: MovingItem, measure: number): Stretch {
+  const ticks = valueTicks(item.value);
+  const homes = (item.drift ?? []).map((drift) => ({
+    ticks: drift.ticks,
+    measure: measure - drift.measures,
+  }));
+  const atHome = homes.reduce((left, home) => left - home.ticks, ticks);
+  if (atHome > 0) homes.push({ ticks: atHome, measure });
+  return { item, ticks, homes };
+}
+
+export function homelessStretch(item: MovingItem): Stretch {
+  return stretchOf(patched(item, { drift: undefined }), -Infinity);
+}
+
+/** How much of the stretch, from its start, may stand in `measure`. */
+export function ticksAllowedIn({ homes }: Stretch, measure: number): number {
+  let ticks = 0;
+  for (const home of homes) {
+    if (home.measure > measure) break;
+    ticks += home.ticks;
+  }
+  return ticks;
+}
+
+function extrasOf(attributes?: string, inside?: string, after?: string): Extras | undefined {
+  if (!attributes && !inside && !after) return undefined;
+  return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };
+}
+
+/** Marks that belong to a note's attack stay on the first piece; those of its release go to the last. */
+export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretch, Stretch] {
+  const whole = item as TimedNote;
+  const slurEndsLate = whole.slurStart ? undefined : whole.slurStop;
+  const head = patched(whole, {
+    split: true,
+    tie: undefined,
+    fermata: undefined,
+    slurStop: slurEndsLate ? undefined : whole.slurStop,
+    extras: extrasOf(whole.extras?.attributes, whole.extras?.inside),
+  });
+  const tail = patched(whole, {
+    id: newEventId(),
+    dynamic: undefined,
+    articulations: undefined,
+    slurStart: undefined,
+    slurStop: slurEndsLate,
+    extras: extrasOf(undefined, undefined, whole.extras?.after),
+  });
+  const headHomes: Home[] = [];
+  const tailHomes: Home[] = [];
+  let room = headTicks;
+  for (const home of homes) {
+    const taken = Math.min(room, home.ticks);
+    if (taken > 0) headHomes.push({ ticks: taken, measure: home.measure });
+    if (taken < home.ticks) tailHomes.push({ ticks: home.ticks - taken, measure: home.measure });
+    room -= taken;
+  }
+  return [
+    { item: head, ticks: headTicks, homes: headHomes },
+    { item: tail, ticks: ticks - headTicks, homes: tailHomes },
+  ];
+}
+
+/** One note or rest with the marks of both pieces. Its value is still the first piece's. */
+export function joinPieces(first: MovingItem, second: MovingItem): MovingItem {
+  const [head, tail] = [first as TimedNote, second as TimedNote];
+  // A slur from one piece to the other has nothing left to span.
+  const innerSlur = head.slurStart && tail.slurStop;
+  return patched(head, {
+    split: tail.split,
+    tie: tail.tie,
+    fermata: head.fermata ?? tail.fermata,
+    dynamic: head.dynamic ?? tail.dynamic,
+    articulations: head.articulations ?? tail.articulations,
+    slurStart: innerSlur ? tail.slurStart : (head.slurStart ?? tail.slurStart),
+    slurStop: innerSlur ? head.slurStop : (head.slurStop ?? tail.slurStop),
+    extras: extrasOf(
+      head.extras?.attributes ?? tail.extras?.attributes,
+      (head.extras?.inside ?? '') + (tail.extras?.inside ?? ''),
+      (head.extras?.after ?? '') + (tail.extras?.after ?? ''),
+    ),
+  });
+}
+
+export function join(head: Stretch, tail: Stretch): Stretch {
+  return {
+    item: joinPieces(head.item, tail.item),
+    ticks: head.ticks + tail.ticks,
+    homes: [...head.homes, ...tail.homes],
+  };
+}
+
+function driftIn({ homes, item }: Stretch, measure: number): readonly Drift[] | undefined {
+  const drift: Drift[] = [];
+  for (const home of homes) {
+    const measures = measure - home.measure;
+    if (measures === 0 || measures === Infinity) break;
+    const joined = drift.at(-1)?.measures === measures ? drift.pop()!.ticks : 0;
+    drift.push({ ticks: joined + home.ticks, measures });
+  }
+  if (drift.length === 0) return undefined;
+  const same = (old: Drift, index: number): boolean =>
+    old.ticks === drift[index]!.ticks && old.measures === drift[index]!.measures;
+  return item.drift?.length === drift.length && item.drift.every(same) ? item.drift : drift;
+}
+
+/** Appends the stretch to `items` in the fewest values. Before a barline the short ones go first, as in print. */
+export function writeOut(stretch: Stretch, measure: number, leadsToBarline: boolean, items: Item[]): void {
+  const keepsValue = valueTicks(stretch.item.value) === stretch.ticks;
+  const longestFirst = keepsValue ? [stretch.item.value] : fewestValues(stretch.ticks);
+  let left = stretch;
+  for (const value of leadsToBarline && !keepsValue ? [...longestFirst].reverse() : longestFirst) {
+    let piece = left;
+    if (valueTicks(value) < left.ticks) [piece, left] = cut(left, valueTicks(value));
+    items.push(patched(piece.item, { value, drift: driftIn(piece, measure) }));
+  }
+}
