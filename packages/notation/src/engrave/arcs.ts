@@ -48,6 +48,9 @@ export function drawArc(
   const upper = edge(1, side < 0);
   const tip = [...lower.slice(-2), ...upper.slice(0, 2)];
   sheet.shapes.push({ kind: 'curve', ink: sheet.ink, points: [...lower, ...tip, ...upper] });
-  const slices = 2 * Math.ceil(Math.min(right - left, 24) / 2) + 2;
-  sheet.occupyAlong(role, slices, 0.1, (t) => pointAt(shareAt(t), 0.04 + 3 * t * (1 - t) * (bow + 0.08)));
+  // The slices are finest at the ends, where the arc is steepest and nearest to the notes.
+  sheet.occupyAlong(role, 2 * Math.ceil(Math.min(right - left, 30) / 2) + 4, 0.1, (along) => {
+    const t = along * along * (3 - 2 * along);
+    return pointAt(shareAt(t), 0.04 + 3 * t * (1 - t) * (bow + 0.08));
+  });
 }

@@ -18,7 +18,7 @@ export interface Run {
 const USUAL_REACH = 6;
 const MARK_CLEARANCE = 0.6;
 /** Marks leave room for notes that are still to be entered under them. */
-const STEM_ROOM = 3.7;
+const STEM_ROOM = 4.7;
 
 /** The index of each system's first measure, and then the run's end. */
 function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page): number[] {

@@ -1,5 +1,6 @@
 // Gives every measure and event of a system its place along the line.
 import {
+  changesSetting,
   filledTicks,
   measureTicks,
   notatedEvents,
@@ -28,7 +29,7 @@ import {
   stretchToFill,
   type Gap,
 } from './spacing';
-import { measureAt, type System } from './system';
+import { endsWithTie, measureAt, type System } from './system';
 
 export interface Column {
   readonly placed: NotatedEvent;
@@ -48,6 +49,8 @@ export interface Bar {
   readonly right: number;
   readonly opening: Signs;
   readonly closing: Signs;
+  /** The second half of a tie opens the measure. */
+  readonly tieResumes: boolean;
   /** Where the next note would go, if the measure has room. */
   readonly freeX: number | undefined;
 }
@@ -101,16 +104,20 @@ export function spaceSystem(system: System, width: number): Line {
     const previous = measureAt(system, offset - 1);
     const events = notatedEvents(measure, previous, transposition);
     const first = events[0]?.note;
-    // A tie or slur that arrives from the system before needs room to be seen.
-    const arrives = offset === 0 && (first?.tiedFrom || system.carriedIn.slur);
+    const opening =
+      offset === 0
+        ? systemOpening(measure, previous, transposition)
+        : measureOpening(measure, previous!, transposition);
+    const tieResumes =
+      endsWithTie(previous) && (opening.width > 0 || changesSetting('clef', measure, previous));
+    // Half a tie or slur needs room to be seen.
+    const arrives = tieResumes || (offset === 0 && system.carriedIn.slur);
     return {
       measure,
       events,
-      opening:
-        offset === 0
-          ? systemOpening(measure, previous, transposition)
-          : measureOpening(measure, previous!, transposition),
-      leadIn: Math.max(arrives ? 2 : offset === 0 ? 1.5 : LEAD_IN, 0.7 + widthBefore(first)),
+      opening,
+      tieResumes,
+      leadIn: Math.max(opening.width > 0 ? 1.5 : LEAD_IN, (arrives ? 1.8 : 0.7) + widthBefore(first)),
       gaps: gapsOf(measure, previous, events),
       closing: measureClosing(measure, measureAt(system, offset + 1), transposition),
     };
@@ -124,7 +131,7 @@ export function spaceSystem(system: System, width: number): Line {
   const stretch = system.next || justified < 1.4 * LAST_SYSTEM_STRETCH ? justified : LAST_SYSTEM_STRETCH;
 
   let x = 0;
-  const bars = plans.map(({ measure, events, opening, leadIn, gaps, closing }): Bar => {
+  const bars = plans.map(({ measure, events, opening, tieResumes, leadIn, gaps, closing }): Bar => {
     const left = x;
     x += opening.width + leadIn;
     const columns = events.map((placed, index) =>
@@ -133,7 +140,7 @@ export function spaceSystem(system: System, width: number): Line {
     const free = gaps[events.length];
     const freeX = free && x;
     x += (free ? gapWidth(free, stretch) : 0) + closing.width;
-    return { measure, columns, left, right: x, opening, closing, freeX };
+    return { measure, columns, left, right: x, opening, closing, tieResumes, freeX };
   });
   return { bars, courtesy, width: x + courtesyWidth(courtesy) };
 }

@@ -54,12 +54,22 @@ export function drawSystem(system: System): SystemDrawing {
   return drawings.get(system)!;
 }
 
-/** For print, where a system takes just the height of its ink: from `top` to `bottom` in its own points. */
-export function drawSystemTight(system: System): { drawing: SystemDrawing; top: number; bottom: number } {
+export interface PrintedSystem extends SystemDrawing {
+  /** In the system's own points: its ink lies between `top` and `bottom`. */
+  readonly top: number;
+  readonly middleLine: number;
+  readonly bottom: number;
+}
+
+/** For print, where a system takes just the height that it needs, and has no warnings. */
+export function printSystem(system: System): PrintedSystem {
   const engraving = engraveWithin(system, Infinity);
   const { above, below, placement } = engraving;
+  const drawing = drawingOf(engraving, system.first);
   return {
-    drawing: drawingOf(engraving, system.first),
+    ...drawing,
+    paths: { ...drawing.paths, warning: '' },
+    middleLine: placement.y,
     top: placement.y - above * placement.space,
     bottom: placement.y + below * placement.space,
   };

@@ -8,7 +8,7 @@ import { drawGap, drawNote, drawRest } from './notes';
 import type { Placement } from './paths';
 import { ABOVE, BELOW, clamp, Sheet } from './sheet';
 import { drawSlur, findSlurs } from './slurs';
-import { endsWithTie, isExtra, type Page, type System } from './system';
+import { isExtra, type Page, type System } from './system';
 import { drawTies } from './ties';
 import { drawTupletBracket } from './tuplets';
 
@@ -71,8 +71,7 @@ function drawFrames(sheet: Sheet, bars: readonly Bar[], system: System): void {
 
 /** A slur that passes over a whole tuplet goes outside its bracket; one that ends within it goes inside. */
 function drawSpans(sheet: Sheet, columns: readonly Column[], bars: readonly Bar[], system: System): void {
-  const edges = { left: bars[0]!.opening.width + 0.3, right: bars.at(-1)!.right - 0.3 };
-  drawTies(sheet, columns, edges, endsWithTie(system.previous));
+  drawTies(sheet, bars);
   for (const column of columns) drawArticulations(sheet, column);
   const slurs = findSlurs(columns, system);
   const outerBrackets: Column[][] = [];
@@ -83,7 +82,7 @@ function drawSpans(sheet: Sheet, columns: readonly Column[], bars: readonly Bar[
     if (slurs.some(({ from, to }) => holds(from) || holds(to))) outerBrackets.push(members);
     else drawTupletBracket(sheet, members);
   });
-  for (const slur of slurs) drawSlur(sheet, slur, columns, edges, system);
+  for (const slur of slurs) drawSlur(sheet, slur, columns, bars, system);
   for (const members of outerBrackets) drawTupletBracket(sheet, members);
 }
 

@@ -2,7 +2,7 @@
 import type { Column } from './columns';
 import { ARTICULATION_GLYPHS, dynamicGlyphs, glyphRow, type GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
-import { headSide, headY } from './notes';
+import { HEAD_WIDTH, headSide, headY } from './notes';
 import { ABOVE, BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
 import { TEXT_ASCENT, textWidth } from './text';
 
@@ -19,7 +19,9 @@ function drawCentred(sheet: Sheet, name: GlyphName, centre: number, y: number): 
 
 function drawOutside(sheet: Sheet, name: GlyphName, centre: number, side: Side, gap: number): void {
   const { right, top } = GLYPHS[name];
-  const reach = sheet.reach(side, centre - right / 2, centre + right / 2);
+  // Never narrower than the head, so that it also clears a stem.
+  const half = Math.max(right, HEAD_WIDTH) / 2;
+  const reach = sheet.reach(side, centre - half, centre + half);
   drawCentred(sheet, name, centre, side * (reach + gap - top / 2));
 }
 

@@ -8,7 +8,7 @@ export {
   type Box,
   type GlyphName,
 } from './glyphs';
-export { drawSystem, drawSystemTight, type MeasureBox, type SystemDrawing } from './drawing';
+export { drawSystem, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
 export { layoutScore, systemAtY, systemOfMeasure, type Layout, type LayoutOptions } from './layout';
 export {
   caretBox,

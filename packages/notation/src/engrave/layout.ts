@@ -32,7 +32,7 @@ export interface Layout {
  * A line always breaks after this many measures. In music of even density, one measure pushed to the next line
  * would otherwise move every break to the end of the score. It divides by 2, 3, 4, 6 and 8.
  */
-const BLOCK_MEASURES = 48;
+const BLOCK_MEASURES = 24;
 
 function pageOf(score: Score, { width, staffSpace }: LayoutOptions, earlier: Page | undefined): Page {
   const transposition = instrumentOf(score.instrumentId);
@@ -41,17 +41,13 @@ function pageOf(score: Score, { width, staffSpace }: LayoutOptions, earlier: Pag
   return earlier && names.every((name) => earlier[name] === page[name]) ? earlier : page;
 }
 
-function stillHolds(
-  block: Block,
-  run: Run,
-  measures: readonly Measure[],
-  earlier: readonly Measure[],
-): boolean {
-  if (block.end !== run.end || block.lastMusic !== run.lastMusic) return false;
-  for (let index = Math.max(0, run.first - 1); index <= run.end; index++) {
-    if (measures[index] !== earlier[index]) return false;
+/** The first index from `start` at which two lists of measures differ, or Infinity. */
+function firstDifference(a: readonly Measure[], b: readonly Measure[], start: number): number {
+  const shared = Math.min(a.length, b.length);
+  for (let index = start; index < shared; index++) {
+    if (a[index] !== b[index]) return index;
   }
-  return sameCarry(block.carriedIn, run.carriedIn);
+  return a.length === b.length ? Infinity : Math.max(start, shared);
 }
 
 function rebuilt(run: Run, measures: readonly Measure[], page: Page, earlier: readonly System[]): Block {
@@ -64,36 +60,63 @@ function rebuilt(run: Run, measures: readonly Measure[], page: Page, earlier: re
   return { ...run, systems };
 }
 
+function blocksOf(measures: readonly Measure[], page: Page, earlier: Layout | undefined): Block[] {
+  const lastMusic = measures.findLastIndex(({ items }) => items.length > 0);
+  const blocks: Block[] = [];
+  let carriedIn: Carry = { slur: false, coda: false };
+  let changed = -Infinity;
+  for (let first = 0; first < measures.length; first += BLOCK_MEASURES) {
+    const end = Math.min(first + BLOCK_MEASURES, measures.length);
+    const ownLastMusic = clamp(lastMusic, first, end);
+    // A block also depends on the measure at each side of it.
+    if (earlier && changed < first - 1)
+      changed = firstDifference(measures, earlier.measures, Math.max(0, first - 1));
+    let block = earlier?.blocks[blocks.length];
+    if (
+      !block ||
+      changed <= end ||
+      block.lastMusic !== ownLastMusic ||
+      !sameCarry(block.carriedIn, carriedIn)
+    ) {
+      block = rebuilt(
+        { first, end, carriedIn, lastMusic: ownLastMusic },
+        measures,
+        page,
+        block?.systems ?? [],
+      );
+    }
+    blocks.push(block);
+    carriedIn = block.systems[block.systems.length - 1]!.carriedOut;
+  }
+  return blocks;
+}
+
+function sameHeights(block: Block, old: Block): boolean {
+  return (
+    block === old ||
+    (block.systems.length === old.systems.length &&
+      block.systems.every(({ height }, index) => height === old.systems[index]!.height))
+  );
+}
+
+function topsOf(systems: readonly System[]): number[] {
+  let bottom = 0;
+  return systems.map(({ height }) => (bottom += height) - height);
+}
+
 export function layoutScore(score: Score, options: LayoutOptions, previous?: Layout): Layout {
   const page = pageOf(score, options, previous?.page);
   const earlier = previous?.page === page ? previous : undefined;
   const last = score.measures.at(-1)!;
   const measures =
     options.extraMeasure && isFull(last) ? score.measures.concat(extraMeasureAfter(last)) : score.measures;
-  const lastMusic = measures.findLastIndex(({ items }) => items.length > 0);
-
-  const blocks: Block[] = [];
-  const systems: System[] = [];
-  const tops: number[] = [];
-  let height = 0;
-  let carriedIn: Carry = { slur: false, coda: false };
-  for (let first = 0; first < measures.length; first += BLOCK_MEASURES) {
-    const end = Math.min(first + BLOCK_MEASURES, measures.length);
-    const run = { first, end, carriedIn, lastMusic: clamp(lastMusic, first, end) };
-    const old = earlier?.blocks[blocks.length];
-    const block =
-      old && stillHolds(old, run, measures, earlier.measures)
-        ? old
-        : rebuilt(run, measures, page, old?.systems ?? []);
-    blocks.push(block);
-    for (const system of block.systems) {
-      systems.push(system);
-      tops.push(height);
-      height += system.height;
-    }
-    carriedIn = systems.at(-1)!.carriedOut;
-  }
-  return { systems, tops, height, page, measures, blocks };
+  const blocks = blocksOf(measures, page, earlier);
+  const systems = ([] as System[]).concat(...blocks.map((block) => block.systems));
+  const unmoved =
+    earlier?.blocks.length === blocks.length &&
+    blocks.every((block, index) => sameHeights(block, earlier.blocks[index]!));
+  const tops = unmoved ? earlier.tops : topsOf(systems);
+  return { systems, tops, height: tops.at(-1)! + systems.at(-1)!.height, page, measures, blocks };
 }
 
 /** The last index of `count` at which `holds`, or 0. */

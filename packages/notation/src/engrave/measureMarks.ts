@@ -22,13 +22,21 @@ export const REHEARSAL_HEIGHT = 2.6;
 export const ENDING_HEIGHT = 2;
 const JUMP_WORDS = { dc: 'D.C.', ds: 'D.S.', fine: 'Fine' } as const;
 
-function words(text: string, anchor: 'start' | 'end' = 'start'): Mark {
+/** `lift` raises the words to the middle of a symbol beside them. */
+function words(text: string, anchor: 'start' | 'end' = 'start', lift = 0): Mark {
   const width = textWidth(text, WORDS_SIZE);
   return {
     width,
     draw: (sheet, left, bottom) => {
       const x = anchor === 'end' ? left + width : left;
-      sheet.text({ text, x, y: bottom - TEXT_DESCENT * WORDS_SIZE, size: WORDS_SIZE, weight: 600, anchor });
+      sheet.text({
+        text,
+        x,
+        y: bottom - lift - TEXT_DESCENT * WORDS_SIZE,
+        size: WORDS_SIZE,
+        weight: 600,
+        anchor,
+      });
     },
   };
 }
@@ -68,12 +76,14 @@ function boxed(text: string): Mark {
 }
 
 const CODA = symbol('coda', 0.62);
+const CODA_LIFT = 0.5;
 
 function openingMarks(measure: Measure, previous: Measure | undefined, startsCoda: boolean): Mark[] {
   const marks: Mark[] = [];
   if (measure.rehearsalMark) marks.push(boxed(measure.rehearsalMark));
   if (measure.navigation === 'segno') marks.push(symbol('segno', 0.82));
-  if (measure.navigation === 'coda' && startsCoda) marks.push(joined(CODA, words('Coda')));
+  if (measure.navigation === 'coda' && startsCoda)
+    marks.push(joined(CODA, words('Coda', 'start', CODA_LIFT)));
   if (changesSetting('tempoBpm', measure, previous)) {
     marks.push(joined(symbol('noteQuarterUp', 0.62), words(`= ${measure.settings.tempoBpm}`)));
   }
@@ -84,7 +94,7 @@ function openingMarks(measure: Measure, previous: Measure | undefined, startsCod
 function closingMarks({ navigation, repeatEnd }: Measure, startsCoda: boolean): Mark[] {
   const marks: Mark[] = [];
   if (navigation === 'coda') {
-    if (!startsCoda) marks.push(joined(words('to', 'end'), CODA));
+    if (!startsCoda) marks.push(joined(words('to', 'end', CODA_LIFT), CODA));
   } else if (navigation && navigation !== 'segno') marks.push(words(JUMP_WORDS[navigation], 'end'));
   if (repeatEnd && repeatEnd > 2) marks.push(words(`×${repeatEnd}`, 'end'));
   return marks;

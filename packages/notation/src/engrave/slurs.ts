@@ -2,11 +2,10 @@
 // under it, and lifts its ends when bowing is not enough.
 import { notatedEvents, type Measure, type NotatedEvent, type Note } from '../model';
 import { bowAt, drawArc } from './arcs';
-import type { Column } from './columns';
+import type { Bar, Column } from './columns';
 import { HEAD_WIDTH, headY, stemLeft, stemSide } from './notes';
-import { ABOVE, BELOW, clamp, outerEdge, STAFF_EDGE, type Sheet, type Side } from './sheet';
+import { ABOVE, BELOW, clamp, outerEdge, type Sheet, type Side } from './sheet';
 import { measureAt, type System } from './system';
-import type { Edges } from './ties';
 
 /** Indices of a system's columns. An end that lies in another system is absent. */
 export interface Slur {
@@ -16,6 +15,7 @@ export interface Slur {
 
 const END_CLEARANCE = 0.4;
 const CLEARANCE = 0.35;
+const OPEN_END_SPAN = 6;
 const MAX_SLOPE = 0.5;
 
 const starts = ({ event }: NotatedEvent): boolean => (event as Note).slurStart === true;
@@ -85,21 +85,22 @@ export function drawSlur(
   sheet: Sheet,
   slur: Slur,
   columns: readonly Column[],
-  edges: Edges,
+  bars: readonly Bar[],
   system: System,
 ): void {
   const side = sideOf(slur, columns, system);
   const start = slur.from === undefined ? undefined : endAt(sheet, columns[slur.from]!, side, 1);
   const stop = slur.to === undefined ? undefined : endAt(sheet, columns[slur.to]!, side, -1);
-  const left = start?.x ?? edges.left;
-  const right = stop?.x ?? edges.right;
+  const left = start?.x ?? bars[0]!.opening.width + 0.3;
+  const right = stop?.x ?? bars.at(-1)!.right - 0.3;
   const length = right - left;
-  const openHeight = Math.max(STAFF_EDGE + 0.7, (start ?? stop)?.height ?? 0);
-  let leftHeight = start?.height ?? openHeight;
-  let rightHeight = stop?.height ?? openHeight;
+  // An open end stays up, clear of the staff and of the notes near it, to show that the slur goes on.
+  const span = Math.min(length, OPEN_END_SPAN);
+  const openHeight = (from: number): number =>
+    Math.max(sheet.reach(side, from, from + span) + 0.6, ((start ?? stop)?.height ?? 0) - 1);
+  let leftHeight = start?.height ?? openHeight(left);
+  let rightHeight = stop?.height ?? openHeight(right - span);
   const steepest = MAX_SLOPE * length + 0.5;
-  if (!start) leftHeight = Math.min(leftHeight, rightHeight + steepest / 2);
-  if (!stop) rightHeight = Math.min(rightHeight, leftHeight + steepest / 2);
   leftHeight = Math.max(leftHeight, rightHeight - steepest);
   rightHeight = Math.max(rightHeight, leftHeight - steepest);
 
@@ -108,7 +109,7 @@ export function drawSlur(
     if (obstacle.right <= left || obstacle.left >= right || obstacle.role === 'barline') continue;
     if (obstacle.role === 'slur' || obstacle.role === 'gap') continue;
     for (const x of [obstacle.left, obstacle.right]) {
-      const share = clamp((x - left) / length, 0.02, 0.98);
+      const share = clamp((x - left) / length, 0, 1);
       const nearEnd = Math.min(share, 1 - share) * length < 0.7;
       points.push({ share, height: outerEdge(obstacle, side) + (nearEnd ? 0.15 : CLEARANCE) });
     }
@@ -118,7 +119,10 @@ export function drawSlur(
 
   let bow = Math.min(0.45 + 0.13 * length, 2);
   const fullest = Math.min(0.5 + 0.24 * length, 3.4);
-  for (const { share, height } of points) bow = clamp(aboveChord(share, height) / bowAt(share), bow, fullest);
+  for (const { share, height } of points) {
+    // Bowing does little for what lies next to an end.
+    if (share > 0.08 && share < 0.92) bow = clamp(aboveChord(share, height) / bowAt(share), bow, fullest);
+  }
   for (const { share, height } of points) {
     const lacking = aboveChord(share, height) - bow * bowAt(share);
     if (lacking <= 0) continue;

@@ -1,17 +1,13 @@
-// A tie curves away from the stem of its first note. At a system's end it is drawn in two halves.
+// A tie curves away from the stem of its first note. It is drawn in two halves where a system ends, or where
+// other signs than a plain barline stand between its notes.
 import { tiesOnward } from '../model';
 import { drawArc } from './arcs';
-import type { Column } from './columns';
-import { headSide, headY, stemSide } from './notes';
-import { clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
+import type { Bar, Column } from './columns';
+import { headSide, headY, LEDGER_OVERHANG } from './notes';
+import { BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
 
-/** Where a tie or slur that crosses a system's edge begins and ends. */
-export interface Edges {
-  readonly left: number;
-  readonly right: number;
-}
-
-const FROM_CENTRE = 0.25;
+const FROM_CENTRE = 0.3;
+const FROM_SIGN = 0.2;
 
 function drawTie(sheet: Sheet, side: Side, y: number, left: number, right: number): void {
   const height = side * y + 0.68;
@@ -23,20 +19,40 @@ function drawTie(sheet: Sheet, side: Side, y: number, left: number, right: numbe
   drawArc(sheet, 'tie', { side, left, right, leftHeight: height, rightHeight: height, bow });
 }
 
-export function drawTies(sheet: Sheet, columns: readonly Column[], edges: Edges, tiedIn: boolean): void {
-  const first = columns[0];
-  if (tiedIn && first?.placed.note) {
-    const { note } = first.placed;
-    drawTie(sheet, headSide(note), headY(note), edges.left, first.centre - FROM_CENTRE);
-  }
-  columns.forEach(({ placed: { event, note }, centre }, index) => {
-    if (!note || !tiesOnward(event)) return;
-    const side = headSide(note);
-    const next = columns[index + 1];
-    let right = next ? next.centre - FROM_CENTRE : edges.right;
-    if (next?.placed.note && next.placed.value.base !== 'whole' && stemSide(next.placed.note) === side) {
-      right = Math.min(right, next.placed.note.stem === 'down' ? next.x - 0.2 : right);
+/** On the staff's side of a far note, a tie keeps clear of the ledger lines. */
+function fromCentre({ placed: { note }, x, centre }: Column, side: Side): number {
+  return note && side * headY(note) < -STAFF_EDGE - 1 ? centre - x + LEDGER_OVERHANG + 0.05 : FROM_CENTRE;
+}
+
+/** A tie stops short of an accidental or a stem in its way. */
+function arrivalAt(column: Column, side: Side): number {
+  const { note, value } = column.placed;
+  if (note?.accidental !== undefined) return column.left - FROM_SIGN;
+  const meetsStem = side === BELOW && note?.stem === 'down' && value.base !== 'whole';
+  return Math.min(column.centre - fromCentre(column, side), meetsStem ? column.x - FROM_SIGN : Infinity);
+}
+
+export function drawTies(sheet: Sheet, bars: readonly Bar[]): void {
+  bars.forEach((bar, offset) => {
+    const first = bar.columns[0];
+    if (bar.tieResumes && first?.placed.note) {
+      const side = headSide(first.placed.note);
+      drawTie(
+        sheet,
+        side,
+        headY(first.placed.note),
+        bar.left + bar.opening.width + FROM_SIGN,
+        arrivalAt(first, side),
+      );
     }
-    drawTie(sheet, side, headY(note), centre + FROM_CENTRE, right);
+    const nextBar = bars[offset + 1];
+    bar.columns.forEach((column, index) => {
+      const { event, note } = column.placed;
+      if (!note || !tiesOnward(event)) return;
+      const side = headSide(note);
+      const next = bar.columns[index + 1] ?? (nextBar?.tieResumes ? undefined : nextBar?.columns[0]);
+      const right = next ? arrivalAt(next, side) : bar.right - bar.closing.width - FROM_SIGN;
+      drawTie(sheet, side, headY(note), column.centre + fromCentre(column, side), right);
+    });
   });
 }

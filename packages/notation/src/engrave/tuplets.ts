@@ -17,7 +17,8 @@ export function drawTupletBracket(sheet: Sheet, members: readonly Column[]): voi
   const left = first.x - 0.1;
   const right = 2 * last.centre - last.x + 0.1;
   const rise = sheet.reach(side, last.x, right) - sheet.reach(side, left, 2 * first.centre - left);
-  const slope = clamp(rise / (right - left), -MAX_SLOPE, MAX_SLOPE);
+  const slope =
+    first.placed.note && last.placed.note ? clamp(rise / (right - left), -MAX_SLOPE, MAX_SLOPE) : 0;
 
   let start = STAFF_EDGE - Math.min(0, slope * (right - left));
   for (const obstacle of sheet.obstacles) {

@@ -1,8 +1,8 @@
 // A score, or one system of it, as an SVG picture.
 import {
   drawSystem,
-  drawSystemTight,
   layoutScore,
+  printSystem,
   textWidth,
   type Ink,
   type System,
@@ -75,12 +75,10 @@ export function writeSvg(score: Score, { width = 800 }: { width?: number } = {})
     });
   }
   for (const system of layoutScore(score, { width, staffSpace: STAFF_SPACE, extraMeasure: false }).systems) {
-    const { drawing, top, bottom } = drawSystemTight(system);
-    const { y: boxTop, height } = drawing.measures[0]!;
-    const middle = boxTop + height / 2;
-    const shift = Math.round(y + SYSTEM_GAP - Math.min(top, middle - LEAST_REACH));
-    content += `<g transform="translate(0 ${shift})">\n${systemElements(drawing)}</g>\n`;
-    y = shift + Math.max(bottom, middle + LEAST_REACH);
+    const printed = printSystem(system);
+    const shift = Math.round(y + SYSTEM_GAP - Math.min(printed.top, printed.middleLine - LEAST_REACH));
+    content += `<g transform="translate(0 ${shift})">\n${systemElements(printed)}</g>\n`;
+    y = shift + Math.max(printed.bottom, printed.middleLine + LEAST_REACH);
   }
   return svgDocument(width, Math.ceil(y + SYSTEM_GAP), content);
 }

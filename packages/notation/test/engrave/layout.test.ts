@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { drawSystem, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
+import { anyInstrumentId, anyScore } from '../support/arbitraries';
+import { scoreOf } from '../support/shorthand';
+import { PHONE, systemsOf } from './support';
+
+const EIGHTHS = 'C5:8 D5:8 E5:8 F5:8 G4:8 A4:8 B4:8 C5:8';
+const repeated = (bar, count) => scoreOf(Array(count).fill(bar).join('|'));
+const withBar = (score, index, bar) => ({
+  ...score,
+  measures: score.measures.with(index, scoreOf(bar).measures[0]),
+});
+const picture = ({ systems, tops, height }) => ({
+  tops,
+  height,
+  systems: systems.map((system) => [system.key, system.count, system.height, drawSystem(system)]),
+});
+
+/** The first measures of the systems that an edit makes anew. */
+function redrawn(before, after) {
+  const earlier = layoutScore(before, PHONE);
+  const kept = new Set(earlier.systems);
+  return layoutScore(after, PHONE, earlier)
+    .systems.filter((system) => !kept.has(system))
+    .map(({ first }) => first);
+}
+
+describe('laying out again', () => {
+  test('gives the same picture as starting afresh, after any edits', () => {
+    const anyEdit = fc.record({
+      at: fc.nat(),
+      removed: fc.nat(2),
+      added: fc.array(fc.nat(), { maxLength: 2 }),
+      instrumentId: fc.option(anyInstrumentId, { freq: 2 }),
+    });
+    const anyStart = fc.array(anyScore, { minLength: 1, maxLength: 8, size: 'max' });
+    fc.assert(
+      fc.property(anyStart, fc.array(anyEdit, { minLength: 1, maxLength: 4 }), (scores, edits) => {
+        const stock = scores.flatMap(({ measures }) => measures);
+        let score = { ...scores[0], measures: stock };
+        let layout = layoutScore(score, PHONE);
+        for (const { at, removed, added, instrumentId } of edits) {
+          layout.systems.forEach(drawSystem);
+          const inserted = added.map((index) => stock[index % stock.length]);
+          const measures = score.measures.toSpliced(at % (score.measures.length + 1), removed, ...inserted);
+          if (measures.length > 0) score = { ...score, measures };
+          if (instrumentId && at % 4 === 0) score = { ...score, instrumentId };
+          layout = layoutScore(score, PHONE, layout);
+          expect(picture(layout)).toEqual(picture(layoutScore(score, PHONE)));
+        }
+      }),
+    );
+  });
+
+  const long = repeated(EIGHTHS, 2000);
+
+  test.each([0, 1, 983, 984, 1999])(
+    'redraws one system of 2,000 measures when measure %i is edited',
+    (index) => {
+      expect(redrawn(long, withBar(long, index, EIGHTHS.replace('D5', 'D6')))).toEqual([index - (index % 2)]);
+    },
+  );
+
+  test('moves only nearby line breaks when a measure is pushed to the next line', () => {
+    const firsts = redrawn(long, withBar(long, 1000, 'C#5:32 C5:32 '.repeat(16)));
+    expect(firsts[0]).toBe(1000);
+    expect(firsts.at(-1)).toBeLessThan(1024);
+  });
+
+  test('redraws the next system too when a tie now enters it', () => {
+    expect(redrawn(long, withBar(long, 101, `${EIGHTHS}~`))).toEqual([100, 102]);
+  });
+
+  test('redraws nothing for a new title', () => {
+    expect(redrawn(long, { ...long, title: '別名' })).toEqual([]);
+  });
+
+  test('keeps breaks and heights while quarter notes are entered', () => {
+    const frame = (score) => systemsOf(score).map(({ first, height }) => [first, height]);
+    const empty = repeated('', 16);
+    for (const bar of ['C4:4', 'C4:4 A5:4', 'C4:4 A5:4 C6:4 A3:4']) {
+      expect(frame(withBar(empty, 5, bar))).toEqual(frame(empty));
+    }
+  });
+});
+
+test('systems hold every measure once, and are found by measure and by height', () => {
+  fc.assert(
+    fc.property(anyScore, (score) => {
+      const layout = layoutScore(score, { ...PHONE, extraMeasure: false });
+      expect(layout.systems.flatMap(({ measures }) => measures)).toEqual(score.measures);
+      layout.systems.forEach(({ first, count, height }, index) => {
+        const top = layout.tops[index];
+        expect(top + height).toBe(layout.tops[index + 1] ?? layout.height);
+        expect([systemOfMeasure(layout, first), systemOfMeasure(layout, first + count - 1)]).toEqual([
+          index,
+          index,
+        ]);
+        expect([systemAtY(layout, top), systemAtY(layout, top + height - 1)]).toEqual([index, index]);
+      });
+    }),
+  );
+});
+
+test('a faint extra measure follows the last one only when that is full', () => {
+  const extras = (music, options) =>
+    drawSystem(systemsOf(scoreOf(music), options)[0]).measures.map(({ extra }) => extra);
+  expect(extras('C4:1')).toEqual([false, true]);
+  expect(extras('C4:2')).toEqual([false]);
+  expect(extras('C4:1', { extraMeasure: false })).toEqual([false]);
+});

@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { caretBox, drawEvent, drawPreview, drawSystem, hitTest } from '../../src/engrave';
+import { engravingOf } from '../../src/engrave/engraving';
+import { shapePath } from '../../src/engrave/paths';
+import { anyScore } from '../support/arbitraries';
+import { pitch, scoreOf, value } from '../support/shorthand';
+import { systemsOf } from './support';
+
+const firstSystem = (music, fields) => systemsOf(scoreOf(music, fields))[0];
+const caret = (item, more) => ({ measure: 0, item, selected: false, ...more });
+
+describe('a touch', () => {
+  test('on any event selects it, and its highlight is the ink already there', () => {
+    fc.assert(
+      fc.property(anyScore, (score) => {
+        for (const system of systemsOf(score)) {
+          const { bars, placement } = engravingOf(system);
+          const { ink, faint } = drawSystem(system).paths;
+          expect(system.height).toBeGreaterThanOrEqual(44);
+          bars.forEach(({ columns }, offset) => {
+            for (const { placed, centre } of columns) {
+              const position = { measure: system.first + offset, item: placed.item, member: placed.member };
+              const x = placement.x + centre * placement.space;
+              expect(hitTest(system, x)).toEqual({ ...position, selected: true });
+              expect((ink + faint).includes(drawEvent(system, position).path)).toBe(true);
+              expect(caretBox(system, position).x).toBeLessThan(x);
+            }
+          });
+        }
+      }),
+    );
+  });
+
+  test('on free space puts the caret after the last event', () => {
+    const system = firstSystem('C5:8 D5:8 |');
+    const [begun, empty] = drawSystem(system).measures;
+    expect(hitTest(system, begun.x + begun.width - 10)).toEqual(caret(2));
+    expect(hitTest(system, empty.x + 5)).toEqual(caret(0, { measure: 1 }));
+    expect(hitTest(system, 9999)).toEqual(caret(0, { measure: 1 }));
+  });
+});
+
+describe('the preview', () => {
+  const preview = (system, cursor, name, length = '4') =>
+    drawPreview(system, cursor, { written: name && pitch(name), value: value(length) });
+
+  function shows(system, { path }, name) {
+    const placed = shapePath({ kind: 'glyph', name, x: 0, y: 0, scale: 1 }, engravingOf(system).placement);
+    return path.includes(placed.slice(placed.indexOf('m')));
+  }
+
+  test('shows a natural after an earlier sharp, and none before it', () => {
+    const system = firstSystem('C5:4 F#4:4');
+    expect(shows(system, preview(system, caret(2), 'F4'), 'accidentalNatural')).toBe(true);
+    expect(shows(system, preview(system, caret(2), 'F#4'), 'accidentalSharp')).toBe(false);
+    expect(shows(system, preview(system, caret(1), 'F4'), 'accidentalNatural')).toBe(false);
+    expect(shows(system, preview(system, caret(1, { selected: true }), 'F#4'), 'accidentalSharp')).toBe(true);
+  });
+
+  test('shows the flag, the dot or the rest', () => {
+    const system = firstSystem('');
+    expect(shows(system, preview(system, caret(0), 'E4', '16.'), 'flag16thUp')).toBe(true);
+    expect(shows(system, preview(system, caret(0), 'E4', '16.'), 'augmentationDot')).toBe(true);
+    expect(shows(system, preview(system, caret(0), undefined, '8'), 'rest8th')).toBe(true);
+  });
+
+  test('stands where the note will be', () => {
+    const entered = drawEvent(firstSystem('C5:4 E4:4 | | |'), caret(1));
+    expect(preview(firstSystem('C5:4 | | |'), caret(1), 'E4').path).toBe(entered.path);
+  });
+
+  test('veils what it covers between two notes or in a slot, and nothing in free space', () => {
+    const system = firstSystem('C5:8 D5:8 (3:4 C5 _ _)');
+    const veiled = [caret(1), caret(2, { member: 1 }), caret(3)].map(
+      (at) => preview(system, at, 'G4').veil !== '',
+    );
+    expect(veiled).toEqual([true, true, false]);
+  });
+
+  test('has a box that reaches beyond the system for a far note', () => {
+    const system = firstSystem('');
+    const low = preview(system, caret(0), 'A0').box;
+    expect(preview(system, caret(0), 'C8').box.y).toBeLessThan(0);
+    expect(low.y + low.height).toBeGreaterThan(system.height);
+  });
+});

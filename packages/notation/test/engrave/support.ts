@@ -1,0 +1,78 @@
+import { layoutScore } from '../../src/engrave';
+import { engravingOf } from '../../src/engrave/engraving';
+import { scoreOf } from '../support/shorthand';
+
+export const PHONE = { width: 360, staffSpace: 7.5, extraMeasure: true };
+
+export const systemsOf = (score, options) => layoutScore(score, { ...PHONE, ...options }).systems;
+
+/** The first system of some shorthand on a wide page, in staff spaces, with y pointing down from the middle line. */
+export function engraved(music, fields) {
+  const score = typeof music === 'string' ? scoreOf(music, fields) : music;
+  return engravingOf(systemsOf(score, { width: 1200, extraMeasure: false })[0]);
+}
+
+export const boxes = ({ sheet }, role) => sheet.obstacles.filter((obstacle) => obstacle.role === role);
+export const glyphs = ({ sheet }, pattern) => sheet.shapes.filter(({ name }) => name && pattern.test(name));
+export const words = ({ sheet }) => sheet.texts.map(({ text }) => text);
+
+/** Things whose boxes meet by design. */
+const JOINED = new Set([
+  'head stem',
+  'head ledger',
+  'flag head',
+  'ledger stem',
+  'flag stem',
+  'flag ledger',
+  'beam stem',
+  'beam beam',
+  'barline barline',
+  'sign sign',
+  'gap gap',
+  'tuplet tuplet',
+  'arc barline',
+  'arc gap',
+]);
+const TOLERANCE = 0.06;
+
+const overlap = (a, b) =>
+  a.right - b.left > TOLERANCE &&
+  b.right - a.left > TOLERANCE &&
+  a.bottom - b.top > TOLERANCE &&
+  b.bottom - a.top > TOLERANCE;
+
+/** Points along one edge of a tie or slur, which a box round it would describe badly. */
+function arcPoints({ points }) {
+  return Array.from({ length: 61 }, (_, step) => {
+    const t = step / 60;
+    const weights = [(1 - t) ** 3, 3 * t * (1 - t) ** 2, 3 * t * t * (1 - t), t ** 3];
+    const [x, y] = [0, 1].map((axis) =>
+      weights.reduce((sum, weight, at) => sum + weight * points[2 * at + axis], 0),
+    );
+    return { role: 'arc', left: x, right: x, top: y, bottom: y };
+  });
+}
+
+export const arcs = ({ sheet }) => sheet.shapes.filter(({ kind }) => kind === 'curve').map(arcPoints);
+
+export function collisions(engraving) {
+  const solid = engraving.sheet.obstacles.filter(({ role }) => role !== 'tie' && role !== 'slur');
+  return [...solid, ...arcs(engraving).flat()].flatMap((a, index) =>
+    solid
+      .slice(0, index)
+      .filter((b) => overlap(a, b))
+      .map((b) => ({ pair: [a.role, b.role].sort().join(' '), a, b }))
+      .filter(({ pair }) => !JOINED.has(pair)),
+  );
+}
+
+/** Whatever lies outside the system's own picture. */
+export function clipped(system) {
+  const { sheet, placement } = engravingOf(system);
+  const { x, y, space } = placement;
+  return sheet.obstacles.filter(
+    ({ left, top, right, bottom }) =>
+      !(x + left * space >= 0 && x + right * space <= system.page.width) ||
+      !(y + top * space >= 0 && y + bottom * space <= system.height),
+  );
+}
