@@ -1,5 +1,5 @@
 // Dynamics and accents as MIDI velocities.
-import type { EventMarks, Note } from '../model';
+import type { Note, ScoreEvent } from '../model';
 
 const LEVELS = new Map(
   Object.entries({ ppp: 20, pp: 33, p: 49, mp: 64, mf: 80, f: 96, ff: 112, fff: 126, fp: 49 }),
@@ -12,8 +12,8 @@ export const MAX_VELOCITY = 127;
 export const OPENING_LEVEL = LEVELS.get('mf')!;
 
 /** The level that holds from an event on. Text that is not a known dynamic changes nothing. */
-export function levelFrom({ dynamic = '' }: EventMarks, before: number): number {
-  return LEVELS.get(dynamic) ?? before;
+export function levelSetBy(event: ScoreEvent): number | undefined {
+  return event.kind !== 'slot' && event.dynamic ? LEVELS.get(event.dynamic) : undefined;
 }
 
 export function velocityOf({ dynamic = '', articulations }: Note, level: number): number {

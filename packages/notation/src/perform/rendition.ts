@@ -3,11 +3,11 @@ import {
   comparePositions,
   measureTicks,
   placedEvents,
-  type Item,
+  type ScoreEvent,
   type Measure,
   type Position,
 } from '../model';
-import { levelFrom, OPENING_LEVEL } from './loudness';
+import { levelSetBy } from './loudness';
 import { playingOrder } from './playingOrder';
 import { barsOf, BEGINNING, momentIn, tonesOf, type Bar, type Tone } from './timeline';
 
@@ -21,20 +21,17 @@ export interface Rendition {
 
 const TOP: Position = { measure: 0, item: 0 };
 
-const eventsIn = (item: Item) => (item.kind === 'tuplet' ? item.members : [item]);
-
-function hasNotes({ items }: Measure): boolean {
-  return items.some((item) => eventsIn(item).some(({ kind }) => kind === 'note'));
+function hasEvent({ items }: Measure, test: (event: ScoreEvent) => boolean): boolean {
+  return items.some((item) => (item.kind === 'tuplet' ? item.members.some(test) : test(item)));
 }
 
-function levelAfter(measures: readonly Measure[], played: readonly number[]): number {
-  let level = OPENING_LEVEL;
-  for (const index of played) {
-    for (const item of measures[index]!.items) {
-      for (const event of eventsIn(item)) if (event.kind !== 'slot') level = levelFrom(event, level);
-    }
-  }
-  return level;
+const isNote = ({ kind }: ScoreEvent): boolean => kind === 'note';
+const setsLevel = (event: ScoreEvent): boolean => levelSetBy(event) !== undefined;
+
+function levelAfter(measures: readonly Measure[], played: readonly number[]): number | undefined {
+  const marked = played.findLast((index) => hasEvent(measures[index]!, setsLevel));
+  if (marked === undefined) return undefined;
+  return levelSetBy(placedEvents(measures[marked]!).findLast(({ event }) => setsLevel(event))!.event);
 }
 
 function* cuesOf(bars: Iterable<Bar>): Generator<{ seconds: number; position: Position }> {
@@ -65,12 +62,12 @@ function startingAt(
   const reached = order.indexOf(from.measure);
   // A measure that the marks never reach can still be checked by ear, straight through.
   const onward = reached < 0 ? [...measures.keys()].slice(from.measure) : order.slice(reached);
-  const played = onward.slice(0, onward.findLastIndex((index) => hasNotes(measures[index]!)) + 1);
+  const played = onward.slice(0, onward.findLastIndex((index) => hasEvent(measures[index]!, isNote)) + 1);
   const ahead = placedEvents(measure).filter(
     ({ item, member }) => comparePositions({ measure: from.measure, item, member }, from) >= 0,
   );
   const isCaretAtEnd = ahead.length === 0 && measure.items.length > 0;
-  if (played.length <= 1 && !ahead.some(({ event }) => event.kind === 'note')) return undefined;
+  if (played.length <= 1 && !ahead.some(({ event }) => isNote(event))) return undefined;
 
   const skipped = momentIn(
     { measure, start: BEGINNING },

@@ -1,6 +1,6 @@
 // A line of music laid out in time, in ticks for MIDI and in seconds for sound. It is produced as it is read.
 import { measureTicks, placedEvents, QUARTER_TICKS, tieSoundsInto, tiesOnward, type Measure } from '../model';
-import { levelFrom, OPENING_LEVEL, velocityOf } from './loudness';
+import { levelSetBy, OPENING_LEVEL, velocityOf } from './loudness';
 
 /** Exact: inside a tuplet, `tick` can be a fraction. */
 export interface Moment {
@@ -52,7 +52,7 @@ export function* tonesOf(bars: Iterable<Bar>, level = OPENING_LEVEL): Generator<
   for (const bar of bars) {
     let tied = previous?.index === bar.index - 1 && tieSoundsInto(previous.measure, bar.measure);
     for (const { event, onset, ticks } of placedEvents(bar.measure)) {
-      if (event.kind !== 'slot') level = levelFrom(event, level);
+      level = levelSetBy(event) ?? level;
       if (event.kind === 'note') {
         const { midi } = event.pitch;
         const end = momentIn(bar, onset + ticks);
