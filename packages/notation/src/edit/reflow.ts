@@ -69,7 +69,11 @@ class Waiting {
 
   /** Takes what fits in `room` and is not ahead of its home. A tuplet comes whole or not at all. */
   take(room: number, measure: number): Stretch | undefined {
-    if (this.isEmpty && startsWithPushed(this.measures[this.nextToRead])) this.read();
+    // The edit may have emptied measures that pushed notes can now come back through.
+    const { from, through = from } = this.request;
+    while (this.isEmpty && (this.nextToRead <= through || startsWithPushed(this.measures[this.nextToRead]))) {
+      this.read();
+    }
     const next = this.stretches[this.taken];
     if (!next) return undefined;
     const ticks = Math.min(room, ticksAllowedIn(next, measure));

@@ -1,5 +1,14 @@
 // The two repairs for a short measure that has music after it.
-import { filledTicks, isFull, isShort, meterTicks, type Measure } from '../model';
+import {
+  filledTicks,
+  isFull,
+  isShort,
+  lastEventOf,
+  measureTicks,
+  meterTicks,
+  tiesOnward,
+  type Measure,
+} from '../model';
 import { lastMeasureWithMusic } from './cursor';
 import { flowedResult, resultOf } from './flow';
 import { atHome, pour } from './reflow';
@@ -23,7 +32,7 @@ export function isInMarkedShortMeasure({ score: { measures }, cursor }: EditStat
 }
 
 export function canCloseGap({ score, cursor }: EditState): boolean {
-  return holdsEvents(score.measures[cursor.measure + 1]);
+  return holdsEvents(score.measures[cursor.measure + 1]) && isShort(score.measures[cursor.measure]!);
 }
 
 /** Pulls the following music forward to new homes, as far as the next short or empty measure. */
@@ -31,7 +40,14 @@ export function closeGap(state: EditState): EditResult {
   if (!canCloseGap(state)) return state;
   const { score, cursor } = state;
   const measures = score.measures.slice();
-  const through = endOfRun(measures, cursor.measure + 1);
+  const gapIn = (index: number): number => measureTicks(measures[index]!) - filledTicks(measures[index]!);
+  let through = endOfRun(measures, cursor.measure + 1);
+  // Emptying a short measure would part its last note from the one that it is tied to.
+  for (let gap = gapIn(cursor.measure); tiesOnward(lastEventOf(measures[through]!.items.at(-1)));) {
+    if (filledTicks(measures[through]!) > gap) break;
+    gap += gapIn(through);
+    through = endOfRun(measures, through + 1);
+  }
   return flowedResult(
     score,
     measures,
