@@ -1,0 +1,78 @@
+import { IDBFactory, IDBKeyRange } from 'fake-indexeddb';
+import { MemoryScoreStore } from './support/MemoryScoreStore';
+import { Phone } from './support/phone';
+
+function inBrowser() {
+  jest.resetModules();
+  Object.assign(globalThis, { indexedDB: new IDBFactory(), IDBKeyRange });
+  return jest.requireActual('../../src/platform/storage/index.web').scoreStore;
+}
+const onPhone = (os) => () => new Phone(os).boot().load('platform/storage').scoreStore;
+
+describe.each([
+  ['expo-file-system on iOS', onPhone('ios')],
+  ['expo-file-system on Android', onPhone('android')],
+  ['IndexedDB', inBrowser],
+  ['memory', () => new MemoryScoreStore()],
+])('the ScoreStore on %s', (_, createStore) => {
+  let store;
+  const names = async () => (await store.list()).map(({ name }) => name).sort();
+  beforeEach(() => {
+    store = createStore();
+  });
+
+  test('starts empty, and has no file to read', async () => {
+    expect(await store.list()).toEqual([]);
+    expect(await store.readBytes('a.musil')).toBeNull();
+    await expect(store.read('a.musil')).rejects.toBeDefined();
+  });
+
+  test('gives back text exactly, and lists its size in UTF-8', async () => {
+    const text = '\uFEFF<a>がく譜🎼\r\n</a>';
+    await store.write('がく譜 (2).musil', text);
+    expect(await store.read('がく譜 (2).musil')).toBe(text);
+    expect(await store.list()).toEqual([
+      { name: 'がく譜 (2).musil', size: Buffer.byteLength(text), modifiedAt: expect.any(Number) },
+    ]);
+  });
+
+  test('gives back bytes exactly, and reads them in their own encoding', async () => {
+    const bytes = Buffer.from('\uFEFF<a>譜</a>', 'utf16le');
+    await store.write('a.musil', Uint8Array.from(bytes));
+    expect(Buffer.from(await store.readBytes('a.musil'))).toEqual(bytes);
+    expect(await store.read('a.musil')).toBe('<a>譜</a>');
+  });
+
+  test('replaces a long file by a short one, leaving nothing of it', async () => {
+    await store.write('a.musil', 'a long text');
+    await store.write('a.musil', 'short');
+    expect(await store.read('a.musil')).toBe('short');
+    expect(await names()).toEqual(['a.musil']);
+  });
+
+  test('removes only the named file, and a missing one without complaint', async () => {
+    await store.write('a.musil', 'a');
+    await store.write('b.musil', 'b');
+    await store.remove('a.musil');
+    await store.remove('a.musil');
+    expect(await names()).toEqual(['b.musil']);
+    expect(await store.readBytes('a.musil')).toBeNull();
+  });
+
+  test('renames a file', async () => {
+    await store.write('a.musil', 'a');
+    await store.rename('a.musil', 'b.musil');
+    expect(await names()).toEqual(['b.musil']);
+    expect(await store.read('b.musil')).toBe('a');
+    expect(await store.readBytes('a.musil')).toBeNull();
+  });
+
+  test('renames neither onto another file nor from a missing one', async () => {
+    await store.write('a.musil', 'a');
+    await store.write('b.musil', 'b');
+    await expect(store.rename('a.musil', 'b.musil')).rejects.toBeDefined();
+    await expect(store.rename('c.musil', 'd.musil')).rejects.toBeDefined();
+    expect(await names()).toEqual(['a.musil', 'b.musil']);
+    expect([await store.read('a.musil'), await store.read('b.musil')]).toEqual(['a', 'b']);
+  });
+});
