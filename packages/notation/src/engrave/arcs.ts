@@ -14,7 +14,7 @@ export interface Arc {
 /** Control points nearer the ends than a third give the full shoulders of an engraved slur. */
 const SHOULDER = 0.24;
 const END_THICKNESS = 0.07;
-const CONTROL_THICKNESS = 0.25;
+const CONTROL_THICKNESS = 0.3;
 
 const shareAt = (t: number): number => 3 * t * (1 - t) * (SHOULDER * (1 - t) + (1 - SHOULDER) * t) + t ** 3;
 

@@ -22,7 +22,8 @@ function riseOf(heads: readonly number[], run: number): number {
   const first = heads[0]!;
   const last = heads.at(-1)!;
   const inner = heads.slice(1, -1);
-  if (inner.some((head) => head > Math.max(first, last))) return 0;
+  const alternates = inner.length > 0 && heads.every((head, index) => head === heads[index % 2]);
+  if (alternates || inner.some((head) => head > Math.max(first, last))) return 0;
   const most = Math.max(0.25, Math.floor(Math.min(1.25, run * MAX_SLOPE) * 4) / 4);
   return Math.sign(last - first) * Math.min(Math.abs(last - first) / 2, most);
 }

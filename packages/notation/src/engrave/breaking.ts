@@ -16,6 +16,7 @@ export interface Run {
 
 /** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
 const USUAL_REACH = 6;
+
 const MARK_CLEARANCE = 0.6;
 /** Marks leave room for notes that are still to be entered under them. */
 const STEM_ROOM = 4.7;
@@ -27,7 +28,10 @@ function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page)
   const widths: number[] = [];
   for (let index = first; index < end; index++) {
     const measure = measures[index]!;
-    const inner = Math.max(estimateOf(measure).width, marksWidth(measure, measures[index - 1]));
+    const inner = Math.max(
+      estimateOf(measure).width(transposition),
+      marksWidth(measure, measures[index - 1]),
+    );
     widths.push(inner + measureClosing(measure, measures[index + 1], transposition).width);
   }
   const widthOf = (index: number): number => widths[index - first]!;
@@ -48,7 +52,10 @@ function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page)
   if (end < measures.length && last > 0) {
     const total = (from: number, to: number): number =>
       widths.slice(from - first, to - first).reduce((sum, width) => sum + width, 0);
-    while (total(breaks[last]! - 1, end) < total(breaks[last - 1]!, breaks[last]! - 1)) breaks[last]!--;
+    const start = breaks[last - 1]!;
+    const full = total(start, breaks[last]!);
+    const evensOut = (at: number): boolean => total(start, at) > total(at + 1, end) && total(at, end) <= full;
+    while (evensOut(breaks[last]! - 1)) breaks[last]!--;
   }
   return breaks;
 }

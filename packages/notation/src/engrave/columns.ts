@@ -8,7 +8,7 @@ import {
   type Measure,
   type NotatedEvent,
 } from '../model';
-import { dynamicWidth } from './eventMarks';
+import { dynamicOf, dynamicWidth } from './eventMarks';
 import { marksWidth } from './measureMarks';
 import { bodyWidth, widthAfter, widthBefore } from './notes';
 import {
@@ -27,6 +27,7 @@ import {
   NOTE_CLEARANCE,
   springOf,
   stretchToFill,
+  TIE_ROD,
   type Gap,
 } from './spacing';
 import { endsWithTie, measureAt, type System } from './system';
@@ -63,18 +64,25 @@ export interface Line {
 }
 
 const BARLINE_CLEARANCE = 0.7;
-const TIE_ROD = 2.7;
+/** An up-stem and a following down-stem would otherwise read as one line. */
+const FACING_STEMS_ROD = 2.1;
 const LAST_SYSTEM_STRETCH = 1.7;
 
 const after = ({ note, value }: NotatedEvent): number => widthAfter(note, value, !!note?.beams.length);
-const halfDynamic = ({ event }: NotatedEvent): number =>
-  event.kind !== 'slot' && event.dynamic ? dynamicWidth(event.dynamic) / 2 : 0;
+
+function halfDynamic({ event }: NotatedEvent): number {
+  const dynamic = dynamicOf(event);
+  return dynamic ? dynamicWidth(dynamic) / 2 : 0;
+}
 
 function gapAfter(placed: NotatedEvent, next: NotatedEvent | undefined): Gap {
   if (placed.event.kind === 'measureRest') return MEASURE_REST_GAP;
   let rod = after(placed) + (next ? NOTE_CLEARANCE + widthBefore(next.note) : BARLINE_CLEARANCE);
+  if (placed.note?.stem === 'up' && next?.note?.stem === 'down') rod = Math.max(rod, FACING_STEMS_ROD);
   if (tiesOnward(placed.event)) rod = Math.max(rod, TIE_ROD);
-  if (placed.event.kind === 'slot' || next?.event.kind === 'slot') rod += 0.3;
+  // The next slot to be filled leaves room for the pending note's accidental.
+  if (placed.event.kind === 'slot') rod += 0.5;
+  else if (next?.event.kind === 'slot') rod += 1.3;
   if (next && halfDynamic(placed) && halfDynamic(next)) {
     rod = Math.max(rod, halfDynamic(placed) + halfDynamic(next) + 1);
   }
@@ -108,8 +116,9 @@ export function spaceSystem(system: System, width: number): Line {
       offset === 0
         ? systemOpening(measure, previous, transposition)
         : measureOpening(measure, previous!, transposition);
-    const tieResumes =
-      endsWithTie(previous) && (opening.width > 0 || changesSetting('clef', measure, previous));
+    const signsBetween =
+      opening.width > 0 || !!previous?.repeatEnd || changesSetting('clef', measure, previous);
+    const tieResumes = signsBetween && endsWithTie(previous);
     // Half a tie or slur needs room to be seen.
     const arrives = tieResumes || (offset === 0 && system.carriedIn.slur);
     return {

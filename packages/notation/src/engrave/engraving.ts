@@ -2,12 +2,12 @@
 import { isShort } from '../model';
 import { drawBeams } from './beams';
 import { spaceSystem, type Bar, type Column, type Line } from './columns';
-import { drawArticulations, drawOuterMarks } from './eventMarks';
+import { drawArticulations, drawDynamics, drawFermatas } from './eventMarks';
 import { drawMeasureMarks } from './measureMarks';
 import { drawGap, drawNote, drawRest } from './notes';
 import type { Placement } from './paths';
 import { ABOVE, BELOW, clamp, Sheet } from './sheet';
-import { drawSlur, findSlurs } from './slurs';
+import { drawSlur, findSlurs, type Slur } from './slurs';
 import { isExtra, type Page, type System } from './system';
 import { drawTies } from './ties';
 import { drawTupletBracket } from './tuplets';
@@ -78,8 +78,10 @@ function drawSpans(sheet: Sheet, columns: readonly Column[], bars: readonly Bar[
   columns.forEach(({ placed: { tuplet, member } }, first) => {
     if (!tuplet || member !== 0) return;
     const members = columns.slice(first, first + tuplet.members.length);
-    const holds = (index = -1): boolean => index >= first && index < first + members.length;
-    if (slurs.some(({ from, to }) => holds(from) || holds(to))) outerBrackets.push(members);
+    const last = first + members.length - 1;
+    const endsWithin = ({ from = -1, to = Infinity }: Slur): boolean =>
+      from <= last && to >= first && (from > first || to < last || to - from === last - first);
+    if (slurs.some(endsWithin)) outerBrackets.push(members);
     else drawTupletBracket(sheet, members);
   });
   for (const slur of slurs) drawSlur(sheet, slur, columns, bars, system);
@@ -107,7 +109,8 @@ export function engraveWithin(system: System, height: number): Engraving {
     line.courtesy.draw(sheet, line.bars.at(-1)!.right);
     const beamYs = drawEvents(sheet, columns);
     drawSpans(sheet, columns, line.bars, system);
-    for (const column of columns) drawOuterMarks(sheet, column, width);
+    drawFermatas(sheet, columns);
+    drawDynamics(sheet, columns, width);
     drawMeasureMarks(sheet, line.bars, system, width);
 
     const above = sheet.reach(ABOVE, -Infinity, Infinity) + END_MARGIN;

@@ -15,14 +15,16 @@ import {
   type Transposition,
 } from '../model';
 import { beamedStemLength } from './beams';
-import { HEAD_WIDTH, STEM_LENGTH } from './notes';
+import { HEAD_WIDTH, LEDGER_OVERHANG, STAFF_STEPS, STEM_LENGTH } from './notes';
 import { STAFF_EDGE } from './sheet';
-import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf } from './spacing';
+import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD } from './spacing';
 
 /** The room that each kind of thing usually takes, in staff spaces. */
 const ROOM = {
   accidental: 1.2,
   dot: 0.7,
+  slot: 0.6,
+  barline: 0.2,
   head: 1.2,
   articulation: 0.8,
   slur: 1.3,
@@ -31,12 +33,16 @@ const ROOM = {
   dynamic: 2.5,
 } as const;
 
-export class Estimate {
-  /** Of the notes and the unfilled time, unstretched. */
-  width = LEAD_IN;
+/** Springs may be pressed a little, which is better than a much looser line. */
+const SQUEEZE = 0.94;
+
+class Estimate {
   short = false;
   /** Whether a slur is open after the measure, if it starts or stops one. */
   slurAfter: boolean | undefined = undefined;
+  private plainWidth = LEAD_IN + ROOM.barline;
+  /** What would be added if every note had ledger lines. */
+  private ledgerWidth = 0;
   private highest = -Infinity;
   private lowest = Infinity;
   private flags = 0;
@@ -54,7 +60,7 @@ export class Estimate {
     for (const item of measure.items) {
       if (item.kind === 'measureRest') {
         this.addMarks(item);
-        this.width += MEASURE_REST_GAP.spring;
+        this.plainWidth += MEASURE_REST_GAP.spring;
         return;
       }
       const ticks = valueTicks(item.value);
@@ -67,7 +73,7 @@ export class Estimate {
       const { memberValue } = tupletRatio(item.members.length, item.value);
       for (const member of item.members) this.add(member, memberValue, ticks / item.members.length);
     }
-    if (free > 0) this.width += freeGap(free).spring;
+    if (free > 0) this.plainWidth += freeGap(free).spring * SQUEEZE;
     this.short = free > 0 && measure.items.length > 0;
   }
 
@@ -90,19 +96,36 @@ export class Estimate {
         this.altered ^= letter;
         rod += ROOM.accidental;
       }
+      if (event.tie) rod = Math.max(rod, TIE_ROD);
       if (value.base !== 'eighth') this.flags = Math.max(this.flags, flagCount(value.base));
       if (event.slurStart || event.slurStop) this.slurAfter = event.slurStart === true;
       if (event.articulations) this.articulations = Math.max(this.articulations, event.articulations.length);
       if (event.stemDir === 'up') this.stemsUp = true;
       else if (event.stemDir === 'down') this.stemsDown = true;
-    }
-    this.width += Math.max(rod, springOf(ticks));
+    } else if (event.kind === 'slot') rod += ROOM.slot;
+    const width = Math.max(rod, springOf(ticks) * SQUEEZE);
+    this.plainWidth += width;
+    this.ledgerWidth += Math.max(0, rod + 2 * LEDGER_OVERHANG - width);
+  }
+
+  /** The concert staff step that is written on the middle line. */
+  private middle(transposition: Transposition): number {
+    const { key, clef } = this.measure.settings;
+    return MIDDLE_LINE[clef] - stepsMoved(key, transposition);
+  }
+
+  /** Of the notes and the unfilled time, at their closest. */
+  width(transposition: Transposition): number {
+    if (this.ledgerWidth === 0 || this.highest < this.lowest) return this.plainWidth;
+    const middle = this.middle(transposition);
+    const onStaff =
+      Math.min(this.highest, middle + STAFF_STEPS) - Math.max(this.lowest, middle - STAFF_STEPS) + 1;
+    return this.plainWidth + this.ledgerWidth * (1 - Math.max(0, onStaff) / (this.highest - this.lowest + 1));
   }
 
   /** How far the notes and their own marks are likely to reach from the middle line. */
   reach(transposition: Transposition, underSlur: boolean): { above: number; below: number } {
-    const { key, clef } = this.measure.settings;
-    const middle = MIDDLE_LINE[clef] - stepsMoved(key, transposition);
+    const middle = this.middle(transposition);
     const high = (this.highest - middle) / 2;
     const low = (middle - this.lowest) / 2;
     const stem = Math.max(STEM_LENGTH, beamedStemLength(this.flags));

@@ -1,4 +1,5 @@
 // Marks on one note or rest: articulations by the head, a fermata above, a dynamic below.
+import type { ScoreEvent } from '../model';
 import type { Column } from './columns';
 import { ARTICULATION_GLYPHS, dynamicGlyphs, glyphRow, type GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
@@ -9,6 +10,7 @@ import { TEXT_ASCENT, textWidth } from './text';
 const INNER_FIRST = ['staccato', 'tenuto', 'accent', 'marcato'] as const;
 const DYNAMIC_SCALE = 0.9;
 const DYNAMIC_BASELINE = STAFF_EDGE + 2.3;
+const DYNAMIC_PLAY = 1.3;
 const WORDS_SIZE = 1.6;
 const LONGEST_WORDS = 16;
 
@@ -55,19 +57,34 @@ export function dynamicWidth(dynamic: string): number {
     : textWidth(shortened(dynamic), WORDS_SIZE);
 }
 
-function drawDynamic(sheet: Sheet, dynamic: string, centre: number, lineWidth: number): void {
-  const width = dynamicWidth(dynamic);
-  const left = clamp(centre - width / 2, 0, lineWidth - width);
-  const letters = dynamicGlyphs(dynamic);
-  const ascent = letters.length > 0 ? -glyphRow(letters).box.y * DYNAMIC_SCALE : TEXT_ASCENT * WORDS_SIZE;
-  const y = Math.max(DYNAMIC_BASELINE, sheet.reach(BELOW, left - 0.1, left + width + 0.1) + 0.45 + ascent);
-  if (letters.length > 0) sheet.glyphs('mark', letters, left, y, DYNAMIC_SCALE);
-  else sheet.text({ text: shortened(dynamic), x: left, y, size: WORDS_SIZE, weight: 400, anchor: 'start' });
+export function dynamicOf(event: ScoreEvent): string | undefined {
+  return event.kind === 'slot' ? undefined : event.dynamic;
 }
 
-/** These stand outside slurs and brackets. */
-export function drawOuterMarks(sheet: Sheet, { placed: { event }, centre }: Column, lineWidth: number): void {
-  if (event.kind === 'slot') return;
-  if (event.fermata) drawOutside(sheet, 'fermataAbove', centre, ABOVE, 0.55);
-  if (event.dynamic) drawDynamic(sheet, event.dynamic, centre, lineWidth);
+/** The dynamics of a system share a baseline, apart from those that low notes push far down. */
+export function drawDynamics(sheet: Sheet, columns: readonly Column[], lineWidth: number): void {
+  const dynamics = columns.flatMap(({ placed, centre }) => {
+    const text = dynamicOf(placed.event);
+    if (!text) return [];
+    const width = dynamicWidth(text);
+    const left = clamp(centre - width / 2, 0, lineWidth - width);
+    const letters = dynamicGlyphs(text);
+    const ascent = letters.length > 0 ? -glyphRow(letters).box.y * DYNAMIC_SCALE : TEXT_ASCENT * WORDS_SIZE;
+    const highestY = (): number => sheet.reach(BELOW, left - 0.1, left + width + 0.1) + 0.45 + ascent;
+    return { text, left, letters, highestY };
+  });
+  const near = dynamics.map(({ highestY }) => highestY()).filter((y) => y < DYNAMIC_BASELINE + DYNAMIC_PLAY);
+  const baseline = Math.max(DYNAMIC_BASELINE, ...near);
+  for (const { text, left, letters, highestY } of dynamics) {
+    const y = Math.max(baseline, highestY());
+    if (letters.length > 0) sheet.glyphs('mark', letters, left, y, DYNAMIC_SCALE);
+    else sheet.text({ text: shortened(text), x: left, y, size: WORDS_SIZE, weight: 400, anchor: 'start' });
+  }
+}
+
+export function drawFermatas(sheet: Sheet, columns: readonly Column[]): void {
+  for (const { placed, centre } of columns) {
+    if ('fermata' in placed.event && placed.event.fermata)
+      drawOutside(sheet, 'fermataAbove', centre, ABOVE, 0.55);
+  }
 }

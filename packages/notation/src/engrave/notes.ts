@@ -14,6 +14,8 @@ export interface NoteLook {
 export const STEM_THICKNESS = 0.12;
 export const STEM_LENGTH = 3.5;
 export const HEAD_WIDTH = GLYPHS.noteheadBlack.right;
+/** The farthest step from the middle line that needs no ledger line. */
+export const STAFF_STEPS = 2 * STAFF_EDGE + 1;
 const LEDGER_THICKNESS = 0.16;
 export const LEDGER_OVERHANG = 0.32;
 const ACCIDENTAL_GAP = 0.2;
@@ -40,7 +42,7 @@ export function stemLeft(note: NoteLook, x: number): number {
   return note.stem === 'up' ? x + HEAD_WIDTH - STEM_THICKNESS : x;
 }
 
-const overhang = ({ step }: NoteLook): number => (Math.abs(step) > 2 * STAFF_EDGE + 1 ? LEDGER_OVERHANG : 0);
+const overhang = ({ step }: NoteLook): number => (Math.abs(step) > STAFF_STEPS ? LEDGER_OVERHANG : 0);
 
 export function widthBefore(note: NoteLook | undefined): number {
   if (!note) return 0;

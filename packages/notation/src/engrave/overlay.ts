@@ -10,7 +10,7 @@ import {
   type Pitch,
   type Position,
 } from '../model';
-import type { Bar } from './columns';
+import type { Bar, Column } from './columns';
 import { BOX_REACH } from './drawing';
 import { drawColumn, engravingOf } from './engraving';
 import type { Box } from './glyphs';
@@ -78,6 +78,11 @@ function vacantX(bar: Bar, index: number): number | undefined {
   return column ? undefined : bar.freeX;
 }
 
+/** A caret without a `member` stands before the whole tuplet, and not in its first slot. */
+function slotAt({ columns }: Bar, index: number, { member }: Position): Column | undefined {
+  return member !== undefined && columns[index]?.placed.event.kind === 'slot' ? columns[index] : undefined;
+}
+
 function caretX(bar: Bar, index: number): number {
   const vacant = vacantX(bar, index);
   if (vacant !== undefined) return vacant - 0.4;
@@ -90,7 +95,8 @@ export function caretBox(system: System, cursor: Position): Box {
   const { placement } = engravingOf(system);
   const { bar, index } = locate(system, cursor);
   const half = CARET_WIDTH / 2 / placement.space;
-  const x = caretX(bar, index);
+  const slot = slotAt(bar, index, cursor);
+  const x = slot ? slot.x - 0.35 : caretX(bar, index);
   return boxOf({ left: x - half, top: -BOX_REACH, right: x + half, bottom: BOX_REACH }, placement);
 }
 
@@ -135,23 +141,19 @@ export function drawPreview(system: System, cursor: Cursor, { written, value }: 
   const { placement, width } = engravingOf(system);
   const { bar, index } = locate(system, cursor);
   const note = written && pendingLook(system, bar, index, written);
-  const column = bar.columns[index];
-  const replaces = column && (cursor.selected || column.placed.event.kind === 'slot');
-  const vacant = replaces ? undefined : vacantX(bar, index);
+  const replaced = cursor.selected ? bar.columns[index] : slotAt(bar, index, cursor);
+  const vacant = replaced ? undefined : vacantX(bar, index);
   // In free space the whole note stands right of the caret, clear of the one before.
-  const wanted = replaces
-    ? column.x
-    : vacant !== undefined
-      ? vacant + Math.max(0, widthBefore(note) - 0.1)
-      : caretX(bar, index) - bodyWidth(note, value) / 2;
+  const free = vacant === undefined ? undefined : vacant + Math.max(0, widthBefore(note) - 0.1);
+  const wanted = replaced?.x ?? free ?? caretX(bar, index) - bodyWidth(note, value) / 2;
   const x = Math.min(wanted, width - widthAfter(note, value, false));
 
   const sheet = new Sheet();
   if (note) drawNote(sheet, x, note, value);
   else drawRest(sheet, x, value);
   const overlay = overlayOf(sheet, placement);
-  if (vacant !== undefined) return { ...overlay, veil: '', staff: '' };
   const bounds = boundsOf(sheet);
+  if (vacant !== undefined && bounds.right < bar.right) return { ...overlay, veil: '', staff: '' };
   return {
     ...overlay,
     veil: shapePath({ kind: 'rectangle', ink: 'faint', bounds }, placement),

@@ -8,6 +8,7 @@ import {
   type Clef,
   type Measure,
   type Meter,
+  type NavigationMark,
   type Transposition,
 } from '../model';
 import { CLEF_GLYPHS, digitGlyphs, glyphRow, type GlyphName } from './glyphs';
@@ -50,6 +51,8 @@ const THICK = 0.5;
 const LINE_GAP = 0.4;
 const DOT_GAP = 0.25;
 const SIGN_GAP = 0.8;
+
+const STOPPING_MARKS: readonly NavigationMark[] = ['dc', 'ds', 'fine'];
 
 const NO_SIGNS = new Signs();
 const PLAIN_BARLINE = new Signs().addLine(0, THIN);
@@ -138,14 +141,16 @@ export function measureOpening(measure: Measure, previous: Measure, transpositio
   return addRepeatStart(new Signs(), previous.repeatEnd ? -THICK : -THIN);
 }
 
-/** The next measure's clef, and the barline: double before a new key, and final after the last measure. */
+/** The next measure's clef, and the barline: double at a new key or a jump, and final after the last measure. */
 export function measureClosing(
   measure: Measure,
   next: Measure | undefined,
   transposition: Transposition,
 ): Signs {
   const final = next ? isExtra(next) : !isExtra(measure);
-  if (!final && !measure.repeatEnd && (!next || next.settings === measure.settings)) return PLAIN_BARLINE;
+  const stops = measure.navigation !== undefined && STOPPING_MARKS.includes(measure.navigation);
+  if (!final && !stops && !measure.repeatEnd && (!next || next.settings === measure.settings))
+    return PLAIN_BARLINE;
   const signs = new Signs();
   const clef = next?.settings.clef;
   if (clef && clef !== measure.settings.clef) {
@@ -156,7 +161,7 @@ export function measureClosing(
   signs.addLine(measure.repeatEnd ? DOT_GAP : 0, THIN);
   if (final || measure.repeatEnd) return signs.addLine(LINE_GAP, THICK);
   const newKey = next && fifthsOf(next, transposition) !== fifthsOf(measure, transposition);
-  return newKey ? signs.addLine(LINE_GAP, THIN) : signs;
+  return newKey || stops ? signs.addLine(LINE_GAP, THIN) : signs;
 }
 
 /** The room that courtesy signs take, with the open staff after them. */

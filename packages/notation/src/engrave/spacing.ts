@@ -11,6 +11,7 @@ const QUARTER_SPRING = 3.2;
 /** Between the signs that open a measure and its first note. */
 export const LEAD_IN = 1.1;
 export const NOTE_CLEARANCE = 0.32;
+export const TIE_ROD = 2.7;
 export const MEASURE_REST_GAP: Gap = { spring: 6, rod: 3.5 };
 
 export function springOf(ticks: number): number {

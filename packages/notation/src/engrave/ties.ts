@@ -8,14 +8,18 @@ import { BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
 
 const FROM_CENTRE = 0.3;
 const FROM_SIGN = 0.2;
+const LINE_CLEARANCE = 0.25;
 
 function drawTie(sheet: Sheet, side: Side, y: number, left: number, right: number): void {
   const height = side * y + 0.68;
-  let bow = clamp(0.2 * (right - left), 0.45, 1);
-  // A crown that lies along a staff line is hard to see, so it goes just beyond.
-  const crown = height + 0.75 * bow + 0.1;
+  let bow = clamp(0.16 * (right - left), 0.45, 0.9);
+  // A crown that lies along a staff line is hard to see, so it goes just short of the line, or else just beyond.
+  const crown = height + 0.75 * bow + 0.12;
   const line = Math.round(crown);
-  if (line <= STAFF_EDGE && Math.abs(crown - line) < 0.25) bow += (line + 0.25 - crown) / 0.75;
+  if (line <= STAFF_EDGE && Math.abs(crown - line) < LINE_CLEARANCE) {
+    const short = bow + (line - LINE_CLEARANCE - crown) / 0.75;
+    bow = short > 0.4 ? short : bow + (line + LINE_CLEARANCE - crown) / 0.75;
+  }
   drawArc(sheet, 'tie', { side, left, right, leftHeight: height, rightHeight: height, bow });
 }
 

@@ -41,6 +41,11 @@ describe('a touch', () => {
   });
 });
 
+test('the caret before an empty tuplet stands apart from the caret in its first slot', () => {
+  const system = firstSystem('C5:4 (3:4 _ _ _)');
+  expect(caretBox(system, caret(1, { member: 0 })).x - caretBox(system, caret(1)).x).toBeGreaterThan(3);
+});
+
 describe('the preview', () => {
   const preview = (system, cursor, name, length = '4') =>
     drawPreview(system, cursor, { written: name && pitch(name), value: value(length) });
