@@ -34,7 +34,12 @@ export interface Layout {
  */
 const BLOCK_MEASURES = 24;
 
-function pageOf(score: Score, { width, staffSpace }: LayoutOptions, earlier: Page | undefined): Page {
+/** In staff spaces. A view that is not measured yet reports a width of 0. */
+const LEAST_WIDTH = 20;
+
+function pageOf(score: Score, options: LayoutOptions, earlier: Page | undefined): Page {
+  const { staffSpace } = options;
+  const width = Math.max(options.width, LEAST_WIDTH * staffSpace);
   const transposition = instrumentOf(score.instrumentId);
   const page: Page = { width, staffSpace, transposition, firstNumber: measureNumber(score.measures, 0) };
   const names = Object.keys(page) as (keyof Page)[];

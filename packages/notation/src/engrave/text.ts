@@ -5,6 +5,8 @@ export const TEXT_DESCENT = 0.1;
 function characterEms(character: string): number {
   if (character > '~' || /[MWmw@%]/.test(character)) return 1;
   if (/[ .,:;'!|Iijl]/.test(character)) return 0.32;
+  if (/[frt()/-]/.test(character)) return 0.4;
+  if (/[a-z]/.test(character)) return 0.62;
   return /[A-Z&]/.test(character) ? 0.74 : 0.6;
 }
 

@@ -180,6 +180,15 @@ describe('ties, slurs and tuplets', () => {
     ]);
   });
 
+  test.each([{ 1: { repeatEnd: 2 } }, { 2: { clef: 'bass' } }, { 2: { meter: { num: 2, den: 2 } } }])(
+    'a tie is drawn in two halves round the signs of %j',
+    (marks) => {
+      const engraving = engraved('A4:1~ | A4:1', { marks });
+      expect(arcs(engraving)).toHaveLength(2);
+      expect(collisions(engraving)).toEqual([]);
+    },
+  );
+
   test('a slur goes below only if every stem points up', () => {
     expect(arcs(engraved(slurred('E4:4 F4:4 G4:4', 0, 2))).map(sideOf)).toEqual(['below']);
     expect(arcs(engraved(slurred('E4:4 F5:4 G4:4', 0, 2))).map(sideOf)).toEqual(['above']);

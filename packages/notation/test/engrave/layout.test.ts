@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { drawSystem, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
 import { anyInstrumentId, anyScore } from '../support/arbitraries';
 import { scoreOf } from '../support/shorthand';
-import { PHONE, systemsOf } from './support';
+import { clipped, PHONE, systemsOf } from './support';
 
 const EIGHTHS = 'C5:8 D5:8 E5:8 F5:8 G4:8 A4:8 B4:8 C5:8';
 const repeated = (bar, count) => scoreOf(Array(count).fill(bar).join('|'));
@@ -109,4 +109,16 @@ test('a faint extra measure follows the last one only when that is full', () => 
   expect(extras('C4:1')).toEqual([false, true]);
   expect(extras('C4:2')).toEqual([false]);
   expect(extras('C4:1', { extraMeasure: false })).toEqual([false]);
+});
+
+test('a width of 0 and the longest measure of the shortest notes still give a picture', () => {
+  const longest = scoreOf('C#4:128 '.repeat(2048), { marks: { 1: { meter: { num: 16, den: 1 } } } });
+  expect(clipped(systemsOf(longest)[0])).toEqual([]);
+  expect(clipped(systemsOf(scoreOf(EIGHTHS), { width: 0 })[0])).toEqual([]);
+});
+
+test('the forced break after 24 measures leaves no measure alone on a line', () => {
+  const score = withBar(repeated('C5:4 D5:4 E5:2', 30), 0, 'C5:16 '.repeat(16));
+  const counts = systemsOf(score, { width: 720 }).map(({ count }) => count);
+  expect(Math.min(...counts.slice(0, -1))).toBeGreaterThan(2);
 });
