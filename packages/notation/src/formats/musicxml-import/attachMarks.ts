@@ -9,12 +9,33 @@ interface Placed {
   readonly losses: Losses;
 }
 
+/** `first` and `last` count sounds from the start of the part. */
+interface Slur extends Placed {
+  readonly first: number;
+  end?: { readonly sound: Sound; readonly last: number };
+}
+
+/** The app draws one slur at a time. Of those that overlap, the earliest is kept, and then the longest. */
+function keepSlurs(slurs: Slur[]): void {
+  let kept: Slur | undefined;
+  for (const slur of slurs.sort((a, b) => a.first - b.first || (b.end?.last ?? 0) - (a.end?.last ?? 0))) {
+    const { first, end, sound, losses } = slur;
+    if (end && first === kept?.first && end.last === kept.end?.last) continue;
+    if (end && sound.source?.pitch && end.sound.source?.pitch && first >= (kept?.end?.last ?? 0)) {
+      sound.marks.slurStart = end.sound.marks.slurStop = true;
+      kept = slur;
+    } else {
+      losses.add('slur');
+    }
+  }
+}
+
 /** Takes the measures in order; call `end` after the last. */
 export class MarkAttacher {
   private tied: Placed | undefined;
-  /** The app draws one slur at a time, so the first to start is kept. */
-  private slur: (Placed & { readonly number: string }) | undefined;
-  private readonly droppedSlurs = new Set<string>();
+  private readonly slurs: Slur[] = [];
+  private readonly openSlurs = new Map<string, Slur>();
+  private count = 0;
   private waitingDynamic: { readonly text: string; readonly losses: Losses } | undefined;
 
   add(sounds: readonly Sound[], measure: SourceMeasure): void {
@@ -26,14 +47,14 @@ export class MarkAttacher {
       if (articulations.length > 0) marks.articulations = articulations;
       if (source?.fermata) marks.fermata = true;
       this.attachTie({ sound, losses });
-      this.attachSlurs({ sound, losses });
+      this.pairSlurs({ sound, losses });
     }
     this.attachDynamics(sounds, measure);
   }
 
   end(): void {
     this.attachTie(undefined);
-    this.slur?.losses.add('slur');
+    keepSlurs(this.slurs);
     this.waitingDynamic?.losses.add('dynamic');
   }
 
@@ -46,25 +67,19 @@ export class MarkAttacher {
     this.tied = source?.tie && source.pitch ? next : undefined;
   }
 
-  private attachSlurs({ sound, losses }: Placed): void {
-    const { slurs = [], pitch } = sound.source ?? {};
-    for (const { number } of slurs.filter(({ type }) => type === 'stop')) {
-      if (this.slur?.number !== number) {
-        if (!this.droppedSlurs.delete(number)) losses.add('slur');
-        continue;
-      }
-      if (pitch) this.slur.sound.marks.slurStart = sound.marks.slurStop = true;
-      else this.slur.losses.add('slur');
-      this.slur = undefined;
+  private pairSlurs({ sound, losses }: Placed): void {
+    const place = this.count++;
+    const ends = sound.source?.slurs ?? [];
+    for (const { number } of ends.filter(({ type }) => type === 'stop')) {
+      const slur = this.openSlurs.get(number);
+      if (slur) slur.end = { sound, last: place };
+      else losses.add('slur');
+      this.openSlurs.delete(number);
     }
-    for (const { number } of slurs.filter(({ type }) => type === 'start')) {
-      if (this.slur?.number === number) this.slur.losses.add('slur');
-      if (pitch && (!this.slur || this.slur.number === number)) {
-        this.slur = { sound, losses, number };
-      } else {
-        losses.add('slur');
-        this.droppedSlurs.add(number);
-      }
+    for (const { number } of ends.filter(({ type }) => type === 'start')) {
+      const slur: Slur = { sound, losses, first: place };
+      this.slurs.push(slur);
+      this.openSlurs.set(number, slur);
     }
   }
 

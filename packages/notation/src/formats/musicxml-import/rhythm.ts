@@ -8,6 +8,7 @@ import {
   valueTicks,
   type Item,
   type Note,
+  type NoteValue,
   type Rest,
 } from '../../model';
 import type { Line, Sound } from './line';
@@ -19,6 +20,8 @@ export interface Writing {
   /** Gives the event an id, and remembers which of the file's notes it came from. */
   readonly idFor: (source?: SourceNote) => string;
 }
+
+const MAX_GROUPS_OF_A_RUN = 4;
 
 const isMultiple = (ticks: number, unit: number): boolean =>
   isSameTime(ticks, Math.round(ticks / unit) * unit);
@@ -64,15 +67,38 @@ function memberCount(sounds: readonly Sound[], start: number, end: number): numb
   return undefined;
 }
 
-/** One group where the run lasts a single value, and several tied together where it does not. */
-function tupletItems(run: readonly Sound[], writing: Writing): Item[] | undefined {
-  let start = toGrid(run[0]!.onset);
-  const groups = fewestValues(toGrid(run.at(-1)!.end) - start).map((value) => {
-    const [from, to] = [start, (start += valueTicks(value))];
-    return { value, from, count: memberCount(run, from, to) ?? 0 };
-  });
-  if (groups.length === 0 || groups.some(({ count }) => count === 0)) return undefined;
+interface Group {
+  readonly value: NoteValue;
+  readonly from: number;
+  readonly count: number;
+}
 
+function groupsOf(run: readonly Sound[], values: readonly NoteValue[]): Group[] | undefined {
+  const groups: Group[] = [];
+  let from = toGrid(run[0]!.onset);
+  for (const value of values) {
+    const count = memberCount(run, from, from + valueTicks(value));
+    if (!count) return undefined;
+    groups.push({ value, from, count });
+    from += valueTicks(value);
+  }
+  return groups;
+}
+
+/** One group if it can hold the run, or else a few that are tied together, as nested tuplets need. */
+function fitGroups(run: readonly Sound[]): Group[] | undefined {
+  const ticks = toGrid(run.at(-1)!.end) - toGrid(run[0]!.onset);
+  let groups = ticks > 0 ? groupsOf(run, fewestValues(ticks)) : undefined;
+  for (let parts = 2; !groups && parts <= MAX_GROUPS_OF_A_RUN; parts++) {
+    const value = valueOfTicks(ticks / parts);
+    groups = value && groupsOf(run, new Array<NoteValue>(parts).fill(value));
+  }
+  return groups;
+}
+
+function tupletItems(run: readonly Sound[], writing: Writing): Item[] | undefined {
+  const groups = fitGroups(run);
+  if (!groups) return undefined;
   const { value: firstValue, count: firstCount } = groups[0]!;
   const { actual, normal } = tupletRatio(firstCount, firstValue);
   const keepsRatio = ({ source }: Sound): boolean =>

@@ -1,4 +1,5 @@
 // The parts and voices that the app keeps but never edits, read for the exporters.
+import { settle } from '../../edit';
 import {
   filledTicks,
   instrumentOf,
@@ -49,7 +50,7 @@ function readMusic(text: string, voice: Span, instrumentId: string): Music {
     if (measures.length === 0) return { reason: musilStrings.noMeasures };
     const faulty = measures.findIndex((measure) => !isOneLine(measure));
     if (faulty >= 0) return { reason: xmlStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };
-    return { measures };
+    return { measures: settle({ title: '', instrumentId, measures }).measures };
   } catch (error) {
     if (error instanceof Refusal) return { reason: error.message };
     throw error;

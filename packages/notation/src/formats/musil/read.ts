@@ -1,4 +1,5 @@
 // Opens a native file.
+import { settle } from '../../edit';
 import type { Score } from '../../model';
 import { attributesOf, childSpans } from '../xml';
 import { readOriginalEnd } from './originalEnd';
@@ -18,7 +19,7 @@ export function readMusil(fileText: string): Score {
   const measures = readVoice(text, voice, header.instrumentId, hasOtherVoices);
   const originalEnd = hasOtherVoices ? readOriginalEnd(attributesOf(text, voice), measures) : 0;
   const sourceExtras: SourceExtras = { ...source, originalEnd };
-  return { ...header, measures, sourceExtras };
+  return settle({ ...header, measures, sourceExtras });
 }
 
 /** What a library row shows. The notes are not read, so a file that passes here may still be refused. */
