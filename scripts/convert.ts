@@ -1,0 +1,118 @@
+// Converts a score between formats with the app's own readers and writers: convert IN OUT [--part N].
+import { randomUUID } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { parse, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { detectFile } from '@shafu/notation/formats/detect';
+import { ensembleOf } from '@shafu/notation/formats/ensemble';
+import { writeMidi } from '@shafu/notation/formats/midi';
+import { readMusil, writeMusil } from '@shafu/notation/formats/musil';
+import { writeMusicXml } from '@shafu/notation/formats/musicxml';
+import { describeLoss, finish, importPart, openMusicXml } from '@shafu/notation/formats/musicxml-import';
+import { writeSvg } from '@shafu/notation/formats/svg';
+import { writeWav } from '@shafu/notation/formats/wav';
+import { isKnownInstrument, Refusal, type Score } from '@shafu/notation/model';
+import { CONVERT_TEXT } from './convertText';
+import { loadSamples } from './loadSamples';
+
+interface Output {
+  readonly write: (score: Score) => string | Uint8Array | Promise<Uint8Array>;
+  /** What this format cannot hold of the score's other parts. */
+  readonly leftOut: (score: Score) => readonly string[];
+}
+
+interface Request {
+  readonly input: string;
+  readonly target: string;
+  readonly output: Output;
+  /** Counts from 1. */
+  readonly part: number | undefined;
+}
+
+interface Opened {
+  readonly score: Score;
+  readonly notices: readonly string[];
+}
+
+function withIdAndDates(score: Score): Score {
+  const now = new Date().toISOString();
+  return { id: randomUUID(), createdAt: now, modifiedAt: now, ...score };
+}
+
+const unfitParts = (score: Score): readonly string[] => ensembleOf(score).leftOut;
+const otherParts = (score: Score): string[] =>
+  score.sourceExtras?.hasOtherVoices ? [CONVERT_TEXT.firstVoiceOnly] : [];
+
+const OUTPUTS = new Map<string, Output>([
+  ['.musil', { write: (score) => writeMusil(withIdAndDates(score)), leftOut: () => [] }],
+  ['.musicxml', { write: writeMusicXml, leftOut: unfitParts }],
+  ['.mid', { write: writeMidi, leftOut: unfitParts }],
+  ['.svg', { write: writeSvg, leftOut: otherParts }],
+  ['.wav', { write: async (score) => writeWav(score, await loadSamples()), leftOut: otherParts }],
+]);
+
+function parseCommandLine(): { paths: string[]; part?: string } {
+  try {
+    const { positionals, values } = parseArgs({
+      allowPositionals: true,
+      options: { part: { type: 'string' } },
+    });
+    return { paths: positionals, part: values.part };
+  } catch {
+    throw new Refusal(CONVERT_TEXT.usage);
+  }
+}
+
+function readRequest(): Request {
+  const { paths, part } = parseCommandLine();
+  // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
+  const [input, target, extra] = paths.map((path) => resolve(process.env.INIT_CWD ?? '', path));
+  if (!input || !target || extra) throw new Refusal(CONVERT_TEXT.usage);
+  if (part !== undefined && !/^[1-9]\d*$/.test(part)) throw new Refusal(CONVERT_TEXT.badPart(part));
+  if (input === target) throw new Refusal(CONVERT_TEXT.sameFile);
+  const output = OUTPUTS.get(parse(target).ext.toLowerCase());
+  if (!output) throw new Refusal(CONVERT_TEXT.unknownOutput([...OUTPUTS.keys()]));
+  return { input, target, output, part: part === undefined ? undefined : Number(part) };
+}
+
+function openScore(bytes: Uint8Array, { input, part }: Request): Opened {
+  const { format, text } = detectFile(bytes);
+  if (format === 'musil') {
+    const score = readMusil(text);
+    if ((part ?? 1) > 1) throw new Refusal(CONVERT_TEXT.nativeHasOnePart);
+    const known = isKnownInstrument(score.instrumentId);
+    return { score, notices: known ? [] : [CONVERT_TEXT.unknownInstrument(score.instrumentId)] };
+  }
+  const file = finish(openMusicXml(text));
+  const { score, losses } = finish(importPart(file, (part ?? 1) - 1, parse(input).name));
+  const notices = losses.map((loss) => describeLoss(loss));
+  if (!part && file.parts.length > 1)
+    notices.unshift(CONVERT_TEXT.firstOfParts(file.parts.map(({ name }) => name)));
+  return { score, notices };
+}
+
+/** Puts `heading` above the cause of a refusal or of a file system error. */
+async function explained<Result>(heading: string, work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    const { syscall, code = '' } = error as NodeJS.ErrnoException;
+    if (error instanceof Refusal) throw new Refusal(`${heading}\n${error.message}`);
+    throw syscall ? new Refusal(`${heading}\n${CONVERT_TEXT.fileError(code)}`) : error;
+  }
+}
+
+async function convert(): Promise<void> {
+  const request = readRequest();
+  const { input, target, output } = request;
+  const { score, notices } = await explained(CONVERT_TEXT.cannotOpen(input), async () =>
+    openScore(await readFile(input), request),
+  );
+  await explained(CONVERT_TEXT.cannotWrite(target), async () => writeFile(target, await output.write(score)));
+  for (const notice of [...notices, ...output.leftOut(score)]) console.error(notice);
+}
+
+convert().catch((error: unknown) => {
+  console.error(error instanceof Refusal ? error.message : error);
+  process.exitCode = 1;
+});
