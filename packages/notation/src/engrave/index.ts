@@ -9,7 +9,14 @@ export {
   type GlyphName,
 } from './glyphs';
 export { drawSystem, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
-export { layoutScore, systemAtY, systemOfMeasure, type Layout, type LayoutOptions } from './layout';
+export {
+  layoutForPrint,
+  layoutScore,
+  systemAtY,
+  systemOfMeasure,
+  type Layout,
+  type LayoutOptions,
+} from './layout';
 export {
   caretBox,
   drawEvent,

@@ -4,11 +4,14 @@ import { breakRun, type Run } from './breaking';
 import { clamp } from './sheet';
 import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type Page, type System } from './system';
 
-export interface LayoutOptions {
+interface PageSize {
   /** In points, with a staff space of margin at each side. */
   readonly width: number;
   /** The distance between staff lines. A system that cannot fit is drawn smaller. */
   readonly staffSpace: number;
+}
+
+export interface LayoutOptions extends PageSize {
   /** Whether a faint measure follows a full last one. */
   readonly extraMeasure: boolean;
 }
@@ -34,10 +37,12 @@ export interface Layout {
  */
 const BLOCK_MEASURES = 24;
 
+const NOTHING_OPEN: Carry = { slur: false, coda: false };
+
 /** In staff spaces. A view that is not measured yet reports a width of 0. */
 const LEAST_WIDTH = 20;
 
-function pageOf(score: Score, options: LayoutOptions, earlier: Page | undefined): Page {
+function pageOf(score: Score, options: PageSize, earlier?: Page): Page {
   const { staffSpace } = options;
   const width = Math.max(options.width, LEAST_WIDTH * staffSpace);
   const transposition = instrumentOf(score.instrumentId);
@@ -68,7 +73,7 @@ function rebuilt(run: Run, measures: readonly Measure[], page: Page, earlier: re
 function blocksOf(measures: readonly Measure[], page: Page, earlier: Layout | undefined): Block[] {
   const lastMusic = measures.findLastIndex(({ items }) => items.length > 0);
   const blocks: Block[] = [];
-  let carriedIn: Carry = { slur: false, coda: false };
+  let carriedIn = NOTHING_OPEN;
   let changed = -Infinity;
   for (let first = 0; first < measures.length; first += BLOCK_MEASURES) {
     const end = Math.min(first + BLOCK_MEASURES, measures.length);
@@ -122,6 +127,16 @@ export function layoutScore(score: Score, options: LayoutOptions, previous?: Lay
     blocks.every((block, index) => sameHeights(block, earlier.blocks[index]!));
   const tops = unmoved ? earlier.tops : topsOf(systems);
   return { systems, tops, height: tops.at(-1)! + systems.at(-1)!.height, page, measures, blocks };
+}
+
+/** The systems of a score that will not be edited, and so needs no forced breaks. */
+export function layoutForPrint(score: Score, size: PageSize): System[] {
+  const end = score.measures.length;
+  return breakRun(
+    score.measures,
+    { first: 0, end, carriedIn: NOTHING_OPEN, lastMusic: end },
+    pageOf(score, size),
+  );
 }
 
 /** The last index of `count` at which `holds`, or 0. */

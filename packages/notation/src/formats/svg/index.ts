@@ -1,7 +1,7 @@
 // A score, or one system of it, as an SVG picture.
 import {
   drawSystem,
-  layoutScore,
+  layoutForPrint,
   printSystem,
   textWidth,
   type Ink,
@@ -74,7 +74,7 @@ export function writeSvg(score: Score, { width = 800 }: { width?: number } = {})
       ink: 'ink',
     });
   }
-  for (const system of layoutScore(score, { width, staffSpace: STAFF_SPACE, extraMeasure: false }).systems) {
+  for (const system of layoutForPrint(score, { width, staffSpace: STAFF_SPACE })) {
     const printed = printSystem(system);
     const shift = Math.round(y + SYSTEM_GAP - Math.min(printed.top, printed.middleLine - LEAST_REACH));
     content += `<g transform="translate(0 ${shift})">\n${systemElements(printed)}</g>\n`;
