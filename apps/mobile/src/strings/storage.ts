@@ -2,7 +2,7 @@
 export const storageText = {
   cannotOpen: 'このファイルは開けません',
   fileMissing: 'ファイルが見つかりません。移動または削除された可能性があります。',
-  cannotRead: 'ファイルを読み取れませんでした。ライブラリの「読み込む」から選び直してください。',
+  cannotRead: 'ファイルを読み取れませんでした。ライブラリの「ファイルを読み込む」から選び直してください。',
   cannotList: 'ライブラリを読み込めませんでした',
   cannotCreate: '楽譜を作成できませんでした',
   cannotImport: '楽譜を読み込めませんでした',

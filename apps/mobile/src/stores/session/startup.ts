@@ -1,0 +1,35 @@
+// Launch, and what happens as the app comes and goes.
+import { AppState, type AppStateStatus } from 'react-native';
+import { warnBeforeClosing } from '../../platform/storage/instances';
+import { openWaitingFiles, watchIncomingFiles } from '../incoming';
+import { refreshLibrary } from '../library/listing';
+import { refreshResumableDraft } from './recovery';
+import { flushDraft, saveOpenScore, watchEdits } from './saving';
+import { useSessionStore } from './state';
+
+/** Other apps and tabs can change the files while this one is away. */
+const readFiles = (): Promise<unknown> => Promise.all([refreshLibrary(), refreshResumableDraft()]);
+
+function onAppStateChange(state: AppStateStatus): void {
+  if (state === 'active') {
+    void readFiles();
+    void openWaitingFiles();
+    return;
+  }
+  // The draft outlives this save. Only leaving the editor removes it, so a kill from here still offers to resume.
+  void flushDraft();
+  if (state === 'background') void saveOpenScore();
+}
+
+let started = false;
+
+export async function startApp(): Promise<void> {
+  if (!started) {
+    started = true;
+    watchEdits();
+    watchIncomingFiles();
+    AppState.addEventListener('change', onAppStateChange);
+    warnBeforeClosing(() => useSessionStore.getState().saveFailed);
+  }
+  await readFiles();
+}
