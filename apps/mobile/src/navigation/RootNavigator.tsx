@@ -2,6 +2,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
@@ -30,7 +31,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Library" component={LibraryScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <></>
+          <Stack.Screen name="Export" component={ExportScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

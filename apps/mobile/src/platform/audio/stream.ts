@@ -2,16 +2,18 @@
 import { encodeWav } from '@shafu/notation/formats/wav';
 import { SAMPLE_RATE } from '@shafu/notation/perform';
 import { createAudioPlaylist, type AudioPlaylist, type AudioPlaylistStatus } from 'expo-audio';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+import { emptiedCacheFolder } from '../cacheFolder';
 import { setAudioMode } from './audioMode';
 import { quietly } from './quietly';
 import type { SoundStream } from './types';
 
+const FOLDER = 'playback';
 const STATUS_INTERVAL_MS = 40;
 
 export async function openStream(): Promise<SoundStream> {
+  const folder = emptiedCacheFolder(FOLDER);
   await setAudioMode('playback');
-  const folder = new Directory(Paths.cache, 'playback');
   /** The chunks that have not been heard to their end, by their index in the playlist. */
   const queued = new Map<number, { file: File; start: number }>();
   let playlist: AudioPlaylist | undefined;
@@ -40,11 +42,6 @@ export async function openStream(): Promise<SoundStream> {
 
   return {
     append(chunk) {
-      if (!playlist) {
-        // Whatever a crash during playback left behind goes too.
-        if (folder.exists) folder.delete();
-        folder.create();
-      }
       const file = new File(folder, `${chunks}.wav`);
       file.write(encodeWav(chunk));
       queued.set(chunks++, { file, start: appended });
@@ -61,7 +58,7 @@ export async function openStream(): Promise<SoundStream> {
       // A playlist that is only paused starts again when the app returns to the foreground.
       playlist.destroy();
       playlist.release();
-      folder.delete();
+      emptiedCacheFolder(FOLDER);
     },
   };
 }

@@ -1,0 +1,61 @@
+// The Export sheet, and messages about sharing.
+import type { Pitfall } from '@shafu/notation/perform';
+
+const RANGES_NAMED = 6;
+
+/** Ascending measure numbers as 「1、3〜5小節目」, counting the rest when there are many. */
+export function measureList(numbers: readonly number[]): string {
+  const ranges: number[][] = [];
+  for (const number of numbers) {
+    const last = ranges.at(-1);
+    if (last?.at(-1) === number - 1) last.push(number);
+    else ranges.push([number]);
+  }
+  const named = ranges
+    .slice(0, RANGES_NAMED)
+    .map((range) => (range.length > 1 ? `${range[0]}〜${range.at(-1)}` : range[0]));
+  return `${named.join('、')}小節目${ranges.length > RANGES_NAMED ? `など、計${numbers.length}小節` : ''}`;
+}
+
+const pitfalls: Record<Pitfall['kind'], { title: string; effect: string }> = {
+  short: {
+    title: '拍が足りない小節があります',
+    effect: '足りない分は休みとして数えます。弱起なら、小節の設定で長さを指定してください。',
+  },
+  emptyAtEnd: {
+    title: '曲の終わりに空の小節があります',
+    effect: 'メトロノームはこの小節も数えます。不要なら、小節の設定で削除してください。',
+  },
+  neverPlayed: {
+    title: '演奏されない小節があります',
+    effect: 'くり返しや Fine、Coda の位置を確かめてください。',
+  },
+  jumpWithoutTarget: {
+    title: '行き先のない記号があります',
+    effect: 'このままでは無視されます。D.S. には手前にセーニョが、コーダには対になるコーダが必要です。',
+  },
+  endingWithoutRepeat: {
+    title: 'リピート記号のないカッコがあります',
+    effect: 'カッコは無視して演奏しますが、ほかのアプリでは飛ばされることがあります。',
+  },
+};
+
+export const exportText = {
+  title: '書き出し',
+  format: '形式',
+  formats: {
+    musil: { title: '写譜パッド形式', subtitle: 'すべての内容をそのまま残します' },
+    musicxml: { title: 'MusicXML', subtitle: '楽譜ソフトで開けます' },
+    midi: { title: 'MIDI', subtitle: '実音で、くり返しを演奏順に並べます' },
+  },
+  formatNote:
+    'どの形式にも、メトロノームアプリが使うテンポ・拍子・練習番号が入ります。MIDI には、音部記号やレイアウトは残りません。',
+  fileName: 'ファイル名',
+  leftOut: '書き出せないパートがあります',
+  leftOutRemedy: '写譜パッド形式なら、すべてのパートが残ります。',
+  pitfalls,
+  cannotFollow: '演奏順を決められません',
+  run: '書き出す',
+  failed: '書き出せませんでした',
+  failedDetail: '端末の空き容量を確認して、もう一度お試しください。',
+};
