@@ -8,6 +8,7 @@ import { addScoreFile, findIdentical } from '../platform/storage/scoreFiles';
 import { storageText } from '../strings/storage';
 import { useEditorStore } from './editor';
 import { importMusicXml } from './importing/musicXml';
+import { refreshLibrary } from './library/listing';
 import { goTo } from './routing';
 import { bringUpEditor, editorGone } from './session/editorPresence';
 import { openScoreFile, secureWork } from './session/opening';
@@ -48,6 +49,7 @@ async function openArrival(fileName: string, bytes: Uint8Array): Promise<boolean
   const { title } = readMusil(decodeXml(bytes));
   const name = await inTurn(() => addToLibrary(title, bytes));
   if (name === null) return false;
+  void refreshLibrary();
   await bringUpEditor();
   if (!(await openScoreFile(name)) && !useEditorStore.getState().score) {
     editorGone();

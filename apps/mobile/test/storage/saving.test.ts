@@ -24,7 +24,8 @@ describe.each(PHONES)('on %s', (os) => {
       await app.openNewScore({ title: 'a', instrumentId: 'flute', measures: app.score.measures });
       expect(Object.keys(phone.library).sort()).toEqual(['A.musil', 'B.musil', 'a (2).musil']);
       expect(phone.library['a (2).musil']).toMatch(/ id="[-\w]{36}" createdAt=".+" modifiedAt=".+"/);
-      expect(app.screen).toBe('Editor');
+      await pass();
+      expect([app.screen, app.rows.length]).toEqual(['Editor', 3]);
     });
 
     test('a file that was opened and not edited is not rewritten', async () => {

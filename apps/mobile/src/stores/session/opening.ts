@@ -75,7 +75,10 @@ async function beginSession({ score, file, resumed }: Opening): Promise<void> {
 export async function secureWork(): Promise<boolean> {
   try {
     await saveSession();
-    for (const draft of await leftoverDrafts()) await saveDraftIntoFile(draft);
+    for (const draft of await leftoverDrafts()) {
+      await saveDraftIntoFile(draft);
+      void refreshLibrary();
+    }
     return true;
   } catch (error) {
     showFailure(storageText.workNotSaved, error, storageText.otherFileWaits);
@@ -89,7 +92,8 @@ async function open(failureTitle: string, prepare: () => Promise<Opening | false
     if (opening) await beginSession(opening);
     return opening !== false;
   });
-  void refreshLibrary();
+  // The row that was tapped may be out of date.
+  if (!opened) void refreshLibrary();
   await refreshResumableDraft();
   return opened;
 }
@@ -102,7 +106,9 @@ export function openNewScore(blank: Score): Promise<boolean> {
   return open(storageText.cannotCreate, async () => {
     if (!(await secureWork())) return false;
     const score = asNew(blank);
-    return { score, file: await addScoreFile(score.title, utf8(writeMusil(score))) };
+    const file = await addScoreFile(score.title, utf8(writeMusil(score)));
+    void refreshLibrary();
+    return { score, file };
   });
 }
 

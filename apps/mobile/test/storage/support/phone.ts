@@ -9,6 +9,15 @@ export const PHONES = ['ios', 'android'];
 const SOURCE = join(__dirname, '../../../src');
 const FILE_SYSTEM_MODULE = join(require.resolve('expo-file-system'), '../ExpoFileSystem');
 
+/** These keep no state that matters, and loading them for every launch would take most of the time. */
+const LOADED_ONCE = [
+  ...['model', 'edit'].map((folder) => `@shafu/notation/${folder}`),
+  ...['xml', 'musil', 'detect', 'musicxml-import'].map((format) => `@shafu/notation/formats/${format}`),
+  'zod',
+  'zustand',
+  'dayjs',
+].map((name) => [name, jest.requireActual(name)]);
+
 /** Lets `ms` pass, and all the work that is ready finish. */
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
@@ -119,6 +128,7 @@ export class Phone {
     const load = (path) => jest.requireActual(join(SOURCE, path));
 
     jest.resetModules();
+    for (const [name, loaded] of LOADED_ONCE) jest.doMock(name, () => loaded);
     run.appState.addEventListener = (_, listener) => run.appStateListeners.push(listener);
     jest.doMock('react-native', () => ({ Platform: { OS: this.os }, AppState: run.appState }));
     jest.doMock('expo-modules-core', () => ({}));
