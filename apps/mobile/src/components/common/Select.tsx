@@ -55,7 +55,7 @@ export function Select<Value extends string>(props: SelectFrameProps<Value>): Re
         touchableWrapperProps={{
           style: StyleSheet.absoluteFill,
           ...(Platform.OS === 'ios' && {
-            role: 'button',
+            accessibilityRole: 'button',
             accessibilityLabel: label,
             accessibilityValue: { text: chosenLabel(props) },
           }),

@@ -1,0 +1,107 @@
+// The Measure Settings and Jump sheets.
+import type { NavigationMark } from '@shafu/notation/model';
+
+const LISTED_MARKS = 8;
+
+const place = (first: number, last = first): string =>
+  first === last ? `${first}小節目` : `${first}〜${last}小節目`;
+
+const NAVIGATION_PLACES: Record<NavigationMark, (measure: string) => string> = {
+  segno: (measure) => `${measure}のはじめにつきます。D.S. でここに戻ります`,
+  coda: () => '1つ目は「to Coda」、2つ目はコーダのはじまりになります',
+  dc: (measure) => `${measure}の終わりで、曲のはじめに戻ります`,
+  ds: (measure) => `${measure}の終わりで、セーニョに戻ります`,
+  fine: (measure) => `D.C.・D.S. のあと、${measure}で終わります`,
+};
+
+export const measureSettings = {
+  place,
+  title: (measures: string): string => `${measures}の設定`,
+  apply: '適用',
+  none: 'なし',
+
+  range: '範囲',
+  rangeFrom: (first: number): string => `${first} 〜`,
+  rangeEnd: '範囲の最後の小節番号',
+  rangeUnit: '小節目',
+  rangeFooter: 'カッコ・リピート・コピー・削除は、範囲を広げるとまとめてできます。',
+
+  fromHere: (first: number): string => `${place(first)}から`,
+  fromHereFooter: '次に変わるところまで続きます。前の小節と同じに戻すと、変更は消えます。',
+  noClefChange: (clef: string): string => `変更なし（${clef}）`,
+  inheritedTempo: (bpm: number): string => `空欄なら、前の小節と同じ ♩＝${bpm}`,
+  notesFollow: '音符も合わせる',
+  notesFollowDetail:
+    '見落としていたときに。入力済みの音符を五線の同じ位置に残し、新しい調号・音部記号で読み直します',
+
+  marks: '記号',
+  rehearsalMark: '練習番号',
+  navigation: '反復記号',
+  navigationPlace: (mark: NavigationMark, measure: number): string => NAVIGATION_PLACES[mark](place(measure)),
+  repeatStart: 'リピート開始',
+  repeatEnd: 'リピート終了',
+  atStartOf: (measure: number): string => `${place(measure)}のはじめ`,
+  atEndOf: (measure: number): string => `${place(measure)}の終わり`,
+  repeatTimes: (times: number): string => `${times}回演奏`,
+  ending: 'カッコ',
+  endingName: (passes: string): string => `${passes.replaceAll(',', '・')}番カッコ`,
+
+  irregular: '弱起・不完全小節',
+  length: '長さ',
+  lengthUnit: '長さの単位の音符',
+  lengthCount: '音符いくつ分の長さか',
+  lengthFooter: '空欄なら拍子どおりの長さです。曲のはじめの弱起は、0小節目と数えます。',
+
+  insertion: '小節の挿入',
+  insertCount: '挿入する小節数',
+  insertBefore: (first: number): string => `${place(first)}の前に挿入`,
+  insertAfter: (last: number): string => `${place(last)}の後ろに挿入`,
+  inserted: (count: number): string => `${count}小節を挿入しました`,
+
+  copying: 'コピーと貼り付け',
+  copyingFooter: '音符と休符を写します。入力済みの小節は上書きせず、新しい小節を挿入します。',
+  copy: (measures: string): string => `${measures}をコピー`,
+  copied: (measures: string): string => `${measures}をコピーしました`,
+  copiedDetail: '写したい小節を選び、小節の設定から貼り付けます。',
+  paste: (count: number): string => (count > 0 ? `${count}小節を貼り付け` : '貼り付け'),
+  repeatPrevious: '前の小節と同じ音を入れる',
+
+  delete: (measures: string): string => `${measures}を削除`,
+  deleted: (measures: string): string => `${measures}を削除しました`,
+  keepOneMeasure: 'すべての小節は削除できません。1小節は残してください。',
+  deletionWarning: (
+    measures: string,
+    marks: readonly string[],
+  ): Record<'title' | 'message' | 'confirmLabel', string> => ({
+    title: `${measures}を削除しますか？`,
+    message: [
+      '次の記号も削除されます。',
+      ...marks.slice(0, LISTED_MARKS),
+      ...(marks.length > LISTED_MARKS ? [`ほか${marks.length - LISTED_MARKS}個`] : []),
+    ].join('\n'),
+    confirmLabel: '削除',
+  }),
+
+  unapplied: 'まだ適用していない設定があります',
+  applyToo: '適用して続ける',
+  discardAndGoOn: '破棄して続ける',
+
+  otherParts: {
+    title: 'ほかのパートはそのままです',
+    message:
+      'このファイルには、ほかのパートや声部があります。小節の挿入・削除や拍子の変更は、編集中のパートだけに行われます。',
+    confirmLabel: '続ける',
+  },
+};
+
+export const jump = {
+  title: '小節へ移動',
+  go: '移動',
+  number: '小節番号',
+  within: (first: number, last: number): string => `${first}〜${last}`,
+  start: '曲のはじめ',
+  end: '入力した音の終わり',
+  marks: '練習番号',
+  noMarks: '練習番号をつけると、ここから移動できます',
+  more: 'さらに表示',
+};
