@@ -7,6 +7,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './components/overlays/Overlays';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorBoundary } from './screens/error/ErrorBoundary';
+import { startApp } from './stores/session';
 import { loadSettings } from './stores/settings';
 import { useColors, useScheme } from './theme';
 import { useBundledFonts } from './theme/useBundledFonts';
@@ -22,6 +24,7 @@ export function App(): ReactElement | null {
   useSystemAppearance();
 
   useEffect(() => {
+    void startApp();
     void loadSettings().then(() => setSettingsLoaded(true));
   }, []);
 
@@ -34,7 +37,9 @@ export function App(): ReactElement | null {
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.page }]}>
       <SafeAreaProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <RootNavigator />
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
         <Overlays root />
       </SafeAreaProvider>
     </GestureHandlerRootView>

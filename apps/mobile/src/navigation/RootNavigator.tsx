@@ -3,7 +3,13 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { InstrumentScreen } from '../screens/instrument/InstrumentScreen';
+import { JumpScreen } from '../screens/jump/JumpScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { MeasureSettingsScreen } from '../screens/measure-settings/MeasureSettingsScreen';
+import { NewScoreScreen } from '../screens/new-score/NewScoreScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
@@ -32,6 +38,12 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="NewScore" component={NewScoreScreen} />
+          <Stack.Screen name="MeasureSettings" component={MeasureSettingsScreen} />
+          <Stack.Screen name="Instrument" component={InstrumentScreen} />
+          <Stack.Screen name="Jump" component={JumpScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,0 +1,113 @@
+// One score in the Library: tap to open, swipe to delete, and long-press or "…" for the rest.
+import { instrumentOf } from '@shafu/notation/model';
+import dayjs from 'dayjs';
+import { memo, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { AppText, Chip, IconButton, Touchable } from '../../components/common';
+import { EllipsisIcon, TrashIcon } from '../../components/icons';
+import type { LibraryEntry } from '../../stores/library';
+import { openScoreFile } from '../../stores/session';
+import { library as words } from '../../strings/library';
+import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { confirmAndDelete, offerActions } from './scoreActions';
+
+interface ScoreCardProps {
+  entry: LibraryEntry;
+}
+
+export const ScoreCard = memo(function ScoreCard({ entry }: ScoreCardProps): ReactElement {
+  const colors = useColors();
+  const swipeable = useRef<Swipeable>(null);
+  // A mouse that has dragged the card still clicks it on release.
+  const swiped = useRef(false);
+  const modified = dayjs(entry.modifiedAt);
+  const chip = entry.readable ? instrumentOf(entry.instrumentId).nameJa : words.unreadable;
+  const length = entry.readable ? words.measureCount(entry.measureCount) : '';
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      useNativeAnimations={Platform.OS !== 'web'}
+      overshootRight={false}
+      containerStyle={styles.frame}
+      childrenContainerStyle={{ backgroundColor: colors.card }}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.delete, { backgroundColor: colors.danger }]}>
+          <TrashIcon size={iconSize.toolbar} color={colors.onTint} />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableWillOpen={() => confirmAndDelete(entry).then(() => swipeable.current?.close())}
+    >
+      <Touchable
+        testID="library-row"
+        aria-label={[entry.title, chip, length, modified.format(words.spokenTimeFormat)]
+          .filter(Boolean)
+          .join('、')}
+        onPressIn={() => (swiped.current = false)}
+        onPress={() => swiped.current || openScoreFile(entry.name)}
+        onLongPress={() => swiped.current || offerActions(entry)}
+        style={styles.card}
+      >
+        <AppText
+          variant="cardTitle"
+          color={entry.readable ? 'text' : 'secondary'}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {entry.title}
+        </AppText>
+        <View style={styles.facts}>
+          <Chip label={chip} tone={entry.readable ? 'tint' : 'warning'} />
+          <AppText variant="secondary" color="secondary">
+            {length}
+          </AppText>
+          <AppText variant="caption" color="secondary" style={styles.time}>
+            {modified.format(words.timeFormat)}
+          </AppText>
+        </View>
+      </Touchable>
+      <View style={styles.more}>
+        <IconButton
+          icon={EllipsisIcon}
+          size={iconSize.row}
+          color="secondary"
+          label={words.actionsOf(entry.title)}
+          onPress={() => offerActions(entry)}
+          testID="library-row-menu"
+        />
+      </View>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, borderRadius: radius.card },
+  card: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 14,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  title: { marginRight: TOUCH_TARGET - space.sm },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  time: { marginLeft: 'auto' },
+  more: { position: 'absolute', top: space.xs, right: space.xs },
+  delete: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: 1,
+    marginRight: 1,
+    borderTopRightRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

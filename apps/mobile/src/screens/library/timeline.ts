@@ -1,0 +1,34 @@
+// The Library's list: the scores that match the search, under a heading for each day.
+import { instrumentOf } from '@shafu/notation/model';
+import dayjs from 'dayjs';
+import { searched } from '../../components/common';
+import type { LibraryEntry } from '../../stores/library';
+import { library as words } from '../../strings/library';
+import { searchableNames } from '../../strings/music';
+
+export type TimelineItem = { key: string; day: string } | { key: string; entry: LibraryEntry };
+
+function dayName(day: dayjs.Dayjs): string {
+  const now = dayjs();
+  if (day.isSame(now, 'day')) return words.today;
+  return day.isSame(now.subtract(1, 'day'), 'day') ? words.yesterday : day.format(words.dayFormat);
+}
+
+function searchText(entry: LibraryEntry): string {
+  return entry.readable ? `${entry.title} ${searchableNames(instrumentOf(entry.instrumentId))}` : entry.title;
+}
+
+/** `entries` come newest first. */
+export function timelineOf(entries: readonly LibraryEntry[], query: string): TimelineItem[] {
+  const items: TimelineItem[] = [];
+  let dayStart = Infinity;
+  for (const entry of searched(entries, query, searchText)) {
+    if (Date.parse(entry.modifiedAt) < dayStart) {
+      const day = dayjs(entry.modifiedAt).startOf('day');
+      dayStart = day.valueOf();
+      items.push({ key: String(dayStart), day: dayName(day) });
+    }
+    items.push({ key: entry.name, entry });
+  }
+  return items;
+}

@@ -1,0 +1,63 @@
+// The sheet that starts a score.
+import { createScore } from '@shafu/notation/edit';
+import { instrumentOf } from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { Section, Sheet } from '../../components/common';
+import { NumberField, SelectField, TextField } from '../../components/form/fields';
+import { INSTRUMENT_OPTIONS } from '../../components/form/instrumentOptions';
+import { ClefField, KeyField, MeterField, TempoField } from '../../components/form/settingsFields';
+import { useZodForm } from '../../components/form/useZodForm';
+import { openNewScore } from '../../stores/session';
+import { updateSettings, useSettingsStore } from '../../stores/settings';
+import { fields, transpositionInWords } from '../../strings/music';
+import { newScore as words } from '../../strings/newScore';
+import { newScoreDefaults, newScoreSchema } from './newScoreForm';
+
+export function NewScoreScreen(): ReactElement {
+  const form = useZodForm(newScoreSchema, newScoreDefaults(useSettingsStore.getState().lastInstrumentId));
+  const { isDirty, isSubmitting } = form.formState;
+  const instrumentId = useWatch({ control: form.control, name: 'instrumentId' });
+
+  const create = form.handleSubmit(async (options) => {
+    updateSettings({ lastInstrumentId: options.instrumentId });
+    await openNewScore(createScore(options));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Sheet
+        title={words.title}
+        dirty={isDirty}
+        action={{ label: words.create, onPress: create, disabled: isSubmitting, testID: 'new-create' }}
+      >
+        <Section title={words.part}>
+          <TextField
+            name="title"
+            title={fields.title}
+            placeholder={words.titlePlaceholder}
+            wide
+            testID="new-title"
+          />
+          <SelectField
+            name="instrumentId"
+            title={fields.instrument}
+            options={INSTRUMENT_OPTIONS}
+            note={transpositionInWords(instrumentOf(instrumentId))}
+            onChosen={(id) => form.setValue('clef', instrumentOf(id).defaultClef, { shouldDirty: true })}
+            testID="new-instrument"
+          />
+        </Section>
+        <Section title={words.opening} footer={words.openingFooter}>
+          <ClefField form="new" />
+          <KeyField form="new" instrumentId={instrumentId} />
+          <MeterField form="new" />
+          <TempoField form="new" />
+        </Section>
+        <Section footer={words.measuresFooter}>
+          <NumberField name="measureCount" title={words.measures} testID="new-measures" />
+        </Section>
+      </Sheet>
+    </FormProvider>
+  );
+}

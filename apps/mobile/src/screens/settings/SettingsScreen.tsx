@@ -1,0 +1,108 @@
+// The app's preferences, and what it says about itself.
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Section, SelectRow, Sheet, SwitchRow } from '../../components/common';
+import { INSTRUMENT_OPTIONS } from '../../components/form/instrumentOptions';
+import {
+  CircleQuestionMarkIcon,
+  FolderIcon,
+  InfoIcon,
+  MusicGlyph,
+  MusicIcon,
+  PaletteIcon,
+  ScaleIcon,
+  ShieldCheckIcon,
+  Volume2Icon,
+} from '../../components/icons';
+import { chooseMirrorFolder, useMirrorStore } from '../../stores/mirror';
+import { goTo } from '../../stores/routing';
+import { THEME_CHOICES, updateSettings, useSettingsStore } from '../../stores/settings';
+import { settings as words } from '../../strings/settings';
+import { iconSize, useColors } from '../../theme';
+
+const THEME_OPTIONS = THEME_CHOICES.map((value) => ({ value, label: words.themes[value] }));
+
+export function SettingsScreen(): ReactElement {
+  const colors = useColors();
+  const preferences = useSettingsStore();
+  const mirror = useMirrorStore();
+  return (
+    <Sheet title={words.title}>
+      <Section title={words.entry} footer={words.instrumentFooter}>
+        <SwitchRow
+          icon={Volume2Icon}
+          title={words.audioPreview}
+          subtitle={words.audioPreviewDetail}
+          value={preferences.audioPreview}
+          onChange={(audioPreview) => updateSettings({ audioPreview })}
+          testID="settings-audio-preview"
+        />
+        <SwitchRow
+          leading={
+            <View style={styles.glyph}>
+              <MusicGlyph name="accidentalSharp" color={colors.tint} staffSpace={8} />
+            </View>
+          }
+          title={words.accidentalsLast}
+          subtitle={words.accidentalsLastDetail}
+          value={preferences.accidentalsLast}
+          onChange={(accidentalsLast) => updateSettings({ accidentalsLast })}
+          testID="settings-accidentals-last"
+        />
+        <SelectRow
+          icon={MusicIcon}
+          title={words.instrument}
+          options={INSTRUMENT_OPTIONS}
+          value={preferences.lastInstrumentId}
+          onChange={(lastInstrumentId) => updateSettings({ lastInstrumentId })}
+          testID="settings-instrument"
+        />
+      </Section>
+      <Section title={words.display}>
+        <SelectRow
+          icon={PaletteIcon}
+          title={words.theme}
+          options={THEME_OPTIONS}
+          value={preferences.theme}
+          onChange={(theme) => updateSettings({ theme })}
+          testID="settings-theme"
+        />
+      </Section>
+      {mirror.applies && (
+        <Section title={words.files} footer={words.folderFooter}>
+          <Row
+            icon={FolderIcon}
+            kind="link"
+            title={words.folder}
+            subtitle={mirror.folderName ?? words.noFolder}
+            onPress={chooseMirrorFolder}
+            testID="settings-folder"
+          />
+        </Section>
+      )}
+      <Section title={words.about}>
+        <Row
+          icon={CircleQuestionMarkIcon}
+          kind="link"
+          title={words.help}
+          onPress={() => goTo('Help')}
+          testID="settings-help"
+        />
+        <Row
+          icon={ScaleIcon}
+          kind="link"
+          title={words.licenses}
+          onPress={() => goTo('Licenses')}
+          testID="settings-licenses"
+        />
+        <Row icon={ShieldCheckIcon} title={words.privacy} subtitle={words.privacyDetail} />
+        <Row icon={InfoIcon} title={words.version} value={Constants.expoConfig?.version} />
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { width: iconSize.row, alignItems: 'center' },
+});

@@ -1,0 +1,11 @@
+// The New Score sheet.
+export const newScore = {
+  title: '新しい楽譜',
+  create: '作成',
+  titlePlaceholder: '例：行進曲 クラリネット1',
+  part: 'パート',
+  opening: '曲のはじめ',
+  openingFooter: 'パート譜に書かれているとおりに選びます。あとから「小節の設定」で変えられます。',
+  measures: '小節数',
+  measuresFooter: '足りなくなると、入力に合わせて自動で増えます。',
+};

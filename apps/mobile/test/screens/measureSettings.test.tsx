@@ -1,0 +1,192 @@
+import { startOfMeasure } from '@shafu/notation/edit';
+import { screen } from '@testing-library/react-native';
+import { scoreOf, textOf } from '../../../../packages/notation/test/support/shorthand';
+import { JumpScreen } from '../../src/screens/jump/JumpScreen';
+import { MeasureSettingsScreen } from '../../src/screens/measure-settings/MeasureSettingsScreen';
+import { loadIntoEditor, moveCursor, useEditorStore } from '../../src/stores/editor';
+import { goTo } from '../../src/stores/routing';
+import { currentRoute, pick, press, settled, showSheet, shown, type } from './harness';
+
+const FOUR = 'C4:1 | D4:1 | E4:1 | F4:1';
+const score = () => useEditorStore.getState().score;
+const each = (read) => score().measures.map(read);
+
+async function open(loaded, measure) {
+  loadIntoEditor(loaded, startOfMeasure(measure - 1));
+  await showSheet('MeasureSettings', MeasureSettingsScreen);
+}
+
+async function reopen(measure) {
+  await settled(() => moveCursor(startOfMeasure(measure - 1)));
+  await settled(() => goTo('MeasureSettings'));
+}
+
+test('applying an untouched sheet leaves the very same score', async () => {
+  const marks = {
+    2: {
+      key: { fifths: 4, writtenFifths: -5 },
+      actualTicks: 1935,
+      ending: [2, 5],
+      repeatEnd: 3,
+      tempoBpm: 77,
+    },
+  };
+  await open(scoreOf(FOUR, { instrumentId: 'alto-sax', marks }), 2);
+  const before = score();
+  await press('measure-apply');
+  expect(score()).toBe(before);
+  expect(currentRoute()).toBe('Editor');
+});
+
+test('tempo, rehearsal mark and clef can be removed again', async () => {
+  await open(scoreOf(FOUR, { marks: { 2: { tempoBpm: 60, clef: 'bass', rehearsalMark: 'A' } } }), 2);
+  await type('measure-tempo', '');
+  await type('measure-rehearsal', '');
+  await pick('measure-clef', 'none');
+  await press('measure-apply');
+  expect(each(({ settings, rehearsalMark }) => [settings.tempoBpm, settings.clef, rehearsalMark])).toEqual(
+    Array(4).fill([120, 'treble', undefined]),
+  );
+});
+
+test.each([
+  ['measure-time-num', '0', 'measure-apply', '1〜16の整数で入力してください'],
+  ['measure-tempo', '301', 'measure-apply', '20〜300の整数で入力してください'],
+  ['measure-rehearsal', '123456789', 'measure-apply', '8文字以内で入力してください'],
+  ['measure-length', '65', 'measure-apply', '1〜64の整数で入力してください'],
+  ['measure-count', '51', 'insert-before', '1〜50の整数で入力してください'],
+  ['measure-range-end', '5', 'delete-measures', '2〜4の整数で入力してください'],
+  ['measure-range-end', '1', 'copy-measures', '2〜4の整数で入力してください'],
+])('%s refuses %s, and %s changes nothing', async (field, text, button, message) => {
+  await open(scoreOf(FOUR), 2);
+  const before = score();
+  await type(field, text);
+  await press(button);
+  expect(shown(message)).toBe(true);
+  expect(score()).toBe(before);
+  expect(currentRoute()).toBe('MeasureSettings');
+});
+
+test('a pickup is entered as so many of a note value, and shown that way again', async () => {
+  await open(scoreOf('| |'), 1);
+  await pick('measure-length-unit', 'eighth');
+  await type('measure-length', '３');
+  await press('measure-apply');
+  expect(score().measures[0].actualTicks).toBe(720);
+  await reopen(1);
+  expect(shown('0小節目の設定')).toBe(true);
+  expect(screen.getByTestId('measure-length').props.value).toBe('3');
+});
+
+test('a range takes the ending throughout, and the repeat signs at its two ends', async () => {
+  await open(scoreOf(FOUR), 2);
+  await pick('measure-repeat-end', '2');
+  await type('measure-range-end', '3');
+  await press('measure-repeat-start');
+  await pick('measure-ending', '1');
+  await press('measure-apply');
+  expect(each(({ repeatStart, repeatEnd, ending }) => ({ repeatStart, repeatEnd, ending }))).toEqual([
+    {},
+    { repeatStart: true, ending: [1] },
+    { repeatEnd: 2, ending: [1] },
+    {},
+  ]);
+});
+
+test('widening the range neither moves nor drops a repeat sign that was left alone', async () => {
+  await open(scoreOf(FOUR, { marks: { 2: { repeatEnd: 2 }, 4: { repeatEnd: 3 } } }), 2);
+  await type('measure-range-end', '4');
+  expect(shown('3回演奏')).toBe(true);
+  await press('measure-apply');
+  expect(each(({ repeatEnd }) => repeatEnd)).toEqual([undefined, 2, undefined, 3]);
+});
+
+test.each([
+  [false, 'C4:1 | D4:1 | E4:1 | F4:1'],
+  [true, 'C4:1 | D4:1 | E4:1 | F#4:1'],
+])('with 音符も合わせる %s, a new key gives %s', async (follow, expected) => {
+  await open(scoreOf(FOUR), 2);
+  expect(screen.queryByTestId('measure-notes-follow')).toBeNull();
+  await pick('measure-key', '1');
+  if (follow) await press('measure-notes-follow');
+  await press('measure-apply');
+  expect(textOf(score())).toBe(expected);
+});
+
+test('deleting names the marks that would go, and waits for consent', async () => {
+  await open(scoreOf(FOUR, { marks: { 2: { rehearsalMark: 'B' }, 3: { navigation: 'fine' } } }), 2);
+  await type('measure-range-end', '3');
+  await press('delete-measures');
+  expect(shown(/2小節目の練習番号「B」\s3小節目のFine/)).toBe(true);
+  await press('dialog-cancel');
+  expect(textOf(score())).toBe(FOUR);
+  await press('delete-measures');
+  await press('dialog-confirm');
+  expect(textOf(score())).toBe('C4:1 | F4:1');
+});
+
+test('the last remaining measure cannot be deleted', async () => {
+  await open(scoreOf('C4:1'), 1);
+  expect(screen.getByTestId('delete-measures')).toBeDisabled();
+});
+
+test.each([
+  ['choice-apply', [undefined, 'A', undefined, undefined, undefined]],
+  ['choice-discard', Array(5).fill(undefined)],
+  ['dialog-cancel', Array(4).fill(undefined)],
+])('inserting with unapplied settings asks first: %s', async (answer, marks) => {
+  await open(scoreOf(FOUR), 2);
+  await type('measure-rehearsal', 'A');
+  await press('insert-after');
+  await press(answer);
+  expect(each(({ rehearsalMark }) => rehearsalMark)).toEqual(marks);
+});
+
+test('a file with other parts says once that they stay as they are', async () => {
+  await open(scoreOf(FOUR, { sourceExtras: { hasOtherVoices: true } }), 2);
+  await type('measure-rehearsal', 'A');
+  await press('measure-apply');
+  await reopen(2);
+  await press('insert-before');
+  expect(shown('ほかのパートはそのままです')).toBe(true);
+  await press('dialog-cancel');
+  expect(score().measures).toHaveLength(4);
+  await press('insert-before');
+  await press('dialog-confirm');
+  await reopen(2);
+  await press('delete-measures');
+  expect(textOf(score())).toBe(FOUR);
+});
+
+test('copied measures are pasted without overwriting, and the previous measure repeats', async () => {
+  await open(scoreOf(FOUR), 1);
+  await type('measure-range-end', '2');
+  await press('copy-measures');
+  await reopen(4);
+  await press('paste-measures');
+  await reopen(7);
+  await press('repeat-measure');
+  expect(textOf(score())).toBe('C4:1 | D4:1 | E4:1 | C4:1 | D4:1 | F4:1 | F4:1');
+});
+
+test('a refused edit leaves the sheet open with its values', async () => {
+  await open(scoreOf('(3:1 C4 D4 E4)'), 1);
+  await type('measure-time-num', '2');
+  await press('measure-apply');
+  expect(shown(/連符が1小節目/)).toBe(true);
+  expect(screen.getByTestId('measure-time-num').props.value).toBe('2');
+});
+
+test('Jump counts a pickup as measure 0, and lists the rehearsal marks', async () => {
+  loadIntoEditor(scoreOf('C4:4 | | |', { marks: { 1: { actualTicks: 480 }, 4: { rehearsalMark: 'Trio' } } }));
+  await showSheet('Jump', JumpScreen);
+  await type('jump-number', '4');
+  await press('jump-go');
+  expect(shown('0〜3の整数で入力してください')).toBe(true);
+  await type('jump-number', '２');
+  await press('jump-go');
+  expect(useEditorStore.getState().cursor.measure).toBe(2);
+  await settled(() => goTo('Jump'));
+  await press('jump-mark');
+  expect(useEditorStore.getState().cursor.measure).toBe(3);
+});
