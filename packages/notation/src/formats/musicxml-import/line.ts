@@ -102,7 +102,9 @@ export function lineOf(
   const near = [meterTicks, end].find(
     (ticks) => ticks && Math.abs(ticks - measure.extent) <= slackOf(measure),
   );
-  const longest = Math.max(end, near ?? measure.extent, atLeast) || (meterTicks ?? 0);
+  const own = Math.max(end, near ?? measure.extent);
+  const longest = Math.max(own, atLeast) || (meterTicks ?? 0);
+  if (own > 0 && longest > own + EPSILON) measure.losses.add('padded');
   const ticks = Math.ceil((longest - EPSILON) / GRID_TICKS) * GRID_TICKS;
   if (ticks > LIMITS.actualTicks.max) throw new Refusal(importStrings.measureTooLong);
   if (ticks > longest + EPSILON) measure.losses.add('rhythmRounded');

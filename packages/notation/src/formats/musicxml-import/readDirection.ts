@@ -57,7 +57,9 @@ function printedJump(element: XmlElement): Jump | undefined {
 /** Returns whether the element is a jump's sign or words. */
 export function readPrintedJump(element: XmlElement, onset: number, structure: Structure): boolean {
   const jump = printedJump(element);
-  if (jump) addJump(jump, onset, structure);
+  // The same sign marks the coda's start and, later in a measure, the place to leave for it.
+  if (element.name === 'coda' && onset > 0) structure.endSigns.push('coda');
+  else if (jump) addJump(jump, onset, structure);
   return jump !== undefined;
 }
 
