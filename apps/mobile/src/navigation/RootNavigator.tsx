@@ -2,6 +2,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { InstrumentScreen } from '../screens/instrument/InstrumentScreen';
 import { JumpScreen } from '../screens/jump/JumpScreen';
@@ -10,6 +11,7 @@ import { MeasureSettingsScreen } from '../screens/measure-settings/MeasureSettin
 import { NewScoreScreen } from '../screens/new-score/NewScoreScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TupletScreen } from '../screens/tuplet/TupletScreen';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
@@ -35,9 +37,11 @@ export function RootNavigator(): ReactElement {
         {/* A back swipe would take drags from the pad. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
           <Stack.Screen name="Library" component={LibraryScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Tuplet" component={TupletScreen} />
           <Stack.Screen name="NewScore" component={NewScoreScreen} />
           <Stack.Screen name="MeasureSettings" component={MeasureSettingsScreen} />
           <Stack.Screen name="Instrument" component={InstrumentScreen} />

@@ -7,6 +7,7 @@ import {
   pitchAt,
   Refusal,
   tiesOnward,
+  tupletRatio,
   valueOfTicks,
   valueTicks,
   within,
@@ -19,7 +20,7 @@ import {
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 import { entryPoint, selectedEvent, selectedPositions, selecting } from './cursor';
-import { enterNote, isWhole } from './entry';
+import { isWhole } from './entry';
 import { adjacentEvent, chainAt, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
 import { concertIn, selectedWrittenPitch } from './pad';
@@ -42,11 +43,19 @@ export function selectedValue(state: EditState): NoteValue | undefined {
   return valueOfTicks(ticks) ?? first.value;
 }
 
+/** How the held note is drawn: like the tuplet's members, like the event that it corrects, or as `pending`. */
+export function previewValue(state: EditState, pending: NoteValue): NoteValue {
+  const at = state.cursor.selected ? state.cursor : entryPoint(state);
+  const item = state.score.measures[at.measure]?.items[at.item];
+  if (item?.kind === 'tuplet' && at.member !== undefined)
+    return tupletRatio(item.members.length, item.value).memberValue;
+  return at.selected && item && 'value' in item ? item.value : pending;
+}
+
 /** Re-pitches the selected note with its whole tied chain, or turns the selected rest into a note. */
-export function setPitch(state: EditState, concert: Pitch, valueForMeasureRest: NoteValue): EditResult {
+export function setPitch(state: EditState, concert: Pitch): EditResult {
   const event = selectedEvent(state);
-  if (!event) return state;
-  if (event.kind === 'measureRest') return enterNote(state, concert, valueForMeasureRest);
+  if (!event || event.kind === 'measureRest') return state;
   const isNote = event.kind === 'note';
   if (isNote && event.pitch.midi === concert.midi && event.pitch.step === concert.step) return state;
   const measures = state.score.measures.slice();
@@ -61,7 +70,7 @@ function respell(state: EditState, change: (written: Pitch) => Pitch): EditResul
   if (!written) return state;
   const concert = concertIn(state.score, entryPoint(state).measure, change(written));
   if (!within(concert.midi, LIMITS.enteredMidi)) throw new Refusal(EDIT_TEXT.outOfRange);
-  return setPitch(state, concert, { base: 'whole', dots: 0 });
+  return setPitch(state, concert);
 }
 
 export function setAccidental(state: EditState, alter: Alter): EditResult {

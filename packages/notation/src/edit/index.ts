@@ -1,5 +1,6 @@
 export { NAVIGATION_NAMES } from '../strings/edit';
 export {
+  previewValue,
   selectedValue,
   setAccidental,
   setLength,

@@ -12,6 +12,7 @@ export const LIMITS = {
   tempoBpm: { min: 20, max: 300 },
   initialMeasures: { min: 1, max: 200 },
   insertedMeasures: { min: 1, max: 50 },
+  restMeasures: { min: 1, max: 200 },
   measures: { min: 1, max: 10_000 },
   /** Up to the longest regular measure, 16/1. */
   actualTicks: { min: 15, max: 30_720 },

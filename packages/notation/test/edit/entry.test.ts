@@ -64,7 +64,7 @@ describe('a whole rest', () => {
 
   test('gives way to entered notes', () => {
     expect(shown(type(caret(editing('R | R'), 0, 1), 'C4'))).toBe('C4:4 | R');
-    expect(shown(setPitch(select(editing('R | R'), 1, 0), pitch('C4'), value('8')))).toBe('R | C4:8');
+    expect(shown(type(select(editing('R | R'), 1, 0), 'C4:8'))).toBe('R | C4:8');
   });
 });
 
@@ -98,16 +98,16 @@ describe('Tie', () => {
 describe('correcting a selected event', () => {
   test('re-pitching any tied note re-pitches its whole chain', () => {
     const state = select(editing('C4:2 C4:4~ C4:4+ | C4:4~ (3:4 C4 C4 r)'), 1, 0);
-    expect(shown(setPitch(state, pitch('G4'), value('4')))).toBe('C4:2 G4:4~ G4:4+ | G4:4~ (3:4 G4 C4 r)');
+    expect(shown(setPitch(state, pitch('G4')))).toBe('C4:2 G4:4~ G4:4+ | G4:4~ (3:4 G4 C4 r)');
   });
 
   test('the same pitch again changes nothing', () => {
     const state = select(editing('C4:4'), 0, 0);
-    expect(setPitch(state, pitch('C4'), value('4')).score).toBe(state.score);
+    expect(setPitch(state, pitch('C4')).score).toBe(state.score);
   });
 
   test('the pad turns a rest into a note, and Rest turns it back', () => {
-    const note = setPitch(select(editing('C4:2. r:4+ | r:8'), 1, 0), pitch('D4'), value('1'));
+    const note = setPitch(select(editing('C4:2. r:4+ | r:8'), 1, 0), pitch('D4'));
     expect([shown(note), shown(turnIntoRest(note))]).toEqual(['C4:2. D4:4+ | D4:8', 'C4:2. r:4+ | r:8']);
   });
 

@@ -20,7 +20,7 @@ export const anyNoteEdit = fc.oneof(
 
 export const anyEdit = fc.oneof(
   { weight: 14, arbitrary: anyNoteEdit },
-  kind('setPitch', anyPitch, anyValue),
+  kind('setPitch', anyPitch),
   kind('turnIntoRest'),
   kind('toggleTie'),
   kind('toggleFermata'),

@@ -40,7 +40,8 @@ export function unloadEditor(): void {
   useEditorStore.setState(({ loads }) => ({ ...FRESH, score: null, loads: loads + 1 }));
 }
 
-export function editState({ score, cursor } = useEditorStore.getState()): EditState | null {
+export function editState(): EditState | null {
+  const { score, cursor } = useEditorStore.getState();
   return score && { score, cursor };
 }
 
@@ -91,15 +92,23 @@ function restored({ score, cursor }: EditState): Partial<EditorState> {
 export function undo(): void {
   const { done, undone } = useEditorStore.getState();
   const step = done.at(-1);
-  if (step)
-    useEditorStore.setState({ ...restored(step.before), done: done.slice(0, -1), undone: [...undone, step] });
+  if (!step) return;
+  useEditorStore.setState({
+    ...restored(step.before),
+    done: done.slice(0, -1),
+    undone: [...undone, step],
+  });
 }
 
 export function redo(): void {
   const { done, undone } = useEditorStore.getState();
   const step = undone.at(-1);
-  if (step)
-    useEditorStore.setState({ ...restored(step.after), done: [...done, step], undone: undone.slice(0, -1) });
+  if (!step) return;
+  useEditorStore.setState({
+    ...restored(step.after),
+    done: [...done, step],
+    undone: undone.slice(0, -1),
+  });
 }
 
 export function retitle(title: string): void {

@@ -1,0 +1,118 @@
+// The Editor's toolbar: back, undo and redo, the instrument, measure settings and the song menu.
+import { instrumentOf, isKnownInstrument } from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Menu, type MenuItem } from '../../components/common';
+import {
+  ChevronLeftIcon,
+  CircleQuestionMarkIcon,
+  DownloadIcon,
+  EllipsisIcon,
+  PencilIcon,
+  Redo2Icon,
+  SettingsIcon,
+  ShareIcon,
+  Undo2Icon,
+} from '../../components/icons';
+import { askText } from '../../stores/dialogs';
+import { redo, undo, useEditorStore } from '../../stores/editor';
+import { shareCurrentScore } from '../../stores/exporting';
+import { titleSchema } from '../../stores/fieldRules';
+import { goBack, goTo } from '../../stores/routing';
+import { renameOpenScore } from '../../stores/session';
+import { editorText } from '../../strings/editor';
+import { fields } from '../../strings/music';
+import { space } from '../../theme';
+
+async function rename(): Promise<void> {
+  const initial = useEditorStore.getState().score?.title ?? '';
+  const title = await askText({
+    title: editorText.rename,
+    label: fields.title,
+    initial,
+    schema: titleSchema,
+  });
+  if (title !== null && title !== initial) await renameOpenScore(title);
+}
+
+const SONG_MENU: readonly MenuItem[] = [
+  {
+    id: 'menu-export',
+    title: editorText.export,
+    icon: DownloadIcon,
+    symbol: 'square.and.arrow.down',
+    onSelect: () => goTo('Export'),
+  },
+  {
+    id: 'menu-share',
+    title: editorText.share,
+    icon: ShareIcon,
+    symbol: 'square.and.arrow.up',
+    onSelect: () => void shareCurrentScore(),
+  },
+  {
+    id: 'menu-rename',
+    title: editorText.rename,
+    icon: PencilIcon,
+    symbol: 'pencil',
+    onSelect: () => void rename(),
+  },
+  {
+    id: 'menu-help',
+    title: editorText.help,
+    icon: CircleQuestionMarkIcon,
+    symbol: 'questionmark.circle',
+    onSelect: () => goTo('Help'),
+  },
+];
+
+function HistoryButtons(): ReactElement {
+  const canUndo = useEditorStore(({ done }) => done.length > 0);
+  const canRedo = useEditorStore(({ undone }) => undone.length > 0);
+  return (
+    <>
+      <IconButton icon={Undo2Icon} label={editorText.undo} onPress={undo} disabled={!canUndo} testID="undo" />
+      <IconButton icon={Redo2Icon} label={editorText.redo} onPress={redo} disabled={!canRedo} testID="redo" />
+    </>
+  );
+}
+
+function InstrumentChip(): ReactElement {
+  const id = useEditorStore(({ score }) => score?.instrumentId);
+  const name =
+    id === undefined || isKnownInstrument(id)
+      ? instrumentOf(id ?? '').nameJa
+      : editorText.unknownInstrumentName;
+  return (
+    <Chip
+      label={name}
+      accessibilityLabel={editorText.instrument(name)}
+      onPress={() => goTo('Instrument')}
+      testID="instrument"
+    />
+  );
+}
+
+export function Toolbar(): ReactElement {
+  return (
+    <View role="toolbar" style={styles.toolbar}>
+      <IconButton icon={ChevronLeftIcon} label={editorText.back} onPress={goBack} testID="back" />
+      <HistoryButtons />
+      <View style={styles.middle}>
+        <InstrumentChip />
+      </View>
+      <IconButton
+        icon={SettingsIcon}
+        label={editorText.measureSettings}
+        onPress={() => goTo('MeasureSettings')}
+        testID="measure-settings"
+      />
+      <Menu icon={EllipsisIcon} label={editorText.songMenu} items={SONG_MENU} testID="song-menu" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 2 },
+  middle: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+});

@@ -1,0 +1,66 @@
+// What the pad shows: a line for each step, whether it enters or corrects, and the first-time hint.
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common';
+import { ChevronsUpDownIcon } from '../../../components/icons';
+import { useEditState } from '../../../stores/editor';
+import { useHoldStore } from '../../../stores/editor/entry';
+import { corrects } from '../../../stores/editor/pad';
+import { useSettingsStore } from '../../../stores/settings';
+import { editorText } from '../../../strings/editor';
+import { iconSize, radius, space, useColors } from '../../../theme';
+import { STEP_HEIGHT } from './padTouches';
+
+const STEP_LINES = Array.from({ length: 21 }, (_, line) => line);
+
+const StepLines = memo(function StepLines({ color }: { color: string }): ReactElement {
+  return (
+    <View style={styles.lines}>
+      {STEP_LINES.map((line) => (
+        <View key={line} style={[styles.line, { borderColor: color }]} />
+      ))}
+    </View>
+  );
+});
+
+export const PadFace = memo(function PadFace(): ReactElement {
+  const colors = useColors();
+  const held = useHoldStore(({ hold }) => hold !== null);
+  const correcting = useEditState(corrects);
+  const hintSeen = useSettingsStore((settings) => settings.padHintSeen);
+  const tone = correcting ? 'warning' : 'tint';
+  return (
+    <View
+      style={[
+        styles.face,
+        { backgroundColor: held ? colors[`${tone}Faint`] : colors.card, borderColor: colors[tone] },
+      ]}
+    >
+      <StepLines color={colors.line} />
+      <ChevronsUpDownIcon size={iconSize.toolbar} color={colors[tone]} />
+      <AppText variant="header" color={`${tone}Text`} maxFontSizeMultiplier={1.3} testID="pad-mode">
+        {correcting ? editorText.corrects : editorText.enters}
+      </AppText>
+      {!hintSeen && (
+        <AppText variant="caption" color="secondary" centered maxFontSizeMultiplier={1.1} testID="pad-hint">
+          {editorText.padHint}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  lines: { position: 'absolute', inset: 0, justifyContent: 'center', gap: STEP_HEIGHT - 1 },
+  line: { height: 1, borderLeftWidth: 8, borderRightWidth: 8 },
+});

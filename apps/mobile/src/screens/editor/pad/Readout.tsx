@@ -1,0 +1,48 @@
+// The held note's written name, large, over the status line where no finger covers it.
+import { octaveOf } from '@shafu/notation/model';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common';
+import { useHoldStore } from '../../../stores/editor/entry';
+import { editorText, pitchName, spokenPitch } from '../../../strings/editor';
+import { space, useColors } from '../../../theme';
+
+export function Readout(): ReactElement | null {
+  const colors = useColors();
+  const hold = useHoldStore((store) => store.hold);
+  const written = hold && !hold.asRest ? hold.pitch.written : undefined;
+  const spoken = written && spokenPitch(written);
+
+  useEffect(() => {
+    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
+
+  if (!hold) return null;
+  return (
+    <View role="status" style={[styles.readout, { backgroundColor: colors.page }]}>
+      <AppText
+        variant="display"
+        color="tintText"
+        allowFontScaling={false}
+        testID="pad-pitch"
+        style={styles.name}
+      >
+        {written ? pitchName(written) : editorText.rest}
+        <AppText color="secondary" allowFontScaling={false}>
+          {written ? ` ${octaveOf(written)}` : ''}
+        </AppText>
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingLeft: space.lg,
+    pointerEvents: 'none',
+  },
+  name: { fontSize: 30, lineHeight: 42 },
+});

@@ -1,0 +1,84 @@
+// The keys whose look follows the state of entry or playback: Rest, Tuplet and Play.
+import { enterMeasureRests } from '@shafu/notation/edit';
+import { REST_GLYPHS } from '@shafu/notation/engrave';
+import { LIMITS } from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { PlayIcon, SquareIcon } from '../../../components/icons';
+import { askText } from '../../../stores/dialogs';
+import { enter, useEntryStore, useHoldStore } from '../../../stores/editor/entry';
+import { cancelHold } from '../../../stores/editor/pad';
+import { endTupletRun, pressRest } from '../../../stores/editor/panel';
+import { digitsSchema } from '../../../stores/fieldRules';
+import { togglePlayback, usePlaybackStore } from '../../../stores/playback';
+import { goTo } from '../../../stores/routing';
+import { editorText } from '../../../strings/editor';
+import { glyphFace, iconFace } from './faces';
+import { Key } from './Key';
+import { LockBadge } from './PitchKeys';
+
+async function askForMeasureRests(): Promise<void> {
+  cancelHold();
+  const count = await askText({
+    title: editorText.measureRests,
+    label: editorText.measureRestCount,
+    initial: '',
+    schema: digitsSchema(LIMITS.restMeasures),
+    numeric: true,
+  });
+  if (count === null) return;
+  endTupletRun();
+  enter((state) => enterMeasureRests(state, Number(count)));
+}
+
+export function RestKey(): ReactElement {
+  const base = useEntryStore((entry) => entry.base);
+  const asRest = useHoldStore(({ hold }) => hold?.asRest);
+  return (
+    <Key
+      // While the pad is held, Rest is a modifier.
+      instant={asRest !== undefined}
+      label={editorText.rest}
+      caption={editorText.rest}
+      face={glyphFace(REST_GLYPHS[base], base === 'whole' || base === 'half' ? 14 : 7)}
+      selected={asRest || undefined}
+      onPress={pressRest}
+      onLongPress={() => void askForMeasureRests()}
+      longPressLabel={editorText.measureRestAction}
+      testID="rest"
+    />
+  );
+}
+
+export function TupletKey(): ReactElement {
+  const running = useEntryStore(({ tupletRun }) => tupletRun !== undefined);
+  return (
+    <Key
+      label={running ? editorText.locked(editorText.tuplet) : editorText.tuplet}
+      caption={editorText.tuplet}
+      face={glyphFace('tuplet3', 11)}
+      selected={running || undefined}
+      badge={running && <LockBadge />}
+      onPress={() => {
+        cancelHold();
+        if (running) endTupletRun();
+        else goTo('Tuplet');
+      }}
+      testID="tuplet"
+    />
+  );
+}
+
+export function PlayKey(): ReactElement {
+  const playing = usePlaybackStore((playback) => playback.playing);
+  const label = playing ? editorText.stop : editorText.play;
+  return (
+    <Key
+      label={label}
+      caption={label}
+      face={iconFace(playing ? SquareIcon : PlayIcon)}
+      selected={playing}
+      onPress={togglePlayback}
+      testID="play"
+    />
+  );
+}

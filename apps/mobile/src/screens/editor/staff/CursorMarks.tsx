@@ -1,0 +1,76 @@
+// What shows the cursor: the tinted measure, the caret, and the selected or sounding note.
+import { selectedPositions, type EditState } from '@shafu/notation/edit';
+import { caretBox, drawEvent, drawSystem, type Box, type Layout } from '@shafu/notation/engrave';
+import type { Position } from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Path } from 'react-native-svg';
+import { usePlaybackStore } from '../../../stores/playback';
+import type { Colors } from '../../../theme';
+import { InkOverlay } from './InkOverlay';
+import { placeOf } from './placement';
+
+interface MarkProps {
+  layout: Layout;
+  colors: Colors;
+}
+
+function frame({ x, y, width, height }: Box, systemTop: number): ViewStyle {
+  return { left: x, top: systemTop + y, width, height };
+}
+
+export function MeasureTint({
+  layout,
+  colors,
+  measure,
+}: MarkProps & { measure: number }): ReactElement | null {
+  const { system, top } = placeOf(layout, measure);
+  const box = drawSystem(system).measures[measure - system.first];
+  return box ? <View style={[styles.tint, frame(box, top), { backgroundColor: colors.tintFaint }]} /> : null;
+}
+
+interface HighlightProps {
+  layout: Layout;
+  at: Position;
+  color: string;
+  testID: string;
+}
+
+function Highlight({ layout, at, color, testID }: HighlightProps): ReactElement | null {
+  const { system, top } = placeOf(layout, at.measure);
+  const ink = drawEvent(system, at);
+  if (!ink) return null;
+  return (
+    <InkOverlay box={ink.box} systemTop={top} testID={testID}>
+      <Path d={ink.path} fill={color} stroke={color} strokeWidth={0.6} />
+    </InkOverlay>
+  );
+}
+
+export function CursorMark({ layout, colors, state }: MarkProps & { state: EditState }): ReactElement {
+  const { cursor } = state;
+  if (cursor.selected) {
+    return (
+      <>
+        {selectedPositions(state).map((at, piece) => (
+          <Highlight key={piece} layout={layout} at={at} color={colors.tint} testID="staff-selection" />
+        ))}
+      </>
+    );
+  }
+  const { system, top } = placeOf(layout, cursor.measure);
+  const style = [styles.caret, frame(caretBox(system, cursor), top), { backgroundColor: colors.tint }];
+  return <View testID="staff-caret" style={style} />;
+}
+
+export function SoundingMark({ layout, colors }: MarkProps): ReactElement | null {
+  const sounding = usePlaybackStore((playback) => playback.sounding);
+  return (
+    sounding && <Highlight layout={layout} at={sounding} color={colors.success} testID="staff-sounding" />
+  );
+}
+
+const styles = StyleSheet.create({
+  tint: { position: 'absolute', pointerEvents: 'none', borderRadius: 4 },
+  caret: { position: 'absolute', pointerEvents: 'none', borderRadius: 1 },
+});

@@ -1,0 +1,34 @@
+// What the Editor does on arriving and leaving: readies sound, takes waiting files, and saves before it goes.
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { audio } from '../../platform/audio';
+import { useEditorStore } from '../../stores/editor';
+import { cancelHold } from '../../stores/editor/pad';
+import { stopPlayback } from '../../stores/playback';
+import { editorReady, leaveEditor } from '../../stores/session';
+
+export function useEditorLifecycle(): void {
+  const open = useEditorStore(({ score }) => score !== null);
+
+  useEffect(() => {
+    audio.prepare();
+    editorReady();
+    return () => audio.release();
+  }, []);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        cancelHold();
+        stopPlayback();
+      },
+      [],
+    ),
+  );
+
+  // The back button, Android's included, leaves only once the score is saved or the user has been asked.
+  const navigation = useNavigation();
+  usePreventRemove(open, ({ data }) => {
+    void leaveEditor().then((left) => left && navigation.dispatch(data.action));
+  });
+}

@@ -1,0 +1,66 @@
+// The Tuplet sheet: creates an empty group, as long as the duration chosen on the panel.
+import { TUPLET_COUNTS, tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
+import { tupletRatio } from '@shafu/notation/model';
+import { useState, type ReactElement } from 'react';
+import { Row, Section, Sheet, SwitchRow } from '../../components/common';
+import { LockIcon, MusicGlyph, TriangleAlertIcon } from '../../components/icons';
+import { editState } from '../../stores/editor';
+import { pendingValue } from '../../stores/editor/entry';
+import { createTuplet } from '../../stores/editor/panel';
+import { goBack } from '../../stores/routing';
+import { tupletText } from '../../strings/editor';
+import { noteValueName } from '../../strings/music';
+import { useColors } from '../../theme';
+
+export function TupletScreen(): ReactElement {
+  const colors = useColors();
+  const [keepGoing, setKeepGoing] = useState(false);
+  // Read once: creating the group changes both while the sheet is still sliding away.
+  const [value] = useState(pendingValue);
+  const [obstacle] = useState(() => {
+    const state = editState();
+    return state && tupletObstacle(state, value);
+  });
+  const offered = tupletCountsFor(value);
+
+  return (
+    <Sheet title={tupletText.title} testID="tuplet-sheet">
+      {obstacle ? (
+        <Section>
+          <Row
+            icon={TriangleAlertIcon}
+            title={tupletText.cannotCreate}
+            subtitle={obstacle}
+            testID="tuplet-obstacle"
+          />
+        </Section>
+      ) : null}
+      <Section title={tupletText.length(noteValueName(value))} footer={tupletText.lengthHint}>
+        {TUPLET_COUNTS.filter((count) => offered.includes(count)).map((count) => {
+          const { actual, normal, memberValue } = tupletRatio(count, value);
+          return (
+            <Row
+              key={count}
+              kind="action"
+              leading={<MusicGlyph name={`tuplet${count}`} color={colors.tint} staffSpace={11} />}
+              title={tupletText.count(count)}
+              subtitle={tupletText.result(noteValueName(memberValue), actual, normal)}
+              disabled={Boolean(obstacle)}
+              onPress={() => createTuplet(count, keepGoing) && goBack()}
+              testID={`tuplet-${count}`}
+            />
+          );
+        })}
+      </Section>
+      <Section footer={tupletText.keepGoingHint}>
+        <SwitchRow
+          icon={LockIcon}
+          title={tupletText.keepGoing}
+          value={keepGoing}
+          onChange={setKeepGoing}
+          testID="tuplet-lock"
+        />
+      </Section>
+    </Sheet>
+  );
+}
