@@ -229,10 +229,10 @@ describe.each(PHONES)('on %s', (os) => {
       expect(marksIn(phone.library)['A.musil']).toBe('newest');
     });
 
-    test('leaving asks first, and the user can stay', async () => {
-      const leaving = app.leaveEditor();
+    test('leaving asks first, once for a double tap, and the user can stay', async () => {
+      const leaving = Promise.all([app.leaveEditor(), app.leaveEditor()]);
       await app.answer(false);
-      expect([await leaving, app.shownMark]).toEqual([false, 'new']);
+      expect([await leaving, app.shownMark, app.dialog]).toEqual([[false, false], 'new', undefined]);
     });
 
     test('the user can leave knowingly, delete a score to make room, and resume', async () => {

@@ -153,8 +153,7 @@ export async function setSessionAside(): Promise<void> {
   await refreshResumableDraft();
 }
 
-/** Saves and closes the editor's score. False means that the user chose to stay. */
-export async function leaveEditor(): Promise<boolean> {
+async function saveAndLeave(): Promise<boolean> {
   try {
     await inTurn(async () => {
       await saveSession();
@@ -166,4 +165,13 @@ export async function leaveEditor(): Promise<boolean> {
   editorGone();
   void offerMirrorOnce();
   return true;
+}
+
+let leaving = false;
+
+/** Saves and closes the editor's score. False means stay: the user chose to, or an earlier call is still leaving. */
+export async function leaveEditor(): Promise<boolean> {
+  if (leaving) return false;
+  leaving = true;
+  return saveAndLeave().finally(() => (leaving = false));
 }
