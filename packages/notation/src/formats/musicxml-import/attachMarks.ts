@@ -69,7 +69,8 @@ export class MarkAttacher {
 
   private pairSlurs({ sound, losses }: Placed): void {
     const place = this.count++;
-    const ends = sound.source?.slurs ?? [];
+    const ends = sound.source?.slurs;
+    if (!ends?.length) return;
     for (const { number } of ends.filter(({ type }) => type === 'stop')) {
       const slur = this.openSlurs.get(number);
       if (slur) slur.end = { sound, last: place };

@@ -13,7 +13,8 @@ export function children(parent: XmlElement | undefined, name: string): XmlEleme
 
 /** On one line, and undefined when there is none. */
 export function textOf(element: XmlElement | undefined): string | undefined {
-  return element?.text.replace(/[ \t\r\n]+/g, ' ').trim() || undefined;
+  const text = element?.text || undefined;
+  return text && /\s/.test(text) ? text.replace(/[ \t\r\n]+/g, ' ').trim() || undefined : text;
 }
 
 export function childText(parent: XmlElement | undefined, name: string): string | undefined {

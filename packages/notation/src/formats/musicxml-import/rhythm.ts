@@ -51,11 +51,11 @@ function plainItems(sound: Sound, writing: Writing): Item[] {
   const values = fewestValues(end - onset);
   if (sound.source?.pitch && values.length !== 1)
     writing.losses.add(end > onset ? 'valueRewritten' : 'tooShort');
+  const rounded: Sound = { onset, end, source: sound.source, marks: sound.marks };
   let at = onset;
-  return values.map((value) => ({
-    ...pieceOf({ ...sound, onset, end }, at, (at += valueTicks(value)), writing),
-    value,
-  }));
+  return values.map((value) =>
+    Object.assign(pieceOf(rounded, at, (at += valueTicks(value)), writing), { value }),
+  );
 }
 
 /** The fewest equal members that put a boundary at the end of every sound between `start` and `end`. */

@@ -1,6 +1,6 @@
 // Unknown content inside the edited voice, cut from the source text to travel with its measure or event.
 import type { Extras } from '../../model';
-import type { XmlElement } from '../xml';
+import type { ExactElement } from '../xml';
 import { startTagAt, withoutAttributes } from './tags';
 
 const names = (list: string): ReadonlySet<string> => new Set(list.split(' '));
@@ -30,15 +30,15 @@ function between(text: string, start: number, end: number): string {
 }
 
 /** Where the element's end tag starts, or its end if it has none. */
-export function contentEnd(text: string, { end }: XmlElement): number {
+export function contentEnd(text: string, { end }: ExactElement): number {
   return text[end - 2] === '/' ? end : text.lastIndexOf('<', end - 1);
 }
 
 /** `next` is where the next known sibling starts, or where the parent's content ends. */
 export function readExtras(
   text: string,
-  element: XmlElement,
-  firstKnownChild: XmlElement | undefined,
+  element: ExactElement,
+  firstKnownChild: ExactElement | undefined,
   next: number,
 ): Extras | undefined {
   const known = KNOWN_ATTRIBUTES[element.name as KnownElement];

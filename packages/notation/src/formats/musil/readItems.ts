@@ -17,7 +17,7 @@ import {
   type Tuplet,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
-import type { Attributes, Writable, XmlElement } from '../xml';
+import type { Attributes, Writable, ExactElement } from '../xml';
 import { contentEnd, readExtras } from './extras';
 import { badValue, choice, flag, integer, required, subset } from './values';
 
@@ -32,14 +32,14 @@ const REST_TIES = ['split'] as const;
 const STEM_DIRECTIONS = ['up', 'down'] as const;
 const SLUR_ENDS = ['start', 'stop'] as const;
 
-export function eventElements(parent: XmlElement): XmlElement[] {
+export function eventElements(parent: ExactElement): ExactElement[] {
   return parent.children.filter(({ name }) => EVENT_ELEMENTS.has(name));
 }
 
 function readChildren<Child extends { readonly extras?: Extras }>(
-  parent: XmlElement,
+  parent: ExactElement,
   reading: Reading,
-  read: (element: XmlElement) => Child,
+  read: (element: ExactElement) => Child,
 ): Child[] {
   return eventElements(parent).map((element, index, elements) => {
     const child: Writable<Child> = read(element);
@@ -75,7 +75,7 @@ function readNote(attributes: Attributes, id: string): Writable<Note> {
 }
 
 /** A note or rest, without its length. */
-function readEvent({ name, attributes }: XmlElement, reading: Reading): Writable<Note | Rest> {
+function readEvent({ name, attributes }: ExactElement, reading: Reading): Writable<Note | Rest> {
   const id = attributes.id || reading.inventId();
   const event: Writable<Note | Rest> = name === 'note' ? readNote(attributes, id) : { kind: 'rest', id };
   const tie = choice(attributes, 'tie', name === 'note' ? NOTE_TIES : REST_TIES, 'false');
@@ -85,7 +85,7 @@ function readEvent({ name, attributes }: XmlElement, reading: Reading): Writable
   return event;
 }
 
-function readMember(element: XmlElement, drawn: NoteValue, reading: Reading): Member {
+function readMember(element: ExactElement, drawn: NoteValue, reading: Reading): Member {
   const { name, attributes } = element;
   if (name === 'slot') return { kind: 'slot' };
   if (name === 'tuplet') throw new Refusal(musilStrings.nestedTuplet);
@@ -99,7 +99,7 @@ function readMember(element: XmlElement, drawn: NoteValue, reading: Reading): Me
   return member;
 }
 
-function readTuplet(element: XmlElement, reading: Reading): Tuplet {
+function readTuplet(element: ExactElement, reading: Reading): Tuplet {
   const { attributes } = element;
   const id = attributes.id || reading.inventId();
   const count = required('count', integer(attributes, 'count'));
@@ -111,7 +111,7 @@ function readTuplet(element: XmlElement, reading: Reading): Tuplet {
   return { kind: 'tuplet', id, value, members };
 }
 
-function readItem(element: XmlElement, reading: Reading): Item {
+function readItem(element: ExactElement, reading: Reading): Item {
   const { name, attributes } = element;
   if (name === 'tuplet') return readTuplet(element, reading);
   if (name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);
@@ -122,6 +122,6 @@ function readItem(element: XmlElement, reading: Reading): Item {
   return event;
 }
 
-export function readItems(measure: XmlElement, reading: Reading): Item[] {
+export function readItems(measure: ExactElement, reading: Reading): Item[] {
   return readChildren(measure, reading, (element) => readItem(element, reading));
 }

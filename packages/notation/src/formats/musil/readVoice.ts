@@ -11,11 +11,11 @@ import {
 import {
   childSpans,
   inMeasure,
-  parseSpan,
+  parseSpanExactly,
   type Attributes,
   type Span,
   type Writable,
-  type XmlElement,
+  type ExactElement,
 } from '../xml';
 import { checkMeasure } from './checkMeasure';
 import { readExtras } from './extras';
@@ -52,7 +52,7 @@ function readSettings(attributes: Attributes, before: Settings): Settings {
   return same && clef === before.clef ? before : { meter, key, tempoBpm, clef };
 }
 
-function readMeasure(element: XmlElement, before: Settings, reading: Reading): Writable<Measure> {
+function readMeasure(element: ExactElement, before: Settings, reading: Reading): Writable<Measure> {
   const { attributes } = element;
   const measure: Writable<Measure> = {
     settings: readSettings(attributes, before),
@@ -77,7 +77,7 @@ export function readVoice(text: string, voice: Span, instrumentId: string, align
   let settings: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
   return childSpans(voice, 'measure').map((span, index, spans) =>
     inMeasure(index, () => {
-      const element = parseSpan(text, span);
+      const element = parseSpanExactly(text, span);
       const measure = readMeasure(element, settings, reading);
       settings = measure.settings;
       if (aligned && element.attributes.alignsWith !== 'none') {

@@ -8,7 +8,7 @@ import {
   declaredAsUtf8,
   finish,
   outlineXml,
-  parseSpan,
+  parseSpanExactly,
   type Attributes,
   type Span,
 } from '../xml';
@@ -50,7 +50,7 @@ function checkVersion({ version = String(VERSION) }: Attributes): void {
 
 function readTitle(text: string, span: Span | undefined): string {
   if (!span) return musilStrings.untitled;
-  const title = parseSpan(text, span).text;
+  const title = parseSpanExactly(text, span).text;
   // The writer escapes line ends, so bare ones come from a program that indents the title.
   const indented = /[\r\n]/.test(text.slice(span.contentStart, span.contentEnd));
   return (indented ? title.trim() : title) || musilStrings.untitled;

@@ -3,6 +3,13 @@ export { escapeXml } from './escape';
 export { inMeasure } from './inMeasure';
 export { checkXmlSize, checkXmlTextSize, MAX_XML_BYTES } from './limits';
 export { childSpans, outlineXml, type Span } from './outline';
-export { attributesOf, parseSpan, type Attributes, type XmlElement } from './parse';
+export {
+  attributesOf,
+  parseSpan,
+  parseSpanExactly,
+  type Attributes,
+  type ExactElement,
+  type XmlElement,
+} from './parse';
 export { finish, type Steps } from './steps';
 export type { Writable } from './writable';

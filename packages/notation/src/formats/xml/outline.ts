@@ -24,7 +24,7 @@ const NAME_START =
   '\\u2C00-\\u2FEF\\u3001-\\uDFFF\\uF900-\\uFDCF\\uFDF0-\\uFFFD';
 const NAME = `[${NAME_START}][${NAME_START}\\-.0-9\\xB7\\u0300-\\u036F\\u203F\\u2040]*`;
 
-const TAG_NAME = new RegExp(`<(${NAME})`, 'y');
+const TAG_NAME = new RegExp(`<${NAME}`, 'y');
 const ATTRIBUTE = new RegExp(`${SPACE}+(${NAME})${SPACE}*=${SPACE}*(?:"[^"<]*"|'[^'<]*')`, 'y');
 const TAG_END = new RegExp(`${SPACE}*/?>`, 'y');
 const END_TAG_END = new RegExp(`${SPACE}*>`, 'y');
@@ -90,6 +90,12 @@ class Scanner {
     return pattern.exec(this.text);
   }
 
+  /** Where a match at `at` ends, or 0. Tags are many, and this builds no array for them. */
+  private matchEnd(pattern: RegExp, at: number): number {
+    pattern.lastIndex = at;
+    return pattern.test(this.text) ? pattern.lastIndex : 0;
+  }
+
   private past(terminator: string, from: number): number {
     const at = this.text.indexOf(terminator, from);
     if (at < 0) throw new Refusal(xmlStrings.cutOff);
@@ -120,10 +126,10 @@ class Scanner {
   }
 
   private startTag(start: number): number {
-    const name = this.match(TAG_NAME, start)?.[1];
-    if (!name) throw this.badMarkup(start);
-    let at = TAG_NAME.lastIndex;
-    while (this.text[at] !== '>') {
+    let at = this.matchEnd(TAG_NAME, start);
+    if (!at) throw this.badMarkup(start);
+    const name = this.text.slice(start + 1, at);
+    while (this.text[at] !== '>' && this.text[at] !== '/') {
       const attribute = this.match(ATTRIBUTE, at)?.[1];
       if (!attribute) break;
       if (this.lastTagWith.get(attribute) === start) {
@@ -132,8 +138,8 @@ class Scanner {
       this.lastTagWith.set(attribute, start);
       at = ATTRIBUTE.lastIndex;
     }
-    if (!this.match(TAG_END, at)) throw this.badMarkup(at);
-    const end = TAG_END.lastIndex;
+    const end = this.text[at] === '>' ? at + 1 : this.matchEnd(TAG_END, at);
+    if (!end) throw this.badMarkup(at);
     if (this.nextAmpersand < end) this.references(end);
     const span = this.enter(name, start, end);
     if (this.text[end - 2] !== '/') this.open.push({ name, span, measureCount: 0 });
@@ -158,14 +164,16 @@ class Scanner {
     const element = this.open.pop();
     if (!element) throw this.broken(start, xmlStrings.outsideRoot);
     const { name, span } = element;
-    if (!this.text.startsWith(name, start + 2) || !this.match(END_TAG_END, start + 2 + name.length)) {
+    const nameEnd = start + 2 + name.length;
+    const end = this.text[nameEnd] === '>' ? nameEnd + 1 : this.matchEnd(END_TAG_END, nameEnd);
+    if (!end || !this.text.startsWith(name, start + 2)) {
       throw this.badMarkup(start, xmlStrings.wrongEndTag(excerpt(name)));
     }
     if (span) {
       span.contentEnd = start;
-      span.end = END_TAG_END.lastIndex;
+      span.end = end;
     }
-    return END_TAG_END.lastIndex;
+    return end;
   }
 
   private instruction(start: number): number {
