@@ -2,6 +2,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { dragSurfaceRef } from '../../../platform/dragSurface';
 import { beginHold, cancelHold, commitHold, stepHold } from '../../../stores/editor/pad';
 import { editorText } from '../../../strings/editor';
 import { PadFace } from './PadFace';
@@ -60,6 +61,7 @@ export function Pad(): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={dragSurfaceRef}
         collapsable={false}
         accessible
         role="slider"

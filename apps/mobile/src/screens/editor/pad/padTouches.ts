@@ -1,5 +1,5 @@
 // Turns touches on the pad into steps. It follows one finger's absolute position, and ignores any other.
-import type { GestureTouchEvent } from 'react-native-gesture-handler';
+import type { GestureTouchEvent, TouchData } from 'react-native-gesture-handler';
 import { beginHold, cancelHold, commitHold, stepHold } from '../../../stores/editor/pad';
 
 export const STEP_HEIGHT = 24;
@@ -33,6 +33,8 @@ export function createPadTouches(): PadTouches {
   let size = { width: 0, height: 0 };
   let finger: Finger | undefined;
   const isOurs = ({ id }: { id: number }): boolean => id === finger?.id;
+  const hasLeft = ({ left, top }: Finger, { absoluteX: x, absoluteY: y }: TouchData): boolean =>
+    x < left || y < top || x > left + size.width || y > top + size.height;
   const cancel = (): void => {
     finger = undefined;
     cancelHold();
@@ -52,14 +54,16 @@ export function createPadTouches(): PadTouches {
     move: ({ allTouches }) => {
       const touch = allTouches.find(isOurs);
       if (!finger || !touch) return;
-      const [x, y] = [touch.absoluteX - finger.left, touch.absoluteY - finger.top];
-      if (x < 0 || y < 0 || x > size.width || y > size.height) return cancel();
+      if (hasLeft(finger, touch)) return cancel();
       const moved = stepsAfter(finger.downY - touch.absoluteY, finger.steps) - finger.steps;
       finger.steps += moved;
       if (moved !== 0) stepHold(moved);
     },
     up: ({ changedTouches }) => {
-      if (!changedTouches.some(isOurs)) return;
+      const touch = changedTouches.find(isOurs);
+      if (!finger || !touch) return;
+      // In a browser, the move that crosses the edge is not reported.
+      if (hasLeft(finger, touch)) return cancel();
       finger = undefined;
       commitHold();
     },

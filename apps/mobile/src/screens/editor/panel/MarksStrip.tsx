@@ -88,9 +88,13 @@ const SlurKey = memo(function SlurKey({ on }: { on: boolean }): ReactElement {
   );
 });
 
-function Strip({ children }: { children: ReactNode }): ReactElement {
+function Strip({ gap, children }: { gap: number; children: ReactNode }): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[styles.row, { gap }]}
+    >
       {children}
     </ScrollView>
   );
@@ -108,16 +112,17 @@ export function MarksStrip(): ReactElement {
 
   return (
     <View testID="marks-strip" style={styles.strips}>
-      <Strip>
+      <Strip gap={space.xs}>
         <SlurKey on={marks?.slurred ?? false} />
         {NOTE_MARKS.map(keyOf)}
       </Strip>
-      <Strip>{DYNAMIC_MARKS.map(keyOf)}</Strip>
+      {/* Wider gaps leave a key cut by the edge, which shows that the row scrolls. */}
+      <Strip gap={space.sm}>{DYNAMIC_MARKS.map(keyOf)}</Strip>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strips: { gap: space.xs, paddingTop: space.xs },
-  row: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.xs },
+  row: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -12,7 +12,7 @@ import { space, useColors } from '../../../theme';
 import { CursorMark, MeasureTint, SoundingMark } from './CursorMarks';
 import { Preview } from './Preview';
 import { SystemRow } from './SystemRow';
-import { useViewport } from './useViewport';
+import { LEDGER_ROOM, useViewport } from './useViewport';
 
 const TITLE_HEIGHT = 32;
 const TAP_SLOP = 12;
@@ -67,6 +67,7 @@ export function Page({ state, width, height }: PageProps): ReactElement {
       testID="staff"
       aria-label={editorText.staff}
       style={StyleSheet.absoluteFill}
+      contentContainerStyle={styles.page}
     >
       <AppText
         variant="cardTitle"
@@ -94,5 +95,6 @@ export function Page({ state, width, height }: PageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  page: { paddingBottom: LEDGER_ROOM },
   title: { height: TITLE_HEIGHT, paddingTop: space.sm, paddingHorizontal: space.md },
 });

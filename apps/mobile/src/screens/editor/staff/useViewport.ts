@@ -9,6 +9,8 @@ import { placeOf } from './placement';
 
 /** The drawn part moves in steps of this many points, so that most scroll events draw nothing. */
 const STEP = 120;
+/** Kept in sight above and below the cursor's system, for a preview that goes beyond it. */
+export const LEDGER_ROOM = 32;
 
 interface Viewport {
   scrollRef: RefObject<ScrollView | null>;
@@ -32,13 +34,13 @@ export function useViewport(layout: Layout, state: EditState, height: number, in
   const reveal = useEffectEvent((measure: number): void => {
     const { system, top } = placeOf(layout, measure);
     const start = top + inset;
-    if (start >= offset.current && start + system.height <= offset.current + height) return;
+    const spare = height - system.height;
+    const margin = Math.min(LEDGER_ROOM, spare / 2);
+    const above = start - offset.current;
+    if (above >= Math.min(margin, start) && above <= spare - margin) return;
     // The line before stays in sight if there is room for both.
-    const lead = Math.min(system.height, Math.max((height - system.height) / 2, height - 2 * system.height));
-    const y = Math.max(
-      0,
-      Math.min(top === 0 && lead >= inset ? 0 : start - lead, layout.height + inset - height),
-    );
+    const lead = Math.max(spare / 2, Math.min(system.height, spare - margin));
+    const y = Math.max(0, Math.min(start - lead, layout.height + inset + LEDGER_ROOM - height));
     scrollRef.current?.scrollTo({ y, animated: false });
     track(y);
   });
