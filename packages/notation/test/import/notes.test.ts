@@ -148,6 +148,13 @@ describe('marks', () => {
     expect(marksOf('dynamic', ...measures)).toEqual([['p', 'f', 'pp'], { dynamicMoved: [1], dynamic: [2] }]);
   });
 
+  it('puts a dynamic that is printed at an offset on the note that it stands under', () => {
+    const shifted = (name, offset) =>
+      direction(`<dynamics><${name}/></dynamics>`, `<offset>${offset}</offset>`);
+    const measure = shifted('f', -3) + shifted('p', 70) + notes('C5:2 D5:4 E5:4');
+    expect(marksOf('dynamic', measure)).toEqual([['f', undefined, 'p'], {}]);
+  });
+
   it('keeps only stems that go against the usual direction', () => {
     expect(marksOf('stemDir', notes('E4:2 G5:2', '<stem>up</stem>'))).toEqual([[undefined, 'up'], {}]);
   });

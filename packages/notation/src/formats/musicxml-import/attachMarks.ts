@@ -1,8 +1,8 @@
 // Puts marks on the line's notes. Ties, slurs and dynamics depend on other notes, often in other measures.
-import { ARTICULATIONS } from '../../model';
+import { ARTICULATIONS, QUARTER_TICKS } from '../../model';
 import type { Sound } from './line';
 import type { Losses } from './losses';
-import { EPSILON, isSameTime, type SourceMeasure } from './sourceMeasure';
+import { EPSILON, isSameTime, type Dynamic, type SourceMeasure } from './sourceMeasure';
 
 interface Placed {
   readonly sound: Sound;
@@ -28,6 +28,22 @@ function keepSlurs(slurs: Slur[]): void {
       losses.add('slur');
     }
   }
+}
+
+/** A dynamic that is printed off its place belongs to the note, or the closing barline, nearest to where it stands. */
+function atNearestNote(
+  dynamic: Dynamic,
+  sounds: readonly Sound[],
+  { extent, losses }: SourceMeasure,
+): Dynamic {
+  if (dynamic.offset === 0) return dynamic;
+  const distance = (onset: number): number => Math.abs(onset - dynamic.onset - dynamic.offset);
+  const onset = sounds
+    .flatMap(({ source }) => (source?.pitch ? source.onset : []))
+    .concat(extent)
+    .reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest), dynamic.onset);
+  if (distance(onset) > QUARTER_TICKS / 2) losses.add('dynamicMoved');
+  return { ...dynamic, onset };
 }
 
 /** Takes the measures in order; call `end` after the last. */
@@ -84,8 +100,11 @@ export class MarkAttacher {
     }
   }
 
-  private attachDynamics(sounds: readonly Sound[], { dynamics, losses }: SourceMeasure): void {
-    const ordered = [...dynamics].sort((a, b) => a.onset - b.onset);
+  private attachDynamics(sounds: readonly Sound[], measure: SourceMeasure): void {
+    const { dynamics, losses } = measure;
+    const ordered = dynamics
+      .map((dynamic) => atNearestNote(dynamic, sounds, measure))
+      .sort((a, b) => a.onset - b.onset);
     let next = 0;
     const waitUntil = (onset: number): void => {
       for (; next < ordered.length && ordered[next]!.onset < onset - EPSILON; next++) {

@@ -4,7 +4,7 @@ import type { XmlElement } from '../xml';
 import { child, children, childText, clamp, firstCharacters, isFirstStaff, textOf } from './elements';
 import type { LossKind } from './losses';
 import { typeTicks } from './noteTypes';
-import type { SourceMeasure, Structure } from './sourceMeasure';
+import type { PartState, SourceMeasure, Structure } from './sourceMeasure';
 
 /** Each jump by its <sound> attribute, and by the words for files that only print it. */
 const JUMPS = [
@@ -77,16 +77,27 @@ function readRehearsalMark(element: XmlElement, onset: number, structure: Struct
 }
 
 /** Words beside a sign, as in "poco f", are left out; alone they are the dynamic. */
-export function readDynamics(element: XmlElement, onset: number, measure: SourceMeasure): void {
+export function readDynamics(
+  element: XmlElement,
+  onset: number,
+  offset: number,
+  measure: SourceMeasure,
+): void {
   const signs = element.children.map(({ name }) => (name === 'other-dynamics' ? '' : name)).join('');
   const words = children(element, 'other-dynamics').flatMap((other) => textOf(other) ?? []);
   const text = signs || words.join(' ');
   if (signs && words.length > 0) measure.losses.add('words');
-  if (text) measure.dynamics.push({ onset, text });
+  if (text) measure.dynamics.push({ text, onset, offset });
 }
 
-export function readDirection(direction: XmlElement, onset: number, measure: SourceMeasure): void {
+export function readDirection(
+  direction: XmlElement,
+  onset: number,
+  measure: SourceMeasure,
+  state: PartState,
+): void {
   const { structure, losses } = measure;
+  const offset = Number(childText(direction, 'offset')) * (state.ticksPerDivision ?? 0) || 0;
   const sound = child(direction, 'sound');
   const soundHasJump = soundedJumps(sound).length > 0;
   if (sound) readSound(sound, onset, structure);
@@ -97,7 +108,7 @@ export function readDirection(direction: XmlElement, onset: number, measure: Sou
     const { name, attributes } = mark;
     if (name === 'rehearsal') readRehearsalMark(mark, onset, structure);
     else if (name === 'dynamics') {
-      if (isFirstStaff(childText(direction, 'staff'))) readDynamics(mark, onset, measure);
+      if (isFirstStaff(childText(direction, 'staff'))) readDynamics(mark, onset, offset, measure);
       else losses.add('dynamic');
     } else if (name === 'metronome') {
       const tempo = metronomeTempo(mark);

@@ -42,7 +42,7 @@ export function readMeasure(element: XmlElement, state: PartState, isLast: boole
     const joinsChord = previous && !isGrace && child(source, 'chord');
     const note = readNote(source, joinsChord ? previous.onset : position, state);
     for (const notations of children(source, 'notations')) {
-      for (const dynamics of children(notations, 'dynamics')) readDynamics(dynamics, note.onset, measure);
+      for (const dynamics of children(notations, 'dynamics')) readDynamics(dynamics, note.onset, 0, measure);
     }
     if (isGrace) {
       losses.add('grace');
@@ -63,7 +63,7 @@ export function readMeasure(element: XmlElement, state: PartState, isLast: boole
     else if (name === 'forward') position += durationTicks(part, state) ?? 0;
     else if (name === 'backup') position = Math.max(0, position - (durationTicks(part, state) ?? 0));
     else if (name === 'attributes') readAttributes(part, position, measure, state);
-    else if (name === 'direction') readDirection(part, position, measure);
+    else if (name === 'direction') readDirection(part, position, measure, state);
     else if (name === 'sound') readSound(part, position, measure.structure);
     else if (name === 'barline') readBarline(part, position, measure, isLast);
     else if (name === 'harmony' || name === 'figured-bass') losses.add('chordSymbol');

@@ -79,9 +79,16 @@ export interface Structure {
   endingStops?: true;
 }
 
+export interface Dynamic {
+  readonly text: string;
+  readonly onset: number;
+  /** How far from `onset` it is printed. Finale places a dynamic on a later note this way. */
+  readonly offset: number;
+}
+
 export interface SourceMeasure {
   readonly notes: SourceNote[];
-  readonly dynamics: { readonly onset: number; readonly text: string }[];
+  readonly dynamics: Dynamic[];
   /** Of meter, key and clef. */
   readonly changes: Change[];
   readonly structure: Structure;

@@ -1,7 +1,7 @@
 export { declaredAsUtf8, decodeXml } from './decode';
 export { escapeXml } from './escape';
 export { inMeasure } from './inMeasure';
-export { checkXmlSize, checkXmlTextSize, MAX_XML_BYTES } from './limits';
+export { checkXmlSize, checkXmlTextSize } from './limits';
 export { childSpans, outlineXml, type Span } from './outline';
 export {
   attributesOf,

@@ -4,7 +4,7 @@ import { Refusal } from '../../model';
 import { xmlStrings } from '../../strings/xml';
 
 const MAX_MEGABYTES = 50;
-export const MAX_XML_BYTES = MAX_MEGABYTES * 1024 * 1024;
+const MAX_XML_BYTES = MAX_MEGABYTES * 1024 * 1024;
 export const MAX_XML_DEPTH = 100;
 
 export function checkXmlSize(byteCount: number): void {
