@@ -4,9 +4,14 @@ import { notesHeard, pitchOf } from '../../packages/notation/test/support/ear';
 function tapWebAudio() {
   const log = (window.soundsStarted = []);
   const start = AudioBufferSourceNode.prototype.start;
-  AudioBufferSourceNode.prototype.start = function (when) {
-    log.push({ buffer: this.buffer, speed: this.playbackRate.value, when, calledAt: performance.now() });
-    return start.call(this, when);
+  AudioBufferSourceNode.prototype.start = function (when, offset) {
+    log.push({ buffer: this.buffer, speed: this.playbackRate.value, when });
+    return start.call(this, when, offset);
+  };
+  const connect = GainNode.prototype.connect;
+  GainNode.prototype.connect = function (target) {
+    window.lastOutput = this;
+    return connect.call(this, target);
   };
 }
 
@@ -17,16 +22,19 @@ function tapWebAudio() {
 export async function listenTo(page) {
   await page.addInitScript(tapWebAudio);
 
-  /** The scheduled chunks of playback: start and length in seconds of audio time, and the page's clock at the call. */
+  /** The scheduled chunks of playback: start and length in seconds of audio time. */
   const chunks = () =>
     page.evaluate(() =>
       window.soundsStarted
         .filter(({ when }) => when !== undefined)
-        .map(({ buffer, when, calledAt }) => ({ when, seconds: buffer.duration, calledAt })),
+        .map(({ buffer, when }) => ({ when, seconds: buffer.duration })),
     );
 
   return {
     chunks,
+
+    /** Whether the latest preview or playback is still let through to the speaker. */
+    audible: () => page.evaluate(() => window.lastOutput?.gain.value > 0.001),
 
     /** Forgets what has sounded so far. */
     clear: () => page.evaluate(() => void (window.soundsStarted.length = 0)),

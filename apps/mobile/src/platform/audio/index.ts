@@ -41,15 +41,18 @@ function end(ending: Playback | undefined, reason: Parameters<PlaybackListener['
   ending.listener.onEnd(reason);
 }
 
+const wait = (ms: number): Promise<void> => new Promise((wake) => setTimeout(wake, ms));
+
 async function run(own: Playback, rendition: Rendition): Promise<void> {
-  const loaded = await loadSamples();
+  // The tap's own work and the first chunk together would make one long task.
+  const [loaded] = await Promise.all([loadSamples(), wait(0)]);
   if (own !== playback) return;
   own.stream = await openStream();
   if (own !== playback) return own.stream.close();
   const feed = createFeed(rendition, loaded, own.stream);
   for (let position = feed(); position; position = feed()) {
     own.listener.onPosition(position);
-    await new Promise((wake) => setTimeout(wake, STEP_MS));
+    await wait(STEP_MS);
     if (own !== playback) return;
   }
   end(own, 'finished');

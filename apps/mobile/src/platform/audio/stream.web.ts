@@ -17,7 +17,9 @@ export async function openStream(): Promise<SoundStream> {
       const source = new AudioBufferSourceNode(context, { buffer: toAudioBuffer(chunk) });
       source.connect(output);
       firstFrame ??= Math.ceil((context.currentTime + LEAD_SECONDS) * SAMPLE_RATE);
-      source.start((firstFrame + frames) / SAMPLE_RATE);
+      const when = (firstFrame + frames) / SAMPLE_RATE;
+      // A chunk that comes late skips what it has missed, or it would sound over the next.
+      source.start(when, Math.max(0, context.currentTime - when));
       frames += chunk.length;
     },
     seconds: () =>

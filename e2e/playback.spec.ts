@@ -1,0 +1,90 @@
+import { listenTo } from './support/audio';
+import { leaveEditor, openScore, savedMusic } from './support/editor';
+import { expect, test } from './support/test';
+
+const LONG = Array(200).fill('C5:4 D5:4 E5:4 F5:4').join('|');
+
+let sound, problems;
+test.beforeEach(async ({ page }) => {
+  sound = await listenTo(page);
+  problems = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on(
+    'console',
+    (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text()),
+  );
+});
+
+const sounding = (page) => page.getByTestId('staff-sounding');
+const pitches = async () => (await sound.played()).map(({ midi }) => midi);
+
+test("acceptance check 5: a clarinet's written D plays as C", async ({ page }) => {
+  const hand = await openScore(page, '| |', {
+    instrumentId: 'clarinet-bb',
+    marks: { 1: { key: { fifths: -2 } } },
+  });
+  await hand.enter(2);
+  await hand.tap('play');
+  await expect.poll(pitches).toEqual([72]);
+  await expect(page.getByTestId('play')).toHaveAccessibleName('再生');
+  expect(problems).toEqual([]);
+});
+
+test('repeats, ties and tempo changes are played in chunks that join without a gap', async ({ page }) => {
+  const marks = { 1: { tempoBpm: 240, repeatEnd: 2 }, 3: { tempoBpm: 120 } };
+  const hand = await openScore(page, 'C4:2 E4:2 | G4:2 A4:2~ | A4:2 C5:2', { marks });
+  await hand.tap('play');
+  await expect
+    .poll(async () =>
+      (await sound.played()).map(({ midi, onset }) => `${midi}@${onset.toFixed(2)}`).join(' '),
+    )
+    .toBe('60@0.00 64@0.50 60@1.00 64@1.50 67@2.00 69@2.50 72@4.00');
+  const chunks = await sound.chunks();
+  expect(chunks.length).toBeGreaterThan(1);
+  expect(chunks.slice(1).map(({ when }) => when)).toEqual(
+    chunks.slice(0, -1).map(({ when, seconds }) => expect.closeTo(when + seconds, 6)),
+  );
+});
+
+test('the staff follows the sounding note', async ({ page }) => {
+  const hand = await openScore(page, LONG, { marks: { 1: { tempoBpm: 300 } } });
+  await expect(page.getByTestId('measure-14')).not.toBeInViewport();
+  await hand.tap('play');
+  await expect(page.getByTestId('measure-14')).toBeInViewport({ timeout: 60_000 });
+  await expect(sounding(page)).toBeInViewport();
+});
+
+for (const [name, interrupt] of Object.entries({
+  Stop: (_, hand) => hand.tap('play'),
+  'an edit': (_, hand) => hand.tap('rest'),
+  'leaving the editor': leaveEditor,
+  'going to the background': (page) =>
+    page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }),
+})) {
+  test(`playback stops on ${name}`, async ({ page }) => {
+    const hand = await openScore(page, LONG);
+    await hand.tap('play');
+    await expect(sounding(page)).toBeVisible();
+    await expect.poll(sound.audible).toBe(true);
+    await interrupt(page, hand);
+    await expect(sounding(page)).toHaveCount(0);
+    await expect.poll(sound.audible).toBe(false);
+    expect(problems).toEqual([]);
+  });
+}
+
+test('without its samples the app enters notes silently, and Play says that it cannot sound', async ({
+  page,
+}) => {
+  await page.route('**/*.wav', (route) => route.fulfill({ status: 404 }));
+  const hand = await openScore(page);
+  await hand.enter(1, 1);
+  await hand.tap('play');
+  await expect(page.getByText('再生できませんでした')).toBeVisible();
+  expect(await sound.previewed()).toEqual([]);
+  expect(problems.filter((problem) => !problem.includes('404'))).toEqual([]);
+  expect(await savedMusic(page)).toBe('C5:4 D5:4');
+});
