@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { InstrumentScreen } from '../screens/instrument/InstrumentScreen';
 import { JumpScreen } from '../screens/jump/JumpScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Instrument" component={InstrumentScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Jump" component={JumpScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Group>

@@ -9,7 +9,7 @@ export const common = {
   settingsNotSaved: '設定を保存できませんでした',
   discard: {
     title: '変更を破棄しますか？',
-    message: '入力した内容は、まだ反映されていません。',
+    message: '入力した内容は失われます。',
     confirmLabel: '破棄する',
     cancelLabel: '入力に戻る',
   },

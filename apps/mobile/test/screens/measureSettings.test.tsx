@@ -165,7 +165,7 @@ test('copied measures are pasted without overwriting, and the previous measure r
   await reopen(4);
   await press('paste-measures');
   await reopen(7);
-  await press('repeat-measure');
+  await press('repeat-previous');
   expect(textOf(score())).toBe('C4:1 | D4:1 | E4:1 | C4:1 | D4:1 | F4:1 | F4:1');
 });
 

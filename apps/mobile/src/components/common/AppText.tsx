@@ -1,6 +1,6 @@
 // Text in the app's typeface, sizes and colours.
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { typography, useColors, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
@@ -27,5 +27,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
-  centered: { textAlign: 'center' },
+  // A browser can break Japanese between phrases, which keeps a centred line from ending on a stray kana.
+  centered: { textAlign: 'center', ...(Platform.OS === 'web' && { wordBreak: 'auto-phrase' }) },
 });

@@ -11,6 +11,7 @@ const KINDS = {
   tinted: { ground: 'tintFaint', ink: 'tintText' },
   neutral: { ground: 'fill', ink: 'text' },
   destructive: { ground: 'danger', ink: 'onTint' },
+  cautious: { ground: 'dangerFaint', ink: 'dangerText' },
   plain: { ground: undefined, ink: 'tintText' },
 } as const satisfies Record<string, { ground: ColorName | undefined; ink: ColorName }>;
 

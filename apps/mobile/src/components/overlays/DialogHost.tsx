@@ -36,7 +36,7 @@ export function DialogHost(): ReactElement | null {
         {dialog.options.map(({ id, label, destructive }) => (
           <Button
             key={id}
-            kind={destructive ? 'destructive' : 'tinted'}
+            kind={destructive ? 'cautious' : 'tinted'}
             label={label}
             onPress={() => dialog.answer(id)}
             testID={`choice-${id}`}

@@ -87,7 +87,7 @@ function MeasureSettings({ state }: { state: EditState }): ReactElement {
           icon={RepeatIcon}
           title={words.repeatPrevious}
           onPress={sheet.repeatPrevious}
-          testID="repeat-measure"
+          testID="repeat-previous"
         />
       </Section>
       <Section footer={coversAll ? words.keepOneMeasure : undefined}>
