@@ -7,8 +7,8 @@ export function useDiscardGuard(dirty: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(dirty, async ({ data: { action } }) => {
     // A reset is the app's own move to the Editor or the Library, as after Apply.
-    if (action.type === 'RESET' || (await confirm({ ...common.discard, destructive: true }))) {
-      navigation.dispatch(action);
-    }
+    if (action.type === 'RESET') return navigation.dispatch(action);
+    const discard = await confirm({ ...common.discard, destructive: true });
+    if (discard && navigation.isFocused()) navigation.dispatch(action);
   });
 }

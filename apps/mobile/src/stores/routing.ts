@@ -16,7 +16,7 @@ export type Routes = {
   Help: undefined;
 };
 
-export type RouteName = keyof Routes;
+type RouteName = keyof Routes;
 
 export const navigationRef = createNavigationContainerRef<Routes>();
 

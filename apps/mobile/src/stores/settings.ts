@@ -20,7 +20,7 @@ const preferencesSchema = z.object({
   padHintSeen: z.boolean().catch(false),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 export const useSettingsStore = create<Preferences>(() => preferencesSchema.parse({}));
 

@@ -2,9 +2,11 @@
 export const instrument = {
   title: '楽器',
   search: '楽器を検索',
+  current: '現在',
+  unknown: '不明な楽器',
   correct: '譜面はそのままで楽器を直す',
   correctDetail: '楽器を間違えて写したときに',
-  keepsSound: '鳴る音はそのままで、選んだ楽器の譜面に書き直します。',
+  keepsSound: '鳴る音を変えずに、選んだ楽器の譜面にします。',
   keepsNotation: '音符と調号はそのままで、鳴る音が選んだ楽器に合わせて変わります。',
   families: {
     concert: '実音',

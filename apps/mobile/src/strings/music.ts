@@ -26,9 +26,11 @@ export function noteValueName({ base, dots }: NoteValue): string {
 /** The circle of fifths, from the major key of seven flats to the minor key of seven sharps. */
 const TONICS = '変ハ 変ト 変ニ 変イ 変ホ 変ロ ヘ ハ ト ニ イ ホ ロ 嬰ヘ 嬰ハ 嬰ト 嬰ニ 嬰イ'.split(' ');
 
+const tonalities = (fifths: number): string => `${TONICS[fifths + 7]}長調・${TONICS[fifths + 10]}短調`;
+
 export function keyName(fifths: number): string {
   const signs = fifths === 0 ? 'なし' : `${fifths > 0 ? '♯' : '♭'}${Math.abs(fifths)}`;
-  return `${signs} ${TONICS[fifths + 7]}長調・${TONICS[fifths + 10]}短調`;
+  return `${signs} ${tonalities(fifths)}`;
 }
 
 /** By staff steps, then by semitones. */
@@ -59,7 +61,7 @@ export const fields = {
   meterNum: '拍子の分子',
   meterDen: '拍子の分母',
   key: '調号',
-  concertKey: (fifths: number): string => `実音では ${keyName(fifths)}`,
+  concertKey: (fifths: number): string => `実音では${tonalities(fifths)}`,
   tempo: 'テンポ',
   tempoBeat: 'テンポの基準の音符',
   quarterEquals: '♩＝',

@@ -190,3 +190,11 @@ test('Jump counts a pickup as measure 0, and lists the rehearsal marks', async (
   await press('jump-mark');
   expect(useEditorStore.getState().cursor.measure).toBe(3);
 });
+
+test('a deletion confirmed after another score has opened touches neither', async () => {
+  await open(scoreOf(FOUR, { marks: { 2: { rehearsalMark: 'B' } } }), 2);
+  await press('delete-measures');
+  await settled(() => loadIntoEditor(scoreOf('G4:1 | A4:1')));
+  await press('dialog-confirm');
+  expect(textOf(score())).toBe('G4:1 | A4:1');
+});

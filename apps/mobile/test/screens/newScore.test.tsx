@@ -60,7 +60,7 @@ test('full-width digits are numbers, and a title counts characters', async () =>
 test('the key is the written one, with the concert key beneath it', async () => {
   await open('clarinet-bb');
   await pick('new-key', '1');
-  expect(shown('実音では ♭1 ヘ長調・ニ短調')).toBe(true);
+  expect(shown('実音ではヘ長調・ニ短調')).toBe(true);
   expect((await create()).measures[0].settings.key).toEqual({ fifths: -1 });
 });
 

@@ -1,6 +1,7 @@
 // A box to type in.
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { common } from '../../strings/common';
 import { fonts, radius, TOUCH_TARGET, typography, useColors, useScheme } from '../../theme';
 
 export interface InputProps extends TextInputProps {
@@ -23,6 +24,7 @@ export function Input({ label, invalid, style, onBlur, ...props }: InputProps): 
       autoCapitalize="none"
       autoComplete="off"
       enterKeyHint="done"
+      inputAccessoryViewButtonLabel={common.done}
       {...props}
       onFocus={() => setFocused(true)}
       onBlur={(event) => {

@@ -12,7 +12,9 @@ export interface RowProps {
   /** In place of an icon: a music glyph, say. */
   leading?: ReactNode;
   value?: string;
-  /** A control at the right. */
+  /** In the value's place. Like the value, it drops beneath the title when large text leaves no room. */
+  field?: ReactNode;
+  /** A small control at the right. */
   children?: ReactNode;
   /** Beneath the value: what it amounts to. */
   note?: string;
@@ -36,6 +38,7 @@ export function Row(props: RowProps): ReactElement {
     icon: Icon,
     leading,
     value,
+    field,
     children,
     note,
     error,
@@ -57,21 +60,24 @@ export function Row(props: RowProps): ReactElement {
         ) : (
           leading
         )}
-        <View style={styles.words}>
-          <AppText variant="row" color={ink}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="secondary" color="secondary">
-              {subtitle}
+        <View style={styles.body}>
+          <View style={styles.words}>
+            <AppText variant="row" color={ink}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="secondary" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {value ? (
+            <AppText variant="row" color="secondary" style={styles.value}>
+              {value}
             </AppText>
           ) : null}
+          {field}
         </View>
-        {value ? (
-          <AppText variant="row" color="secondary" style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
         {children}
         {checked && <CheckIcon size={iconSize.row} color={colors.tint} />}
         {(kind === 'link' || expanded !== undefined) && (
@@ -114,8 +120,9 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: space.md,
   },
-  words: { flex: 1, paddingVertical: 10 },
-  value: { maxWidth: '70%', textAlign: 'right', paddingVertical: 10 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  words: { flexGrow: 1, maxWidth: '100%', paddingVertical: 10 },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', paddingVertical: 10 },
   note: { marginTop: -space.xs, paddingHorizontal: space.md, paddingBottom: 10, textAlign: 'right' },
   disabled: { opacity: DISABLED_OPACITY },
 });

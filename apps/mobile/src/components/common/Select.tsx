@@ -63,7 +63,7 @@ export function Select<Value extends string>(props: SelectFrameProps<Value>): Re
         pickerProps={{
           testID,
           prompt: label,
-          accessibilityLabel: label,
+          accessibilityLabel: Platform.OS === 'android' ? `${label}、${chosenLabel(props)}` : label,
           onFocus: () => setActive(true),
           onBlur: () => setActive(false),
         }}
@@ -79,6 +79,8 @@ const pickerStyles = {
   // Without this the list does not open on iOS's new architecture.
   inputIOSContainer: { pointerEvents: 'none' },
   headlessAndroidContainer: { flex: 1 },
+  // TalkBack skips a view that is wholly transparent.
+  headlessAndroidPicker: { opacity: 0.01 },
   // Below 16 px, Safari zooms the page when the list opens.
   inputWeb: { flex: 1, opacity: 0, fontSize: 17, cursor: 'pointer' },
 } as const;

@@ -1,10 +1,10 @@
 // The frame of every modal screen: header, scrolling sections, and its own dialogs and toasts.
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { goBack } from '../../stores/routing';
 import { common } from '../../strings/common';
 import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { XIcon } from '../icons';
@@ -26,7 +26,6 @@ interface SheetProps {
   /** Stays beneath the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
-  scrollRef?: Ref<ScrollView>;
   testID?: string;
 }
 
@@ -37,58 +36,62 @@ export function Sheet({
   top,
   footer,
   children,
-  scrollRef,
   testID,
 }: SheetProps): ReactElement {
   const colors = useColors();
+  const navigation = useNavigation();
+  // A second tap, while the sheet slides away, must not close the screen beneath.
+  const close = (): void => void (navigation.isFocused() && navigation.goBack());
   useDiscardGuard(dirty);
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.page }]}>
-      <SafeAreaView style={styles.fill} testID={testID}>
-        <Header
-          title={title}
-          left={
-            <IconButton
-              icon={XIcon}
-              size={iconSize.row}
-              color="text"
-              raised
-              label={common.close}
-              onPress={goBack}
-              testID="sheet-close"
-            />
-          }
-          right={
-            action && (
-              <Touchable
-                onPress={() => action.onPress()}
-                disabled={action.disabled}
-                testID={action.testID}
-                style={[styles.action, { backgroundColor: colors.tint }]}
-              >
-                <AppText variant="cardTitle" color="onTint" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {action.label}
-                </AppText>
-              </Touchable>
-            )
-          }
-        />
-        {top && <View style={[column, styles.top]}>{top}</View>}
-        {/* iOS insets the scroll view itself. Android draws edge to edge, and leaves that to the app. */}
-        <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
-          <ScrollView
-            ref={scrollRef}
-            automaticallyAdjustKeyboardInsets
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={[column, styles.footer]}>{footer}</View>}
-        </KeyboardAvoidingView>
-      </SafeAreaView>
-      <Overlays />
+      {/* A modal's insets are not those of the window beneath it. */}
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.fill} testID={testID}>
+          <Header
+            title={title}
+            left={
+              <IconButton
+                icon={XIcon}
+                size={iconSize.row}
+                color="text"
+                raised
+                label={common.close}
+                onPress={close}
+                testID="sheet-close"
+              />
+            }
+            right={
+              action && (
+                <Touchable
+                  onPress={() => action.onPress()}
+                  disabled={action.disabled}
+                  testID={action.testID}
+                  style={[styles.action, { backgroundColor: colors.tint }]}
+                >
+                  <AppText variant="cardTitle" color="onTint" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                    {action.label}
+                  </AppText>
+                </Touchable>
+              )
+            }
+          />
+          {top && <View style={[column, styles.top]}>{top}</View>}
+          {/* iOS insets the scroll view itself. Android draws edge to edge, and leaves that to the app. */}
+          <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+            <ScrollView
+              automaticallyAdjustKeyboardInsets
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={[column, styles.footer]}>{footer}</View>}
+          </KeyboardAvoidingView>
+        </SafeAreaView>
+        <Overlays />
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -25,9 +25,11 @@ interface FieldRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'note'> {
 export function FieldRow({ name, wide, children, ...row }: FieldRowProps): ReactElement {
   const { errors } = useFormState({ name });
   return (
-    <Row {...row} error={errors[name]?.message as string | undefined}>
-      <View style={[styles.controls, wide && styles.wide]}>{children}</View>
-    </Row>
+    <Row
+      {...row}
+      error={errors[name]?.message as string | undefined}
+      field={<View style={[styles.controls, wide && styles.wide]}>{children}</View>}
+    />
   );
 }
 
@@ -139,7 +141,8 @@ export function SwitchField({ name, ...row }: Bound & Pick<RowProps, 'title' | '
 
 const styles = StyleSheet.create({
   controls: {
-    maxWidth: '78%',
+    maxWidth: '100%',
+    marginLeft: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
@@ -147,9 +150,9 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 6,
   },
-  wide: { width: '78%' },
+  wide: { flexGrow: 100, flexBasis: 200 },
   longText: { width: '100%' },
-  shortText: { width: 124, textAlign: 'center' },
+  shortText: { width: 168, textAlign: 'center' },
   number: { textAlign: 'center', paddingHorizontal: space.xs },
   select: { borderRadius: radius.field, overflow: 'hidden' },
   selectFace: {

@@ -30,7 +30,7 @@ function ToastCard({ kind, title, detail }: ToastMessage): ReactElement {
       role="alert"
       testID="toast"
       onPress={() => Toast.hide()}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.faintLine }]}
+      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
       <Icon size={iconSize.row} color={colors[color]} />
       <View style={styles.words}>
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
     borderRadius: radius.dialog,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: FLOATING_SHADOW,
   },
   words: { flexShrink: 1 },

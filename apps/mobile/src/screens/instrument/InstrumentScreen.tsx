@@ -39,6 +39,10 @@ export function InstrumentScreen(): ReactElement {
       top={<SearchField label={words.search} value={query} onChange={setQuery} testID="instrument-search" />}
     >
       <Section footer={correcting ? words.keepsNotation : words.keepsSound}>
+        <Row
+          title={words.current}
+          value={INSTRUMENTS.find(({ id }) => id === currentId)?.nameJa ?? words.unknown}
+        />
         <SwitchRow
           title={words.correct}
           subtitle={words.correctDetail}

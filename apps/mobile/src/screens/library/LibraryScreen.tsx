@@ -22,6 +22,7 @@ import {
   SearchIcon,
   SettingsIcon,
 } from '../../components/icons';
+import { useToday } from '../../hooks/useToday';
 import { importFromPicker } from '../../stores/importing';
 import { useLibraryStore } from '../../stores/library';
 import { goTo } from '../../stores/routing';
@@ -71,7 +72,8 @@ export function LibraryScreen(): ReactElement {
   const entries = useLibraryStore((state) => state.entries);
   const draft = useSessionStore((state) => state.draft);
   const [query, setQuery] = useState('');
-  const items = useMemo(() => timelineOf(entries, query), [entries, query]);
+  const today = useToday();
+  const items = useMemo(() => timelineOf(entries, query, today), [entries, query, today]);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>

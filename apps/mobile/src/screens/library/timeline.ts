@@ -8,10 +8,9 @@ import { searchableNames } from '../../strings/music';
 
 export type TimelineItem = { key: string; day: string } | { key: string; entry: LibraryEntry };
 
-function dayName(day: dayjs.Dayjs): string {
-  const now = dayjs();
-  if (day.isSame(now, 'day')) return words.today;
-  return day.isSame(now.subtract(1, 'day'), 'day') ? words.yesterday : day.format(words.dayFormat);
+function dayName(day: dayjs.Dayjs, today: number): string {
+  if (day.isSame(today, 'day')) return words.today;
+  return day.isSame(dayjs(today).subtract(1, 'day'), 'day') ? words.yesterday : day.format(words.dayFormat);
 }
 
 function searchText(entry: LibraryEntry): string {
@@ -19,14 +18,14 @@ function searchText(entry: LibraryEntry): string {
 }
 
 /** `entries` come newest first. */
-export function timelineOf(entries: readonly LibraryEntry[], query: string): TimelineItem[] {
+export function timelineOf(entries: readonly LibraryEntry[], query: string, today: number): TimelineItem[] {
   const items: TimelineItem[] = [];
   let dayStart = Infinity;
   for (const entry of searched(entries, query, searchText)) {
     if (Date.parse(entry.modifiedAt) < dayStart) {
       const day = dayjs(entry.modifiedAt).startOf('day');
       dayStart = day.valueOf();
-      items.push({ key: String(dayStart), day: dayName(day) });
+      items.push({ key: String(dayStart), day: dayName(day, today) });
     }
     items.push({ key: entry.name, entry });
   }

@@ -12,13 +12,13 @@ import {
   type MeasureChanges,
 } from '@shafu/notation/edit';
 import { LIMITS, type Score } from '@shafu/notation/model';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useZodForm } from '../../components/form/useZodForm';
 import { choose, confirm, showToast } from '../../stores/dialogs';
-import { applyEdit } from '../../stores/editor';
+import { applyEdit, useEditorStore } from '../../stores/editor';
 import { integerSchema } from '../../stores/fieldRules';
 import { goTo } from '../../stores/routing';
 import { measureSettings as words } from '../../strings/measureSettings';
@@ -88,7 +88,6 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
   const place = words.place(first, last);
   const clip = useClipboard((clipboard) => clipboard.clip);
   const { isDirty } = settingsForm.formState;
-  const closing = useRef(false);
 
   const standingRepeat = measureValues(state, rangeCount).repeatEnd;
   useEffect(() => {
@@ -116,8 +115,8 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
     const outOfStep =
       state.score.sourceExtras?.hasOtherVoices && (changes.meter || changesStructure(state, edit));
     if (outOfStep && !(await acceptsOtherPartsStaying(state.score))) return false;
-    if (closing.current || !applyEdit(edit)) return false;
-    closing.current = true;
+    // The score has moved on after a double tap, or if a shared file opened while a question waited.
+    if (useEditorStore.getState().score !== state.score || !applyEdit(edit)) return false;
     goTo('Editor');
     return true;
   }
