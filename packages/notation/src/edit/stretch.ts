@@ -65,7 +65,6 @@ export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretc
     tie: undefined,
     fermata: undefined,
     slurStop: slurEndsLate ? undefined : whole.slurStop,
-    extras: extrasOf(whole.extras?.attributes, whole.extras?.inside),
   });
   const tail = patched(whole, {
     id: newEventId(),
@@ -73,7 +72,7 @@ export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretc
     articulations: undefined,
     slurStart: undefined,
     slurStop: slurEndsLate,
-    extras: extrasOf(undefined, undefined, whole.extras?.after),
+    extras: undefined,
   });
   const headHomes: Home[] = [];
   const tailHomes: Home[] = [];

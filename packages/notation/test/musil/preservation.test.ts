@@ -12,7 +12,7 @@ import { readMusil, readOtherVoices, writeMusil } from '../../src/formats/musil'
 import { decodeXml } from '../../src/formats/xml';
 import { all, parseXml } from '../export/readers/xml';
 import { anyScore } from '../support/arbitraries';
-import { eventsOf, markOf, select } from '../support/editing';
+import { markOf, select } from '../support/editing';
 import { anyEdit, applied } from '../support/randomEdits';
 import { pitch, textOf, value } from '../support/shorthand';
 import { C5, fileWith, sample } from './support';
@@ -114,7 +114,7 @@ describe('generated files with unknown content, through random edits', () => {
       owned.push(
         ...[attribute, inside, after]
           .filter(Boolean)
-          .map((piece) => ({ owner, piece, follows: piece === after })),
+          .map((piece) => ({ owner, piece })),
       );
       return `<${name}${attribute}${known}>${inside}${slash && `</${name}>`}${after}`;
     });
@@ -133,13 +133,8 @@ describe('generated files with unknown content, through random edits', () => {
       fc.property(anyScore, pick(NODES), pick(ATTRIBUTES), steps, (start, nodes, attributes, edits) => {
         const { before, after, owned, text } = generate(start, nodes, attributes);
         let score = readMusil(decodeXml(Buffer.from(text)));
-        // What follows a note that a barline cut follows its last piece, which can be deleted on its own.
-        const cut = new Set();
-        const lostItsEnd = new Set();
         edits.forEach((edit, index) => {
           score = applied(score, edit).score;
-          if (edit.name.startsWith('delete')) cut.forEach((id) => lostItsEnd.add(id));
-          for (const event of eventsOf(score)) if (event.split) cut.add(event.id);
           if (index % 4 === 3) score = reopened(score);
         });
         const saved = writeMusil({ ...score, instrumentId: start.instrumentId });
@@ -151,7 +146,7 @@ describe('generated files with unknown content, through random edits', () => {
           ...[...saved.matchAll(/ id="(\w+)"/g)].map(([, id]) => id),
         ]);
         const missing = owned
-          .filter(({ owner, follows }) => living.has(owner) && !(follows && lostItsEnd.has(owner)))
+          .filter(({ owner }) => living.has(owner))
           .filter(({ piece }) => saved.split(piece).length !== 2);
         expect(missing).toEqual([]);
         expect(writeMusil(readMusil(saved))).toBe(saved);
