@@ -1,0 +1,116 @@
+// The pad and the panel as a phone runs them, fed the events that gesture-handler's native side sends.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { scoreOf, textOf } from '../../../../packages/notation/test/support/shorthand';
+import { Pad } from '../../src/screens/editor/pad/Pad';
+import { Readout } from '../../src/screens/editor/pad/Readout';
+import { Panel } from '../../src/screens/editor/panel/Panel';
+import { loadIntoEditor, useEditorStore } from '../../src/stores/editor';
+
+jest.mock('../../src/platform/audio', () => ({ audio: { previewPitch: jest.fn() } }));
+jest.mock('expo-haptics', () => ({ selectionAsync: async () => undefined }));
+
+const [DOWN, MOVE, UP, CANCELLED] = [1, 2, 3, 4];
+const PAD_TOP = 500;
+const music = () => textOf(useEditorStore.getState().score);
+const shownPitch = () => screen.queryByTestId('pad-pitch');
+
+const emit = (name, testId, event) =>
+  act(() => DeviceEventEmitter.emit(name, { handlerTag: getByGestureTestId(testId).handlerTag, ...event }));
+
+const finger = (y, id = 0) => ({ id, x: 50, y, absoluteX: 54, absoluteY: PAD_TOP + y });
+const touch = (eventType, changed, all = [changed]) =>
+  emit('onGestureHandlerEvent', 'pad', {
+    eventType,
+    state: State.BEGAN,
+    changedTouches: [changed],
+    allTouches: all,
+  });
+
+function tap(testId) {
+  const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
+  states
+    .slice(1)
+    .forEach((state, at) => emit('onGestureHandlerStateChange', testId, { state, oldState: states[at] }));
+}
+
+beforeEach(async () => {
+  loadIntoEditor(scoreOf(''));
+  render(
+    <GestureHandlerRootView>
+      <Readout />
+      <Pad />
+      <Panel marksOpen={false} onToggleMarks={jest.fn()} />
+    </GestureHandlerRootView>,
+  );
+  await act(async () => undefined);
+  fireEvent(screen.getByTestId('pad'), 'layout', { nativeEvent: { layout: { width: 110, height: 336 } } });
+});
+
+test('a touch without movement enters a note, though the pan itself fails', () => {
+  touch(DOWN, finger(200));
+  touch(UP, finger(200));
+  emit('onGestureHandlerStateChange', 'pad', { state: State.FAILED, oldState: State.BEGAN });
+  expect(music()).toBe('B4:4');
+});
+
+test('a step is 24 pt, with 3 pt of hysteresis', () => {
+  touch(DOWN, finger(200));
+  for (const [travel, name] of [
+    [14, 'シ 4'],
+    [16, 'ド 5'],
+    [10, 'ド 5'],
+    [8, 'シ 4'],
+    [-72, 'ファ 4'],
+  ]) {
+    touch(MOVE, finger(200 - travel));
+    expect(shownPitch()).toHaveTextContent(name);
+  }
+});
+
+test('the lift enters the pitch last previewed, wherever the finger slips to', () => {
+  touch(DOWN, finger(200));
+  touch(MOVE, finger(152));
+  touch(UP, finger(120));
+  expect(music()).toBe('D5:4');
+});
+
+test('keys act while the pad is held, each once', () => {
+  touch(DOWN, finger(200));
+  ['duration-eighth', 'dots-1', 'accidental--1'].forEach(tap);
+  touch(UP, finger(200));
+  ['tie', 'rest', 'rest', 'delete'].forEach(tap);
+  expect(music()).toBe('Bb4:8.~ Bb4:8 r:8');
+});
+
+test("a second finger's touch, cancellation or lift is ignored", () => {
+  const [first, second] = [finger(200), finger(40, 1)];
+  touch(DOWN, first);
+  for (const eventType of [DOWN, MOVE, UP, CANCELLED]) touch(eventType, second, [first, second]);
+  expect([music(), shownPitch() !== null]).toEqual(['', true]);
+});
+
+test.each([
+  ['leaving the pad', () => touch(MOVE, finger(-5))],
+  ['a system interruption', () => touch(CANCELLED, finger(200))],
+  ['going to the background', () => act(() => AppState.addEventListener.mock.calls.at(-1)[1]('background'))],
+])('%s cancels, and enters nothing', (_, interrupt) => {
+  touch(DOWN, finger(200));
+  interrupt();
+  expect(shownPitch()).toBeNull();
+  touch(UP, finger(200));
+  expect(music()).toBe('');
+});
+
+test('a screen reader adjusts the pad, presses keys and enters the note', () => {
+  const perform = (element, actionName) =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  const pad = screen.getByRole('slider', { name: '音の高さのパッド' });
+  ['increment', 'increment', 'increment', 'decrement'].forEach((action) => perform(pad, action));
+  perform(screen.getByRole('button', { name: '2分音符' }), 'activate');
+  expect(screen.getByRole('button', { name: '2分音符' })).toBeSelected();
+  perform(pad, 'activate');
+  expect(music()).toBe('D5:2');
+});
