@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { barsInMidi, barsInMusicXml } from '../packages/notation/test/export/readers/metronome';
 import { notesOf, readMidi } from '../packages/notation/test/export/readers/midi';
 import { inEditor, openScore } from './support/editor';
+import { downloadFrom, exportAs, openExportSheet } from './support/exporting';
 import { launchWithFiles, savedText } from './support/files';
 import { expect, test } from './support/test';
 
@@ -13,30 +14,11 @@ async function openFile(page, text) {
   await inEditor(page);
 }
 
-async function openSheet(page) {
-  await page.getByTestId('song-menu').tap();
-  await page.getByTestId('menu-export').tap();
-}
-
-async function downloadFrom(page, control) {
-  const arriving = page.waitForEvent('download');
-  await control.tap();
-  const download = await arriving;
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
-}
-
-async function exportAs(page, format) {
-  await page.getByTestId(`export-${format}`).tap();
-  const file = await downloadFrom(page, page.getByTestId('export-run'));
-  await expect(page.getByTestId('export-sheet')).toBeHidden();
-  return file;
-}
-
 test('acceptance check 9: a score at 90 bpm exports as a .mid file at 90 bpm, without clef data', async ({
   page,
 }) => {
   await openScore(page, 'C3:2 E3:2 | G3:1', { title: 'Etude', marks: { 1: { tempoBpm: 90, clef: 'bass' } } });
-  await openSheet(page);
+  await openExportSheet(page);
   await expect(page.getByTestId('export-sheet')).toContainText('MIDI には、音部記号やレイアウトは残りません');
   await expect(page.getByTestId('export-warning')).toHaveCount(0);
   const { name, bytes } = await exportAs(page, 'midi');
@@ -63,13 +45,13 @@ test('the sheet names short and empty measures, and MusicXML and MIDI give a met
   page,
 }) => {
   await openFile(page, sample('good-clarinet-etude'));
-  await openSheet(page);
+  await openExportSheet(page);
   await expect(page.getByTestId('export-warning')).toHaveText([
     /拍が足りない.*3小節目/s,
     /空の小節.*5小節目/s,
   ]);
   const xml = await exportAs(page, 'musicxml');
-  await openSheet(page);
+  await openExportSheet(page);
   const midi = await exportAs(page, 'midi');
 
   expect(xml.name).toBe('クラリネット練習曲 & _007_.musicxml');
@@ -81,7 +63,7 @@ test('the sheet names short and empty measures, and MusicXML and MIDI give a met
 test('a part that cannot be exported is named first, and the native export keeps it', async ({ page }) => {
   const file = sample('good-two-parts-crlf').replace("<note spellingStep='G'", '<chord/>$&');
   await openFile(page, file);
-  await openSheet(page);
+  await openExportSheet(page);
   await page.getByTestId('export-midi').tap();
   await expect(page.getByTestId('export-warning')).toHaveText([/パート2（チェロ）は書き出されません/]);
   await page.getByTestId('export-musil').tap();
