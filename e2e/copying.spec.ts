@@ -62,12 +62,16 @@ test('the Weber solo comes out right after a missed key, a wrong length, a skipp
 }) => {
   const { score, source } = printed({ ...WEBER, measures: 40 });
   const copyist = await startCopying(page, score, { 'new-instrument': 'flute', 'new-key': 0 });
-  const { hand, useSheet } = copyist;
-  const goTo = (number) => useSheet('jump', { 'jump-number': number }, 'jump-go');
+  const { hand, throughSheet } = copyist;
+  const goTo = (number) => throughSheet('jump', { 'jump-number': number }, 'jump-go');
 
   await copyist.copy(0, 20);
   await goTo(1);
-  await useSheet('measure-settings', { 'measure-key': -1, 'measure-notes-follow': true }, 'measure-apply');
+  await throughSheet(
+    'measure-settings',
+    { 'measure-key': -1, 'measure-notes-follow': true },
+    'measure-apply',
+  );
   await hand.tap('cursor-end');
 
   const [first, ...others] = score.measures[20].items;
@@ -84,13 +88,13 @@ test('the Weber solo comes out right after a missed key, a wrong length, a skipp
   await copyist.copy(24, 28);
   await copyist.copy(29, 32);
   await goTo(29);
-  await useSheet('measure-settings', {}, 'insert-before');
+  await throughSheet('measure-settings', {}, 'insert-before');
   copyist.continueAfter(score.measures[27]);
   await copyist.copy(28, 29);
   await hand.tap('cursor-end');
   copyist.continueAfter(score.measures[31]);
 
   await copyist.copy(32, 40);
-  await useSheet('instrument', { 'instrument-correct': true }, 'instrument-clarinet-bb');
+  await throughSheet('instrument', { 'instrument-correct': true }, 'instrument-clarinet-bb');
   await expectExportToMatch(page, source, 40);
 });

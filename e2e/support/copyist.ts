@@ -66,7 +66,7 @@ export async function startCopying(page, part, mistakes = {}) {
   let events = 0;
 
   /** Opens a sheet, fills it in and closes it with `button`. A field counts as one touch. */
-  async function useSheet(opener, fields, button) {
+  async function throughSheet(opener, fields, button) {
     await page.getByTestId(opener).tap();
     await fillIn(page, fields);
     await page.getByTestId(button).tap();
@@ -107,7 +107,7 @@ export async function startCopying(page, part, mistakes = {}) {
     if (panel.tupletRun !== shapeOf(item)) {
       await chooseLength(item.value);
       const locks = shapeOf(next) === shapeOf(item);
-      await useSheet('tuplet', locks ? { 'tuplet-lock': true } : {}, `tuplet-${item.members.length}`);
+      await throughSheet('tuplet', locks ? { 'tuplet-lock': true } : {}, `tuplet-${item.members.length}`);
       panel.tupletRun = locks && shapeOf(item);
     }
     for (const member of item.members) await strike(member);
@@ -128,7 +128,7 @@ export async function startCopying(page, part, mistakes = {}) {
 
   return {
     hand,
-    useSheet,
+    throughSheet,
     touchesPerEvent: () => (hand.touches + sheetTouches) / events,
     eventCount: () => events,
 
@@ -146,7 +146,7 @@ export async function startCopying(page, part, mistakes = {}) {
       const isPlain = (index) => Object.keys(structure(index)).length === 0;
       for (let index = first; index < end; index++) {
         const measure = measures[index];
-        if (!isPlain(index)) await useSheet('measure-settings', structure(index), 'measure-apply');
+        if (!isPlain(index)) await throughSheet('measure-settings', structure(index), 'measure-apply');
         if (isRestMeasure(measure)) {
           const start = index;
           while (index + 1 < end && isRestMeasure(measures[index + 1]) && isPlain(index + 1)) index++;

@@ -111,11 +111,7 @@ describe('generated files with unknown content, through random edits', () => {
     const music = voice.replace(/<(measure|note|rest|tuplet)\b([^>]*?)(\/?)>/g, (_, name, known, slash) => {
       const owner = name === 'measure' ? ++measure : /id="(\w+)"/.exec(known)[1];
       const [attribute, inside, after] = [next(attributes), next(nodes), slash && next(nodes)];
-      owned.push(
-        ...[attribute, inside, after]
-          .filter(Boolean)
-          .map((piece) => ({ owner, piece })),
-      );
+      owned.push(...[attribute, inside, after].filter(Boolean).map((piece) => ({ owner, piece })));
       return `<${name}${attribute}${known}>${inside}${slash && `</${name}>`}${after}`;
     });
     const before =
