@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 
 const base64 = (content) => Buffer.from(content).toString('base64');
 
-/** Runs in the page. Keys are `[kind, name]`, as in platform/storage/index.web.ts. */
+/** Runs in the page. Keys start with `[kind, name]`, as in platform/storage/index.web.ts. */
 async function transact({ puts = [], kind }) {
   const done = (request) =>
     new Promise((resolve, reject) => {
@@ -66,9 +66,10 @@ export async function savedText(page, name?) {
 /** The .musil text of each draft. */
 export async function draftTexts(page) {
   const entries = await page.evaluate(transact, { kind: 'private' });
-  return entries
-    .filter(([key]) => key.startsWith('draft-'))
-    .map(([, text]) => text.slice(text.indexOf('\n') + 1));
+  const drafts = new Map();
+  for (const [key, piece] of entries)
+    if (key.startsWith('draft-')) drafts.set(key, (drafts.get(key) ?? '') + piece);
+  return [...drafts.values()].map((text) => text.slice(text.indexOf('\n') + 1));
 }
 
 /** Drops a file on the page, which is how a file is shared into the app in a browser. */

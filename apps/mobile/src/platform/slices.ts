@@ -3,9 +3,11 @@ import { AppState } from 'react-native';
 
 const SLICE_MS = 12;
 
+export const isInUse = (): boolean => AppState.currentState === 'active';
+
 /** Lets waiting touches and frames through. Timers stall in the background, where none are waiting. */
-export async function breathe(): Promise<void> {
-  if (AppState.currentState === 'active') await new Promise((resume) => setTimeout(resume));
+async function breathe(): Promise<void> {
+  if (isInUse()) await new Promise((resume) => setTimeout(resume));
 }
 
 export async function inSlices<T>(

@@ -235,6 +235,19 @@ describe.each(PHONES)('on %s', (os) => {
       expect([await leaving, app.shownMark, app.dialog]).toEqual([[false, false], 'new', undefined]);
     });
 
+    test.each([
+      ['a score is deleted', () => app.deleteScore('B.musil')],
+      ['the app is put away', () => phone.setAppState('inactive')],
+    ])('a draft left in memory is stored once there is room and %s', async (_, act) => {
+      void app.leaveEditor();
+      await app.answer(true);
+      phone.mendDisk();
+      await act();
+      app = await phone.launch();
+      await app.resumeDraft();
+      expect(app.shownMark).toBe('new');
+    });
+
     test('the user can leave knowingly, delete a score to make room, and resume', async () => {
       const leaving = app.leaveEditor();
       await pass();

@@ -4,21 +4,22 @@ import { Phone } from './support/phone';
 
 function inBrowser() {
   jest.resetModules();
+  jest.doMock('react-native', () => ({ AppState: { currentState: 'active' } }));
   Object.assign(globalThis, { indexedDB: new IDBFactory(), IDBKeyRange });
-  return jest.requireActual('../../src/platform/storage/index.web').scoreStore;
+  return jest.requireActual('../../src/platform/storage/index.web');
 }
-const onPhone = (os) => () => new Phone(os).boot().load('platform/storage').scoreStore;
+const onPhone = (os) => () => new Phone(os).boot().load('platform/storage');
 
 describe.each([
   ['expo-file-system on iOS', onPhone('ios')],
   ['expo-file-system on Android', onPhone('android')],
   ['IndexedDB', inBrowser],
-  ['memory', () => new MemoryScoreStore()],
-])('the ScoreStore on %s', (_, createStore) => {
+  ['memory', () => ({ scoreStore: new MemoryScoreStore() })],
+])('the ScoreStore on %s', (_, createStores) => {
   let store;
   const names = async () => (await store.list()).map(({ name }) => name).sort();
   beforeEach(() => {
-    store = createStore();
+    store = createStores().scoreStore;
   });
 
   test('starts empty, and has no file to read', async () => {
@@ -76,3 +77,23 @@ describe.each([
     expect([await store.read('a.musil'), await store.read('b.musil')]).toEqual(['a', 'b']);
   });
 });
+
+test.each([
+  ['a phone', onPhone('ios')],
+  ['IndexedDB', inBrowser],
+])(
+  'the private store on %s keeps long texts whole, in the order they were written',
+  async (_, createStores) => {
+    const { privateStore, scoreStore } = createStores();
+    const long = `a${'🎼'.repeat(300_000)}`;
+    await Promise.all([
+      privateStore.write('a', long),
+      privateStore.write('a', 'short'),
+      privateStore.write('ab', long),
+    ]);
+    expect([await privateStore.keys(), await scoreStore.list()]).toEqual([['a', 'ab'], []]);
+    expect([await privateStore.read('a'), (await privateStore.read('ab')) === long]).toEqual(['short', true]);
+    await privateStore.remove('a');
+    expect([await privateStore.keys(), await privateStore.read('a')]).toEqual([['ab'], null]);
+  },
+);

@@ -44,6 +44,13 @@ export async function writeDraft(draft: Draft): Promise<void> {
   AsyncStorage.setItem(POINTER_KEY, id).catch(() => {});
 }
 
+export const hasUnstoredDraft = (): boolean => inMemory.size > 0;
+
+/** Tries again to store the drafts that are only in memory. Those that fail again stay there. */
+export async function storeUnstoredDrafts(): Promise<void> {
+  await Promise.allSettled([...inMemory.values()].map(writeDraft));
+}
+
 /** Never fails: a draft that stays behind is found to be saved already. */
 export async function removeDraft(id: string): Promise<void> {
   inMemory.delete(id);

@@ -1,48 +1,52 @@
 // The browser's stores, on IndexedDB. Each change is one transaction, so it happens whole or not at all.
 import { decodeXml } from '@shafu/notation/formats/xml';
-import { createStore, del, delMany, get, promisifyRequest } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
+import { isInUse } from '../slices';
 import type { PrivateStore, ScoreStore, StoredFile } from './contract';
 
+// Keys are `['score', name]`, `['listing', name]` (so that `list` reads no score) and `['private', key, piece]`.
 const database = createStore('shafu-pad', 'files');
+const startingWith = (...prefix: string[]): IDBKeyRange => IDBKeyRange.bound(prefix, [...prefix, []]);
 
-/** Keys are `[kind, name]`. A score's listing is apart from its bytes, so that `list` reads no score. */
-const everyKey = (kind: 'listing' | 'private'): IDBKeyRange => IDBKeyRange.bound([kind], [kind, []]);
+function request<T>(ask: (store: IDBObjectStore) => IDBRequest<T>): Promise<T> {
+  return database('readonly', (store) => promisifyRequest(ask(store)));
+}
 
-function put(entries: [IDBValidKey, unknown][]): Promise<void> {
+function change(apply: (store: IDBObjectStore) => void): Promise<void> {
   return database('readwrite', (store) => {
-    for (const [key, value] of entries) store.put(value, key);
-    // Without this, a page that is closing would abort the transaction.
-    store.transaction.commit();
+    try {
+      apply(store);
+    } catch (error) {
+      // The requests made so far would otherwise be committed.
+      store.transaction.abort();
+      throw error;
+    }
     return promisifyRequest<void>(store.transaction);
   });
 }
 
+function deleteScore(store: IDBObjectStore, name: string): void {
+  store.delete(['score', name]);
+  store.delete(['listing', name]);
+}
+
 export const scoreStore: ScoreStore = {
-  list: () => database('readonly', (store) => promisifyRequest(store.getAll(everyKey('listing')))),
+  list: () => request((store) => store.getAll(startingWith('listing'))),
   async read(name) {
     const bytes = await scoreStore.readBytes(name);
     if (!bytes) throw new Error(`No file is named ${name}`);
     return decodeXml(bytes);
   },
-  readBytes: async (name) => (await get<Uint8Array>(['score', name], database)) ?? null,
-  write(name, content) {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    const listing: StoredFile = { name, size: bytes.length, modifiedAt: Date.now() };
-    return put([
-      [['score', name], bytes],
-      [['listing', name], listing],
-    ]);
-  },
-  remove: (name) =>
-    delMany(
-      [
-        ['score', name],
-        ['listing', name],
-      ],
-      database,
-    ),
+  readBytes: async (name) => (await request((store) => store.get(['score', name]))) ?? null,
+  write: (name, content) =>
+    change((store) => {
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      store.put(bytes, ['score', name]);
+      store.put({ name, size: bytes.length, modifiedAt: Date.now() } satisfies StoredFile, ['listing', name]);
+    }),
+  remove: (name) => change((store) => deleteScore(store, name)),
   rename: (from, to) =>
-    database('readwrite', (store) => {
+    change((store) => {
       const bytes = store.get(['score', from]);
       const listing = store.get(['listing', from]);
       listing.onsuccess = () => {
@@ -50,21 +54,36 @@ export const scoreStore: ScoreStore = {
         // `add` aborts the transaction if the name is taken.
         store.add(bytes.result, ['score', to]);
         store.add({ ...listing.result, name: to }, ['listing', to]);
-        store.delete(['score', from]);
-        store.delete(['listing', from]);
+        deleteScore(store, from);
       };
-      return promisifyRequest<void>(store.transaction);
     }),
 };
 
+/** Storing a long draft in one go would hold up the pad. */
+const PIECE_LENGTH = 200_000;
+
+function putPieces(store: IDBObjectStore, key: string, text: string, start: number): void {
+  const end = start + PIECE_LENGTH;
+  const stored = store.put(text.slice(start, end), ['private', key, start]);
+  // A page that is closing gets no more tasks, and aborts any transaction that it has not committed.
+  if (end >= text.length) store.transaction.commit();
+  else if (isInUse()) stored.onsuccess = () => putPieces(store, key, text, end);
+  else putPieces(store, key, text, end);
+}
+
 export const privateStore: PrivateStore = {
   async keys() {
-    const keys = await database('readonly', (store) =>
-      promisifyRequest(store.getAllKeys(everyKey('private'))),
-    );
-    return (keys as [kind: string, key: string][]).map(([, key]) => key);
+    const keys = await request((store) => store.getAllKeys(startingWith('private')));
+    return [...new Set((keys as [kind: string, key: string, piece: number][]).map(([, key]) => key))];
   },
-  read: async (key) => (await get<string>(['private', key], database)) ?? null,
-  write: (key, text) => put([[['private', key], text]]),
-  remove: (key) => del(['private', key], database),
+  async read(key) {
+    const pieces = await request<string[]>((store) => store.getAll(startingWith('private', key)));
+    return pieces.length > 0 ? pieces.join('') : null;
+  },
+  write: (key, text) =>
+    change((store) => {
+      store.delete(startingWith('private', key));
+      putPieces(store, key, text, 0);
+    }),
+  remove: (key) => change((store) => store.delete(startingWith('private', key))),
 };

@@ -2,7 +2,7 @@
 import { writeMusil } from '@shafu/notation/formats/musil';
 import { LIMITS, storableText, type Score } from '@shafu/notation/model';
 import { scoreStore } from '../../platform/storage';
-import { removeDraft } from '../../platform/storage/drafts';
+import { removeDraft, storeUnstoredDrafts } from '../../platform/storage/drafts';
 import { addScoreFile, nameAfterTitle, utf8 } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
 import { draftsOfFile, refreshResumableDraft, saveDraftIntoFile } from '../session/recovery';
@@ -25,7 +25,7 @@ export function renameScore(name: string, title: string): Promise<boolean> {
   return changeLibrary(storageText.cannotRename, async () => {
     const score = await latestScore(name);
     if (score.title === title) return;
-    await scoreStore.write(name, writeMusil(asEdited({ ...score, title: storableText(title) })));
+    await scoreStore.write(name, utf8(writeMusil(asEdited({ ...score, title: storableText(title) }))));
     await nameAfterTitle(name, title);
   });
 }
@@ -39,11 +39,12 @@ export function duplicateScore(name: string): Promise<boolean> {
   });
 }
 
-/** Writes nothing, so it works on a full disk. */
+/** Works on a full disk, and gives the room to any draft that had none. */
 export function deleteScore(name: string): Promise<boolean> {
   return changeLibrary(storageText.cannotDelete, async () => {
     const drafts = await draftsOfFile(name);
     await scoreStore.remove(name);
     for (const { id } of drafts) await removeDraft(id);
+    await storeUnstoredDrafts();
   });
 }

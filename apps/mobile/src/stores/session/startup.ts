@@ -1,5 +1,6 @@
 // Launch, and what happens as the app comes and goes.
 import { AppState, type AppStateStatus } from 'react-native';
+import { hasUnstoredDraft, storeUnstoredDrafts } from '../../platform/storage/drafts';
 import { warnBeforeClosing } from '../../platform/storage/instances';
 import { openWaitingFiles, watchIncomingFiles } from '../incoming';
 import { refreshLibrary } from '../library/listing';
@@ -16,6 +17,7 @@ function onAppStateChange(state: AppStateStatus): void {
     void openWaitingFiles();
     return;
   }
+  void storeUnstoredDrafts();
   // The draft outlives this save. Only leaving the editor removes it, so a kill from here still offers to resume.
   void flushDraft();
   if (state === 'background') void saveOpenScore();
@@ -29,7 +31,7 @@ export async function startApp(): Promise<void> {
     watchEdits();
     watchIncomingFiles();
     AppState.addEventListener('change', onAppStateChange);
-    warnBeforeClosing(() => useSessionStore.getState().saveFailed);
+    warnBeforeClosing(() => useSessionStore.getState().saveFailed || hasUnstoredDraft());
   }
   await readFiles();
 }
