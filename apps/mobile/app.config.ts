@@ -130,7 +130,10 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash.png', backgroundColor: '#000000' },
       },
     ],
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withOfflineRelease',
+    './plugins/withOpenInPlace',
   ],
 };
 

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -40,6 +40,26 @@ describe('the generated Info.plist', () => {
   test('rotates, on tablets too', () => {
     expect(config.ios.supportsTablet).toBe(true);
     expect(infoPlist.UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft');
+  });
+});
+
+describe('the generated iOS project', () => {
+  const root = mkdtempSync(join(tmpdir(), 'shafu-ios-'));
+  afterAll(() => rmSync(root, { recursive: true }));
+
+  test('starts from a scene, as Xcode 27 requires, and takes the right to read a file opened in place', () => {
+    for (const name of ['app.config.ts', 'package.json', 'plugins', 'assets']) {
+      cpSync(join(__dirname, '..', name), join(root, name), { recursive: true });
+    }
+    symlinkSync(join(__dirname, '../../../node_modules'), join(root, 'node_modules'));
+    execFileSync('node', [expo, 'prebuild', root, '--platform', 'ios', '--no-install'], { stdio: 'pipe' });
+    const generated = (name) => readFileSync(join(root, 'ios/app', name), 'utf8');
+
+    expect(generated('Info.plist')).toContain('EXExpoAppSceneDelegate');
+    expect(generated('AppDelegate.swift')).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(generated('AppDelegate.swift')).toMatch(
+      /url\.startAccessingSecurityScopedResource\(\)\s+return super\.application\(app, open: url/,
+    );
   });
 });
 
