@@ -20,7 +20,11 @@ export function flowedResult(
 ): EditResult {
   const { first, last, farthest, followed } = flow(measures, request);
   repairTies(measures, first, last);
-  const result = resultOf(score, measures, cursorAfter(followed!));
-  if (farthest <= request.from + 1) return result;
-  return { ...result, notice: EDIT_TEXT.movedAsFarAs(measureNumber(measures, farthest)) };
+  return withReachNotice(resultOf(score, measures, cursorAfter(followed!)), request.from, farthest);
+}
+
+/** Says how far notes moved, when that is beyond the measure after `from`. */
+export function withReachNotice(result: EditResult, from: number, farthest: number): EditResult {
+  if (farthest <= from + 1) return result;
+  return { ...result, notice: EDIT_TEXT.movedAsFarAs(measureNumber(result.score.measures, farthest)) };
 }

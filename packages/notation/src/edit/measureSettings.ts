@@ -10,7 +10,7 @@ import {
   type NavigationMark,
 } from '../model';
 import { measureAt, startOfMeasure } from './cursor';
-import { resultOf } from './flow';
+import { resultOf, withReachNotice } from './flow';
 import { withTieNotice } from './measures';
 import { changeMeter } from './meter';
 import { atHome, reflow } from './reflow';
@@ -79,16 +79,17 @@ export function setMeasure(state: EditState, changes: MeasureChanges, rangeCount
   setMarks(measures, first, rangeCount, changes);
   const marked = measures[first];
 
+  const { actualTicks = marked!.actualTicks } = changes;
   let tieCut = false;
+  let farthest = first;
   if (changes.meter && !sameMeter(changes.meter, measures[first]!.settings.meter)) {
-    ({ measures, tieCut } = changeMeter(measures, first, changes.meter));
-  }
-  if (changes.actualTicks !== undefined) {
-    measures[first] = withLength(measures[first]!, changes.actualTicks ?? undefined);
-    reflow(measures, { from: first });
+    ({ measures, tieCut, farthest } = changeMeter(measures, first, changes.meter, actualTicks ?? undefined));
+  } else if (changes.actualTicks !== undefined) {
+    measures[first] = withLength(measures[first]!, actualTicks ?? undefined);
+    ({ farthest } = reflow(measures, { from: first }));
   }
   if (sameElements(measures, untouched)) return state;
   const notesMoved = measures[first]!.items !== marked!.items;
   const result = resultOf(score, measures.map(atHome), notesMoved ? startOfMeasure(first) : cursor);
-  return withTieNotice(result, tieCut);
+  return withTieNotice(withReachNotice(result, first, farthest), tieCut);
 }

@@ -50,18 +50,29 @@ function moveClosingMarks({ measures, closing }: Run, to: number): void {
   measures[to] = { ...measures[to]!, ...marks };
 }
 
-/** Returns the new measures, and whether a tie had to be cut. */
+export interface Rebarred {
+  readonly measures: Measure[];
+  readonly tieCut: boolean;
+  /** The last measure that notes were laid into. */
+  readonly farthest: number;
+}
+
+/** `firstTicks` is the irregular length, if any, that the first measure has in the new meter. */
 export function changeMeter(
   measures: readonly Measure[],
   from: number,
   meter: Meter,
-): { measures: Measure[]; tieCut: boolean } {
+  firstTicks: number | undefined,
+): Rebarred {
   const old = measures[from]!.settings.meter;
   let end = from;
   while (end < measures.length && sameMeter(measures[end]!.settings.meter, old)) end++;
   const before = measures.slice(from, end);
-  const section = before.map((measure) =>
-    withLength({ ...measure, settings: { ...measure.settings, meter } }, measure.actualTicks),
+  const section = before.map((measure, index) =>
+    withLength(
+      { ...measure, settings: { ...measure.settings, meter } },
+      index === 0 ? firstTicks : measure.actualTicks,
+    ),
   );
   // Coda marks pair off in order, and the first of a pair stands at its measure's end.
   const codas = measures.flatMap(({ navigation }, index) => (navigation === 'coda' ? [index - from] : []));
@@ -96,5 +107,5 @@ export function changeMeter(
     const next = rebarred[last + 1];
     if (next && !tieSoundsInto(rebarred[last]!, next)) tieCut = cutTieAfter(rebarred, last) || tieCut;
   }
-  return { measures: rebarred, tieCut };
+  return { measures: rebarred, tieCut, farthest: runEnds.at(-1) ?? from };
 }

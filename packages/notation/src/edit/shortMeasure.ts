@@ -7,6 +7,7 @@ import {
   measureTicks,
   meterTicks,
   tiesOnward,
+  valueTicks,
   type Measure,
 } from '../model';
 import { lastMeasureWithMusic } from './cursor';
@@ -31,8 +32,14 @@ export function isInMarkedShortMeasure({ score: { measures }, cursor }: EditStat
   return holdsEvents(measures[cursor.measure + 1]) || lastMeasureWithMusic(measures) > cursor.measure;
 }
 
-export function canCloseGap({ score, cursor }: EditState): boolean {
-  return holdsEvents(score.measures[cursor.measure + 1]) && isShort(score.measures[cursor.measure]!);
+const gapIn = (measure: Measure): number => measureTicks(measure) - filledTicks(measure);
+
+export function canCloseGap({ score: { measures }, cursor }: EditState): boolean {
+  const [measure, next] = [measures[cursor.measure]!, measures[cursor.measure + 1]];
+  if (!holdsEvents(next) || !isShort(measure)) return false;
+  // A group is never cut, so one that is longer than the gap holds back everything behind it.
+  const first = next.items[0]!;
+  return first.kind !== 'tuplet' || valueTicks(first.value) <= gapIn(measure);
 }
 
 /** Pulls the following music forward to new homes, as far as the next short or empty measure. */
@@ -40,12 +47,14 @@ export function closeGap(state: EditState): EditResult {
   if (!canCloseGap(state)) return state;
   const { score, cursor } = state;
   const measures = score.measures.slice();
-  const gapIn = (index: number): number => measureTicks(measures[index]!) - filledTicks(measures[index]!);
   let through = endOfRun(measures, cursor.measure + 1);
   // Emptying a short measure would part its last note from the one that it is tied to.
-  for (let gap = gapIn(cursor.measure); tiesOnward(lastEventOf(measures[through]!.items.at(-1)));) {
+  for (
+    let gap = gapIn(measures[cursor.measure]!);
+    tiesOnward(lastEventOf(measures[through]!.items.at(-1)));
+  ) {
     if (filledTicks(measures[through]!) > gap) break;
-    gap += gapIn(through);
+    gap += gapIn(measures[through]!);
     through = endOfRun(measures, through + 1);
   }
   return flowedResult(

@@ -11,7 +11,7 @@ import {
   type Score,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { caretAt, pastBarline } from './cursor';
+import { caretAt, measureAt, pastBarline, startOfMeasure } from './cursor';
 import { resultOf } from './flow';
 import { openMeasures, withTieNotice } from './measures';
 import { atHome } from './reflow';
@@ -36,22 +36,23 @@ function freshCopy(item: Item): Item {
   return renewed(item.kind === 'tuplet' ? { ...item, members: item.members.map(renewed) } : item);
 }
 
-/** The cursor's measure if it has no notes or the caret is at its start, or else the one after. */
-function firstTarget({ score, cursor }: EditState): number {
+type IsFree = (measure: Measure, offset: number) => boolean;
+
+const isEmpty: IsFree = ({ items }) => items.length === 0;
+
+/** The cursor's measure if it is free or the caret is at its start, or else the one after. */
+function firstTarget({ score, cursor }: EditState, isFree: IsFree): number {
   const atStart = !cursor.selected && cursor.item === 0 && !cursor.member;
-  return atStart || !holdsEvents(score.measures[cursor.measure]) ? cursor.measure : cursor.measure + 1;
+  return atStart || isFree(measureAt(score.measures, cursor.measure), 0)
+    ? cursor.measure
+    : cursor.measure + 1;
 }
 
 type Content = (target: Measure, offset: number) => readonly Item[];
 
 /** Fills the measures that are free, and inserts new ones for the remainder: nothing is overwritten. */
-function enterMeasures(
-  state: EditState,
-  count: number,
-  isFree: (measure: Measure, offset: number) => boolean,
-  content: Content,
-): EditResult {
-  const first = firstTarget(state);
+function enterMeasures(state: EditState, count: number, isFree: IsFree, content: Content): EditResult {
+  const first = firstTarget(state, isFree);
   const measures = state.score.measures.map(atHome);
   let free = 0;
   while (free < count && measures[first + free] && isFree(measures[first + free]!, free)) free++;
@@ -68,7 +69,7 @@ function enterMeasures(
 
 export function pasteMeasures(state: EditState, clip: Clip): EditResult {
   if (clip.length === 0) return state;
-  const isFree = (measure: Measure, offset: number): boolean =>
+  const isFree: IsFree = (measure, offset) =>
     measure.items.length === 0 || (!holdsEvents(measure) && holdsEvents(clip[offset]));
   return enterMeasures(state, clip.length, isFree, (target, offset) => {
     const source = clip[offset]!;
@@ -77,7 +78,7 @@ export function pasteMeasures(state: EditState, clip: Clip): EditResult {
       : filledTicks(source) <= measureTicks(target);
     if (holdsEvents(source) && !fits) {
       throw new Refusal(
-        EDIT_TEXT.meterDiffers(measureNumber(state.score.measures, firstTarget(state) + offset)),
+        EDIT_TEXT.meterDiffers(measureNumber(state.score.measures, firstTarget(state, isFree) + offset)),
       );
     }
     return source.items.map(freshCopy);
@@ -85,16 +86,12 @@ export function pasteMeasures(state: EditState, clip: Clip): EditResult {
 }
 
 export function repeatPreviousMeasure(state: EditState): EditResult {
-  const previous = firstTarget(state) - 1;
-  if (!state.score.measures[previous]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
-  return pasteMeasures(state, copyMeasures(state.score, previous, 1));
+  const { score } = state;
+  const target = firstTarget(state, (measure) => !holdsEvents(measure));
+  if (!score.measures[target - 1]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
+  return pasteMeasures({ score, cursor: startOfMeasure(target) }, copyMeasures(score, target - 1, 1));
 }
 
 export function enterMeasureRests(state: EditState, count: number): EditResult {
-  return enterMeasures(
-    state,
-    count,
-    ({ items }) => items.length === 0,
-    () => [{ kind: 'measureRest', id: newEventId() }],
-  );
+  return enterMeasures(state, count, isEmpty, () => [{ kind: 'measureRest', id: newEventId() }]);
 }

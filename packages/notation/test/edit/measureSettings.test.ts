@@ -54,6 +54,20 @@ describe('settings', () => {
   });
 });
 
+test('a new length or meter says how far it moved notes', () => {
+  const state = editing('C4:1 | D4:1 | E4:1 | |');
+  expect(set(state, 0, { actualTicks: 480 }).notice).toContain('3小節目まで');
+  expect(set(state, 0, THREE_FOUR).notice).toContain('4小節目まで');
+  expect(set(editing('C4:1 | |'), 0, THREE_FOUR).notice).toBeUndefined();
+});
+
+test('a meter and a length that are applied together re-bar the music once', () => {
+  const state = editing('C4:1 | D4:2 E4:2', { marks: { 2: { navigation: 'dc' } } });
+  const pickup = set(state, 0, { meter: meter(2, 4), actualTicks: 480 });
+  expect(markOf(pickup, 'navigation')).toEqual([undefined, undefined, undefined, undefined, 'dc']);
+  expect(shown(set(state, 0, { meter: meter(2, 4), actualTicks: 1920 }))).toBe('C4:1 | D4:2 | E4:2');
+});
+
 describe('a change of key or clef', () => {
   test('alters no sounding pitch, and keeps each written spelling', () => {
     const state = set(editing('E4:4', { instrumentId: 'alto-sax' }), 0, { writtenFifths: -5, clef: 'bass' });

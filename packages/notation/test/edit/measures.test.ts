@@ -141,6 +141,14 @@ describe('whole measures', () => {
     expect(shown(enterMeasureRests(caret(editing('C4:1 | | D4:1'), 1), 2))).toBe('C4:1 | R | R | D4:1');
   });
 
+  test('measures of rest go after a measure rest that the caret stands behind', () => {
+    const state = enterMeasureRests(
+      caret(editing('R | |', { marks: { 1: { rehearsalMark: 'A' } } }), 0, 1),
+      2,
+    );
+    expect([shown(state), markOf(state, 'rehearsalMark')[0]]).toEqual(['R | R | R', 'A']);
+  });
+
   test('pasting fills free measures and inserts the remainder, with new ids and no loose tie', () => {
     const state = editing('(3:1 C4 D4 E4) | F4:1~ | F4:1 | | G4:1');
     const pasted = pasteMeasures(caret(state, 3), copyMeasures(state.score, 0, 2));

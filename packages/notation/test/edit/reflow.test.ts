@@ -125,6 +125,11 @@ describe('a short measure', () => {
     expect(shown(closeGap(caret(editing('C4:2 | D4:4+ | D4:4 E4:2.'), 0)))).toBe('C4:2 D4:2 | E4:2. |');
   });
 
+  test('closing up is not offered when the next group is longer than the gap', () => {
+    const offered = (first) => canCloseGap(caret(editing(`${first} | (3:2 C4 D4 E4)`), 0));
+    expect([offered('C4:2'), offered('C4:2.')]).toEqual([true, false]);
+  });
+
   test('accepting its length makes it irregular', () => {
     expect(markOf(acceptLength(state), 'actualTicks')[0]).toBe(1440);
   });
