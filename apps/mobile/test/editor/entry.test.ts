@@ -16,10 +16,12 @@ import { useEntryStore } from '../../src/stores/editor/entry';
 import { beginHold, commitHold, stepHold } from '../../src/stores/editor/pad';
 import {
   createTuplet,
+  enterRestMeasures,
   pressAccidental,
   pressDots,
   pressDuration,
   pressOctave,
+  pressRepeatMeasure,
   pressRest,
   pressTie,
 } from '../../src/stores/editor/panel';
@@ -103,7 +105,73 @@ describe('the panel', () => {
   });
 });
 
+describe('a tuplet', () => {
+  test('takes the length that the keys show for a selected note', () => {
+    loadIntoEditor(scoreOf('C4:2'));
+    select(0);
+    createTuplet(3, false);
+    expect(music()).toBe('(3:2 _ _ _) C4:2');
+  });
+
+  test('run goes on after an undo inside it, and ends when its first group is undone', () => {
+    createTuplet(3, true);
+    [note, note, note, undo, () => note(1)].forEach((action) => action());
+    expect(music()).toBe('(3:4 B4 B4 C5) (3:4 _ _ _)');
+    for (let count = 0; count < 4; count++) undo();
+    expect([music(), useEntryStore.getState().tupletRun]).toEqual(['', undefined]);
+  });
+
+  test.each([
+    [pressRepeatMeasure, '(3:1 B4 B4 B4) | (3:1 B4 B4 B4)'],
+    [() => enterRestMeasures(2), '(3:1 B4 B4 B4) | R | R'],
+  ])('run ends with whole measures, in one undo step and without an empty group', async (press, expected) => {
+    pressDuration('whole');
+    createTuplet(3, true);
+    [note, note, note].forEach((action) => action());
+    await press();
+    expect([music(), useEntryStore.getState().tupletRun]).toEqual([expected, undefined]);
+    expect(useEditorStore.getState().done).toHaveLength(5);
+  });
+});
+
+test.each([pressRepeatMeasure, () => enterRestMeasures(1)])(
+  'a key that inserts measures first says that other parts stay as they are',
+  async (press) => {
+    loadIntoEditor(scoreOf('C4:1 | D4:1', { sourceExtras: { hasOtherVoices: true } }));
+    select(0);
+    for (const [answer, count] of [
+      [null, 2],
+      ['', 3],
+    ]) {
+      const pressed = press();
+      useDialogStore.getState().dialogs[0].answer(answer);
+      await pressed;
+      expect(editState().score.measures).toHaveLength(count);
+    }
+    await press();
+    expect(editState().score.measures).toHaveLength(4);
+  },
+);
+
+test('holding the pad over a selected measure rest readies a new note', () => {
+  loadIntoEditor(scoreOf('R'));
+  select(0);
+  note(0, () => {
+    expect(editState().cursor.selected).toBe(false);
+    pressDuration('eighth');
+  });
+  expect(music()).toBe('B4:8');
+});
+
 describe('the accidental lock', () => {
+  test('reaches a rest that the pad turns into a note', () => {
+    pressRest();
+    lock(-1);
+    select(0);
+    note();
+    expect(music()).toBe('Bb4:4');
+  });
+
   test('another accidental overrides it for one note', () => {
     lock(-1);
     note();

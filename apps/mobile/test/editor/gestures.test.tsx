@@ -56,6 +56,21 @@ test('a touch without movement enters a note, though the pan itself fails', () =
   expect(music()).toBe('B4:4');
 });
 
+test.each([
+  ['rest', 'C4:4 G4:4 r:4 G4:4'],
+  ['tie', 'C4:4 G4:4~ G4:4 G4:4'],
+  ['delete', 'C4:4 C4:4'],
+])('%s, still down when the pad is touched, acts first and once', (key, expected) => {
+  const change = (oldState, state) => emit('onGestureHandlerStateChange', key, { state, oldState });
+  act(() => loadIntoEditor(scoreOf('C4:4 G4:4')));
+  change(State.UNDETERMINED, State.BEGAN);
+  touch(DOWN, finger(200));
+  change(State.BEGAN, State.ACTIVE);
+  change(State.ACTIVE, State.END);
+  touch(UP, finger(200));
+  expect(music()).toBe(expected);
+});
+
 test('a step is 24 pt, with 3 pt of hysteresis', () => {
   touch(DOWN, finger(200));
   for (const [travel, name] of [

@@ -11,7 +11,7 @@ import {
   type EditState,
   type MeasureChanges,
 } from '@shafu/notation/edit';
-import { LIMITS, type Score } from '@shafu/notation/model';
+import { LIMITS } from '@shafu/notation/model';
 import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,6 +19,7 @@ import { create } from 'zustand';
 import { useZodForm } from '../../components/form/useZodForm';
 import { choose, confirm, showToast } from '../../stores/dialogs';
 import { applyEdit, useEditorStore } from '../../stores/editor';
+import { acceptsOtherPartsStaying } from '../../stores/editor/otherParts';
 import { integerSchema } from '../../stores/fieldRules';
 import { goTo } from '../../stores/routing';
 import { measureSettings as words } from '../../strings/measureSettings';
@@ -36,26 +37,6 @@ import {
 
 /** Outlives the sheet and the score, so that measures can be copied from one score to another. */
 const useClipboard = create<{ clip: Clip }>(() => ({ clip: [] }));
-
-/** The files whose user has been told, since opening them, that their other parts stay as they are. */
-const toldOfOtherParts = new WeakSet<object>();
-
-async function acceptsOtherPartsStaying({ sourceExtras }: Score): Promise<boolean> {
-  if (!sourceExtras?.hasOtherVoices || toldOfOtherParts.has(sourceExtras)) return true;
-  const accepted = await confirm(words.otherParts);
-  if (accepted) toldOfOtherParts.add(sourceExtras);
-  return accepted;
-}
-
-/** Whether the other parts' measures would no longer stand as this part's do. */
-function changesStructure(state: EditState, edit: Edit): boolean {
-  try {
-    return edit(state).score.measures.length !== state.score.measures.length;
-  } catch {
-    // A refusal is reported when the edit is applied.
-    return false;
-  }
-}
 
 export interface MeasureSheet {
   settingsForm: UseFormReturn<MeasureValues, unknown, CheckedMeasure>;
@@ -112,9 +93,7 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
       const set = Object.keys(changes).length > 0 ? editOf(changes, rangeCount)(current) : current;
       return { ...set, ...action(set) };
     };
-    const outOfStep =
-      state.score.sourceExtras?.hasOtherVoices && (changes.meter || changesStructure(state, edit));
-    if (outOfStep && !(await acceptsOtherPartsStaying(state.score))) return false;
+    if (!(await acceptsOtherPartsStaying(edit, changes.meter !== undefined))) return false;
     // The score has moved on after a double tap, or if a shared file opened while a question waited.
     if (useEditorStore.getState().score !== state.score || !applyEdit(edit)) return false;
     goTo('Editor');

@@ -1,12 +1,12 @@
 // The Tuplet sheet: creates an empty group, as long as the duration chosen on the panel.
+import { useNavigation } from '@react-navigation/native';
 import { TUPLET_COUNTS, tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
 import { tupletRatio } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
 import { Row, Section, Sheet, SwitchRow } from '../../components/common';
 import { LockIcon, MusicGlyph, TriangleAlertIcon } from '../../components/icons';
 import { editState } from '../../stores/editor';
-import { pendingValue } from '../../stores/editor/entry';
-import { createTuplet } from '../../stores/editor/panel';
+import { createTuplet, tupletValue } from '../../stores/editor/panel';
 import { goBack } from '../../stores/routing';
 import { tupletText } from '../../strings/editor';
 import { noteValueName } from '../../strings/music';
@@ -16,12 +16,18 @@ export function TupletScreen(): ReactElement {
   const colors = useColors();
   const [keepGoing, setKeepGoing] = useState(false);
   // Read once: creating the group changes both while the sheet is still sliding away.
-  const [value] = useState(pendingValue);
+  const [value] = useState(tupletValue);
   const [obstacle] = useState(() => {
     const state = editState();
     return state && tupletObstacle(state, value);
   });
   const offered = tupletCountsFor(value);
+  const navigation = useNavigation();
+
+  function create(count: number): void {
+    // A second tap can land while the sheet slides away.
+    if (navigation.isFocused() && createTuplet(count, keepGoing)) goBack();
+  }
 
   return (
     <Sheet title={tupletText.title} testID="tuplet-sheet">
@@ -46,7 +52,7 @@ export function TupletScreen(): ReactElement {
               title={tupletText.count(count)}
               subtitle={tupletText.result(noteValueName(memberValue), actual, normal)}
               disabled={Boolean(obstacle)}
-              onPress={() => createTuplet(count, keepGoing) && goBack()}
+              onPress={() => create(count)}
               testID={`tuplet-${count}`}
             />
           );

@@ -70,7 +70,9 @@ export function enter(edit: Edit): void {
   useEntryStore.setState({ ...AFTER_A_NOTE, tupletRun: inGroup ? tupletRun : undefined });
 }
 
-useEditorStore.subscribe(({ loads }, before) => {
+useEditorStore.subscribe(({ loads, undone, cursor }, before) => {
+  const undoneOutOfGroup = undone.length > before.undone.length && cursor.member === undefined;
+  if (undoneOutOfGroup) useEntryStore.setState({ tupletRun: undefined });
   if (loads === before.loads) return;
   useHoldStore.setState({ hold: null });
   useEntryStore.setState(INITIAL);

@@ -2,6 +2,7 @@
 import {
   enterNote,
   enterRest,
+  entryPoint,
   padOrigin,
   padPitch,
   selectedEvent,
@@ -15,7 +16,7 @@ import {
 import { audio } from '../../platform/audio';
 import { tick } from '../../platform/haptics';
 import { updateSettings, useSettingsStore } from '../settings';
-import { applyEdit, editState, useEditorStore } from './document';
+import { applyEdit, editState, moveCursor, useEditorStore } from './document';
 import { AFTER_A_NOTE, enter, pendingValue, useEntryStore, useHoldStore, type Hold } from './entry';
 
 export function sound(midi: number): void {
@@ -32,7 +33,7 @@ function pitchUnderFinger(state: EditState, diatonic: number): PadPitch {
   const { accidental, lockedAccidental, octaves } = useEntryStore.getState();
   return padPitch(state, {
     diatonic: diatonic + 7 * octaves,
-    accidental: accidental ?? (corrects(state) ? undefined : lockedAccidental),
+    accidental: accidental ?? (selectedEvent(state)?.kind === 'note' ? undefined : lockedAccidental),
     accidentalsLast: useSettingsStore.getState().accidentalsLast,
   });
 }
@@ -40,6 +41,8 @@ function pitchUnderFinger(state: EditState, diatonic: number): PadPitch {
 export function beginHold(): void {
   const state = editState();
   if (!state || useHoldStore.getState().hold) return;
+  // The panel must show the new note's length, and not that of the measure rest which gives way to it.
+  if (state.cursor.selected && !corrects(state)) moveCursor(entryPoint(state));
   const diatonic = padOrigin(state);
   const pitch = pitchUnderFinger(state, diatonic);
   sound(pitch.concert.midi);

@@ -1,9 +1,11 @@
 // The panel's buttons. Each acts on the pending note, or on the selected one when no finger is on the pad.
 import {
+  enterMeasureRests,
   enterRest,
   enterTiedNote,
   enterTuplet,
   removeUntouchedTuplet,
+  repeatPreviousMeasure,
   selectedEvent,
   selectedValue,
   setAccidental,
@@ -15,7 +17,8 @@ import {
 } from '@shafu/notation/edit';
 import type { Alter, Dots, DurationBase, NoteValue } from '@shafu/notation/model';
 import { applyEdit, editState } from './document';
-import { enter, pendingValue, useEntryStore, useHoldStore } from './entry';
+import { AFTER_A_NOTE, enter, pendingValue, useEntryStore, useHoldStore } from './entry';
+import { acceptsOtherPartsStaying } from './otherParts';
 import { corrects, sound, updateHold } from './pad';
 
 const DOUBLE_TAP_MS = 300;
@@ -68,7 +71,7 @@ export function pressAccidental(alter: Alter): void {
   const cleared = { accidental: undefined, lastAccidentalTap: undefined };
   if (last?.alter === alter && time - last.time <= DOUBLE_TAP_MS) {
     // The lock is for new notes, so a held correction keeps the accidental as its own.
-    const own = isHeld() && corrects(editState()!) ? alter : undefined;
+    const own = isHeld() && selectedEvent(editState()!)?.kind === 'note' ? alter : undefined;
     useEntryStore.setState({ ...cleared, lockedAccidental: alter, accidental: own });
   } else if (lockedAccidental === alter) {
     useEntryStore.setState({ ...cleared, lockedAccidental: undefined });
@@ -108,9 +111,28 @@ export function pressTie(): void {
   else enter((state) => enterTiedNote(state, pendingValue()));
 }
 
+/** Ends a run of tuplets in the same undo step, so that its empty group is not left behind. */
+async function enterMeasures(edit: Edit): Promise<void> {
+  const running = useEntryStore.getState().tupletRun !== undefined;
+  const afterRun: Edit = (state) => edit(running ? removeUntouchedTuplet(state) : state);
+  if ((await acceptsOtherPartsStaying(afterRun)) && applyEdit(afterRun))
+    useEntryStore.setState({ ...AFTER_A_NOTE, tupletRun: undefined });
+}
+
+export const pressRepeatMeasure = (): Promise<void> => enterMeasures(repeatPreviousMeasure);
+
+export const enterRestMeasures = (count: number): Promise<void> =>
+  enterMeasures((state) => enterMeasureRests(state, count));
+
+/** A new group lasts as long as the lit keys say, and they show the selected note's length if there is one. */
+export function tupletValue(): NoteValue {
+  const state = editState();
+  return (state && corrects(state) ? selectedValue(state) : undefined) ?? pendingValue();
+}
+
 /** With `keepGoing`, a new group opens whenever one fills. */
 export function createTuplet(count: number, keepGoing: boolean): boolean {
-  const value = pendingValue();
+  const value = tupletValue();
   if (!applyEdit((state) => enterTuplet(state, count, value))) return false;
   useEntryStore.setState({ dots: 0, tupletRun: keepGoing ? { count, value } : undefined });
   return true;

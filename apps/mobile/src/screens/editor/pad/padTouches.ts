@@ -1,6 +1,7 @@
 // Turns touches on the pad into steps. It follows one finger's absolute position, and ignores any other.
 import type { GestureTouchEvent, TouchData } from 'react-native-gesture-handler';
 import { beginHold, cancelHold, commitHold, stepHold } from '../../../stores/editor/pad';
+import { finishKeyPresses } from '../panel/keyTouches';
 
 export const STEP_HEIGHT = 24;
 /** How far past the halfway point a finger must go, so that a trembling one does not flicker between two notes. */
@@ -49,6 +50,7 @@ export function createPadTouches(): PadTouches {
       if (!touch || (allTouches.some(isOurs) && !isOurs(touch))) return;
       const { id, x, y, absoluteX, absoluteY } = touch;
       finger = { id, downY: absoluteY, left: absoluteX - x, top: absoluteY - y, steps: 0 };
+      finishKeyPresses();
       beginHold();
     },
     move: ({ allTouches }) => {

@@ -1,13 +1,13 @@
 // The keys whose look follows the state of entry or playback: Rest, Tuplet and Play.
-import { enterMeasureRests } from '@shafu/notation/edit';
 import { REST_GLYPHS } from '@shafu/notation/engrave';
 import { LIMITS } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { PlayIcon, SquareIcon } from '../../../components/icons';
 import { askText } from '../../../stores/dialogs';
-import { enter, useEntryStore, useHoldStore } from '../../../stores/editor/entry';
+import { useEditorStore } from '../../../stores/editor';
+import { useEntryStore, useHoldStore } from '../../../stores/editor/entry';
 import { cancelHold } from '../../../stores/editor/pad';
-import { endTupletRun, pressRest } from '../../../stores/editor/panel';
+import { endTupletRun, enterRestMeasures, pressRest } from '../../../stores/editor/panel';
 import { digitsSchema } from '../../../stores/fieldRules';
 import { togglePlayback, usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
@@ -18,6 +18,7 @@ import { LockBadge } from './PitchKeys';
 
 async function askForMeasureRests(): Promise<void> {
   cancelHold();
+  const { loads } = useEditorStore.getState();
   const count = await askText({
     title: editorText.measureRests,
     label: editorText.measureRestCount,
@@ -25,9 +26,8 @@ async function askForMeasureRests(): Promise<void> {
     schema: digitsSchema(LIMITS.restMeasures),
     numeric: true,
   });
-  if (count === null) return;
-  endTupletRun();
-  enter((state) => enterMeasureRests(state, Number(count)));
+  // A shared file may have opened while the question waited.
+  if (count !== null && loads === useEditorStore.getState().loads) await enterRestMeasures(Number(count));
 }
 
 export function RestKey(): ReactElement {

@@ -32,6 +32,7 @@ export function Key(props: KeyProps): ReactElement {
   const [pressed, setPressed] = useState(false);
   const [touches] = useState(() => createKeyTouches(props, setPressed));
   useEffect(() => touches.update(props));
+  useEffect(() => touches.ended, [touches]);
   const gesture = useMemo(
     () =>
       Gesture.Tap()

@@ -1,11 +1,5 @@
 // The modifier panel: five rows of five keys, which never move.
-import {
-  deleteEvent,
-  endOfMusic,
-  repeatPreviousMeasure,
-  steppedCursor,
-  type EditState,
-} from '@shafu/notation/edit';
+import { deleteEvent, endOfMusic, steppedCursor, type EditState } from '@shafu/notation/edit';
 import type { Cursor } from '@shafu/notation/model';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +11,7 @@ import {
   RepeatIcon,
 } from '../../../components/icons';
 import { applyEdit, editState, moveCursor } from '../../../stores/editor';
-import { pressTie } from '../../../stores/editor/panel';
+import { pressRepeatMeasure, pressTie } from '../../../stores/editor/panel';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
 import { PlayKey, RestKey, TupletKey } from './ActionKeys';
@@ -80,7 +74,7 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
           label={editorText.repeatMeasure}
           caption={editorText.repeatMeasureCaption}
           face={iconFace(RepeatIcon)}
-          onPress={() => applyEdit(repeatPreviousMeasure)}
+          onPress={pressRepeatMeasure}
           testID="repeat-measure"
         />
         <Key

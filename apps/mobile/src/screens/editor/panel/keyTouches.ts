@@ -18,29 +18,41 @@ export interface KeyTouches {
   perform: (action: string) => void;
 }
 
+/** The keys that are down, and would act at their lift. */
+const awaitingLift = new Set<() => void>();
+
+/** In quick entry the pad is touched before a key is let go. The key came first, so it acts first. */
+export function finishKeyPresses(): void {
+  for (const finish of awaitingLift) finish();
+}
+
 export function createKeyTouches(first: KeyActions, showPressed: (pressed: boolean) => void): KeyTouches {
   let actions = first;
   const perform = (action: string): void => {
     if (!actions.disabled) (action === 'longpress' ? actions.onLongPress : actions.onPress)?.();
   };
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let done = false;
+  const forget = (): void => {
+    clearTimeout(timer);
+    awaitingLift.delete(finish);
+  };
+  const finish = (action = 'activate'): void => {
+    if (!awaitingLift.has(finish)) return;
+    forget();
+    perform(action);
+  };
   return {
     perform,
     update: (latest) => void (actions = latest),
     down: () => {
       showPressed(!actions.disabled);
-      done = actions.instant ?? false;
-      if (done) perform('activate');
-      if (done || !actions.onLongPress) return;
-      timer = setTimeout(() => {
-        done = true;
-        perform('longpress');
-      }, LONG_PRESS_MS);
+      if (actions.instant) return perform('activate');
+      awaitingLift.add(finish);
+      if (actions.onLongPress) timer = setTimeout(() => finish('longpress'), LONG_PRESS_MS);
     },
-    tapped: () => void (done || perform('activate')),
+    tapped: () => finish(),
     ended: () => {
-      clearTimeout(timer);
+      forget();
       showPressed(false);
     },
   };

@@ -1,0 +1,29 @@
+// Tells the user, once for each opened file, that its other parts do not follow a change of structure.
+import type { Edit, EditState } from '@shafu/notation/edit';
+import { measureSettings } from '../../strings/measureSettings';
+import { confirm } from '../dialogs';
+import { editState } from './document';
+import { useHoldStore } from './entry';
+
+const alreadyTold = new WeakSet<object>();
+
+function changesMeasureCount(state: EditState, edit: Edit): boolean {
+  try {
+    return edit(state).score.measures.length !== state.score.measures.length;
+  } catch {
+    // A refusal is reported when the edit is applied.
+    return false;
+  }
+}
+
+/** False if the user declines, or if a shared file opened while the question waited. */
+export async function acceptsOtherPartsStaying(edit: Edit, changesMeter = false): Promise<boolean> {
+  const state = editState();
+  const source = state?.score.sourceExtras;
+  if (!state || !source?.hasOtherVoices || alreadyTold.has(source)) return true;
+  if (!changesMeter && !changesMeasureCount(state, edit)) return true;
+  useHoldStore.setState({ hold: null });
+  if (!(await confirm(measureSettings.otherParts))) return false;
+  alreadyTold.add(source);
+  return editState()?.score === state.score;
+}
