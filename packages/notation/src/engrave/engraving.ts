@@ -48,7 +48,7 @@ function drawEvents(sheet: Sheet, columns: readonly Column[]): Map<Column, numbe
     drawBeams(sheet, group).forEach((y, member) => beamYs.set(group[member]!, y));
   });
   for (const column of columns) {
-    const ink = column.placed.event.kind === 'slot' ? 'faint' : 'ink';
+    const ink = column.placed.event.kind === 'slot' ? 'staff' : 'ink';
     sheet.inInk(ink, () => drawColumn(sheet, column, beamYs.get(column)));
   }
   return beamYs;
