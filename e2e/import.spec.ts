@@ -53,5 +53,6 @@ test('a real compressed score imports, with every measure of its losses on reque
   await expect(losses).toHaveCount(0);
   await page.getByTestId('import-create').tap();
   await inEditor(page);
+  await expect(page.getByTestId('measure-1')).toBeInViewport();
   expect((await savedScore(page)).instrumentId).toBe('clarinet-bb');
 });

@@ -1,4 +1,5 @@
 // Putting scores into the editor and taking them out, never at the cost of what was there.
+import { startOfMeasure } from '@shafu/notation/edit';
 import { writeMusil } from '@shafu/notation/formats/musil';
 import { storableText, type Cursor, type Score } from '@shafu/notation/model';
 import { newDraftId, removeDraft } from '../../platform/storage/drafts';
@@ -26,7 +27,9 @@ import { current, useSessionStore } from './state';
 interface Opening {
   readonly score: Score;
   readonly file: FileVersion;
-  readonly resumed?: { readonly id: string; readonly cursor: Cursor; readonly unsaved: boolean };
+  /** Where copying left off, unless given. */
+  readonly cursor?: Cursor;
+  readonly resumed?: { readonly id: string; readonly unsaved: boolean };
 }
 
 /** Ends the open session at once, before anything is awaited. */
@@ -46,13 +49,13 @@ async function replaceSession(next: () => void): Promise<void> {
   await ended;
 }
 
-async function beginSession({ score, file, resumed }: Opening): Promise<void> {
+async function beginSession({ score, file, cursor, resumed }: Opening): Promise<void> {
   const draftId = resumed?.id ?? newDraftId();
   const releaseDraft = await claimDraft(draftId);
   const unsaved = resumed?.unsaved ?? false;
   try {
     await replaceSession(() => {
-      loadIntoEditor(score, resumed?.cursor);
+      loadIntoEditor(score, cursor);
       current.session = {
         draftId,
         releaseDraft,
@@ -108,7 +111,7 @@ export function openNewScore(blank: Score): Promise<boolean> {
     const score = asNew(blank);
     const file = await addScoreFile(score.title, utf8(writeMusil(score)));
     void refreshLibrary();
-    return { score, file };
+    return { score, file, cursor: startOfMeasure(0) };
   });
 }
 
@@ -120,7 +123,7 @@ export function resumeDraft(): Promise<boolean> {
     const score = await scoreOfDraft(draft);
     if (!score) return readScoreFile(draft.file.name);
     const { file, unsaved } = (await fileOfDraft(draft)) ?? { file: draft.file, unsaved: true };
-    return { score, file, resumed: { id: draft.id, cursor: draft.cursor, unsaved } };
+    return { score, file, cursor: draft.cursor, resumed: { id: draft.id, unsaved } };
   });
 }
 
