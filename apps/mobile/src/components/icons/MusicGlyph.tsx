@@ -1,7 +1,8 @@
 // A music symbol as an icon, drawn from Bravura's outlines.
 import { glyphIcon, type GlyphName } from '@shafu/notation/engrave';
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import { Picture } from './Picture';
 
 const UNITS_PER_STAFF_SPACE = 250;
 
@@ -15,15 +16,9 @@ interface MusicGlyphProps {
 
 export function MusicGlyph({ name, color, staffSpace = 7 }: MusicGlyphProps): ReactElement {
   const { path, box } = glyphIcon(name);
-  const scale = staffSpace / UNITS_PER_STAFF_SPACE;
   return (
-    <Svg
-      aria-hidden
-      width={box.width * scale}
-      height={box.height * scale}
-      viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}
-    >
+    <Picture box={box} scale={staffSpace / UNITS_PER_STAFF_SPACE}>
       <Path d={path} fill={color} />
-    </Svg>
+    </Picture>
   );
 }

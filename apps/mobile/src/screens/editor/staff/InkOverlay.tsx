@@ -2,7 +2,7 @@
 import type { Box } from '@shafu/notation/engrave';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import { Picture } from '../../../components/icons/Picture';
 
 interface InkOverlayProps {
   /** In the system's own points. */
@@ -13,12 +13,9 @@ interface InkOverlayProps {
 }
 
 export function InkOverlay({ box, systemTop, children, testID }: InkOverlayProps): ReactElement {
-  const { x, y, width, height } = box;
   return (
-    <View testID={testID} style={[styles.overlay, { left: x, top: systemTop + y, width, height }]}>
-      <Svg aria-hidden width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
-        {children}
-      </Svg>
+    <View testID={testID} style={[styles.overlay, { left: box.x, top: systemTop + box.y }]}>
+      <Picture box={box}>{children}</Picture>
     </View>
   );
 }
