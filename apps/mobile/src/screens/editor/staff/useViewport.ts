@@ -3,6 +3,7 @@ import { entryPoint, type EditState } from '@shafu/notation/edit';
 import type { Layout } from '@shafu/notation/engrave';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { scrollAtOnce } from '../../../platform/scrolling';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { usePlaybackStore } from '../../../stores/playback';
 import { placeOf } from './placement';
@@ -41,7 +42,7 @@ export function useViewport(layout: Layout, state: EditState, height: number, in
     // The line before stays in sight if there is room for both.
     const lead = Math.max(spare / 2, Math.min(system.height, spare - margin));
     const y = Math.max(0, Math.min(start - lead, layout.height + inset + LEDGER_ROOM - height));
-    scrollRef.current?.scrollTo({ y, animated: false });
+    scrollAtOnce(scrollRef, y);
     track(y);
   });
   const revealEntry = useEffectEvent(() =>
