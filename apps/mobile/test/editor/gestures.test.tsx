@@ -1,40 +1,19 @@
 // The pad and the panel as a phone runs them, fed the events that gesture-handler's native side sends.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { scoreOf, textOf } from '../../../../packages/notation/test/support/shorthand';
 import { Pad } from '../../src/screens/editor/pad/Pad';
 import { Readout } from '../../src/screens/editor/pad/Readout';
 import { Panel } from '../../src/screens/editor/panel/Panel';
 import { loadIntoEditor, useEditorStore } from '../../src/stores/editor';
+import { CANCELLED, DOWN, emit, finger, MOVE, tap, touch, UP } from './nativeGestures';
 
 jest.mock('../../src/platform/audio', () => ({ audio: { previewPitch: jest.fn() } }));
 jest.mock('expo-haptics', () => ({ selectionAsync: async () => undefined }));
 
-const [DOWN, MOVE, UP, CANCELLED] = [1, 2, 3, 4];
-const PAD_TOP = 500;
 const music = () => textOf(useEditorStore.getState().score);
 const shownPitch = () => screen.queryByTestId('pad-pitch');
-
-const emit = (name, testId, event) =>
-  act(() => DeviceEventEmitter.emit(name, { handlerTag: getByGestureTestId(testId).handlerTag, ...event }));
-
-const finger = (y, id = 0) => ({ id, x: 50, y, absoluteX: 54, absoluteY: PAD_TOP + y });
-const touch = (eventType, changed, all = [changed]) =>
-  emit('onGestureHandlerEvent', 'pad', {
-    eventType,
-    state: State.BEGAN,
-    changedTouches: [changed],
-    allTouches: all,
-  });
-
-function tap(testId) {
-  const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
-  states
-    .slice(1)
-    .forEach((state, at) => emit('onGestureHandlerStateChange', testId, { state, oldState: states[at] }));
-}
 
 beforeEach(async () => {
   loadIntoEditor(scoreOf(''));
@@ -122,7 +101,7 @@ test.each([
 test('a screen reader adjusts the pad, presses keys and enters the note', () => {
   const perform = (element, actionName) =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-  const pad = screen.getByRole('slider', { name: '音の高さのパッド' });
+  const pad = screen.getByRole('adjustable', { name: '音の高さのパッド' });
   ['increment', 'increment', 'increment', 'decrement'].forEach((action) => perform(pad, action));
   perform(screen.getByRole('button', { name: '2分音符' }), 'activate');
   expect(screen.getByRole('button', { name: '2分音符' })).toBeSelected();

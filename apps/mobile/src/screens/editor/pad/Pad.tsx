@@ -1,6 +1,6 @@
 // The pitch pad: drag up or down to choose the note, and lift to enter it.
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { dragSurfaceRef } from '../../../platform/dragSurface';
 import { beginHold, cancelHold, commitHold, stepHold } from '../../../stores/editor/pad';
@@ -24,6 +24,8 @@ const ACTIONS: Record<string, (() => void) | undefined> = {
   escape: cancelHold,
 };
 const ACCESSIBILITY_ACTIONS = Object.entries(editorText.padActions).map(([name, label]) => ({ name, label }));
+/** VoiceOver's up and down swipes reach only an `adjustable`, which iOS does not make of a `slider`. */
+const ROLE: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'adjustable' } : { role: 'slider' };
 /** Enter and Space reach the gesture as a touch. */
 const KEY_ACTIONS: Record<string, string> = {
   ArrowUp: 'increment',
@@ -64,7 +66,7 @@ export function Pad(): ReactElement {
         ref={dragSurfaceRef}
         collapsable={false}
         accessible
-        role="slider"
+        {...ROLE}
         aria-label={editorText.pad}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => ACTIONS[nativeEvent.actionName]?.()}
