@@ -14,11 +14,15 @@ import { NewScoreScreen } from '../screens/new-score/NewScoreScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TupletScreen } from '../screens/tuplet/TupletScreen';
+import { useEditorStore } from '../stores/editor';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** Android mounts the app afresh when the text size or language changes, while the open score lives on. */
+const IN_EDITOR = { routes: [{ name: 'Library' }, { name: 'Editor' }] };
 
 export function RootNavigator(): ReactElement {
   const { tint, page, card, text, line } = useColors();
@@ -31,6 +35,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={useEditorStore.getState().score ? IN_EDITOR : undefined}
       onReady={navigatorReady}
       theme={theme}
       documentTitle={{ formatter: () => common.appName }}

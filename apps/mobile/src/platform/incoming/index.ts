@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { IncomingFile } from './contract';
 
 const FILE_SCHEME = Platform.OS === 'android' ? 'content://' : 'file://';
@@ -59,7 +59,19 @@ export function listenForFiles(receive: (file: IncomingFile) => void): void {
     }
   };
   addEventListener('url', ({ url }) => announce(url));
-  getInitialURL().then(announce, () => announce(null));
+
+  let launchUrl: string | null = null;
+  const announceLaunch = async (): Promise<void> => {
+    const url = await getInitialURL().catch(() => launchUrl);
+    const isNew = url !== launchUrl;
+    launchUrl = url;
+    announce(isNew ? url : null);
+  };
+  void announceLaunch();
+  // Android may start a new activity in the running app. Its file then comes as an initial URL, with no event.
+  if (Platform.OS === 'android') {
+    AppState.addEventListener('change', (state) => void (state === 'active' && announceLaunch()));
+  }
 }
 
 export async function pickFile(): Promise<IncomingFile | null> {

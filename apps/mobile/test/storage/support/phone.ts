@@ -106,16 +106,24 @@ export class Phone {
     await pass();
   }
 
+  /** Android has destroyed the activity but not the process, and starts another. */
+  async startActivity(url) {
+    await this.setAppState('background');
+    this.run.initialUrl = url;
+    await this.setAppState('active');
+  }
+
   choose(name, content) {
     const path = `${this.disk.cache}/DocumentPicker/${randomUUID()}`;
     this.disk.put(path, content);
     this.picked = { name, uri: uriOf(path) };
   }
 
-  /** Loads the app's modules afresh, on this phone's native modules. */
-  boot({ initialUrl = null, editorLoadsAtOnce = true, scoreStore = null } = {}) {
+  /** Starts a process, with this phone's disk, preferences and shared files behind the native modules. */
+  start(initialUrl = null) {
     this.kill();
     const run = {
+      initialUrl,
       appState: { currentState: 'active' },
       appStateListeners: [],
       urlListeners: [],
@@ -125,13 +133,7 @@ export class Phone {
     const checkAlive = () => {
       if (this.run !== run) throw new Error('This process was killed');
     };
-    const load = (path) => jest.requireActual(join(SOURCE, path));
-
-    jest.resetModules();
-    for (const [name, loaded] of LOADED_ONCE) jest.doMock(name, () => loaded);
     run.appState.addEventListener = (_, listener) => run.appStateListeners.push(listener);
-    jest.doMock('react-native', () => ({ Platform: { OS: this.os }, AppState: run.appState }));
-    jest.doMock('expo-modules-core', () => ({}));
     jest.doMock(FILE_SYSTEM_MODULE, () => this.disk.nativeModule(checkAlive));
     jest.doMock('@react-native-async-storage/async-storage', () =>
       asyncStorage(this.preferences, checkAlive),
@@ -142,7 +144,7 @@ export class Phone {
       randomUUID,
     }));
     jest.doMock('expo-linking', () => ({
-      getInitialURL: async () => initialUrl,
+      getInitialURL: async () => run.initialUrl,
       addEventListener: (_, listener) => run.urlListeners.push(listener),
     }));
     jest.doMock('expo-sharing', () => ({
@@ -155,6 +157,18 @@ export class Phone {
     jest.doMock('expo-document-picker', () => ({
       getDocumentAsync: async () => ({ canceled: !this.picked, assets: this.picked && [this.picked] }),
     }));
+    return run;
+  }
+
+  /** Loads the app's modules afresh, without its screens. */
+  boot({ initialUrl = null, editorLoadsAtOnce = true, scoreStore = null } = {}) {
+    const load = (path) => jest.requireActual(join(SOURCE, path));
+
+    jest.resetModules();
+    const run = this.start(initialUrl);
+    for (const [name, loaded] of LOADED_ONCE) jest.doMock(name, () => loaded);
+    jest.doMock('react-native', () => ({ Platform: { OS: this.os }, AppState: run.appState }));
+    jest.doMock('expo-modules-core', () => ({}));
     jest.doMock(join(SOURCE, 'stores/routing'), () => ({
       goTo: (screen) => {
         const mounts = screen === 'Editor' && !run.screens.includes('Editor');
