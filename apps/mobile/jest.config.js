@@ -3,13 +3,20 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const esModulePackages =
   'lucide-react-native|@exodus|encoding-sniffer|react-native-toast-message|react-native-picker-select';
 
-module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
+const common = {
+  rootDir: __dirname,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${esModulePackages}|`),
   ),
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...common, preset: 'jest-expo', testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'] },
+    // The preset above is iOS. The whole app is drawn again with Android's files and branches.
+    { ...common, preset: 'jest-expo/android', testMatch: ['<rootDir>/test/wholeApp.test.tsx'] },
+  ],
 };
