@@ -6,7 +6,7 @@ const base64 = (content) => Buffer.from(content).toString('base64');
 /** Runs in the page. Keys start with `[kind, name]`, as in platform/storage/index.web.ts. */
 async function transact({ puts = [], kind }) {
   const done = (request) =>
-    new Promise((resolve, reject) => {
+    new Promise<any>((resolve, reject) => {
       request.onsuccess = request.oncomplete = () => resolve(request.result);
       request.onerror = () => reject(request.error);
     });
@@ -27,7 +27,7 @@ async function transact({ puts = [], kind }) {
     const value = values.result[index];
     return [
       name,
-      typeof value === 'string' ? value : Array.from(value, (b) => String.fromCharCode(b)).join(''),
+      typeof value === 'string' ? value : Array.from(value, (b: number) => String.fromCharCode(b)).join(''),
     ];
   });
 }
