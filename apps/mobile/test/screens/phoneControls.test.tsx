@@ -37,6 +37,21 @@ test('on iOS a list is a labelled button that opens a wheel', async () => {
   expect(onChange.mock.calls).toEqual([['bass']]);
 });
 
+test('on iOS nothing is sent to an open wheel, and closing it gives the last row', async () => {
+  const onChange = showList();
+  await press('ios_touchable_wrapper');
+  const { setNativeProps } = screen.getByTestId('clef').parent.instance;
+  setNativeProps.mockClear();
+  for (const newIndex of [1, 0, 1]) {
+    const nativeEvent = { newValue: OPTIONS[newIndex].value, newIndex };
+    await settled(() => fireEvent(screen.getByTestId('clef'), 'change', { nativeEvent }));
+    expect(screen.getByTestId('clef').props.selectedIndex).toBe(0);
+  }
+  expect([setNativeProps.mock.calls, onChange.mock.calls]).toEqual([[], []]);
+  await press('ios_modal_top');
+  expect(onChange.mock.calls).toEqual([['bass']]);
+});
+
 test("on Android the system's list covers the row", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const onChange = showList();

@@ -1,5 +1,5 @@
 // The platform's own list of options, laid unseen over whatever shows the chosen one.
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import RNPickerSelect from 'react-native-picker-select';
 import { common } from '../../strings/common';
@@ -24,6 +24,10 @@ interface SelectFrameProps<Value extends string> extends SelectProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface WheelEvent<Value> {
+  nativeEvent: { newValue: Value; newIndex: number | null };
+}
+
 const NO_PLACEHOLDER = {};
 
 export function chosenLabel({ options, value }: { options: readonly Option[]; value: string }): string {
@@ -35,6 +39,18 @@ export function Select<Value extends string>(props: SelectFrameProps<Value>): Re
   const colors = useColors();
   const dark = useScheme() === 'dark';
   const [active, setActive] = useState(false);
+  const turnedTo = useRef(value);
+  // The library also reports values that it was given.
+  const choose = (next: Value): void => void (next !== value && onChange(next));
+  // iOS crashes if a row is selected for a wheel that is turning, so nothing is sent to it until it closes.
+  const freeWheel = Platform.OS === 'ios' && {
+    onValueChange: undefined,
+    onChange: ({ nativeEvent }: WheelEvent<Value>) => {
+      turnedTo.current = nativeEvent.newValue;
+      // Given an index, the picker would turn the wheel back to `value`.
+      nativeEvent.newIndex = null;
+    },
+  };
   return (
     <View style={style}>
       <View aria-hidden style={active && { backgroundColor: colors.fill }}>
@@ -43,13 +59,18 @@ export function Select<Value extends string>(props: SelectFrameProps<Value>): Re
       <RNPickerSelect
         items={[...options]}
         value={value}
-        // The library also reports values that it was given.
-        onValueChange={(next: Value) => next !== value && onChange(next)}
+        onValueChange={choose}
         placeholder={NO_PLACEHOLDER}
         doneText={common.done}
         darkTheme={dark}
-        onOpen={() => setActive(true)}
-        onClose={() => setActive(false)}
+        onOpen={() => {
+          turnedTo.current = value;
+          setActive(true);
+        }}
+        onClose={() => {
+          setActive(false);
+          choose(turnedTo.current);
+        }}
         fixAndroidTouchableBug
         style={pickerStyles}
         touchableWrapperProps={{
@@ -66,6 +87,7 @@ export function Select<Value extends string>(props: SelectFrameProps<Value>): Re
           accessibilityLabel: Platform.OS === 'android' ? `${label}、${chosenLabel(props)}` : label,
           onFocus: () => setActive(true),
           onBlur: () => setActive(false),
+          ...(freeWheel as object),
         }}
       >
         <View />
