@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/common';
+import { dragSurfaceRef } from '../../../platform/dragSurface';
 import { DISABLED_OPACITY, radius, TOUCH_TARGET, useColors } from '../../../theme';
 import { createKeyTouches, type KeyActions } from './keyTouches';
 
@@ -50,6 +51,8 @@ export function Key(props: KeyProps): ReactElement {
   return (
     <GestureDetector gesture={gesture} touchAction={scrolls ? 'pan-x' : 'none'}>
       <View
+        // A browser follows a touch with a click, which would land on the sheet or dialog that the key has opened.
+        ref={scrolls ? undefined : dragSurfaceRef}
         collapsable={false}
         accessible
         role="button"
