@@ -1,7 +1,8 @@
 import { emptyMeasures } from '../packages/notation/src/model';
 import { eventsOf } from '../packages/notation/test/support/editing';
 import { scoreOf } from '../packages/notation/test/support/shorthand';
-import { openScore, savedMusic, savedScore, tapMeasure } from './support/editor';
+import { leaveEditor, openScore, savedMusic, savedScore, tapMeasure } from './support/editor';
+import { openOnlyScore } from './support/sheets';
 import { expect, test } from './support/test';
 
 test('a tap selects a note for the pad to correct, and a second tap puts the caret after it', async ({
@@ -91,6 +92,26 @@ test('the marks strip stays open between notes, and leaves the pad where it was'
 test('the status line flags a jump without a target', async ({ page }) => {
   await openScore(page, 'C4:1 | C4:1', { marks: { 2: { navigation: 'ds' } } });
   await expect(page.getByTestId('status')).toHaveText('2小節目のD.S.に行き先がありません。');
+});
+
+test('the status line says when the instrument is unknown, and whether edits are saved', async ({ page }) => {
+  const hand = await openScore(page, 'C4:2', { instrumentId: 'serpent' });
+  await expect(page.getByTestId('status')).toContainText('実音');
+  await expect(page.getByTestId('save-state')).toHaveText('保存済み');
+  await hand.enter(1);
+  await expect(page.getByTestId('save-state')).toHaveText('未保存');
+  expect((await savedScore(page)).instrumentId).toBe('serpent');
+});
+
+test('the pad explains itself until the first note, and never again', async ({ page }) => {
+  const hand = await openScore(page);
+  await expect(page.getByTestId('pad-hint')).toBeVisible();
+  await hand.enter(0);
+  await leaveEditor(page);
+  await page.reload();
+  await openOnlyScore(page);
+  await expect(page.getByTestId('pad-mode')).toBeVisible();
+  await expect(page.getByTestId('pad-hint')).toHaveCount(0);
 });
 
 test('in 2,000 measures, a drag redraws only the preview, and a note only its own system', async ({

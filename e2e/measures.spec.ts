@@ -7,6 +7,7 @@ import {
   saveAndReadMeasures,
   startNewScore,
   stated,
+  toastHasLanded,
 } from './support/sheets';
 import { expect, test } from './support/test';
 
@@ -42,7 +43,9 @@ for (const mark of ['segno', 'coda', 'dc', 'ds', 'fine']) {
 
     await openOnlyScore(page);
     await editMeasure(page, 2, { 'measure-range-end': 4 }, 'delete-measures');
+    await toastHasLanded(page);
     await editMeasure(page, 1, {}, 'delete-measures');
+    await toastHasLanded(page);
     await page.getByTestId('undo').tap();
     expect(stated(await saveAndReadMeasures(page), 'navigation')).toEqual({ 3: mark });
   });

@@ -1,18 +1,14 @@
 import { listenTo } from './support/audio';
 import { leaveEditor, openScore, savedMusic } from './support/editor';
 import { expect, test } from './support/test';
+import { complaintsOf } from './support/watching';
 
 const LONG = Array(200).fill('C5:4 D5:4 E5:4 F5:4').join('|');
 
 let sound, problems;
 test.beforeEach(async ({ page }) => {
   sound = await listenTo(page);
-  problems = [];
-  page.on('pageerror', (error) => problems.push(error.message));
-  page.on(
-    'console',
-    (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text()),
-  );
+  problems = complaintsOf(page);
 });
 
 const sounding = (page) => page.getByTestId('staff-sounding');

@@ -1,6 +1,7 @@
 import { launchWithFiles } from './support/files';
 import { fillIn, musil, openOnlyScore, startNewScore } from './support/sheets';
 import { expect, test } from './support/test';
+import { complaintsOf } from './support/watching';
 
 const LAYOUTS = {
   'a small phone': { viewport: { width: 360, height: 640 }, colorScheme: 'dark' },
@@ -28,9 +29,7 @@ for (const [name, layout] of Object.entries(LAYOUTS)) {
     test('every control of the Library and the sheets is named, large and in view, and nothing is logged', async ({
       page,
     }) => {
-      const logged = [];
-      page.on('console', (message) => /warning|error/.test(message.type()) && logged.push(message.text()));
-      page.on('pageerror', (error) => logged.push(error.message));
+      const logged = complaintsOf(page);
       const tap = (testID) => page.getByTestId(testID).filter({ visible: true }).tap();
       const check = async () => expect(await page.evaluate(faultyControls)).toEqual([]);
       const visit = async (opener) => {
@@ -64,7 +63,11 @@ for (const [name, layout] of Object.entries(LAYOUTS)) {
       await visit('settings-licenses');
       await tap('sheet-close');
       await openOnlyScore(page);
-      for (const opener of ['measure-settings', 'instrument', 'jump']) await visit(opener);
+      for (const control of ['pad', 'accidental--2', 'play'])
+        await expect(page.getByTestId(control)).toBeInViewport({ ratio: 0.99 });
+      for (const opener of ['measure-settings', 'instrument', 'jump', 'tuplet']) await visit(opener);
+      await tap('song-menu');
+      await visit('menu-export');
       expect(logged).toEqual([]);
     });
   });

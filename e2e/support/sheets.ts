@@ -43,6 +43,18 @@ export async function editMeasure(page, position, values, button = 'measure-appl
   await page.getByTestId('measure-settings').tap();
   await fillIn(page, values);
   await page.getByTestId(button).tap();
+  if (button.startsWith('insert')) await toastHasLanded(page);
+}
+
+/** A toast slides in over the toolbar, and would take a tap that is meant for it. */
+export async function toastHasLanded(page) {
+  await expect(page.getByTestId('measure-apply')).toHaveCount(0);
+  await page.waitForFunction(() => {
+    const [toast, toolbar] = ['[data-testid=toast]', '[role=toolbar]'].map((selector) =>
+      document.querySelector(selector)?.getBoundingClientRect(),
+    );
+    return !toast || toast.top >= toolbar.bottom;
+  });
 }
 
 /** Leaves the editor, which saves, and gives the attributes of each measure in the file. */

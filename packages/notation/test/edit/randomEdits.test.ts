@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  addSlur,
+  copyMeasures,
   deleteEvent,
   enterNote,
+  pasteMeasures,
+  removeSlur,
   selectedEvent,
   selectedValue,
   setLength,
@@ -64,6 +68,33 @@ test('entry and re-flow lose no note, and change no pitch, order or length but t
         const resized = after.filter(({ ticks }, index) => ticks !== survivors[index].ticks);
         // Entering into the gap between two pieces of one note parts them.
         expect(resized.length).toBeLessThanOrEqual(['deleteEvent', 'closeGap'].includes(step.name) ? 0 : 1);
+      }
+    }),
+  );
+});
+
+test('slurs that are drawn, removed and pasted among any edits stay paired', () => {
+  const slurEdits = [
+    (state, pick) => addSlur(state, pick(eventsOf(state.score))?.id),
+    removeSlur,
+    (state, pick) =>
+      pasteMeasures(state, copyMeasures(state.score, pick([...state.score.measures.keys()]), 2)),
+  ];
+  const anyStep = fc.tuple(fc.constantFrom(...slurEdits), fc.nat(), fc.nat(), anyEdit);
+  fc.assert(
+    fc.property(anyScore, edits(anyStep), (start, steps) => {
+      let score = start;
+      for (const [slurEdit, place, choice, other] of steps) {
+        try {
+          ({ score } = slurEdit(placed(score, place), (options) => options[choice % options.length]));
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+        }
+        ({ score } = applied(score, other));
+        const ends = eventsOf(score).map(
+          ({ slurStop, slurStart }) => (slurStop ? ')' : '') + (slurStart ? '(' : ''),
+        );
+        expect(ends.join('')).toMatch(/^(\(\))*$/);
       }
     }),
   );
