@@ -23,7 +23,7 @@ import { corrects, sound, updateHold } from './pad';
 
 const DOUBLE_TAP_MS = 300;
 
-const isHeld = (): boolean => useHoldStore.getState().hold !== null;
+export const isHeld = (): boolean => useHoldStore.getState().hold !== null;
 
 /** The kind of the selected event, if the buttons act on it. */
 function actsOn(): string | undefined {

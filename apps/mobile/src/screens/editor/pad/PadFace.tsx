@@ -1,5 +1,5 @@
 // What the pad shows: a line for each step, whether it enters or corrects, and the first-time hint.
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { ChevronsUpDownIcon } from '../../../components/icons';
@@ -23,19 +23,23 @@ const StepLines = memo(function StepLines({ color }: { color: string }): ReactEl
   );
 });
 
-export const PadFace = memo(function PadFace(): ReactElement {
+type Tone = 'warning' | 'tint';
+
+/** The only part that a touch redraws. */
+function Ground({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
   const colors = useColors();
   const held = useHoldStore(({ hold }) => hold !== null);
+  const backgroundColor = held ? colors[`${tone}Faint`] : colors.card;
+  return <View style={[styles.face, { backgroundColor, borderColor: colors[tone] }]}>{children}</View>;
+}
+
+export const PadFace = memo(function PadFace(): ReactElement {
+  const colors = useColors();
   const correcting = useEditState(corrects);
   const hintSeen = useSettingsStore((settings) => settings.padHintSeen);
   const tone = correcting ? 'warning' : 'tint';
   return (
-    <View
-      style={[
-        styles.face,
-        { backgroundColor: held ? colors[`${tone}Faint`] : colors.card, borderColor: colors[tone] },
-      ]}
-    >
+    <Ground tone={tone}>
       <StepLines color={colors.line} />
       <ChevronsUpDownIcon size={iconSize.toolbar} color={colors[tone]} />
       <AppText variant="header" color={`${tone}Text`} maxFontSizeMultiplier={1.3} testID="pad-mode">
@@ -46,7 +50,7 @@ export const PadFace = memo(function PadFace(): ReactElement {
           {editorText.padHint}
         </AppText>
       )}
-    </View>
+    </Ground>
   );
 });
 

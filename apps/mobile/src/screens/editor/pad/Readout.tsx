@@ -1,37 +1,46 @@
 // The held note's written name, large, over the status line where no finger covers it.
 import { octaveOf } from '@shafu/notation/model';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { editorText, pitchName, spokenPitch } from '../../../strings/editor';
 import { space, useColors } from '../../../theme';
 
-export function Readout(): ReactElement | null {
-  const colors = useColors();
-  const hold = useHoldStore((store) => store.hold);
-  const written = hold && !hold.asRest ? hold.pitch.written : undefined;
+const Octave = memo(function Octave({ octave }: { octave: number }): ReactElement {
+  return <AppText color="secondary" allowFontScaling={false}>{` ${octave}`}</AppText>;
+});
+
+/** The only part that a step redraws. */
+function HeldName(): ReactElement {
+  const written = useHoldStore(({ hold }) => (hold && !hold.asRest ? hold.pitch.written : undefined));
   const spoken = written && spokenPitch(written);
 
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
 
-  if (!hold) return null;
+  return (
+    <AppText
+      variant="display"
+      color="tintText"
+      allowFontScaling={false}
+      testID="pad-pitch"
+      style={styles.name}
+    >
+      {written ? pitchName(written) : editorText.rest}
+      {written && <Octave octave={octaveOf(written)} />}
+    </AppText>
+  );
+}
+
+export function Readout(): ReactElement | null {
+  const colors = useColors();
+  const held = useHoldStore(({ hold }) => hold !== null);
+  if (!held) return null;
   return (
     <View role="status" style={[styles.readout, { backgroundColor: colors.page }]}>
-      <AppText
-        variant="display"
-        color="tintText"
-        allowFontScaling={false}
-        testID="pad-pitch"
-        style={styles.name}
-      >
-        {written ? pitchName(written) : editorText.rest}
-        <AppText color="secondary" allowFontScaling={false}>
-          {written ? ` ${octaveOf(written)}` : ''}
-        </AppText>
-      </AppText>
+      <HeldName />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { askText } from '../../../stores/dialogs';
 import { useEditorStore } from '../../../stores/editor';
 import { useEntryStore, useHoldStore } from '../../../stores/editor/entry';
 import { cancelHold } from '../../../stores/editor/pad';
-import { endTupletRun, enterRestMeasures, pressRest } from '../../../stores/editor/panel';
+import { endTupletRun, enterRestMeasures, isHeld, pressRest } from '../../../stores/editor/panel';
 import { digitsSchema } from '../../../stores/fieldRules';
 import { togglePlayback, usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
@@ -32,15 +32,15 @@ async function askForMeasureRests(): Promise<void> {
 
 export function RestKey(): ReactElement {
   const base = useEntryStore((entry) => entry.base);
-  const asRest = useHoldStore(({ hold }) => hold?.asRest);
+  const asRest = useHoldStore(({ hold }) => hold?.asRest || undefined);
   return (
     <Key
       // While the pad is held, Rest is a modifier.
-      instant={asRest !== undefined}
+      instant={isHeld}
       label={editorText.rest}
       caption={editorText.rest}
       face={glyphFace(REST_GLYPHS[base], base === 'whole' || base === 'half' ? 14 : 7)}
-      selected={asRest || undefined}
+      selected={asRest}
       onPress={pressRest}
       onLongPress={() => void askForMeasureRests()}
       longPressLabel={editorText.measureRestAction}

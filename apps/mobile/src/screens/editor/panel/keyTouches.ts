@@ -5,7 +5,7 @@ export interface KeyActions {
   onPress: () => void;
   onLongPress?: () => void;
   /** Acts at the touch, so that a modifier counts even if the pad's finger lifts before this one does. */
-  instant?: boolean;
+  instant?: boolean | (() => boolean);
   disabled?: boolean;
 }
 
@@ -46,7 +46,8 @@ export function createKeyTouches(first: KeyActions, showPressed: (pressed: boole
     update: (latest) => void (actions = latest),
     down: () => {
       showPressed(!actions.disabled);
-      if (actions.instant) return perform('activate');
+      const { instant } = actions;
+      if (typeof instant === 'function' ? instant() : instant) return perform('activate');
       awaitingLift.add(finish);
       if (actions.onLongPress) timer = setTimeout(() => finish('longpress'), LONG_PRESS_MS);
     },

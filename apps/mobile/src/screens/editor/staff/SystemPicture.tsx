@@ -1,5 +1,5 @@
 // One system as one Svg, redrawn only when the engraver gives a new system.
-import { drawSystem, type Ink, type System } from '@shafu/notation/engrave';
+import { drawSystem, type Ink, type System, type TextRun } from '@shafu/notation/engrave';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import { fonts, type Colors } from '../../../theme';
@@ -10,6 +10,21 @@ interface SystemPictureProps {
   colors: Colors;
 }
 
+// An edit leaves a system's staff lines and most of its text as they were.
+const InkPath = memo(function InkPath({ d, fill }: { d: string; fill: string }): ReactElement {
+  return <Path d={d} fill={fill} />;
+});
+
+const Label = memo(function Label(props: TextRun & { fill: string }): ReactElement {
+  const { text, x, y, size, weight, anchor, fill } = props;
+  const family = weight === 600 ? fonts.semibold : fonts.regular;
+  return (
+    <Text x={x} y={y} fontSize={size} fontFamily={family} textAnchor={anchor} fill={fill}>
+      {text}
+    </Text>
+  );
+});
+
 export const SystemPicture = memo(function SystemPicture({
   system,
   colors,
@@ -18,20 +33,10 @@ export const SystemPicture = memo(function SystemPicture({
   return (
     <Svg aria-hidden width={system.page.width} height={system.height}>
       {(Object.keys(paths) as Ink[]).map(
-        (ink) => paths[ink] !== '' && <Path key={ink} d={paths[ink]} fill={colors[INK_COLORS[ink]]} />,
+        (ink) => paths[ink] !== '' && <InkPath key={ink} d={paths[ink]} fill={colors[INK_COLORS[ink]]} />,
       )}
-      {texts.map(({ text, x, y, size, weight, anchor, ink }, index) => (
-        <Text
-          key={index}
-          x={x}
-          y={y}
-          fontSize={size}
-          fontFamily={weight === 600 ? fonts.semibold : fonts.regular}
-          textAnchor={anchor}
-          fill={colors[INK_COLORS[ink]]}
-        >
-          {text}
-        </Text>
+      {texts.map((run, index) => (
+        <Label key={index} {...run} fill={colors[INK_COLORS[run.ink]]} />
       ))}
     </Svg>
   );

@@ -1,7 +1,7 @@
 // A system in its place on the page, with a box for each measure for touch and screen readers.
 import { startOfMeasure } from '@shafu/notation/edit';
-import { drawSystem, type System } from '@shafu/notation/engrave';
-import { memo, type ReactElement } from 'react';
+import { drawSystem, type MeasureBox, type System } from '@shafu/notation/engrave';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moveCursor } from '../../../stores/editor';
 import { editorText } from '../../../strings/editor';
@@ -10,31 +10,48 @@ import { SystemPicture } from './SystemPicture';
 
 const ACTIVATE = [{ name: 'activate' }];
 
-interface SystemRowProps {
+interface DrawnSystemProps {
   system: System;
   top: number;
   colors: Colors;
 }
 
-export const SystemRow = memo(function SystemRow({ system, top, colors }: SystemRowProps): ReactElement {
+const MeasureTarget = memo(function MeasureTarget(props: MeasureBox & { number: number }): ReactElement {
+  const { index, number, extra, x, y, width, height } = props;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={editorText.measure(number)}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={() => moveCursor(startOfMeasure(index))}
+      testID={extra ? 'staff-extra-measure' : `measure-${index + 1}`}
+      style={[styles.placed, { left: x, top: y, width, height }]}
+    />
+  );
+});
+
+const DrawnSystem = memo(function DrawnSystem({ system, top, colors }: DrawnSystemProps): ReactElement {
   return (
     <View style={[styles.placed, { top, width: system.page.width, height: system.height }]}>
       <SystemPicture system={system} colors={colors} />
-      {drawSystem(system).measures.map(({ index, extra, x, y, width, height }) => (
-        <View
-          key={index}
-          accessible
-          role="group"
-          aria-label={editorText.measure(index + system.page.firstNumber)}
-          accessibilityActions={ACTIVATE}
-          onAccessibilityAction={() => moveCursor(startOfMeasure(index))}
-          testID={extra ? 'staff-extra-measure' : `measure-${index + 1}`}
-          style={[styles.placed, { left: x, top: y, width, height }]}
-        />
+      {drawSystem(system).measures.map((box) => (
+        <MeasureTarget key={box.index} number={box.index + system.page.firstNumber} {...box} />
       ))}
     </View>
   );
 });
+
+/** A system out of view is drawn after the frame, so that a touch waits only for those that can be seen. */
+export function SystemRow({
+  system,
+  inView,
+  ...props
+}: DrawnSystemProps & { inView: boolean }): ReactElement | null {
+  const deferred = useDeferredValue<System | null>(system, null);
+  const shown = inView ? system : deferred;
+  return shown && <DrawnSystem system={shown} {...props} />;
+}
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },

@@ -1,0 +1,61 @@
+// The music on the page, with the cursor's marks. Only the systems in and near the view are drawn.
+import type { EditState } from '@shafu/notation/edit';
+import { systemAtY, type Layout } from '@shafu/notation/engrave';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useEditorStore } from '../../../stores/editor';
+import { useColors, type Colors } from '../../../theme';
+import { CursorMark, MeasureTint, SoundingMark } from './CursorMarks';
+import { Preview } from './Preview';
+import { SystemRow } from './SystemRow';
+import { useFollowing } from './useFollowing';
+import { SCROLL_STEP, type Viewport } from './viewport';
+
+/** Drawn ahead of the scrolling, above and below the view. */
+const MARGIN = 3 * SCROLL_STEP;
+
+interface MusicProps {
+  viewport: Viewport;
+  width: number;
+  height: number;
+}
+
+interface SystemsProps extends Omit<MusicProps, 'width'> {
+  layout: Layout;
+  colors: Colors;
+}
+
+function Systems({ viewport, height, layout, colors }: SystemsProps): ReactElement[] {
+  const viewTop = useStore(viewport.top);
+  if (viewTop === undefined) return [];
+  const first = systemAtY(layout, viewTop - MARGIN);
+  const last = systemAtY(layout, viewTop + height + MARGIN);
+  return layout.systems.slice(first, last + 1).map((system, index) => {
+    const top = layout.tops[first + index]!;
+    const inView = top + system.height > viewTop && top < viewTop + height;
+    return <SystemRow key={system.key} system={system} top={top} inView={inView} colors={colors} />;
+  });
+}
+
+function OpenMusic({ viewport, width, height, state }: MusicProps & { state: EditState }): ReactElement {
+  const { score, cursor } = state;
+  const colors = useColors();
+  const layout = useMemo(() => viewport.layOut(score, width), [viewport, score, width]);
+  useFollowing(viewport, state, layout, height);
+  return (
+    <View collapsable={false} style={{ height: layout.height }}>
+      <MeasureTint layout={layout} colors={colors} measure={cursor.measure} />
+      <Systems viewport={viewport} height={height} layout={layout} colors={colors} />
+      <CursorMark layout={layout} colors={colors} state={state} />
+      <SoundingMark layout={layout} colors={colors} />
+      <Preview layout={layout} colors={colors} state={state} />
+    </View>
+  );
+}
+
+export function Music(props: MusicProps): ReactElement | null {
+  const score = useEditorStore((editor) => editor.score);
+  const cursor = useEditorStore((editor) => editor.cursor);
+  return score && <OpenMusic {...props} state={{ score, cursor }} />;
+}

@@ -1,0 +1,73 @@
+// The page's layout, and the part of it that is in view.
+import { cursorAfterTap, hasExtraMeasure } from '@shafu/notation/edit';
+import { hitTest, layoutScore, systemAtY, type Layout } from '@shafu/notation/engrave';
+import type { Score } from '@shafu/notation/model';
+import type { ScrollView } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import { editState, moveCursor } from '../../../stores/editor';
+import { placeOf } from './placement';
+
+/** What is drawn follows the scrolling in steps of this many points, so that most scroll events draw nothing. */
+export const SCROLL_STEP = 60;
+/** Kept in sight above and below the cursor's system, for a preview that goes beyond it. */
+export const LEDGER_ROOM = 32;
+
+export interface Viewport {
+  /** The y in the layout at the top of the view, to within a step. Undefined until a measure is revealed. */
+  readonly top: StoreApi<number | undefined>;
+  attach: (view: ScrollView | null) => void;
+  scrolledTo: (offset: number) => void;
+  /** Keeps the layout, for the next one to build on and for taps to be read against. */
+  layOut: (score: Score, width: number) => Layout;
+  /** Scrolls, if it must, so that the measure shows in a view of this height. */
+  reveal: (measure: number, height: number) => void;
+  tap: (x: number, y: number) => void;
+}
+
+/** `inset` is the height of what stands above the first system. */
+export function createViewport(inset: number): Viewport {
+  const top = createStore<number | undefined>(() => undefined);
+  let view: ScrollView | null = null;
+  let layout: Layout | undefined;
+  let offset = 0;
+
+  function scrolledTo(y: number): void {
+    offset = y;
+    if (Math.abs(y - inset - (top.getState() ?? Infinity)) >= SCROLL_STEP) top.setState(y - inset);
+  }
+
+  function reveal(measure: number, height: number): void {
+    if (!layout) return;
+    const { system, top: systemTop } = placeOf(layout, measure);
+    const start = systemTop + inset;
+    const spare = height - system.height;
+    const margin = Math.min(LEDGER_ROOM, spare / 2);
+    const above = start - offset;
+    if (above >= Math.min(margin, start) && above <= spare - margin) return scrolledTo(offset);
+    // The line before stays in sight if there is room for both.
+    const lead = Math.max(spare / 2, Math.min(system.height, spare - margin));
+    const y = Math.max(0, Math.min(start - lead, layout.height + inset + LEDGER_ROOM - height));
+    view?.scrollTo({ y, animated: false });
+    scrolledTo(y);
+  }
+
+  return {
+    top,
+    scrolledTo,
+    reveal,
+    // The first measure is revealed before the view is attached.
+    attach(mounted) {
+      view = mounted;
+      view?.scrollTo({ y: offset, animated: false });
+    },
+    layOut(score, width) {
+      const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
+      return (layout = layoutScore(score, options, layout));
+    },
+    tap(x, y) {
+      const state = editState();
+      if (!state || !layout) return;
+      moveCursor(cursorAfterTap(state, hitTest(layout.systems[systemAtY(layout, y)]!, x)));
+    },
+  };
+}
