@@ -16,7 +16,8 @@ const SHOULDER = 0.24;
 const END_THICKNESS = 0.07;
 const CONTROL_THICKNESS = 0.3;
 
-const shareAt = (t: number): number => 3 * t * (1 - t) * (SHOULDER * (1 - t) + (1 - SHOULDER) * t) + t ** 3;
+const shareAt = (t: number): number =>
+  3 * t * (1 - t) * (SHOULDER * (1 - t) + (1 - SHOULDER) * t) + t * t * t;
 
 /** The part of `bow` by which the arc stands off its chord, at `share` of the way along. */
 export function bowAt(share: number): number {

@@ -7,12 +7,16 @@ export interface TupletRatio {
   readonly memberValue: NoteValue;
 }
 
+const PLAIN_VALUES = DURATION_BASES.map((base): NoteValue => ({ base, dots: 0 }));
+
 /** Gives 3:2, 5:4, 6:4 and 7:4 on plain values, and 2:3, 4:3, 5:3 and 7:6 on dotted ones. */
 export function tupletRatio(count: number, value: NoteValue): TupletRatio {
   const total = valueTicks(value);
-  const candidates = DURATION_BASES.map((base): TupletRatio => {
-    const memberValue: NoteValue = { base, dots: 0 };
-    return { actual: count, normal: total / valueTicks(memberValue), memberValue };
-  }).filter(({ normal }) => Number.isInteger(normal));
-  return candidates.findLast(({ normal }) => normal <= count) ?? candidates[0]!;
+  let ratio: TupletRatio | undefined;
+  for (const memberValue of PLAIN_VALUES) {
+    const normal = total / valueTicks(memberValue);
+    if (ratio && normal > count) break;
+    if (Number.isInteger(normal)) ratio = { actual: count, normal, memberValue };
+  }
+  return ratio!;
 }

@@ -23,15 +23,10 @@ const isSpace = (code: number): boolean => code <= 0x20;
 
 /** Unlike `trim`, this leaves ideographic and no-break spaces, which are content in XML. */
 function between(text: string, start: number, end: number): string {
-  if (!/[^ \t\r\n]/.test(text.slice(start, end))) return '';
-  while (isSpace(text.charCodeAt(start))) start++;
+  while (start < end && isSpace(text.charCodeAt(start))) start++;
+  if (start === end) return '';
   while (isSpace(text.charCodeAt(end - 1))) end--;
   return text.slice(start, end);
-}
-
-/** Where the element's end tag starts, or its end if it has none. */
-export function contentEnd(text: string, { end }: ExactElement): number {
-  return text[end - 2] === '/' ? end : text.lastIndexOf('<', end - 1);
 }
 
 /** `next` is where the next known sibling starts, or where the parent's content ends. */
@@ -43,16 +38,12 @@ export function readExtras(
 ): Extras | undefined {
   const known = KNOWN_ATTRIBUTES[element.name as KnownElement];
   let attributes = '';
-  let inside = '';
   for (const name in element.attributes) {
     if (known.has(name)) continue;
     attributes = withoutAttributes(startTagAt(text, element.start).attributes, known);
     break;
   }
-  if (text[element.end - 2] !== '/') {
-    const insideEnd = firstKnownChild?.start ?? contentEnd(text, element);
-    inside = between(text, startTagAt(text, element.start).end, insideEnd);
-  }
+  const inside = between(text, element.contentStart, firstKnownChild?.start ?? element.contentEnd);
   const after = between(text, element.end, next);
   if (!attributes && !inside && !after) return undefined;
   return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };

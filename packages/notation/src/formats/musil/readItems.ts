@@ -18,7 +18,8 @@ import {
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import type { Attributes, Writable, ExactElement } from '../xml';
-import { contentEnd, readExtras } from './extras';
+import { readExtras } from './extras';
+import { EVENT_ELEMENTS } from './source';
 import { badValue, choice, flag, integer, required, subset } from './values';
 
 export interface Reading {
@@ -26,14 +27,13 @@ export interface Reading {
   readonly inventId: () => string;
 }
 
-const EVENT_ELEMENTS = new Set(['note', 'rest', 'tuplet', 'slot']);
 const NOTE_TIES = ['true', 'split'] as const;
 const REST_TIES = ['split'] as const;
 const STEM_DIRECTIONS = ['up', 'down'] as const;
 const SLUR_ENDS = ['start', 'stop'] as const;
 
 export function eventElements(parent: ExactElement): ExactElement[] {
-  return parent.children.filter(({ name }) => EVENT_ELEMENTS.has(name));
+  return parent.children.filter(({ name }) => EVENT_ELEMENTS.includes(name));
 }
 
 function readChildren<Child extends { readonly extras?: Extras }>(
@@ -44,7 +44,7 @@ function readChildren<Child extends { readonly extras?: Extras }>(
   return eventElements(parent).map((element, index, elements) => {
     const child: Writable<Child> = read(element);
     const firstMember = element.name === 'tuplet' ? eventElements(element)[0] : undefined;
-    const next = elements[index + 1]?.start ?? contentEnd(reading.text, parent);
+    const next = elements[index + 1]?.start ?? parent.contentEnd;
     const extras = readExtras(reading.text, element, firstMember, next);
     if (extras) child.extras = extras;
     return child;
@@ -75,8 +75,9 @@ function readNote(attributes: Attributes, id: string): Writable<Note> {
 }
 
 /** A note or rest, without its length. */
-function readEvent({ name, attributes }: ExactElement, reading: Reading): Writable<Note | Rest> {
-  const id = attributes.id || reading.inventId();
+function readEvent(element: ExactElement, reading: Reading): Writable<Note | Rest> {
+  const { name, attributes } = element;
+  const id = element.id || reading.inventId();
   const event: Writable<Note | Rest> = name === 'note' ? readNote(attributes, id) : { kind: 'rest', id };
   const tie = choice(attributes, 'tie', name === 'note' ? NOTE_TIES : REST_TIES, 'false');
   if (event.kind === 'note' && tie === 'true') event.tie = true;
@@ -89,7 +90,8 @@ function readMember(element: ExactElement, drawn: NoteValue, reading: Reading): 
   const { name, attributes } = element;
   if (name === 'slot') return { kind: 'slot' };
   if (name === 'tuplet') throw new Refusal(musilStrings.nestedTuplet);
-  const { base, dots } = readValue({ durationBase: drawn.base, ...attributes }, 'durationBase');
+  const { durationBase = drawn.base } = attributes;
+  const { base, dots } = readValue({ durationBase, dots: attributes.dots }, 'durationBase');
   if (base !== drawn.base || dots > 0 || flag(attributes, 'wholeMeasure')) {
     throw new Refusal(musilStrings.unequalMember);
   }
@@ -101,7 +103,7 @@ function readMember(element: ExactElement, drawn: NoteValue, reading: Reading): 
 
 function readTuplet(element: ExactElement, reading: Reading): Tuplet {
   const { attributes } = element;
-  const id = attributes.id || reading.inventId();
+  const id = element.id || reading.inventId();
   const count = required('count', integer(attributes, 'count'));
   const value = readValue(attributes, 'baseValue');
   const ratio = tupletRatio(count, value);

@@ -10,8 +10,8 @@ import {
 } from '../../model';
 import {
   childSpans,
+  elementReader,
   inMeasure,
-  parseSpanExactly,
   type Attributes,
   type Span,
   type Writable,
@@ -74,10 +74,11 @@ function readMeasure(element: ExactElement, before: Settings, reading: Reading):
 /** With `aligned`, each measure also says which measure of the other voices it sounds with. */
 export function readVoice(text: string, voice: Span, instrumentId: string, aligned: boolean): Measure[] {
   const reading: Reading = { text, inventId: idInventor(text) };
+  const readElement = elementReader(text);
   let settings: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
   return childSpans(voice, 'measure').map((span, index, spans) =>
     inMeasure(index, () => {
-      const element = parseSpanExactly(text, span);
+      const element = readElement(span);
       const measure = readMeasure(element, settings, reading);
       settings = measure.settings;
       if (aligned && element.attributes.alignsWith !== 'none') {

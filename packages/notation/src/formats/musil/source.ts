@@ -15,6 +15,8 @@ import {
 
 const VERSION = 1;
 
+export const EVENT_ELEMENTS = ['note', 'rest', 'tuplet', 'slot'];
+
 export type Header = Pick<Score, 'id' | 'title' | 'createdAt' | 'modifiedAt' | 'instrumentId'>;
 
 export interface Source {
@@ -59,7 +61,7 @@ function readTitle(text: string, span: Span | undefined): string {
 /** Checks everything about a file except the music in it. */
 export function openSource(fileText: string): Source {
   const text = declaredAsUtf8(fileText);
-  const root = finish(outlineXml(text, ['title', 'part', 'voice', 'measure']));
+  const root = finish(outlineXml(text, [...EVENT_ELEMENTS, 'measure', 'voice', 'part', 'title']));
   if (root.name !== 'musil') throw new Refusal(xmlStrings.otherRoot(root.name));
   const attributes = attributesOf(text, root);
   checkVersion(attributes);

@@ -5,6 +5,7 @@ export { checkXmlSize, checkXmlTextSize } from './limits';
 export { childSpans, outlineXml, type Span } from './outline';
 export {
   attributesOf,
+  elementReader,
   parseSpan,
   parseSpanExactly,
   type Attributes,

@@ -16,19 +16,19 @@ export interface XmlElement {
   readonly text: string;
 }
 
-export interface ExactElement extends XmlElement {
+/** An outlined element, with its place in the text and its attributes. */
+export interface ExactElement extends Readonly<Omit<Span, 'children'>> {
+  readonly id: string | undefined;
+  /** Shared by elements that differ only in their id, so the id is to be read from the field above. */
+  readonly attributes: Attributes;
   readonly children: readonly ExactElement[];
-  /** Offsets into the whole document. */
-  readonly start: number;
-  readonly end: number;
 }
 
-type ParsedNode = Record<string | symbol, unknown>;
+type ParsedNode = Record<string, unknown>;
 
 const TEXT = '#text';
 const CDATA = '#cdata';
 const ATTRIBUTES = ':@';
-const OFFSETS = XMLParser.getMetaDataSymbol() as unknown as symbol;
 const NO_ATTRIBUTES: Attributes = Object.create(null);
 
 const OPTIONS: X2jOptions = {
@@ -46,7 +46,7 @@ const OPTIONS: X2jOptions = {
 };
 
 const quickParser = new XMLParser(OPTIONS);
-const exactParser = new XMLParser({ ...OPTIONS, captureMetaData: true, trimValues: false });
+const exactParser = new XMLParser({ ...OPTIONS, trimValues: false });
 
 const TROUBLE = /<\?|__proto__|constructor|prototype/;
 const MARKUP = /<!--[^]*?-->|<!\[CDATA\[[^]*?]]>|<\?[^]*?\?>|<(?:[^"'>]+|"[^"]*"|'[^']*')*>/g;
@@ -65,25 +65,22 @@ function madeParsable(source: string): string {
   });
 }
 
-function toElement(node: ParsedNode, origin: number): XmlElement & { start?: number; end?: number } {
+function toElement(node: ParsedNode): XmlElement {
   const name = Object.keys(node)[0]!;
   const children: XmlElement[] = [];
   let text = '';
   for (const child of node[name] as ParsedNode[]) {
     if (TEXT in child) text += unescapeXml(child[TEXT] as string);
     else if (CDATA in child) text += (child[CDATA] as ParsedNode[])[0]![TEXT];
-    else children.push(toElement(child, origin));
+    else children.push(toElement(child));
   }
   const attributes = (node[ATTRIBUTES] as Attributes | undefined) ?? NO_ATTRIBUTES;
-  const offsets = node[OFFSETS] as { startIndex: number; endIndex: number } | undefined;
-  if (!offsets) return { name, attributes, children, text };
-  const [start, end] = [origin + offsets.startIndex, origin + offsets.endIndex];
-  return { name, attributes, children, text, start, end };
+  return { name, attributes, children, text };
 }
 
 function parse(parser: XMLParser, text: string, start: number, end: number): XmlElement {
   try {
-    return toElement(parser.parse(madeParsable(text.slice(start, end)))[0], start);
+    return toElement(parser.parse(madeParsable(text.slice(start, end)))[0]);
   } catch {
     throw new Refusal(xmlStrings.unreadable);
   }
@@ -94,12 +91,29 @@ export function parseSpan(text: string, { start, end }: Span): XmlElement {
   return parse(quickParser, text, start, end);
 }
 
-/** Slower, but white space is kept and each element knows its place. */
-export function parseSpanExactly(text: string, { start, end }: Span): ExactElement {
-  return parse(exactParser, text, start, end) as ExactElement;
+/** White space is kept. */
+export function parseSpanExactly(text: string, { start, end }: Span): XmlElement {
+  return parse(exactParser, text, start, end);
 }
 
 /** Reads the start tag alone, however large the element is. */
 export function attributesOf(text: string, { start, contentStart }: Span): Attributes {
   return parse(exactParser, text, start, contentStart).attributes;
+}
+
+const UP_TO_PLAIN_ID = /^<\w+ id="([\w-]*)"/;
+
+/** Music repeats itself, so start tags that differ only in a leading id are parsed once between them. */
+export function elementReader(text: string): (span: Span) => ExactElement {
+  const parsed = new Map<string, Attributes>();
+  return function read(span): ExactElement {
+    const { name, start, contentStart, contentEnd, end } = span;
+    const tag = text.slice(start, contentStart);
+    const leading = UP_TO_PLAIN_ID.exec(tag);
+    const rest = leading ? tag.slice(leading[0].length) : tag;
+    let attributes = parsed.get(rest);
+    if (!attributes) parsed.set(rest, (attributes = attributesOf(text, span)));
+    const id = leading ? leading[1] : attributes.id;
+    return { name, start, contentStart, contentEnd, end, id, attributes, children: span.children.map(read) };
+  };
 }
