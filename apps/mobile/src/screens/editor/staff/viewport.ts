@@ -4,6 +4,7 @@ import { hitTest, layoutScore, systemAtY, type Layout } from '@shafu/notation/en
 import type { Score } from '@shafu/notation/model';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import { scrollAtOnce } from '../../../platform/scrolling';
 import { editState, moveCursor } from '../../../stores/editor';
 import { placeOf } from './placement';
 
@@ -27,7 +28,7 @@ export interface Viewport {
 /** `inset` is the height of what stands above the first system. */
 export function createViewport(inset: number): Viewport {
   const top = createStore<number | undefined>(() => undefined);
-  let view: ScrollView | null = null;
+  const view: { current: ScrollView | null } = { current: null };
   let layout: Layout | undefined;
   let offset = 0;
 
@@ -47,7 +48,7 @@ export function createViewport(inset: number): Viewport {
     // The line before stays in sight if there is room for both.
     const lead = Math.max(spare / 2, Math.min(system.height, spare - margin));
     const y = Math.max(0, Math.min(start - lead, layout.height + inset + LEDGER_ROOM - height));
-    view?.scrollTo({ y, animated: false });
+    scrollAtOnce(view, y);
     scrolledTo(y);
   }
 
@@ -57,8 +58,8 @@ export function createViewport(inset: number): Viewport {
     reveal,
     // The first measure is revealed before the view is attached.
     attach(mounted) {
-      view = mounted;
-      view?.scrollTo({ y: offset, animated: false });
+      view.current = mounted;
+      if (offset > 0) scrollAtOnce(view, offset);
     },
     layOut(score, width) {
       const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
