@@ -28,7 +28,8 @@ export interface Stretch {
 
 export function stretchOf(item: MovingItem, measure: number): Stretch {
   const ticks = valueTicks(item.value);
-  const homes = (item.drift ?? []).map((drift) => ({
+  if (!item.drift) return { item, ticks, homes: [{ ticks, measure }] };
+  const homes = item.drift.map((drift) => ({
     ticks: drift.ticks,
     measure: measure - drift.measures,
   }));
@@ -135,9 +136,10 @@ function driftIn({ homes, item }: Stretch, measure: number): readonly Drift[] | 
 /** Appends the stretch to `items` in the fewest values. Before a barline the short ones go first, as in print. */
 export function writeOut(stretch: Stretch, measure: number, leadsToBarline: boolean, items: Item[]): void {
   const keepsValue = valueTicks(stretch.item.value) === stretch.ticks;
-  const longestFirst = keepsValue ? [stretch.item.value] : fewestValues(stretch.ticks);
+  if (keepsValue) return void items.push(patched(stretch.item, { drift: driftIn(stretch, measure) }));
+  const longestFirst = fewestValues(stretch.ticks);
   let left = stretch;
-  for (const value of leadsToBarline && !keepsValue ? [...longestFirst].reverse() : longestFirst) {
+  for (const value of leadsToBarline ? [...longestFirst].reverse() : longestFirst) {
     let piece = left;
     if (valueTicks(value) < left.ticks) [piece, left] = cut(left, valueTicks(value));
     items.push(patched(piece.item, { value, drift: driftIn(piece, measure) }));

@@ -7,6 +7,7 @@ import {
   type Measure,
   type Position,
   type ScoreEvent,
+  type TimedNote,
 } from '../model';
 import { adjacentEvent, patchEvent } from './events';
 
@@ -14,8 +15,11 @@ export function continuesPitch(event: ScoreEvent, next: ScoreEvent | undefined):
   return event.kind === 'note' && next?.kind === 'note' && next.pitch.midi === event.pitch.midi;
 }
 
+const leadsOn = (event: ScoreEvent): boolean =>
+  Boolean((event as TimedNote).tie ?? (event as TimedNote).split);
+
 function repairAt(measures: Measure[], at: Position, event: ScoreEvent): void {
-  if (!isSplit(event) && !tiesOnward(event)) return;
+  if (!leadsOn(event)) return;
   const nextAt = adjacentEvent(measures, at, 1);
   const next = nextAt && eventAt(measures, nextAt);
   const samePitch = continuesPitch(event, next);

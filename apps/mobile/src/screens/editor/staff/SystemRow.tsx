@@ -43,7 +43,7 @@ const DrawnSystem = memo(function DrawnSystem({ system, top, colors }: DrawnSyst
 });
 
 /** A system out of view is drawn after the frame, so that a touch waits only for those that can be seen. */
-export function SystemRow({
+export const SystemRow = memo(function SystemRow({
   system,
   inView,
   ...props
@@ -51,7 +51,7 @@ export function SystemRow({
   const deferred = useDeferredValue<System | null>(system, null);
   const shown = inView ? system : deferred;
   return shown && <DrawnSystem system={shown} {...props} />;
-}
+});
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },
