@@ -3,7 +3,7 @@ import { writeMusil } from '@shafu/notation/formats/musil';
 import type { Measure, Score } from '@shafu/notation/model';
 import dayjs from 'dayjs';
 import debounce from 'lodash.debounce';
-import { inSlices } from '../../platform/slices';
+import { breathe, inSlices } from '../../platform/slices';
 import { removeDraft, writeDraft, type Draft } from '../../platform/storage/drafts';
 import { nameAfterTitle } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
@@ -84,6 +84,8 @@ async function writeAhead(score: Score): Promise<void> {
     writeMusil({ ...score, measures });
     for (const measure of measures) alreadyWritten.add(measure);
   });
+  // The last slice and the write would make one long task.
+  if (batches.length > 0) await breathe();
 }
 
 async function autosave(): Promise<void> {
