@@ -139,3 +139,16 @@ test('in 2,000 measures, a drag redraws only the preview, and a note only its ow
   await hand.lift();
   await expect.poll(() => page.evaluate(() => window.redrawn.size)).toBe(1);
 });
+
+test('a sheet that opens just as the staff stops scrolling leaves it in its place', async ({ page }) => {
+  await openScore(page, Array(200).fill('C4:1').join('|'));
+  await page.getByTestId('staff').evaluate((staff) => {
+    staff.scrollTop -= 10;
+    requestAnimationFrame(() => document.querySelector('[data-testid="jump"]').click());
+  });
+  await expect(page.getByTestId('jump-go')).toBeVisible();
+  // The scroll view reports its place once more, 100 ms after it stops.
+  await page.waitForTimeout(500);
+  await page.getByTestId('sheet-close').tap();
+  await expect(page.getByTestId('measure-200')).toBeInViewport();
+});

@@ -32,7 +32,10 @@ export const Page = memo(function Page({ title, width, height }: PageProps): Rea
   return (
     <ScrollView
       ref={attach}
-      onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.y)}
+      // Hidden beneath a sheet in a browser, the view has no size and claims to be at the top.
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+        layoutMeasurement.height > 0 && scrolledTo(contentOffset.y)
+      }
       scrollEventThrottle={16}
       testID="staff"
       aria-label={editorText.staff}
