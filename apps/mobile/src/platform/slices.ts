@@ -6,7 +6,7 @@ const SLICE_MS = 12;
 export const isInUse = (): boolean => AppState.currentState === 'active';
 
 /** Lets waiting touches and frames through. Timers stall in the background, where none are waiting. */
-async function breathe(): Promise<void> {
+export async function breathe(): Promise<void> {
   if (isInUse()) await new Promise((resume) => setTimeout(resume));
 }
 
