@@ -9,6 +9,17 @@ const open = (bytes) => readMusil(decodeXml(bytes));
 const asUtf16 = (text) => Buffer.from(`\uFEFF${text.replace('UTF-8', 'UTF-16')}`, 'utf16le');
 
 describe('opening a native file', () => {
+  it('gives notes with the same attributes their own ids and unknown content', () => {
+    const attributes = `${C5} durationBase="quarter"`;
+    const events = `<note id="a" ${attributes}><x/></note><note id="b" ${attributes}/><rest id="c" ${attributes}/>`;
+    const { items } = readMusil(fileWith(`<measure>${events}</measure>`)).measures[0];
+    expect(items.map(({ kind, id, extras }) => [kind, id, extras?.inside])).toEqual([
+      ['note', 'a', '<x/>'],
+      ['note', 'b', undefined],
+      ['rest', 'c', undefined],
+    ]);
+  });
+
   it('reads the notes, settings and marks of the clarinet etude', () => {
     const score = readMusil(sample('good-clarinet-etude.musil'));
     expect(score).toMatchObject({ title: 'クラリネット練習曲 & "007"', instrumentId: 'clarinet-bb' });

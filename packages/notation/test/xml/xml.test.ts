@@ -10,6 +10,7 @@ const parse = (text) => parseSpanExactly(text, outline(text));
 
 const WELL_FORMED = [
   '<a/>',
+  '<a><b id="1" c="x>y"/><b id="2" c="x>longer" d=""/></a>',
   '\uFEFF<?xml version="1.0"?>\r\n<a b = \'">\' ></a >\n<!-- end -->',
   '<!DOCTYPE a [<!ENTITY my-name "a > b"><!-- it\'s > --><!ENTITY x SYSTEM "x.xml">]><a b="&my-name;">&my-name;</a>',
   "<a><?viewer it's & <here>?><![CDATA[ & <b> ]]><!-- & ]]> --></a>",
@@ -25,6 +26,8 @@ const MALFORMED = [
   ['<a></a></a>', '余分'],
   ['<a>\n\n<b></a>', '3行目が壊れています（<b>が閉じられていません'],
   ['<a></ab>', '<a>が閉じられていません'],
+  ['<a><b id="1" c="x>"/><b id="2" c="x>" c=""/></a>', '壊れています'],
+  ['<a><b id="1" c=""/><b id="2" c="" id="3"/></a>', '壊れています'],
   ['<a><b>', '途中で切れて'],
   ['<a><b c="', '途中で切れて'],
   ['<a><!-- b', '途中で切れて'],

@@ -14,6 +14,7 @@ import {
   type NoteValue,
   type Rest,
   type Timed,
+  type TimedNote,
   type Tuplet,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
@@ -25,6 +26,8 @@ import { badValue, choice, flag, integer, required, subset } from './values';
 export interface Reading {
   readonly text: string;
   readonly inventId: () => string;
+  /** Tags that differ only in their id share their attributes, and are read once between them. */
+  readonly notesRead: Map<Attributes, TimedNote>;
 }
 
 const NOTE_TIES = ['true', 'split'] as const;
@@ -117,10 +120,13 @@ function readItem(element: ExactElement, reading: Reading): Item {
   const { name, attributes } = element;
   if (name === 'tuplet') return readTuplet(element, reading);
   if (name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);
+  const alike = name === 'note' && reading.notesRead.get(attributes);
+  if (alike) return { ...alike, id: element.id || reading.inventId() };
   const event = readEvent(element, reading) as (Note | Rest) & Writable<Timed>;
   if (name === 'rest' && flag(attributes, 'wholeMeasure')) return { ...event, kind: 'measureRest' };
   event.value = readValue(attributes, 'durationBase');
   if (attributes.tie === 'split') event.split = true;
+  if (event.kind === 'note') reading.notesRead.set(attributes, { ...event });
   return event;
 }
 

@@ -73,7 +73,7 @@ function readMeasure(element: ExactElement, before: Settings, reading: Reading):
 
 /** With `aligned`, each measure also says which measure of the other voices it sounds with. */
 export function readVoice(text: string, voice: Span, instrumentId: string, aligned: boolean): Measure[] {
-  const reading: Reading = { text, inventId: idInventor(text) };
+  const reading: Reading = { text, inventId: idInventor(text), notesRead: new Map() };
   const readElement = elementReader(text);
   let settings: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
   return childSpans(voice, 'measure').map((span, index, spans) =>

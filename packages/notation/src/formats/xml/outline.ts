@@ -26,6 +26,7 @@ const NAME = `[${NAME_START}][${NAME_START}\\-.0-9\\xB7\\u0300-\\u036F\\u203F\\u
 
 const TAG_NAME = new RegExp(`<${NAME}`, 'y');
 const ATTRIBUTE = new RegExp(`${SPACE}+(${NAME})${SPACE}*=${SPACE}*(?:"[^"<]*"|'[^'<]*')`, 'y');
+const PLAIN_ID = / id="[\w-]*"/y;
 const TAG_END = new RegExp(`${SPACE}*/?>`, 'y');
 const END_TAG_END = new RegExp(`${SPACE}*>`, 'y');
 const INSTRUCTION = new RegExp(`<\\?(${NAME})(?:${SPACE}|\\?>)`, 'y');
@@ -51,6 +52,8 @@ class Scanner {
   private nextCdataEnd: number;
   /** For each attribute name, the last tag that had it. */
   private readonly lastTagWith = new Map<string, number>();
+  /** The length of the attributes in each well-formed run of text between a leading id and the tag's end. */
+  private readonly checkedAfterId = new Map<string, number>();
 
   constructor(
     private readonly text: string,
@@ -129,21 +132,33 @@ class Scanner {
     let at = this.matchEnd(TAG_NAME, start);
     if (!at) throw this.badMarkup(start);
     const name = this.text.slice(start + 1, at);
-    while (this.text[at] !== '>' && this.text[at] !== '/') {
-      const attribute = this.match(ATTRIBUTE, at)?.[1];
-      if (!attribute) break;
-      if (this.lastTagWith.get(attribute) === start) {
-        throw this.broken(at, xmlStrings.repeatedAttribute(excerpt(attribute)));
-      }
-      this.lastTagWith.set(attribute, start);
-      at = ATTRIBUTE.lastIndex;
-    }
+    if (this.text[at] !== '>') at = this.attributes(start, at);
     const end = this.text[at] === '>' ? at + 1 : this.matchEnd(TAG_END, at);
     if (!end) throw this.badMarkup(at);
     if (this.nextAmpersand < end) this.references(end);
     const span = this.enter(name, start, end);
     if (this.text[end - 2] !== '/') this.open.push({ name, span, measureCount: 0 });
     return end;
+  }
+
+  /** Music repeats itself, so whatever follows a leading id is checked once. */
+  private attributes(tag: number, from: number): number {
+    const afterId = this.matchEnd(PLAIN_ID, from);
+    const others = afterId ? this.text.slice(afterId, this.find('>', afterId)) : undefined;
+    const checked = others === undefined ? undefined : this.checkedAfterId.get(others);
+    if (checked !== undefined) return afterId + checked;
+    let at = from;
+    for (let attribute; (attribute = this.match(ATTRIBUTE, at)?.[1]); at = ATTRIBUTE.lastIndex) {
+      if (this.lastTagWith.get(attribute) === tag) {
+        throw this.broken(at, xmlStrings.repeatedAttribute(excerpt(attribute)));
+      }
+      this.lastTagWith.set(attribute, tag);
+    }
+    // A value may hold a ">", and then `others` is only a part of them.
+    if (others !== undefined && at - afterId <= others.length && this.matchEnd(TAG_END, at)) {
+      this.checkedAfterId.set(others, at - afterId);
+    }
+    return at;
   }
 
   private enter(name: string, start: number, end: number): Span | undefined {
