@@ -4,6 +4,7 @@ import {
   eventAt,
   isFull,
   isSplit,
+  lastMeasureWithMusic,
   LIMITS,
   type Cursor,
   type Measure,
@@ -96,10 +97,6 @@ export function entryPoint({ score: { measures }, cursor }: EditState): Cursor {
     return pastBarline(measures, caretAfter(measures, caret));
   }
   return measures[caret.measure]?.items[0]?.kind === 'measureRest' ? startOfMeasure(caret.measure) : caret;
-}
-
-export function lastMeasureWithMusic(measures: Measures): number {
-  return measures.findLastIndex(({ items }) => items.length > 0);
 }
 
 /** Where copying goes on: after the last event, or in the first empty slot of a closing tuplet. */

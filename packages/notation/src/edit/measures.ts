@@ -1,5 +1,13 @@
 // Inserting and deleting measures. Marks and settings live on their measures, so they move with them.
-import { emptyMeasures, measureNumber, placedEvents, Refusal, type Measure, type Score } from '../model';
+import {
+  emptyMeasures,
+  measureNumber,
+  placedEvents,
+  Refusal,
+  sameEnding,
+  type Measure,
+  type Score,
+} from '../model';
 import { EDIT_TEXT, NAVIGATION_NAMES } from '../strings/edit';
 import { startOfMeasure } from './cursor';
 import { resultOf } from './flow';
@@ -68,7 +76,7 @@ export function marksDroppedWith({ measures }: Score, first: number, count: numb
   const outside = [measures[first - 1], measures[first + count]];
   return measures.slice(first, first + count).flatMap((measure, offset) => {
     const { rehearsalMark, navigation, repeatStart, repeatEnd, ending } = measure;
-    const sharesEnding = (other: Measure | undefined): boolean => `${other?.ending}` === `${ending}`;
+    const sharesEnding = (other: Measure | undefined): boolean => sameEnding(other, measure);
     const endingGoes = !sharesEnding(measures[first + offset - 1]) && !outside.some(sharesEnding);
     return [
       rehearsalMark && EDIT_TEXT.rehearsalMark(rehearsalMark),

@@ -1,6 +1,13 @@
 // A change of meter: re-bars each run of music, up to the next change of meter.
-import { measureNumber, sameMeter, tieSoundsInto, type Measure, type Meter } from '../model';
-import { lastMeasureWithMusic } from './cursor';
+import {
+  lastMeasureWithMusic,
+  measureNumber,
+  sameEnding,
+  sameMeter,
+  tieSoundsInto,
+  type Measure,
+  type Meter,
+} from '../model';
 import { pour } from './reflow';
 import { endOfRun, holdsEvents, withLength } from './shortMeasure';
 import { checkMeasureCount, patched } from './state';
@@ -32,10 +39,7 @@ function runWithRoom(section: readonly Measure[], first: number, last: number, t
     if (!next || next.items.length > 0) break;
     // Closing marks never pass another part of the form; new measures go in before it instead.
     const opensOwnPart =
-      next.navigation ||
-      next.repeatStart ||
-      next.repeatEnd ||
-      `${next.ending}` !== `${section[index]!.ending}`;
+      next.navigation || next.repeatStart || next.repeatEnd || !sameEnding(next, section[index]);
     if (closing && opensOwnPart) break;
     measures.push(next);
   }

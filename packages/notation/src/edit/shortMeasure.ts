@@ -4,13 +4,13 @@ import {
   isFull,
   isShort,
   lastEventOf,
+  lastMeasureWithMusic,
   measureTicks,
   meterTicks,
   tiesOnward,
   valueTicks,
   type Measure,
 } from '../model';
-import { lastMeasureWithMusic } from './cursor';
 import { flowedResult, resultOf } from './flow';
 import { atHome, pour } from './reflow';
 import { patched, type EditResult, type EditState } from './state';

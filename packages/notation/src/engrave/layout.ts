@@ -1,5 +1,12 @@
 // Lays a score out as systems, reusing whatever an earlier layout has that is still right.
-import { instrumentOf, isFull, measureNumber, type Measure, type Score } from '../model';
+import {
+  instrumentOf,
+  isFull,
+  lastMeasureWithMusic,
+  measureNumber,
+  type Measure,
+  type Score,
+} from '../model';
 import { breakRun, type Run } from './breaking';
 import { clamp } from './sheet';
 import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type Page, type System } from './system';
@@ -71,7 +78,7 @@ function rebuilt(run: Run, measures: readonly Measure[], page: Page, earlier: re
 }
 
 function blocksOf(measures: readonly Measure[], page: Page, earlier: Layout | undefined): Block[] {
-  const lastMusic = measures.findLastIndex(({ items }) => items.length > 0);
+  const lastMusic = lastMeasureWithMusic(measures);
   const blocks: Block[] = [];
   let carriedIn = NOTHING_OPEN;
   let changed = -Infinity;

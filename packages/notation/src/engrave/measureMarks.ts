@@ -1,10 +1,10 @@
 // Marks above the staff. Endings lie nearest; the others stand in a row, each just clear of what is under it.
-import { changesSetting, type Measure } from '../model';
+import { changesSetting, sameEnding, type Measure } from '../model';
 import type { Bar } from './columns';
 import type { GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
 import { ABOVE, clamp, STAFF_EDGE, type Sheet } from './sheet';
-import { measureAt, sameEnding, type System } from './system';
+import { measureAt, type System } from './system';
 import { TEXT_DESCENT, textWidth } from './text';
 
 interface Mark {

@@ -1,7 +1,8 @@
 // A system: one line of music, with everything that its picture depends on.
 import {
-  sameSetting,
   lastEventOf,
+  sameEnding,
+  sameSetting,
   tiesOnward,
   type Measure,
   type Settings,
@@ -57,10 +58,6 @@ export function isExtra(measure: Measure): boolean {
 /** The measure at `offset` from the system's first, which may be a neighbour's. */
 export function measureAt({ measures, previous, next }: System, offset: number): Measure | undefined {
   return offset < 0 ? previous : (measures[offset] ?? next);
-}
-
-export function sameEnding(a: Measure | undefined, b: Measure | undefined): boolean {
-  return a?.ending?.join() === b?.ending?.join();
 }
 
 export function endsWithTie(measure: Measure | undefined): boolean {

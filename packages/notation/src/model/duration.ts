@@ -22,6 +22,9 @@ export interface NoteValue {
   readonly dots: Dots;
 }
 
+/** The undotted values, longest first. */
+export const PLAIN_VALUES = DURATION_BASES.map((base): NoteValue => ({ base, dots: 0 }));
+
 const BASE_TICKS = Object.fromEntries(
   DURATION_BASES.map((base, halvings) => [base, WHOLE_TICKS >> halvings]),
 ) as Record<DurationBase, number>;

@@ -59,6 +59,10 @@ export function sameSetting(name: keyof Settings, a: Settings, b: Settings): boo
   return name === 'key' ? sameKey(a.key, b.key) : a[name] === b[name];
 }
 
+export function sameEnding(a: Measure | undefined, b: Measure | undefined): boolean {
+  return a?.ending?.join() === b?.ending?.join();
+}
+
 /** Whether `measure` states the setting: the first measure states them all. */
 export function changesSetting(
   name: keyof Settings,
@@ -70,6 +74,11 @@ export function changesSetting(
 
 export function emptyMeasures(settings: Settings, count: number): Measure[] {
   return Array.from({ length: count }, () => ({ settings, items: [] }));
+}
+
+/** −1 if every measure is empty. */
+export function lastMeasureWithMusic(measures: readonly Measure[]): number {
+  return measures.findLastIndex(({ items }) => items.length > 0);
 }
 
 /** The number that is printed: an irregular first measure is 0. */

@@ -1,13 +1,11 @@
 // How a tuplet is written: `actual` members in the time of `normal` notes of `memberValue`.
-import { DURATION_BASES, valueTicks, type NoteValue } from './duration';
+import { PLAIN_VALUES, valueTicks, type NoteValue } from './duration';
 
 export interface TupletRatio {
   readonly actual: number;
   readonly normal: number;
   readonly memberValue: NoteValue;
 }
-
-const PLAIN_VALUES = DURATION_BASES.map((base): NoteValue => ({ base, dots: 0 }));
 
 /** Gives 3:2, 5:4, 6:4 and 7:4 on plain values, and 2:3, 4:3, 5:3 and 7:6 on dotted ones. */
 export function tupletRatio(count: number, value: NoteValue): TupletRatio {

@@ -3,6 +3,6 @@ export { createMixer } from './mixer';
 export { pitfallsOf, type Pitfall } from './pitfalls';
 export { playingOrder } from './playingOrder';
 export { renditionFrom, type Rendition } from './rendition';
-export { passagesByMeasure, sameEnding } from './repeats';
+export { passagesByMeasure } from './repeats';
 export { SAMPLE_PITCHES, SAMPLE_RATE, sampleFor, type SamplePitch, type Samples } from './samples';
 export { barsOf, tonesOf, type Bar, type Tone } from './timeline';

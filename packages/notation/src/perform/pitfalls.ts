@@ -1,5 +1,5 @@
 // What in a score would mislead a metronome that follows its export.
-import { isShort, type Measure } from '../model';
+import { isShort, lastMeasureWithMusic, type Measure } from '../model';
 import { jumpsWithoutTarget } from './jumps';
 import { playingOrder } from './playingOrder';
 import { passagesByMeasure } from './repeats';
@@ -13,7 +13,7 @@ export interface Pitfall {
 export function pitfallsOf(measures: readonly Measure[]): Pitfall[] {
   const played = new Set(playingOrder(measures));
   const passages = passagesByMeasure(measures);
-  const lastFilled = measures.findLastIndex(({ items }) => items.length > 0);
+  const lastFilled = lastMeasureWithMusic(measures);
   const where = (test: (index: number) => boolean): number[] => [...measures.keys()].filter(test);
   const all: Pitfall[] = [
     { kind: 'short', measures: where((index) => isShort(measures[index]!)) },

@@ -1,5 +1,5 @@
 // Repeated passages: where each repeat sign goes back to, and which passes play each ending.
-import type { Measure } from '../model';
+import { sameEnding, type Measure } from '../model';
 
 /** The measures from where a repeat starts to its sign, and the endings that run on from there. */
 export interface Passage {
@@ -12,10 +12,6 @@ export interface Passage {
 
 export function playsOnPass({ ending }: Measure, pass: number): boolean {
   return ending?.includes(pass) ?? true;
-}
-
-export function sameEnding(a: Measure | undefined, b: Measure | undefined): boolean {
-  return a?.ending?.join() === b?.ending?.join();
 }
 
 function continuesEndings(previous: Measure, measure: Measure | undefined): boolean {

@@ -1,7 +1,7 @@
 // Lengths in MusicXML: divisions that make every duration whole, and the rests that fill a short measure.
 import {
   beatTicks,
-  DURATION_BASES,
+  PLAIN_VALUES,
   filledTicks,
   isCompound,
   itemTicks,
@@ -13,8 +13,6 @@ import {
   type Measure,
   type NoteValue,
 } from '../../model';
-
-const PLAIN_VALUES = DURATION_BASES.map((base): NoteValue => ({ base, dots: 0 }));
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
 

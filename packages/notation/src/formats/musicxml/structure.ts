@@ -1,6 +1,6 @@
 // What a metronome follows in MusicXML: tempos, rehearsal marks, repeats, endings and jumps.
-import { changesSetting, type Measure } from '../../model';
-import { jumpTargets, passagesByMeasure, sameEnding } from '../../perform';
+import { changesSetting, sameEnding, type Measure } from '../../model';
+import { jumpTargets, passagesByMeasure } from '../../perform';
 import { escapeXml } from '../xml';
 import { direction } from './markup';
 
