@@ -148,6 +148,26 @@ test('a file dropped over a sheet closes it, and opens after the open score is s
   expect(await library(page)).toEqual({ '練習曲.musil': 'B4:4', '共有.musil': 'C5:2 C5:4' });
 });
 
+const QUESTIONS = {
+  'a new title': async (page) => {
+    await page.getByTestId('song-menu').tap();
+    await page.getByTestId('menu-rename').tap();
+  },
+  'a count of rests': (page, hands) => hands.longPress('rest', page.getByRole('textbox')),
+};
+
+for (const [answer, ask] of Object.entries(QUESTIONS)) {
+  test(`${answer} meant for one score never reaches a file that opened meanwhile`, async ({ page }) => {
+    await ask(page, await openScore(page));
+    await page.getByRole('textbox').fill('3');
+    await dropFile(page, 'shared.musil', fileOf('共有', 'C5:2'));
+    await expect(page.getByTestId('staff')).toContainText('共有');
+    await page.getByTestId('dialog-confirm').tap();
+    await leaveEditor(page);
+    expect(await library(page)).toEqual({ '練習曲.musil': '', '共有.musil': 'C5:2' });
+  });
+}
+
 test('a malformed file is refused with its cause, and the library is unchanged', async ({ page }) => {
   await page.goto('/');
   await pickFile(page, 'bad.musil', sample('bad-meter'));

@@ -14,8 +14,7 @@ import {
   ShareIcon,
   Undo2Icon,
 } from '../../components/icons';
-import { askText } from '../../stores/dialogs';
-import { redo, undo, useEditorStore } from '../../stores/editor';
+import { askAboutOpenScore, redo, undo, useEditorStore } from '../../stores/editor';
 import { shareCurrentScore } from '../../stores/exporting';
 import { titleSchema } from '../../stores/fieldRules';
 import { goBack, goTo } from '../../stores/routing';
@@ -26,7 +25,7 @@ import { space } from '../../theme';
 
 async function rename(): Promise<void> {
   const initial = useEditorStore.getState().score?.title ?? '';
-  const title = await askText({
+  const title = await askAboutOpenScore({
     title: editorText.rename,
     label: fields.title,
     initial,

@@ -2,7 +2,7 @@
 import { endOfMusic, startOfMeasure, validCursor, type Edit, type EditState } from '@shafu/notation/edit';
 import { Refusal, type Cursor, type Score } from '@shafu/notation/model';
 import { create } from 'zustand';
-import { showToast } from '../dialogs';
+import { askText, showToast, type TextQuestion } from '../dialogs';
 
 const UNDO_STEPS = 100;
 
@@ -48,6 +48,13 @@ export function editState(): EditState | null {
 /** Reads something off the open score. The result must be comparable with `Object.is`. */
 export function useEditState<T>(read: (state: EditState) => T): T | undefined {
   return useEditorStore(({ score, cursor }) => (score ? read({ score, cursor }) : undefined));
+}
+
+/** Null if the user cancels, or if a shared file has replaced the score while the question waited. */
+export async function askAboutOpenScore(question: TextQuestion): Promise<string | null> {
+  const { loads } = useEditorStore.getState();
+  const answer = await askText(question);
+  return loads === useEditorStore.getState().loads ? answer : null;
 }
 
 /** Runs `action`, showing a refusal to the user in place of its result. */

@@ -3,8 +3,7 @@ import { REST_GLYPHS } from '@shafu/notation/engrave';
 import { LIMITS } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { PlayIcon, SquareIcon } from '../../../components/icons';
-import { askText } from '../../../stores/dialogs';
-import { useEditorStore } from '../../../stores/editor';
+import { askAboutOpenScore } from '../../../stores/editor';
 import { useEntryStore, useHoldStore } from '../../../stores/editor/entry';
 import { cancelHold } from '../../../stores/editor/pad';
 import { endTupletRun, enterRestMeasures, isHeld, pressRest } from '../../../stores/editor/panel';
@@ -18,16 +17,14 @@ import { LockBadge } from './PitchKeys';
 
 async function askForMeasureRests(): Promise<void> {
   cancelHold();
-  const { loads } = useEditorStore.getState();
-  const count = await askText({
+  const count = await askAboutOpenScore({
     title: editorText.measureRests,
     label: editorText.measureRestCount,
     initial: '',
     schema: digitsSchema(LIMITS.restMeasures),
     numeric: true,
   });
-  // A shared file may have opened while the question waited.
-  if (count !== null && loads === useEditorStore.getState().loads) await enterRestMeasures(Number(count));
+  if (count !== null) await enterRestMeasures(Number(count));
 }
 
 export function RestKey(): ReactElement {
