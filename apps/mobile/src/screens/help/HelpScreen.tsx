@@ -2,21 +2,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Section, Sheet } from '../../components/common';
-import { help as words } from '../../strings/help';
+import { helpTitle } from '../../strings/help';
 import { radius, space, useColors } from '../../theme';
-import type { Face } from '../editor/panel/faces';
-import { FACES, type HelpSection, type Topic } from './topics';
-
-interface TopicRowProps {
-  topic: Topic;
-  faces: readonly Face[];
-}
+import type { HelpTopic } from './helpSection';
+import { HELP_SECTIONS } from './sections';
 
 const KEY_SIZE = 40;
 
-function TopicRow({ topic, faces }: TopicRowProps): ReactElement {
+function TopicRow({ title, explanation, faces }: HelpTopic): ReactElement {
   const colors = useColors();
-  const [title, explanation] = words.topics[topic];
   return (
     <View accessible style={styles.topic}>
       <View style={styles.heading}>
@@ -38,11 +32,11 @@ function TopicRow({ topic, faces }: TopicRowProps): ReactElement {
 
 export function HelpScreen(): ReactElement {
   return (
-    <Sheet title={words.title}>
-      {Object.entries(FACES).map(([section, topics]) => (
-        <Section key={section} title={words.sections[section as HelpSection]}>
-          {Object.entries(topics).map(([topic, faces]) => (
-            <TopicRow key={topic} topic={topic as Topic} faces={faces} />
+    <Sheet title={helpTitle}>
+      {HELP_SECTIONS.map(({ title, topics }) => (
+        <Section key={title} title={title}>
+          {topics.map((topic) => (
+            <TopicRow key={topic.title} {...topic} />
           ))}
         </Section>
       ))}

@@ -8,7 +8,7 @@ import {
   type MeasureChanges,
 } from '@shafu/notation/edit';
 import {
-  changesSetting,
+  statesSetting,
   CLEFS,
   DURATION_BASES,
   instrumentOf,
@@ -85,9 +85,9 @@ export function measureValues({ score, cursor }: EditState, rangeCount = 1): Mea
     timeNum: String(meter.num),
     timeDen: String(meter.den),
     key: String(writtenFifths(key, instrumentOf(score.instrumentId))),
-    clef: changesSetting('clef', measure, previous) ? clef : NONE,
+    clef: statesSetting('clef', measure, previous) ? clef : NONE,
     beat: 'quarter',
-    tempo: changesSetting('tempoBpm', measure, previous) ? String(tempoBpm) : '',
+    tempo: statesSetting('tempoBpm', measure, previous) ? String(tempoBpm) : '',
     notesFollow: false,
     rehearsalMark: measure.rehearsalMark ?? '',
     navigation: measure.navigation ?? NONE,

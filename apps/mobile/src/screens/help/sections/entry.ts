@@ -1,0 +1,9 @@
+import { ChevronsUpDownIcon } from '../../../components/icons';
+import { entryHelp } from '../../../strings/help/entry';
+import { glyphFace, iconFace } from '../../editor/panel/faces';
+import { helpSection } from '../helpSection';
+
+export const entrySection = helpSection(entryHelp, {
+  pad: [iconFace(ChevronsUpDownIcon)],
+  written: [glyphFace('gClef', 4.5)],
+});

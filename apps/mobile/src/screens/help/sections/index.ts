@@ -1,0 +1,20 @@
+// Help's sections, in the order that they are shown.
+import { entrySection } from './entry';
+import { filesSection } from './files';
+import { fixingSection } from './fixing';
+import { keysSection } from './keys';
+import { marksSection } from './marks';
+import { measuresSection } from './measures';
+import { playbackSection } from './playback';
+import { toolbarSection } from './toolbar';
+
+export const HELP_SECTIONS = [
+  entrySection,
+  keysSection,
+  fixingSection,
+  marksSection,
+  playbackSection,
+  toolbarSection,
+  measuresSection,
+  filesSection,
+];

@@ -1,0 +1,9 @@
+import { SettingsIcon } from '../../../components/icons';
+import { measuresHelp } from '../../../strings/help/measures';
+import { glyphFace, iconFace } from '../../editor/panel/faces';
+import { helpSection } from '../helpSection';
+
+export const measuresSection = helpSection(measuresHelp, {
+  measureSettings: [iconFace(SettingsIcon)],
+  navigation: [glyphFace('repeatRight', 6), glyphFace('segno'), glyphFace('coda', 6)],
+});

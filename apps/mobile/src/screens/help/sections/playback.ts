@@ -1,0 +1,8 @@
+import { PlayIcon } from '../../../components/icons';
+import { playbackHelp } from '../../../strings/help/playback';
+import { iconFace } from '../../editor/panel/faces';
+import { helpSection } from '../helpSection';
+
+export const playbackSection = helpSection(playbackHelp, {
+  play: [iconFace(PlayIcon)],
+});

@@ -1,0 +1,11 @@
+import { ChevronLeftIcon, EllipsisIcon, MusicIcon, Redo2Icon, Undo2Icon } from '../../../components/icons';
+import { toolbarHelp } from '../../../strings/help/toolbar';
+import { iconFace } from '../../editor/panel/faces';
+import { helpSection } from '../helpSection';
+
+export const toolbarSection = helpSection(toolbarHelp, {
+  back: [iconFace(ChevronLeftIcon)],
+  history: [iconFace(Undo2Icon), iconFace(Redo2Icon)],
+  instrument: [iconFace(MusicIcon)],
+  songMenu: [iconFace(EllipsisIcon)],
+});
