@@ -4,6 +4,7 @@ import {
   eventAt,
   itemTicks,
   LIMITS,
+  patched,
   pitchAt,
   Refusal,
   tiesOnward,
@@ -24,8 +25,8 @@ import { isWhole } from './entry';
 import { adjacentEvent, chainAt, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
 import { concertIn, selectedWrittenPitch } from './pad';
-import { retreatSlurs } from './slurs';
-import { patched, type EditResult, type EditState } from './state';
+import { retreatSlurs } from './marks/slurs';
+import { type EditResult, type EditState } from './state';
 import { joinPieces, type MovingItem } from './stretch';
 import { continuesPitch, repairTies } from './ties';
 

@@ -3,7 +3,7 @@ import { eventAt, type Measure, type Position, type Tuplet } from '../model';
 import { caretAt, entryPoint, startOfMeasure, tupletAt } from './cursor';
 import { adjacentEvent, piecesAt, putEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
-import { retreatSlurs } from './slurs';
+import { retreatSlurs } from './marks/slurs';
 import type { EditResult, EditState } from './state';
 import { repairTies } from './ties';
 

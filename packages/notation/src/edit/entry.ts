@@ -5,6 +5,7 @@ import {
   itemTicks,
   measureTicks,
   newEventId,
+  patched,
   Refusal,
   valueTicks,
   type Cursor,
@@ -20,7 +21,7 @@ import { EDIT_TEXT } from '../strings/edit';
 import { caretAfter, caretAt, entryPoint, measureAt, pastBarline, startOfMeasure, tupletAt } from './cursor';
 import { adjacentEvent, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
-import { patched, type EditResult, type EditState } from './state';
+import { type EditResult, type EditState } from './state';
 import { repairTies } from './ties';
 
 /** A copy of the measures in which the one at `at` is real and ready to take an item. */

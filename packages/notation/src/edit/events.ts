@@ -2,14 +2,16 @@
 import {
   eventAt,
   isSplit,
+  patched,
+  sameElements,
   type Item,
   type Measure,
   type Member,
   type Note,
+  type Patch,
   type Position,
   type ScoreEvent,
 } from '../model';
-import { patched, sameElements, type Patch } from './state';
 
 type Measures = readonly Measure[];
 export type Direction = 1 | -1;

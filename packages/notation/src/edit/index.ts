@@ -32,22 +32,7 @@ export {
   tupletCountsFor,
   tupletObstacle,
 } from './entry';
-export {
-  addSlur,
-  removeSlur,
-  slurAnchor,
-  targetMarks,
-  toggleArticulation,
-  toggleDynamic,
-  toggleFermata,
-  toggleStem,
-  type TargetMarks,
-} from './marks';
-export { deleteMeasures, insertMeasures, marksDroppedWith } from './measures';
-export { setMeasure, type MeasureChanges } from './measureSettings';
 export { padOrigin, padPitch, selectedWrittenPitch, type PadChoice, type PadPitch } from './pad';
-export { changeInstrument, correctInstrument } from './repitch';
-export { createScore, settle, type NewScore } from './score';
 export { acceptLength, canCloseGap, closeGap, isInMarkedShortMeasure } from './shortMeasure';
 export type { Edit, EditResult, EditState } from './state';
 export {
@@ -57,3 +42,5 @@ export {
   repeatPreviousMeasure,
   type Clip,
 } from './wholeMeasures';
+export * from './marks';
+export * from './structure';

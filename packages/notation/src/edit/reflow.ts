@@ -4,14 +4,16 @@ import {
   isSplit,
   measureNumber,
   measureTicks,
+  patched,
   Refusal,
+  sameElements,
   type Item,
   type Measure,
   type MeasureRest,
   type Position,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { checkMeasureCount, patched, sameElements } from './state';
+import { checkMeasureCount } from './state';
 import { cut, homelessStretch, join, stretchOf, ticksAllowedIn, writeOut, type Stretch } from './stretch';
 
 export interface ReflowRequest {

@@ -7,13 +7,14 @@ import {
   lastMeasureWithMusic,
   measureTicks,
   meterTicks,
+  patched,
   tiesOnward,
   valueTicks,
   type Measure,
 } from '../model';
 import { flowedResult, resultOf } from './flow';
 import { atHome, pour } from './reflow';
-import { patched, type EditResult, type EditState } from './state';
+import { type EditResult, type EditState } from './state';
 
 export function holdsEvents(measure: Measure | undefined): measure is Measure {
   return measure !== undefined && measure.items.length > 0 && measure.items[0]!.kind !== 'measureRest';

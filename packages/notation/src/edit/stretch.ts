@@ -2,6 +2,7 @@
 import {
   fewestValues,
   newEventId,
+  patched,
   valueTicks,
   type Drift,
   type Extras,
@@ -10,7 +11,6 @@ import {
   type TimedRest,
   type Tuplet,
 } from '../model';
-import { patched } from './state';
 
 export type MovingItem = TimedNote | TimedRest | Tuplet;
 

@@ -1,10 +1,11 @@
 // Entering whole measures at once: pasting, repeating the previous measure, and measures of rest.
 import {
-  isFull,
   filledTicks,
+  isFull,
   measureNumber,
   measureTicks,
   newEventId,
+  patched,
   Refusal,
   type Item,
   type Measure,
@@ -13,11 +14,11 @@ import {
 import { EDIT_TEXT } from '../strings/edit';
 import { caretAt, measureAt, pastBarline, startOfMeasure } from './cursor';
 import { resultOf } from './flow';
-import { openMeasures, withTieNotice } from './measures';
+import { openMeasures, withTieNotice } from './structure/measures';
 import { atHome } from './reflow';
 import { holdsEvents } from './shortMeasure';
-import { repairSlurs } from './slurs';
-import { patched, type EditResult, type EditState } from './state';
+import { repairSlurs } from './marks/slurs';
+import { type EditResult, type EditState } from './state';
 import { cutTieAfter } from './ties';
 
 /** Copied measures. Only their notes and rests are pasted, at concert pitch. */

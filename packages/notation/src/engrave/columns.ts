@@ -1,6 +1,6 @@
 // Gives every measure and event of a system its place along the line.
 import {
-  changesSetting,
+  statesSetting,
   filledTicks,
   measureTicks,
   notatedEvents,
@@ -117,7 +117,7 @@ export function spaceSystem(system: System, width: number): Line {
         ? systemOpening(measure, previous, transposition)
         : measureOpening(measure, previous!, transposition);
     const signsBetween =
-      opening.width > 0 || !!previous?.repeatEnd || changesSetting('clef', measure, previous);
+      opening.width > 0 || !!previous?.repeatEnd || statesSetting('clef', measure, previous);
     const tieResumes = signsBetween && endsWithTie(previous);
     // Half a tie or slur needs room to be seen.
     const arrives = tieResumes || (offset === 0 && system.carriedIn.slur);

@@ -1,5 +1,5 @@
 // Marks above the staff. Endings lie nearest; the others stand in a row, each just clear of what is under it.
-import { changesSetting, sameEnding, type Measure } from '../model';
+import { statesSetting, sameEnding, type Measure } from '../model';
 import type { Bar } from './columns';
 import type { GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
@@ -84,7 +84,7 @@ function openingMarks(measure: Measure, previous: Measure | undefined, startsCod
   if (measure.navigation === 'segno') marks.push(symbol('segno', 0.82));
   if (measure.navigation === 'coda' && startsCoda)
     marks.push(joined(CODA, words('Coda', 'start', CODA_LIFT)));
-  if (changesSetting('tempoBpm', measure, previous)) {
+  if (statesSetting('tempoBpm', measure, previous)) {
     marks.push(joined(symbol('noteQuarterUp', 0.62), words(`= ${measure.settings.tempoBpm}`)));
   }
   return marks;

@@ -34,6 +34,10 @@ export function valueTicks({ base, dots }: NoteValue): number {
   return BASE_TICKS[base] * DOT_FACTORS[dots];
 }
 
+export function sameValue(a: NoteValue | undefined, b: NoteValue | undefined): boolean {
+  return a?.base === b?.base && a?.dots === b?.dots;
+}
+
 /** The number of flags or beams: 0 for a quarter and longer. */
 export function flagCount(base: DurationBase): number {
   return Math.max(0, DURATION_BASES.indexOf(base) - 2);

@@ -1,5 +1,5 @@
 // The instruments on offer. Transpositions are written minus concert; MIDI programs count from 0.
-import type { Clef } from './score';
+import type { Clef } from './clef';
 import type { Transposition } from './transposition';
 
 export interface Instrument extends Transposition {

@@ -9,7 +9,17 @@ export const LIMITS = {
   rehearsalMarkLength: { min: 0, max: 8 },
   meterNum: { min: 1, max: 16 },
   keyFifths: { min: -7, max: 7 },
-  tempoBpm: { min: 20, max: 300 },
+  /** The printed number, whatever its beat. */
+  tempo: { min: 20, max: 300 },
+  /** Tempo headings, the wording of a sign, and the credits. */
+  headingLength: { min: 0, max: 80 },
+  wordsLength: { min: 1, max: 200 },
+  measureNumber: { min: 0, max: 99_999 },
+  signNumber: { min: 1, max: 9 },
+  spannerLane: { min: 1, max: 16 },
+  tremoloStrokes: { min: 1, max: 5 },
+  /** On one side of a note. */
+  graceNotes: { min: 1, max: 64 },
   initialMeasures: { min: 1, max: 200 },
   insertedMeasures: { min: 1, max: 50 },
   restMeasures: { min: 1, max: 200 },

@@ -1,11 +1,14 @@
 // Facts about one measure: its length, its fullness and its changes of setting.
-import { valueTicks, WHOLE_TICKS } from './duration';
-import type { Item, Key, Measure, Meter, Settings } from './score';
+import { valueOfTicks, valueTicks, WHOLE_TICKS, type NoteValue } from './duration';
+import type { Item, Key, Measure, Meter, SettingName, Settings } from './score';
+import { sameTempo } from './tempo';
+
+export const SETTING_NAMES: readonly SettingName[] = ['meter', 'key', 'tempo', 'clef'];
 
 export const DEFAULT_SETTINGS: Settings = {
   meter: { num: 4, den: 4 },
   key: { fifths: 0 },
-  tempoBpm: 120,
+  tempo: { beat: { base: 'quarter', dots: 0 }, perMinute: 120 },
   clef: 'treble',
 };
 
@@ -21,6 +24,11 @@ export function isCompound({ num }: Meter): boolean {
 /** The beat that is counted: dotted in a compound meter. */
 export function beatTicks(meter: Meter): number {
   return (WHOLE_TICKS / meter.den) * (isCompound(meter) ? 3 : 1);
+}
+
+/** The beat that a tempo is usually printed in: ♩. in 6/8, and the half in 2/2. */
+export function usualBeat(meter: Meter): NoteValue {
+  return valueOfTicks(beatTicks(meter)) ?? { base: 'whole', dots: 0 };
 }
 
 export function measureTicks(measure: Measure): number {
@@ -47,16 +55,17 @@ export function isShort(measure: Measure): boolean {
 }
 
 export function sameMeter(a: Meter, b: Meter): boolean {
-  return a.num === b.num && a.den === b.den;
+  return a.num === b.num && a.den === b.den && a.symbol === b.symbol;
 }
 
 export function sameKey(a: Key, b: Key): boolean {
   return a.fifths === b.fifths && a.writtenFifths === b.writtenFifths;
 }
 
-export function sameSetting(name: keyof Settings, a: Settings, b: Settings): boolean {
+export function sameSetting(name: SettingName, a: Settings, b: Settings): boolean {
   if (name === 'meter') return sameMeter(a.meter, b.meter);
-  return name === 'key' ? sameKey(a.key, b.key) : a[name] === b[name];
+  if (name === 'tempo') return sameTempo(a.tempo, b.tempo);
+  return name === 'key' ? sameKey(a.key, b.key) : a.clef === b.clef;
 }
 
 export function sameEnding(a: Measure | undefined, b: Measure | undefined): boolean {
@@ -64,12 +73,8 @@ export function sameEnding(a: Measure | undefined, b: Measure | undefined): bool
 }
 
 /** Whether `measure` states the setting: the first measure states them all. */
-export function changesSetting(
-  name: keyof Settings,
-  measure: Measure,
-  previous: Measure | undefined,
-): boolean {
-  return !previous || !sameSetting(name, measure.settings, previous.settings);
+export function statesSetting(name: SettingName, measure: Measure, previous: Measure | undefined): boolean {
+  return !previous || measure.stated?.[name] === true;
 }
 
 export function emptyMeasures(settings: Settings, count: number): Measure[] {
@@ -79,9 +84,4 @@ export function emptyMeasures(settings: Settings, count: number): Measure[] {
 /** −1 if every measure is empty. */
 export function lastMeasureWithMusic(measures: readonly Measure[]): number {
   return measures.findLastIndex(({ items }) => items.length > 0);
-}
-
-/** The number that is printed: an irregular first measure is 0. */
-export function measureNumber(measures: readonly Measure[], index: number): number {
-  return measures[0]?.actualTicks === undefined ? index + 1 : index;
 }

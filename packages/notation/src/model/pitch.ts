@@ -1,5 +1,5 @@
 // Spelled pitches, and their place on the staff and in a key.
-import type { Clef } from './score';
+import type { Clef } from './clef';
 
 export const STEPS = ['C', 'D', 'E', 'F', 'G', 'A', 'B'] as const;
 export type Step = (typeof STEPS)[number];

@@ -1,14 +1,16 @@
 // Places in a score, and the events at them.
-import { valueTicks, type NoteValue } from './duration';
+import type { NoteValue } from './duration';
 import { isFull, itemTicks } from './measure';
 import type { Item, Measure, Member, ScoreEvent, Tuplet } from './score';
-import { tupletRatio } from './tuplet';
+import { drawnMemberValue, tupletCount, tupletRatio } from './tuplet';
 
 /** An item of a measure, or a member of the tuplet that is that item. All count from 0. */
 export interface Position {
   readonly measure: number;
   readonly item: number;
   readonly member?: number;
+  /** One of that note's grace notes: −1 is the last before it, and 1 the first after it. */
+  readonly grace?: number;
 }
 
 /**
@@ -20,9 +22,15 @@ export interface Cursor extends Position {
 }
 
 export function comparePositions(a: Position, b: Position): number {
-  return a.measure - b.measure || a.item - b.item || (a.member ?? -1) - (b.member ?? -1);
+  return (
+    a.measure - b.measure ||
+    a.item - b.item ||
+    (a.member ?? -1) - (b.member ?? -1) ||
+    (a.grace ?? 0) - (b.grace ?? 0)
+  );
 }
 
+/** At a grace note's position, it gives the note that has it. */
 export function eventAt(measures: readonly Measure[], at: Position): ScoreEvent | undefined {
   const item = measures[at.measure]?.items[at.item];
   return item?.kind === 'tuplet' ? item.members[at.member ?? -1] : item;
@@ -49,11 +57,23 @@ export function placedEvents(measure: Measure): PlacedEvent[] {
   measure.items.forEach((event, item) => {
     const ticks = itemTicks(event, measure);
     if (event.kind === 'tuplet') {
-      const count = event.members.length;
-      const value = tupletRatio(count, event.value).memberValue;
+      const count = tupletCount(event);
+      const ratio = tupletRatio(count, event.value);
+      let passed = 0;
       event.members.forEach((inner, member) => {
-        const onset = start + (valueTicks(event.value) * member) / count;
-        placed.push({ event: inner, item, member, tuplet: event, onset, ticks: ticks / count, value });
+        const { units = 1 } = inner;
+        const onset = start + (ticks * passed) / count;
+        const value = drawnMemberValue(ratio, inner)!;
+        placed.push({
+          event: inner,
+          item,
+          member,
+          tuplet: event,
+          onset,
+          ticks: (ticks * units) / count,
+          value,
+        });
+        passed += units;
       });
     } else {
       placed.push({ event, item, onset: start, ticks, value: 'value' in event ? event.value : WHOLE });

@@ -1,5 +1,6 @@
 // How a tuplet is written: `actual` members in the time of `normal` notes of `memberValue`.
-import { PLAIN_VALUES, valueTicks, type NoteValue } from './duration';
+import { PLAIN_VALUES, valueOfTicks, valueTicks, type NoteValue } from './duration';
+import type { Member, Tuplet } from './score';
 
 export interface TupletRatio {
   readonly actual: number;
@@ -17,4 +18,17 @@ export function tupletRatio(count: number, value: NoteValue): TupletRatio {
     if (Number.isInteger(normal)) ratio = { actual: count, normal, memberValue };
   }
   return ratio!;
+}
+
+/** The number that is printed on the group. */
+export function tupletCount({ members }: Pick<Tuplet, 'members'>): number {
+  return members.reduce((count, { units = 1 }) => count + units, 0);
+}
+
+/** The value that a member is drawn as, if there is one for its units. */
+export function drawnMemberValue(
+  { memberValue }: TupletRatio,
+  { units }: Pick<Member, 'units'>,
+): NoteValue | undefined {
+  return units === undefined ? memberValue : valueOfTicks(valueTicks(memberValue) * units);
 }

@@ -9,14 +9,14 @@ import {
   pasteMeasures,
   repeatPreviousMeasure,
 } from '../../src/edit';
-import { NAVIGATION_MARKS, changesSetting } from '../../src/model';
+import { NAVIGATION_MARKS, statesSetting } from '../../src/model';
 import { anyScore } from '../support/arbitraries';
 import { caret, editing, eventsOf, markOf, meter, settingOf, shown } from '../support/editing';
 
 const EIGHT = '| | | | | | |';
 const changesAt = (state, name) =>
   state.score.measures.flatMap((measure, index, all) =>
-    changesSetting(name, measure, all[index - 1]) ? [index + 1] : [],
+    statesSetting(name, measure, all[index - 1]) ? [index + 1] : [],
   );
 const CHANGES = { meter: meter(3, 4), key: { fifths: 2 }, tempoBpm: 90, clef: 'bass' };
 

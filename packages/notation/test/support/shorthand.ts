@@ -1,6 +1,17 @@
 // Scores as short text, at concert pitch: "C4:4 D4:8. r:16 | (3:4 C4 r _) F#4:2~ F#4:4 | R".
 // After the colon: 1, 2, 4 … 128 and dots. "~" is a tie, "+" a barline's cut, "R" a measure rest, "_" a slot.
-import { DEFAULT_SETTINGS, DURATION_BASES, diatonicAt, newEventId, octaveOf, pitchAt } from '../../src/model';
+// "*2" after a tuplet's member gives its units.
+import {
+  carryForward,
+  mapCarriers,
+  tupletCount,
+  DEFAULT_SETTINGS,
+  DURATION_BASES,
+  diatonicAt,
+  newEventId,
+  octaveOf,
+  pitchAt,
+} from '../../src/model';
 
 const SIGNS = ['bb', 'b', '', '#', '##'];
 
@@ -31,38 +42,64 @@ function event(token) {
   };
 }
 
+function member(token) {
+  const [, name, units, link = ''] = /^([^*]+)(?:\*([\d.]+)([~+])?)?$/.exec(token);
+  return { ...event(name + link), ...(units && { units: Number(units) }) };
+}
+
 function item(token) {
   if (!token.startsWith('(')) return event(token);
   const [head, ...members] = token.slice(1, -1).split(' ');
-  return { kind: 'tuplet', id: newEventId(), value: value(head.split(':')[1]), members: members.map(event) };
+  return { kind: 'tuplet', id: newEventId(), value: value(head.split(':')[1]), members: members.map(member) };
 }
 
+/** ♩ = `perMinute`, or another beat such as '4.'. */
+export const tempo = (perMinute, beat = '4') => ({ beat: value(beat), perMinute });
+
+export const grace = (name, length = '8', fields = {}) => ({
+  kind: 'grace',
+  id: newEventId(),
+  pitch: pitch(name),
+  value: value(length),
+  ...fields,
+});
+
+export const start = (kind, fields = {}) => ({ kind, edge: 'start', lane: 1, ...fields });
+export const stop = (kind, fields = {}) => ({ kind, edge: 'stop', lane: 1, ...fields });
+
 /**
- * `marks` maps a 1-based measure to its marks and to the settings (meter, key, tempoBpm, clef) that hold from it.
- * Example: scoreOf('C4:2. | | ', { marks: { 1: { meter: { num: 3, den: 4 } }, 3: { clef: 'bass' } } }).
+ * `marks` maps a 1-based measure to its marks and to the settings (meter, key, tempo, clef) that it states.
+ * `events` maps a note or rest, counted from 1 through the score, to more fields.
+ * Example: scoreOf('C4:2. | | ', { marks: { 3: { clef: 'bass' } }, events: { 1: { marks: [{ kind: 'accent' }] } } }).
  */
-export function scoreOf(text, { marks = {}, ...fields } = {}) {
+export function scoreOf(text, { marks = {}, events = {}, ...fields } = {}) {
   let settings = DEFAULT_SETTINGS;
+  let counted = 0;
   const measures = text.split('|').map((bar, index) => {
     const own = {};
     for (const [name, mark] of Object.entries(marks[index + 1] ?? {})) {
-      if (name in settings) settings = { ...settings, [name]: mark };
-      else own[name] = mark;
+      if (name in settings) {
+        settings = { ...settings, [name]: mark };
+        own.stated = { ...own.stated, [name]: true };
+      } else own[name] = mark;
     }
-    return { settings, items: (bar.match(/\([^)]*\)|\S+/g) ?? []).map(item), ...own };
+    const measure = { settings, items: (bar.match(/\([^)]*\)|\S+/g) ?? []).map(item), ...own };
+    return mapCarriers(measure, (carrier) => ({ ...carrier, ...events[++counted] }));
   });
+  carryForward(measures);
   return { title: '練習曲', instrumentId: 'concert', measures, ...fields };
 }
 
 function itemText(shown) {
-  if (shown.kind === 'slot') return '_';
+  const units = shown.units ? `*${shown.units}` : '';
+  if (shown.kind === 'slot') return `_${units}`;
   if (shown.kind === 'measureRest') return 'R';
   if (shown.kind === 'tuplet') {
-    return `(${shown.members.length}:${valueText(shown.value)} ${shown.members.map(itemText).join(' ')})`;
+    return `(${tupletCount(shown)}:${valueText(shown.value)} ${shown.members.map(itemText).join(' ')})`;
   }
   const name = shown.kind === 'rest' ? 'r' : pitchText(shown.pitch);
   const length = shown.value ? `:${valueText(shown.value)}` : '';
-  return `${name}${length}${shown.tie ? '~' : ''}${shown.split ? '+' : ''}`;
+  return `${name}${length}${units}${shown.tie ? '~' : ''}${shown.split ? '+' : ''}`;
 }
 
 export const textOf = (score) =>

@@ -9,12 +9,12 @@ import {
   type Note,
   type Position,
   type StemDirection,
-} from '../model';
-import { EDIT_TEXT } from '../strings/edit';
-import { adjacentEvent, findNote, patchEvent, piecesAt, type EventPatch, type FoundNote } from './events';
-import { resultOf } from './flow';
+} from '../../model';
+import { EDIT_TEXT } from '../../strings/edit';
+import { adjacentEvent, findNote, patchEvent, piecesAt, type EventPatch, type FoundNote } from '../events';
+import { resultOf } from '../flow';
 import { hasSlurEnd, repairSlurs } from './slurs';
-import type { EditResult, EditState } from './state';
+import type { EditResult, EditState } from '../state';
 
 /** The pieces of the selected event, or of the one before the caret. */
 function targetPieces({ score: { measures }, cursor }: EditState): Position[] {

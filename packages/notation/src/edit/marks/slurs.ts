@@ -1,7 +1,6 @@
 // Slurs are pairs of flags on notes. These functions keep every start paired with a stop.
-import type { Measure, Note, Position, ScoreEvent } from '../model';
-import { findNote, mapEvents, patchEvent } from './events';
-import { patched } from './state';
+import { patched, type Measure, type Note, type Position, type ScoreEvent } from '../../model';
+import { findNote, mapEvents, patchEvent } from '../events';
 
 export const hasSlurEnd = (note: Note): boolean => note.slurStart === true || note.slurStop === true;
 

@@ -2,21 +2,24 @@
 import {
   DEFAULT_SETTINGS,
   instrumentOf,
+  patched,
+  sameElements,
   sameMeter,
   storableText,
   type Clef,
   type Measure,
   type Meter,
   type NavigationMark,
-} from '../model';
-import { measureAt, startOfMeasure } from './cursor';
-import { resultOf, withReachNotice } from './flow';
+  type Patch,
+} from '../../model';
+import { measureAt, startOfMeasure } from '../cursor';
+import { resultOf, withReachNotice } from '../flow';
 import { withTieNotice } from './measures';
 import { changeMeter } from './meter';
-import { atHome, reflow } from './reflow';
+import { atHome, reflow } from '../reflow';
 import { changeClef, changeKey, setFrom } from './repitch';
-import { withLength } from './shortMeasure';
-import { patched, sameElements, type EditResult, type EditState, type Patch } from './state';
+import { withLength } from '../shortMeasure';
+import { type EditResult, type EditState } from '../state';
 
 /** A field that is left out stays as it is. `null` removes a mark or a change. */
 export interface MeasureChanges {

@@ -2,19 +2,20 @@
 import {
   emptyMeasures,
   measureNumber,
+  patched,
   placedEvents,
   Refusal,
   sameEnding,
   type Measure,
   type Score,
-} from '../model';
-import { EDIT_TEXT, NAVIGATION_NAMES } from '../strings/edit';
-import { startOfMeasure } from './cursor';
-import { resultOf } from './flow';
-import { atHome } from './reflow';
-import { retreatSlurs } from './slurs';
-import { checkMeasureCount, patched, type EditResult, type EditState } from './state';
-import { cutTieAfter } from './ties';
+} from '../../model';
+import { EDIT_TEXT, NAVIGATION_NAMES } from '../../strings/edit';
+import { startOfMeasure } from '../cursor';
+import { resultOf } from '../flow';
+import { atHome } from '../reflow';
+import { retreatSlurs } from '../marks/slurs';
+import { checkMeasureCount, type EditResult, type EditState } from '../state';
+import { cutTieAfter } from '../ties';
 
 export function withTieNotice(result: EditResult, tieCut: boolean): EditResult {
   return tieCut ? { ...result, notice: EDIT_TEXT.tieCut } : result;

@@ -2,16 +2,17 @@
 import {
   lastMeasureWithMusic,
   measureNumber,
+  patched,
   sameEnding,
   sameMeter,
   tieSoundsInto,
   type Measure,
   type Meter,
-} from '../model';
-import { pour } from './reflow';
-import { endOfRun, holdsEvents, withLength } from './shortMeasure';
-import { checkMeasureCount, patched } from './state';
-import { cutTieAfter } from './ties';
+} from '../../model';
+import { pour } from '../reflow';
+import { endOfRun, holdsEvents, withLength } from '../shortMeasure';
+import { checkMeasureCount } from '../state';
+import { cutTieAfter } from '../ties';
 
 type EndMarks = Pick<Measure, 'navigation' | 'repeatEnd'>;
 

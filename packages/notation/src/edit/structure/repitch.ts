@@ -7,6 +7,7 @@ import {
   LIMITS,
   measureNumber,
   MIDDLE_LINE,
+  patched,
   pitchAt,
   Refusal,
   tiesOnward,
@@ -21,10 +22,10 @@ import {
   type Pitch,
   type ScoreEvent,
   type Settings,
-} from '../model';
-import { EDIT_TEXT } from '../strings/edit';
-import { mapEvents } from './events';
-import { patched, withMeasures, type EditResult, type EditState } from './state';
+} from '../../model';
+import { EDIT_TEXT } from '../../strings/edit';
+import { mapEvents } from '../events';
+import { withMeasures, type EditResult, type EditState } from '../state';
 
 /** Gives new settings to the measures from `first` for as long as `holds`, and returns where that ends. */
 export function setFrom(

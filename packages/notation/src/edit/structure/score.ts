@@ -9,11 +9,11 @@ import {
   type Clef,
   type Meter,
   type Score,
-} from '../model';
-import { atHome, reflow } from './reflow';
-import { repairSlurs } from './slurs';
-import { withMeasures } from './state';
-import { repairTies } from './ties';
+} from '../../model';
+import { atHome, reflow } from '../reflow';
+import { repairSlurs } from '../marks/slurs';
+import { withMeasures } from '../state';
+import { repairTies } from '../ties';
 
 export interface NewScore {
   readonly title: string;

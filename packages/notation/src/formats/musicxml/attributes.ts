@@ -1,5 +1,5 @@
 // <attributes>: what a measure changes of the written key, meter and clef. The first also has the transposition.
-import { changesSetting, writtenFifths, type Clef, type Measure, type Transposition } from '../../model';
+import { statesSetting, writtenFifths, type Clef, type Measure, type Transposition } from '../../model';
 
 const CLEF_SIGNS: Record<Clef, string> = {
   treble: '<sign>G</sign><line>2</line>',
@@ -31,10 +31,10 @@ export function attributesXml(
   if (!previous || fifths !== writtenFifths(previous.settings.key, transposition)) {
     xml += `<key><fifths>${fifths}</fifths></key>`;
   }
-  if (changesSetting('meter', measure, previous)) {
+  if (statesSetting('meter', measure, previous)) {
     xml += `<time><beats>${meter.num}</beats><beat-type>${meter.den}</beat-type></time>`;
   }
-  if (changesSetting('clef', measure, previous)) xml += `<clef>${CLEF_SIGNS[clef]}</clef>`;
+  if (statesSetting('clef', measure, previous)) xml += `<clef>${CLEF_SIGNS[clef]}</clef>`;
   if (!previous) xml += transpose(transposition);
   return xml && `<attributes>${xml}</attributes>`;
 }

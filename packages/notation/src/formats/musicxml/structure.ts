@@ -1,5 +1,5 @@
 // What a metronome follows in MusicXML: tempos, rehearsal marks, repeats, endings and jumps.
-import { changesSetting, sameEnding, type Measure } from '../../model';
+import { statesSetting, sameEnding, type Measure } from '../../model';
 import { jumpTargets, passagesByMeasure } from '../../perform';
 import { escapeXml } from '../xml';
 import { direction } from './markup';
@@ -108,7 +108,7 @@ export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
         measure.rehearsalMark
           ? direction('above', `<rehearsal>${escapeXml(measure.rehearsalMark)}</rehearsal>`)
           : '',
-        changesSetting('tempoBpm', measure, previous) ? tempoXml(measure) : '',
+        statesSetting('tempoBpm', measure, previous) ? tempoXml(measure) : '',
         sign,
       ],
       closing,

@@ -1,6 +1,6 @@
 // The edited voice's measures as text. A measure is written once, and its text reused until it is edited.
 import {
-  changesSetting,
+  statesSetting,
   isSplit,
   type Extras,
   type Item,
@@ -72,14 +72,14 @@ function changedSettings(measure: Measure, previous: Measure | undefined): strin
   if (measure.settings === previous?.settings) return '';
   const { meter, key, tempoBpm, clef } = measure.settings;
   let text = '';
-  if (changesSetting('meter', measure, previous)) {
+  if (statesSetting('meter', measure, previous)) {
     text += attribute('timeSigNum', meter.num) + attribute('timeSigDen', meter.den);
   }
-  if (changesSetting('key', measure, previous)) {
+  if (statesSetting('key', measure, previous)) {
     text += attribute('keyFifths', key.fifths) + attribute('writtenKeyFifths', key.writtenFifths);
   }
-  if (changesSetting('tempoBpm', measure, previous)) text += attribute('tempoBpm', tempoBpm);
-  if (changesSetting('clef', measure, previous)) text += attribute('clef', clef);
+  if (statesSetting('tempoBpm', measure, previous)) text += attribute('tempoBpm', tempoBpm);
+  if (statesSetting('clef', measure, previous)) text += attribute('clef', clef);
   return text;
 }
 

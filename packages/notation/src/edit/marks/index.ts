@@ -1,0 +1,11 @@
+export {
+  addSlur,
+  removeSlur,
+  slurAnchor,
+  targetMarks,
+  toggleArticulation,
+  toggleDynamic,
+  toggleFermata,
+  toggleStem,
+  type TargetMarks,
+} from './marks';

@@ -1,0 +1,2 @@
+export const CLEFS = ['treble', 'bass', 'alto', 'tenor'] as const;
+export type Clef = (typeof CLEFS)[number];
