@@ -46,12 +46,12 @@ function checkItem(item: Item, measure: Measure): void {
 
 export function checkMeasure(measure: Measure): void {
   const { settings, rehearsalMark = '', actualTicks } = measure;
-  const { meter, key, tempoBpm } = settings;
+  const { meter, key, tempo } = settings;
   checkRange('timeSigNum', meter.num, LIMITS.meterNum);
   if (!METER_DENOMINATORS.some((den) => den === meter.den)) throw badValue('timeSigDen', meter.den);
   checkRange('keyFifths', key.fifths, LIMITS.keyFifths);
   checkRange('writtenKeyFifths', key.writtenFifths, LIMITS.keyFifths);
-  checkRange('tempoBpm', tempoBpm, LIMITS.tempoBpm);
+  checkRange('tempoBpm', Math.round(tempo.perMinute), LIMITS.tempo);
   if (!within(characterCount(rehearsalMark), LIMITS.rehearsalMarkLength)) {
     throw badValue('rehearsalMark', rehearsalMark);
   }

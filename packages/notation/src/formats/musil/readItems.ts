@@ -1,6 +1,7 @@
 // The notes, rests and tuplets of one measure.
 import {
-  ARTICULATIONS,
+  markList,
+  type Mark,
   DURATION_BASES,
   Refusal,
   STEPS,
@@ -33,7 +34,8 @@ export interface Reading {
 const NOTE_TIES = ['true', 'split'] as const;
 const REST_TIES = ['split'] as const;
 const STEM_DIRECTIONS = ['up', 'down'] as const;
-const SLUR_ENDS = ['start', 'stop'] as const;
+const SLUR_ENDS = ['stop', 'start'] as const;
+export const ARTICULATIONS = ['staccato', 'accent', 'tenuto', 'marcato'] as const;
 
 export function eventElements(parent: ExactElement): ExactElement[] {
   return parent.children.filter(({ name }) => EVENT_ELEMENTS.includes(name));
@@ -71,9 +73,8 @@ function readNote(attributes: Attributes, id: string): Writable<Note> {
   const slur = subset(attributes, 'slur', SLUR_ENDS);
   const articulations = subset(attributes, 'articulations', ARTICULATIONS);
   if (stemDir) note.stemDir = stemDir;
-  if (slur?.includes('start')) note.slurStart = true;
-  if (slur?.includes('stop')) note.slurStop = true;
-  if (articulations) note.articulations = articulations;
+  if (slur) note.spannerEnds = slur.map((edge) => ({ kind: 'slur', edge, lane: 1 }));
+  if (articulations) note.marks = articulations.map((kind) => ({ kind }));
   return note;
 }
 
@@ -84,8 +85,10 @@ function readEvent(element: ExactElement, reading: Reading): Writable<Note | Res
   const event: Writable<Note | Rest> = name === 'note' ? readNote(attributes, id) : { kind: 'rest', id };
   const tie = choice(attributes, 'tie', name === 'note' ? NOTE_TIES : REST_TIES, 'false');
   if (event.kind === 'note' && tie === 'true') event.tie = true;
-  if (attributes.dynamic) event.dynamic = attributes.dynamic;
-  if (flag(attributes, 'fermata')) event.fermata = true;
+  const marks: Mark[] = [...(event.marks ?? [])];
+  if (attributes.dynamic) marks.push({ kind: 'dynamic', text: attributes.dynamic });
+  if (flag(attributes, 'fermata')) marks.push({ kind: 'fermata' });
+  if (marks.length > 0) event.marks = markList(marks);
   return event;
 }
 

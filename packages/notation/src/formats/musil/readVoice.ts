@@ -3,7 +3,8 @@ import {
   CLEFS,
   DEFAULT_SETTINGS,
   instrumentOf,
-  NAVIGATION_MARKS,
+  sameSetting,
+  SETTING_NAMES,
   type Key,
   type Measure,
   type Settings,
@@ -21,6 +22,8 @@ import { checkMeasure } from './checkMeasure';
 import { readExtras } from './extras';
 import { eventElements, readItems, type Reading } from './readItems';
 import { choice, flag, integer, integers } from './values';
+
+const NAVIGATION_MARKS = ['segno', 'coda', 'dc', 'ds', 'fine'] as const;
 
 /** The same file always gets the same ids, and none that it holds already. */
 function idInventor(text: string): () => string {
@@ -46,10 +49,11 @@ function readSettings(attributes: Attributes, before: Settings): Settings {
   const den = integer(attributes, 'timeSigDen') ?? before.meter.den;
   const meter = num === before.meter.num && den === before.meter.den ? before.meter : { num, den };
   const key = readKey(attributes, before.key);
-  const tempoBpm = integer(attributes, 'tempoBpm') ?? before.tempoBpm;
+  const perMinute = integer(attributes, 'tempoBpm');
+  const tempo = perMinute === undefined ? before.tempo : { ...before.tempo, perMinute };
   const clef = choice(attributes, 'clef', CLEFS) ?? before.clef;
-  const same = meter === before.meter && key === before.key && tempoBpm === before.tempoBpm;
-  return same && clef === before.clef ? before : { meter, key, tempoBpm, clef };
+  const same = meter === before.meter && key === before.key && tempo === before.tempo;
+  return same && clef === before.clef ? before : { meter, key, tempo, clef };
 }
 
 function readMeasure(element: ExactElement, before: Settings, reading: Reading): Writable<Measure> {
@@ -63,7 +67,7 @@ function readMeasure(element: ExactElement, before: Settings, reading: Reading):
   const repeatEnd = integer(attributes, 'repeatEnd');
   const ending = integers(attributes, 'ending');
   if (attributes.rehearsalMark) measure.rehearsalMark = attributes.rehearsalMark;
-  if (navigation) measure.navigation = navigation;
+  if (navigation) measure.signs = [{ kind: navigation }];
   if (actualTicks !== undefined) measure.actualTicks = actualTicks;
   if (flag(attributes, 'repeatStart')) measure.repeatStart = true;
   if (repeatEnd !== undefined) measure.repeatEnd = repeatEnd;
@@ -76,10 +80,15 @@ export function readVoice(text: string, voice: Span, instrumentId: string, align
   const reading: Reading = { text, inventId: idInventor(text), notesRead: new Map() };
   const readElement = elementReader(text);
   let settings: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
+  let codaMarks = 0;
   return childSpans(voice, 'measure').map((span, index, spans) =>
     inMeasure(index, () => {
       const element = readElement(span);
       const measure = readMeasure(element, settings, reading);
+      const changed = SETTING_NAMES.filter((name) => !sameSetting(name, settings, measure.settings));
+      if (index > 0 && changed.length > 0)
+        measure.stated = Object.fromEntries(changed.map((name) => [name, true]));
+      if (measure.signs?.[0]?.kind === 'coda' && codaMarks++ % 2 === 0) measure.signs = [{ kind: 'toCoda' }];
       settings = measure.settings;
       if (aligned && element.attributes.alignsWith !== 'none') {
         measure.alignsWith = integer(element.attributes, 'alignsWith') ?? index;

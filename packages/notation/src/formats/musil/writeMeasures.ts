@@ -2,6 +2,8 @@
 import {
   statesSetting,
   isSplit,
+  markOf,
+  quartersPerMinute,
   type Extras,
   type Item,
   type Measure,
@@ -12,6 +14,7 @@ import {
 import { inMeasure } from '../xml';
 import { checkMeasure } from './checkMeasure';
 import { KNOWN_ATTRIBUTES, type KnownElement } from './extras';
+import { ARTICULATIONS } from './readItems';
 import { attribute, withoutAttributes } from './tags';
 
 const INDENT = '  ';
@@ -34,13 +37,15 @@ function pitchAttributes({ pitch: { midi, step, alter } }: Note): string {
   return ` concertMidi="${midi}" spellingStep="${step}"${alter ? ` alter="${alter}"` : ''}`;
 }
 
-function noteMarks({ tie, stemDir, slurStart, slurStop, articulations }: Note): string {
-  const slur = slurStart && slurStop ? 'stop start' : (slurStart && 'start') || (slurStop && 'stop');
+function noteMarks(note: Note): string {
+  const { tie, stemDir, spannerEnds } = note;
+  const slur = spannerEnds?.flatMap(({ kind, edge }) => (kind === 'slur' ? [edge] : [])).join(' ');
+  const articulations = ARTICULATIONS.filter((kind) => markOf(note, kind));
   return (
     attribute('tie', tie) +
     attribute('stemDir', stemDir) +
     attribute('slur', slur) +
-    attribute('articulations', articulations?.join(' '))
+    attribute('articulations', articulations.join(' '))
   );
 }
 
@@ -55,7 +60,11 @@ function knownAttributes(event: Item | Member): string {
   else if ('value' in event) text += valueAttributes('durationBase', event.value);
   if (event.kind === 'note') text += noteMarks(event);
   if (isSplit(event) && !('tie' in event && event.tie)) text += ' tie="split"';
-  return text + attribute('dynamic', event.dynamic) + attribute('fermata', event.fermata);
+  return (
+    text +
+    attribute('dynamic', markOf(event, 'dynamic')?.text) +
+    attribute('fermata', !!markOf(event, 'fermata'))
+  );
 }
 
 function writeEvents(events: readonly (Item | Member)[], line: string): string {
@@ -70,7 +79,7 @@ function writeEvents(events: readonly (Item | Member)[], line: string): string {
 
 function changedSettings(measure: Measure, previous: Measure | undefined): string {
   if (measure.settings === previous?.settings) return '';
-  const { meter, key, tempoBpm, clef } = measure.settings;
+  const { meter, key, tempo, clef } = measure.settings;
   let text = '';
   if (statesSetting('meter', measure, previous)) {
     text += attribute('timeSigNum', meter.num) + attribute('timeSigDen', meter.den);
@@ -78,7 +87,8 @@ function changedSettings(measure: Measure, previous: Measure | undefined): strin
   if (statesSetting('key', measure, previous)) {
     text += attribute('keyFifths', key.fifths) + attribute('writtenKeyFifths', key.writtenFifths);
   }
-  if (statesSetting('tempoBpm', measure, previous)) text += attribute('tempoBpm', tempoBpm);
+  if (statesSetting('tempo', measure, previous))
+    text += attribute('tempoBpm', Math.round(quartersPerMinute(tempo)));
   if (statesSetting('clef', measure, previous)) text += attribute('clef', clef);
   return text;
 }
@@ -88,7 +98,7 @@ function ownText(measure: Measure, line: string): string {
   checkMeasure(measure);
   return (
     attribute('rehearsalMark', measure.rehearsalMark) +
-    attribute('navigation', measure.navigation) +
+    attribute('navigation', measure.signs?.[0]?.kind.replace('toCoda', 'coda')) +
     attribute('actualTicks', measure.actualTicks) +
     attribute('repeatStart', measure.repeatStart) +
     attribute('repeatEnd', measure.repeatEnd) +
