@@ -1,11 +1,2 @@
-export {
-  addSlur,
-  removeSlur,
-  slurAnchor,
-  targetMarks,
-  toggleArticulation,
-  toggleDynamic,
-  toggleFermata,
-  toggleStem,
-  type TargetMarks,
-} from './marks';
+export { toggleMark, toggleStem } from './marks';
+export { markTarget } from './target';
