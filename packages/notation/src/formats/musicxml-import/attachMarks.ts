@@ -1,5 +1,5 @@
 // Puts marks on the line's notes. Ties, slurs and dynamics depend on other notes, often in other measures.
-import { ARTICULATIONS, QUARTER_TICKS } from '../../model';
+import { QUARTER_TICKS, withMark, type Mark } from '../../model';
 import type { Sound } from './line';
 import type { Losses } from './losses';
 import { EPSILON, isSameTime, type Dynamic, type SourceMeasure } from './sourceMeasure';
@@ -22,7 +22,11 @@ function keepSlurs(slurs: Slur[]): void {
     const { first, end, sound, losses } = slur;
     if (end && first === kept?.first && end.last === kept.end?.last) continue;
     if (end && sound.source?.pitch && end.sound.source?.pitch && first >= (kept?.end?.last ?? 0)) {
-      sound.marks.slurStart = end.sound.marks.slurStop = true;
+      sound.marks.spannerEnds = [
+        ...(sound.marks.spannerEnds ?? []),
+        { kind: 'slur', edge: 'start', lane: 1 },
+      ];
+      end.sound.marks.spannerEnds = [{ kind: 'slur', edge: 'stop', lane: 1 }];
       kept = slur;
     } else {
       losses.add('slur');
@@ -59,9 +63,8 @@ export class MarkAttacher {
     if (sounds.length === 0) this.attachTie(undefined);
     for (const sound of sounds) {
       const { source, marks } = sound;
-      const articulations = ARTICULATIONS.filter((name) => source?.articulations.includes(name));
-      if (articulations.length > 0) marks.articulations = articulations;
-      if (source?.fermata) marks.fermata = true;
+      for (const kind of source?.articulations ?? []) marks.marks = withMark(marks.marks, { kind } as Mark);
+      if (source?.fermata) marks.marks = withMark(marks.marks, { kind: 'fermata' });
       this.attachTie({ sound, losses });
       this.pairSlurs({ sound, losses });
     }
@@ -117,12 +120,12 @@ export class MarkAttacher {
       waitUntil(source.onset);
       const own = ordered[next];
       if (own && isSameTime(own.onset, source.onset)) {
-        marks.dynamic = own.text;
+        marks.marks = withMark(marks.marks, { kind: 'dynamic', text: own.text });
         while (ordered[next]?.text === own.text && isSameTime(ordered[next]!.onset, own.onset)) next++;
       }
-      if (this.waitingDynamic && (source.pitch || marks.dynamic)) {
-        this.waitingDynamic.losses.add(marks.dynamic ? 'dynamic' : 'dynamicMoved');
-        marks.dynamic ??= this.waitingDynamic.text;
+      if (this.waitingDynamic && source.pitch) {
+        this.waitingDynamic.losses.add('dynamicMoved');
+        marks.marks = withMark(marks.marks, { kind: 'dynamic', text: this.waitingDynamic.text });
         this.waitingDynamic = undefined;
       }
     }

@@ -1,6 +1,13 @@
 // Makes a new score of one part's first voice, a measure at a time.
-import { settle } from '../../edit';
-import { LIMITS, measureNumber, Refusal, type Measure, type Score } from '../../model';
+import {
+  carryForward,
+  LIMITS,
+  measureNumber,
+  repairSpanners,
+  Refusal,
+  type Measure,
+  type Score,
+} from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { musilStrings } from '../../strings/musil';
 import { inMeasure, parseSpan, type Steps, type Writable } from '../xml';
@@ -108,5 +115,7 @@ export function* importPart(
   const score = { title: titleOf(file, part, fallbackTitle, overall), instrumentId: instrument.id, measures };
   const byMeasure = sources.map(({ losses }) => losses);
   // A note that was too short to keep may have held the end of a tie or slur.
-  return { score: settle(score), losses: listLosses(overall, byMeasure, measureNumber(measures, 0)) };
+  repairSpanners(measures);
+  carryForward(measures);
+  return { score, losses: listLosses(overall, byMeasure, measureNumber(measures, 0)) };
 }

@@ -10,7 +10,7 @@ import type { PartState, SourceMeasure, Structure } from './sourceMeasure';
 const JUMPS = [
   { attribute: 'dalsegno', end: 'ds', words: /\bD\. ?S\b|\bdal segno\b/i },
   { attribute: 'dacapo', end: 'dc', words: /\bD\. ?C\b|\bda capo\b/i },
-  { attribute: 'tocoda', end: 'coda', words: /^to coda\b/i },
+  { attribute: 'tocoda', end: 'toCoda', words: /^to coda\b/i },
   { attribute: 'fine', end: 'fine', words: /^fine\.?$/i },
   { attribute: 'segno', start: 'segno' },
   { attribute: 'coda', start: 'coda', words: /^coda$/i },
@@ -33,7 +33,7 @@ function addJump(jump: Jump, onset: number, structure: Structure): void {
 }
 
 function addTempo(exact: number, onset: number, structure: Structure): void {
-  const tempoBpm = clamp(Math.round(exact), LIMITS.tempoBpm);
+  const tempoBpm = clamp(Math.round(exact), LIMITS.tempo);
   if (!(Math.abs(tempoBpm - exact) < TEMPO_NOISE)) structure.losses.add('tempo');
   if (exact > 0) structure.changes.push({ onset, marks: { tempoBpm } });
 }
@@ -58,7 +58,7 @@ function printedJump(element: XmlElement): Jump | undefined {
 export function readPrintedJump(element: XmlElement, onset: number, structure: Structure): boolean {
   const jump = printedJump(element);
   // The same sign marks the coda's start and, later in a measure, the place to leave for it.
-  if (element.name === 'coda' && onset > 0) structure.endSigns.push('coda');
+  if (element.name === 'coda' && onset > 0) structure.endSigns.push('toCoda');
   else if (jump) addJump(jump, onset, structure);
   return jump !== undefined;
 }

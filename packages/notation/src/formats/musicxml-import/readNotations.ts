@@ -1,11 +1,11 @@
 // The marks on a <note>: those that the app keeps, and the kinds of those that it does not.
-import type { Articulation } from '../../model';
+import type { MarkKind } from '../../model';
 import type { XmlElement } from '../xml';
 import { textOf } from './elements';
 import type { LossKind } from './losses';
 import type { SourceNote } from './sourceMeasure';
 
-const ARTICULATIONS_OF = new Map<string, readonly Articulation[]>([
+const ARTICULATIONS_OF = new Map<string, readonly MarkKind[]>([
   ['staccato', ['staccato']],
   ['staccatissimo', ['staccato']],
   ['spiccato', ['staccato']],

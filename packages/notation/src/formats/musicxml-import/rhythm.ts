@@ -36,11 +36,10 @@ function pieceOf(
   writing: Writing,
 ): Note | Rest {
   const isLast = to > end - EPSILON;
-  const { tie, fermata, ...leading } = marks;
+  const { tie, ...leading } = marks;
   const shared = {
     id: writing.idFor(source),
     ...(from < onset + EPSILON && leading),
-    ...(isLast && fermata && { fermata }),
   };
   if (!source?.pitch) return { kind: 'rest', ...shared };
   return { kind: 'note', pitch: source.pitch, ...shared, ...((tie || !isLast) && { tie: true }) };

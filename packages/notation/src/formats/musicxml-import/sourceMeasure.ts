@@ -1,14 +1,5 @@
 // One measure of one part, as the file has it: every voice, with times in ticks from the barline.
-import type {
-  Articulation,
-  Clef,
-  Key,
-  Meter,
-  NavigationMark,
-  Pitch,
-  StemDirection,
-  Transposition,
-} from '../../model';
+import type { Clef, Key, Meter, MarkKind, SignKind, Pitch, StemDirection, Transposition } from '../../model';
 import type { Losses } from './losses';
 
 /** Times inside tuplets are fractions of a tick, and are equal when they are this close. */
@@ -40,7 +31,7 @@ export interface SourceNote {
   readonly losses: Losses;
   tie: boolean;
   fermata: boolean;
-  articulations: Articulation[];
+  articulations: MarkKind[];
   slurs: SlurEnd[];
   /** Tuplet brackets opened, less those closed. */
   brackets: number;
@@ -73,7 +64,7 @@ export interface Change {
 /** What holds for every part, though files often state it in the top one only. */
 export interface Structure {
   readonly changes: Change[];
-  readonly endSigns: NavigationMark[];
+  readonly endSigns: SignKind[];
   readonly losses: Losses;
   repeatEnd?: number;
   endingStops?: true;

@@ -3,6 +3,7 @@ import {
   DEFAULT_SETTINGS,
   meterTicks,
   sameSetting,
+  SETTING_NAMES,
   type Clef,
   type Measure,
   type Settings,
@@ -59,14 +60,18 @@ export class StructureReader {
     const structure = combine(source.structure, others);
     structure.losses.forEach((kind) => losses.add(kind));
     const marks = this.marksAtStart([...source.changes, ...structure.changes], ticks, losses);
+    const before = this.settings;
     const frame: Writable<Measure> = { settings: this.settingsWith(marks), items: [] };
+    for (const name of SETTING_NAMES) {
+      if (!sameSetting(name, before, frame.settings)) frame.stated = { ...frame.stated, [name]: true };
+    }
 
     const signs = new Set([marks.startSign ?? [], structure.endSigns].flat());
     const [navigation] = signs;
     if (signs.size > 1 || (marks.startSign && structure.endSigns.length > 0)) losses.add('jump');
     this.ending = marks.ending ?? this.ending;
     if (marks.rehearsalMark) frame.rehearsalMark = marks.rehearsalMark;
-    if (navigation) frame.navigation = navigation;
+    if (navigation) frame.signs = [{ kind: navigation }];
     if (ticks > 0 && ticks !== meterTicks(frame.settings.meter)) frame.actualTicks = ticks;
     if (marks.repeatStart) frame.repeatStart = true;
     if (structure.repeatEnd) frame.repeatEnd = structure.repeatEnd;
@@ -104,7 +109,7 @@ export class StructureReader {
     const after: Settings = {
       meter: meter?.shown ?? before.meter,
       key: key ?? before.key,
-      tempoBpm: tempoBpm ?? before.tempoBpm,
+      tempo: tempoBpm ? { ...before.tempo, perMinute: tempoBpm } : before.tempo,
       clef: clef ?? before.clef,
     };
     const names = Object.keys(after) as (keyof Settings)[];
