@@ -4,7 +4,9 @@ import {
   eventAt,
   itemTicks,
   LIMITS,
+  marksForRest,
   patched,
+  retreatSpanners,
   pitchAt,
   Refusal,
   tiesOnward,
@@ -25,9 +27,8 @@ import { isWhole } from './entry';
 import { adjacentEvent, chainAt, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
 import { concertIn, selectedWrittenPitch } from './pad';
-import { retreatSlurs } from './marks/slurs';
 import { type EditResult, type EditState } from './state';
-import { joinPieces, type MovingItem } from './stretch';
+import { join, stretchOf, type MovingItem } from './stretch';
 import { continuesPitch, repairTies } from './ties';
 
 const itemAt = ({ score }: EditState, at: { measure: number; item: number }): Item =>
@@ -86,17 +87,18 @@ export function turnIntoRest(state: EditState): EditResult {
   if (selectedEvent(state)?.kind !== 'note') return state;
   const measures = state.score.measures.slice();
   const pieces = selectedPositions(state);
-  const notes = pieces.map((at) => eventAt(measures, at));
-  retreatSlurs(measures, notes, pieces[0]!, pieces.at(-1)!);
+  retreatSpanners(measures, pieces[0]!, pieces.at(-1)!, 'rests');
   for (const at of pieces) {
     patchEvent(measures, at, {
       kind: 'rest',
       pitch: undefined,
       tie: undefined,
       stemDir: undefined,
-      slurStart: undefined,
-      slurStop: undefined,
-      articulations: undefined,
+      tiedIn: undefined,
+      ownAccidental: undefined,
+      gracesBefore: undefined,
+      gracesAfter: undefined,
+      marks: marksForRest((eventAt(measures, at) as Note).marks),
     });
   }
   repairTies(measures, pieces[0]!.measure, pieces.at(-1)!.measure);
@@ -115,7 +117,9 @@ export function setLength(state: EditState, value: NoteValue): EditResult {
   if (first.kind === 'measureRest' ? isWhole(value) : oldTicks === valueTicks(value)) return state;
 
   const whole =
-    first.kind === 'measureRest' ? { ...first, kind: 'rest' } : (old as MovingItem[]).reduce(joinPieces);
+    first.kind === 'measureRest'
+      ? { ...first, kind: 'rest' }
+      : (old as MovingItem[]).map((item) => stretchOf(item, 0)).reduce(join).item;
   // The note keeps the home of its start, whatever its new length.
   const pushedBy = (first as TimedRest).drift?.[0]?.measures;
   const drift = pushedBy ? [{ ticks: valueTicks(value), measures: pushedBy }] : undefined;

@@ -1,9 +1,8 @@
 // The Delete button.
-import { eventAt, type Measure, type Position, type Tuplet } from '../model';
+import { eventAt, retreatSpanners, type Measure, type Position, type Tuplet } from '../model';
 import { caretAt, entryPoint, startOfMeasure, tupletAt } from './cursor';
 import { adjacentEvent, piecesAt, putEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
-import { retreatSlurs } from './marks/slurs';
 import type { EditResult, EditState } from './state';
 import { repairTies } from './ties';
 
@@ -38,7 +37,7 @@ export function deleteEvent(state: EditState): EditResult {
 
   const pieces = piecesAt(measures, target);
   const events = pieces.map((at) => eventAt(measures, at));
-  retreatSlurs(measures, events, pieces[0]!, pieces.at(-1)!);
+  retreatSpanners(measures, pieces[0]!, pieces.at(-1)!, 'deleted');
   if (target.member === undefined) return removeItems(state, measures, pieces);
   if (events[0]!.kind !== 'slot') putEvent(measures, target, { kind: 'slot' });
   repairTies(measures, target.measure, target.measure);

@@ -29,7 +29,7 @@ function openedAt({ score }: EditState, at: Cursor): Measure[] {
   const measures = score.measures.slice();
   const measure = measureAt(measures, at.measure);
   const givesWay = measure.items[0]?.kind === 'measureRest';
-  measures[at.measure] = patched(measure, { items: givesWay ? [] : measure.items, displacedRest: undefined });
+  measures[at.measure] = patched(measure, { items: givesWay ? [] : measure.items });
   // Entering into a short measure's gap parts the two pieces around it.
   const before = adjacentEvent(measures, at, -1);
   const previous = before && eventAt(measures, before);
@@ -119,9 +119,7 @@ export function enterTuplet(state: EditState, count: number, value: NoteValue): 
   const at = entryPoint(state);
   const measures = openedAt(state, at);
   // A group that is removed untouched should leave the measure as it found it.
-  const found = state.score.measures[at.measure];
-  const rest = found?.items[0]?.kind === 'measureRest' ? found.items[0] : undefined;
-  measures[at.measure] = patched(measures[at.measure]!, found ? { displacedRest: rest } : { appended: true });
+  if (!state.score.measures[at.measure]) measures[at.measure] = { ...measures[at.measure]!, appended: true };
   const members = Array.from({ length: count }, () => ({ kind: 'slot' }) as const);
   const group: Tuplet = { kind: 'tuplet', id: newEventId(), value, members };
   spliceItems(measures, at, 0, group);

@@ -1,5 +1,5 @@
 // The last steps of every edit that changes lengths: re-flow, mend ties, and say how far notes moved.
-import { measureNumber, type Cursor, type Measure, type Position, type Score } from '../model';
+import { carryForward, measureNumber, type Cursor, type Measure, type Position, type Score } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 import { validCursor } from './cursor';
 import { reflow, type ReflowOutcome, type ReflowRequest } from './reflow';
@@ -7,7 +7,9 @@ import { withMeasures, type EditResult } from './state';
 import { repairTies } from './ties';
 
 export function resultOf(score: Score, measures: readonly Measure[], cursor: Cursor): EditResult {
-  const edited = withMeasures(score, measures);
+  const carried = measures.slice();
+  carryForward(carried);
+  const edited = withMeasures(score, carried);
   return { score: edited, cursor: validCursor(edited, cursor) };
 }
 

@@ -1,4 +1,3 @@
-export { NAVIGATION_NAMES } from '../strings/edit';
 export {
   previewValue,
   selectedValue,

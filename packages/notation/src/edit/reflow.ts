@@ -9,7 +9,6 @@ import {
   sameElements,
   type Item,
   type Measure,
-  type MeasureRest,
   type Position,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
@@ -97,10 +96,10 @@ class Waiting {
 
 function withItems(measure: Measure, items: Item[]): Measure {
   const first = measure.items[0];
-  const rest: MeasureRest | undefined = first?.kind === 'measureRest' ? first : measure.displacedRest;
+  const rest = first?.kind === 'measureRest' ? first : undefined;
   const held = items.length === 0 && rest ? [rest] : items;
   if (sameElements(held, measure.items)) return measure;
-  return patched(measure, { items: held, displacedRest: items.length > 0 ? rest : undefined });
+  return patched(measure, { items: held });
 }
 
 /** Re-flows an edit's own copy of the measures in place, and stops at the first measure that nothing reaches. */
@@ -145,11 +144,11 @@ export function reflow(measures: Measure[], request: ReflowRequest): ReflowOutco
 /** Makes every event's present measure its home. */
 export function atHome(measure: Measure): Measure {
   const drifts = measure.items.some((item) => item.kind !== 'measureRest' && item.drift);
-  if (!drifts && !measure.appended && !measure.displacedRest) return measure;
+  if (!drifts && !measure.appended) return measure;
   const items = measure.items.map((item) =>
     item.kind === 'measureRest' ? item : patched(item, { drift: undefined }),
   );
-  return patched(measure, { items, appended: undefined, displacedRest: undefined });
+  return patched(measure, { items, appended: undefined });
 }
 
 /** Lays the music of measures `from` to `through` end to end, from the start of `from`, in new homes. */

@@ -1,6 +1,8 @@
 // Music on the move during a re-flow: an item of any length, which can be cut, joined and written as values again.
 import {
+  cutCarried,
   fewestValues,
+  joinCarried,
   newEventId,
   patched,
   valueTicks,
@@ -60,21 +62,9 @@ function extrasOf(attributes?: string, inside?: string, after?: string): Extras 
 /** Marks that belong to a note's attack stay on the first piece; those of its release go to the last. */
 export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretch, Stretch] {
   const whole = item as TimedNote;
-  const slurEndsLate = whole.slurStart ? undefined : whole.slurStop;
-  const head = patched(whole, {
-    split: true,
-    tie: undefined,
-    fermata: undefined,
-    slurStop: slurEndsLate ? undefined : whole.slurStop,
-  });
-  const tail = patched(whole, {
-    id: newEventId(),
-    dynamic: undefined,
-    articulations: undefined,
-    slurStart: undefined,
-    slurStop: slurEndsLate,
-    extras: undefined,
-  });
+  const [early, late] = cutCarried(whole, headTicks);
+  const head = patched(whole, { ...early, split: true, tie: undefined });
+  const tail = patched(whole, { ...late, id: newEventId(), extras: undefined });
   const headHomes: Home[] = [];
   const tailHomes: Home[] = [];
   let room = headTicks;
@@ -91,18 +81,12 @@ export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretc
 }
 
 /** One note or rest with the marks of both pieces. Its value is still the first piece's. */
-export function joinPieces(first: MovingItem, second: MovingItem): MovingItem {
+export function joinPieces(first: MovingItem, second: MovingItem, firstTicks: number): MovingItem {
   const [head, tail] = [first as TimedNote, second as TimedNote];
-  // A slur from one piece to the other has nothing left to span.
-  const innerSlur = head.slurStart && tail.slurStop;
   return patched(head, {
+    ...joinCarried(head, tail, firstTicks),
     split: tail.split,
     tie: tail.tie,
-    fermata: head.fermata ?? tail.fermata,
-    dynamic: head.dynamic ?? tail.dynamic,
-    articulations: head.articulations ?? tail.articulations,
-    slurStart: innerSlur ? tail.slurStart : (head.slurStart ?? tail.slurStart),
-    slurStop: innerSlur ? head.slurStop : (head.slurStop ?? tail.slurStop),
     extras: extrasOf(
       head.extras?.attributes ?? tail.extras?.attributes,
       (head.extras?.inside ?? '') + (tail.extras?.inside ?? ''),
@@ -113,7 +97,7 @@ export function joinPieces(first: MovingItem, second: MovingItem): MovingItem {
 
 export function join(head: Stretch, tail: Stretch): Stretch {
   return {
-    item: joinPieces(head.item, tail.item),
+    item: joinPieces(head.item, tail.item, head.ticks),
     ticks: head.ticks + tail.ticks,
     homes: [...head.homes, ...tail.homes],
   };

@@ -7,6 +7,7 @@ import {
   newEventId,
   patched,
   Refusal,
+  repairSpanners,
   type Item,
   type Measure,
   type Score,
@@ -17,7 +18,6 @@ import { resultOf } from './flow';
 import { openMeasures, withTieNotice } from './structure/measures';
 import { atHome } from './reflow';
 import { holdsEvents } from './shortMeasure';
-import { repairSlurs } from './marks/slurs';
 import { type EditResult, type EditState } from './state';
 import { cutTieAfter } from './ties';
 
@@ -27,7 +27,7 @@ export type Clip = readonly Measure[];
 export function copyMeasures({ measures }: Score, first: number, count: number): Clip {
   const clip = measures.slice(first, first + count).map(atHome);
   cutTieAfter(clip, clip.length - 1);
-  repairSlurs(clip);
+  repairSpanners(clip);
   return clip;
 }
 
@@ -62,7 +62,7 @@ function enterMeasures(state: EditState, count: number, isFree: IsFree, content:
     const target = measures[first + offset]!;
     measures[first + offset] = { ...target, items: content(target, offset) };
   }
-  repairSlurs(measures);
+  repairSpanners(measures);
   const last = first + count - 1;
   const caret = pastBarline(measures, caretAt({ measure: last, item: measures[last]!.items.length }));
   return withTieNotice(resultOf(state.score, measures, caret), tieCut);

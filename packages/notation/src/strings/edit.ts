@@ -1,13 +1,5 @@
 // What edits say: reasons for refusal, and notices for the status line.
-import { LIMITS, type NavigationMark } from '../model';
-
-export const NAVIGATION_NAMES: Record<NavigationMark, string> = {
-  segno: 'セーニョ',
-  coda: 'コーダ',
-  dc: 'D.C.',
-  ds: 'D.S.',
-  fine: 'Fine',
-};
+import { LIMITS } from '../model';
 
 export const EDIT_TEXT = {
   tooManyMeasures: `小節は${LIMITS.measures.max}小節までです。`,
