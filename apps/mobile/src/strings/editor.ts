@@ -1,5 +1,5 @@
 // The words of the Editor and the Tuplet sheet.
-import { octaveOf, type Alter, type Articulation, type Pitch, type Step } from '@shafu/notation/model';
+import { octaveOf, signFace, type Alter, type Pitch, type Sign, type Step } from '@shafu/notation/model';
 
 const SOLFEGE: Record<Step, string> = { C: 'ド', D: 'レ', E: 'ミ', F: 'ファ', G: 'ソ', A: 'ラ', B: 'シ' };
 
@@ -11,12 +11,12 @@ export const accidentalNames: Record<Alter, string> = {
   2: 'ダブルシャープ',
 };
 
-export const articulationNames: Record<Articulation, string> = {
-  staccato: 'スタッカート',
-  accent: 'アクセント',
-  tenuto: 'テヌート',
-  marcato: 'マルカート',
-};
+const SYMBOL_NAMES = { segno: 'セーニョ', coda: 'コーダ' };
+
+export function signName(sign: Sign): string {
+  const { before, symbol, after } = signFace(sign);
+  return [before, symbol && SYMBOL_NAMES[symbol], after].filter(Boolean).join(' ');
+}
 
 /** In Japanese bands a bare "B" means B♭, so pitches are never named by letter. */
 export function pitchName({ step, alter }: Pitch): string {

@@ -4,7 +4,6 @@ import {
   canCloseGap,
   closeGap,
   isInMarkedShortMeasure,
-  NAVIGATION_NAMES,
   selectedEvent,
   selectedValue,
   selectedWrittenPitch,
@@ -19,7 +18,7 @@ import { applyEdit, useEditorStore, useEditState } from '../../stores/editor';
 import { useEntryStore } from '../../stores/editor/entry';
 import { goTo } from '../../stores/routing';
 import { useSessionStore } from '../../stores/session';
-import { editorText, pitchName } from '../../strings/editor';
+import { editorText, pitchName, signName } from '../../strings/editor';
 import { noteValueName } from '../../strings/music';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Readout } from './pad/Readout';
@@ -37,7 +36,7 @@ function scoreText({ score: { measures, instrumentId, sourceExtras } }: EditStat
   if (lost !== undefined) {
     return editorText.jumpWithoutTarget(
       measureNumber(measures, lost),
-      NAVIGATION_NAMES[measures[lost]!.navigation!],
+      signName(measures[lost]!.signs!.at(-1)!),
     );
   }
   const notes = [
