@@ -1,14 +1,15 @@
 // The Measure Settings and Jump sheets.
-import type { NavigationMark } from '@shafu/notation/model';
+import type { SignKind } from '@shafu/notation/model';
 
 const LISTED_MARKS = 8;
 
 const place = (first: number, last = first): string =>
   first === last ? `${first}小節目` : `${first}〜${last}小節目`;
 
-const NAVIGATION_PLACES: Record<NavigationMark, (measure: string) => string> = {
+const NAVIGATION_PLACES: Record<SignKind, (measure: string) => string> = {
   segno: (measure) => `${measure}のはじめにつきます。D.S. でここに戻ります`,
-  coda: () => '1つ目は「to Coda」、2つ目はコーダのはじまりになります',
+  coda: (measure) => `${measure}からコーダです`,
+  toCoda: (measure) => `${measure}の終わりで、コーダへ飛びます`,
   dc: (measure) => `${measure}の終わりで、曲のはじめに戻ります`,
   ds: (measure) => `${measure}の終わりで、セーニョに戻ります`,
   fine: (measure) => `D.C.・D.S. のあと、${measure}で終わります`,
@@ -37,7 +38,7 @@ export const measureSettings = {
   marks: '記号',
   rehearsalMark: '練習番号',
   navigation: '反復記号',
-  navigationPlace: (mark: NavigationMark, measure: number): string => NAVIGATION_PLACES[mark](place(measure)),
+  navigationPlace: (mark: SignKind, measure: number): string => NAVIGATION_PLACES[mark](place(measure)),
   repeatStart: 'リピート開始',
   repeatEnd: 'リピート終了',
   atStartOf: (measure: number): string => `${place(measure)}のはじめ`,

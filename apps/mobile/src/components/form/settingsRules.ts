@@ -22,7 +22,7 @@ export function printedBeats(timeDen: string): Beat[] {
 /** From beats a minute as printed, to the quarter notes a minute that are stored. */
 export function tempoSchema(beat: Beat): ZodType<number, string> {
   const quarters = valueTicks(BEATS[beat]) / QUARTER_TICKS;
-  const { min, max } = LIMITS.tempoBpm;
+  const { min, max } = LIMITS.tempo;
   return integerSchema({ min: Math.ceil(min / quarters), max: Math.floor(max / quarters) }).transform(
     (printed) => Math.round(printed * quarters),
   );

@@ -1,6 +1,6 @@
 // What belongs to the measure itself: its marks, repeat signs, ending and length.
-import { NAVIGATION_NAMES } from '@shafu/notation/edit';
-import { DURATION_BASES, LIMITS, NAVIGATION_MARKS } from '@shafu/notation/model';
+import { signName } from '@shafu/notation/edit';
+import { DURATION_BASES, LIMITS } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Section } from '../../components/common';
@@ -16,7 +16,7 @@ import {
 import { numbersIn } from '../../components/form/settingsRules';
 import { measureSettings as words } from '../../strings/measureSettings';
 import { noteValueName } from '../../strings/music';
-import { NONE, type MeasureValues } from './measureForm';
+import { NAVIGATION_MARKS, NONE, type MeasureValues } from './measureForm';
 
 interface MarksSectionsProps {
   first: number;
@@ -24,7 +24,10 @@ interface MarksSectionsProps {
 }
 
 const NO_MARK = { value: NONE, label: words.none };
-const NAVIGATION = [NO_MARK, ...NAVIGATION_MARKS.map((value) => ({ value, label: NAVIGATION_NAMES[value] }))];
+const NAVIGATION = [
+  NO_MARK,
+  ...NAVIGATION_MARKS.map((value) => ({ value, label: signName({ kind: value }) })),
+];
 const REPEATS = [
   NO_MARK,
   ...numbersIn(LIMITS.repeatTimes).map((times) => ({

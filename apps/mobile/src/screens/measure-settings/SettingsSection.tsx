@@ -41,7 +41,7 @@ export function SettingsSection({ state: { score, cursor }, first }: SettingsSec
         />
       )}
       <MeterField form="measure" />
-      <TempoField form="measure" note={inherited && words.inheritedTempo(inherited.tempoBpm)} />
+      <TempoField form="measure" note={inherited && words.inheritedTempo(inherited.tempo.perMinute)} />
     </Section>
   );
 }

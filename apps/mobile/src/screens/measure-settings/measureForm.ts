@@ -15,7 +15,7 @@ import {
   LIMITS,
   measureNumber,
   meterTicks,
-  NAVIGATION_MARKS,
+  DEFAULT_SETTINGS,
   valueTicks,
   writtenFifths,
   type DurationBase,
@@ -33,6 +33,7 @@ import { integerSchema, orBlank, textSchema } from '../../stores/fieldRules';
 
 /** The option that stands for no mark, or no change. */
 export const NONE = 'none';
+export const NAVIGATION_MARKS = ['segno', 'coda', 'toCoda', 'fine', 'dc', 'ds'] as const;
 
 export interface MeasureValues extends Omit<SettingsValues, 'clef'> {
   clef: SettingsValues['clef'] | typeof NONE;
@@ -78,7 +79,7 @@ export function rangeCountOf(state: EditState, rangeEnd: string): number | undef
 /** The closing repeat is that of the range's last measure; all else is its first's. */
 export function measureValues({ score, cursor }: EditState, rangeCount = 1): MeasureValues {
   const measure = measureAt(score.measures, cursor.measure);
-  const { meter, key, tempoBpm, clef } = measure.settings;
+  const { meter, key, tempo, clef } = measure.settings;
   const previous = score.measures[cursor.measure - 1];
   const lengthUnit = lengthUnitOf(measure);
   return {
@@ -87,10 +88,10 @@ export function measureValues({ score, cursor }: EditState, rangeCount = 1): Mea
     key: String(writtenFifths(key, instrumentOf(score.instrumentId))),
     clef: statesSetting('clef', measure, previous) ? clef : NONE,
     beat: 'quarter',
-    tempo: statesSetting('tempoBpm', measure, previous) ? String(tempoBpm) : '',
+    tempo: statesSetting('tempo', measure, previous) ? String(tempo.perMinute) : '',
     notesFollow: false,
     rehearsalMark: measure.rehearsalMark ?? '',
-    navigation: measure.navigation ?? NONE,
+    navigation: measure.signs?.[0]?.kind ?? NONE,
     repeatStart: measure.repeatStart ?? false,
     repeatEnd: String(measureAt(score.measures, cursor.measure + rangeCount - 1).repeatEnd ?? NONE),
     ending: measure.ending?.join(',') ?? NONE,
@@ -137,12 +138,12 @@ export function measureSchema(
     .transform((checked) => ({
       meter: { num: checked.timeNum, den: checked.timeDen },
       writtenFifths: checked.key,
-      tempoBpm: checked.tempo,
+      tempo: checked.tempo === null ? null : { ...DEFAULT_SETTINGS.tempo, perMinute: checked.tempo },
       clef: checked.clef === NONE ? null : checked.clef,
       notesFollow: checked.notesFollow,
       actualTicks: checked.lengthCount,
       rehearsalMark: checked.rehearsalMark,
-      navigation: checked.navigation === NONE ? null : checked.navigation,
+      signs: checked.navigation === NONE ? [] : [{ kind: checked.navigation }],
       repeatStart: checked.repeatStart,
       repeatEnd: checked.repeatEnd,
       ending: checked.ending,

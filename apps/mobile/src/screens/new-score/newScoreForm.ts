@@ -10,7 +10,7 @@ const DEFAULT_MEASURE_COUNT = 16;
 export type NewScoreValues = SettingsValues & { title: string; instrumentId: string; measureCount: string };
 
 export function newScoreDefaults(instrumentId: string): NewScoreValues {
-  const { meter, key, tempoBpm } = DEFAULT_SETTINGS;
+  const { meter, key, tempo } = DEFAULT_SETTINGS;
   return {
     title: '',
     instrumentId,
@@ -19,7 +19,7 @@ export function newScoreDefaults(instrumentId: string): NewScoreValues {
     timeDen: String(meter.den),
     key: String(key.fifths),
     beat: 'quarter',
-    tempo: String(tempoBpm),
+    tempo: String(tempo.perMinute),
     measureCount: String(DEFAULT_MEASURE_COUNT),
   };
 }
@@ -39,7 +39,7 @@ export function newScoreSchema({ beat }: NewScoreValues): ZodType<NewScore, NewS
       clef,
       meter: { num: timeNum, den: timeDen },
       writtenFifths: key,
-      tempoBpm: tempo,
+      tempo: { ...DEFAULT_SETTINGS.tempo, perMinute: tempo },
       measureCount,
     }));
 }

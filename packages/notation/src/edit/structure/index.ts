@@ -1,3 +1,4 @@
+export { signName } from '../../strings/structure';
 export { deleteMeasures, insertMeasures, marksDroppedWith } from './measures';
 export { setMeasure, type MeasureChanges } from './measureSettings';
 export { changeInstrument, correctInstrument } from './repitch';

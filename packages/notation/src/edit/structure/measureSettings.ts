@@ -5,11 +5,15 @@ import {
   patched,
   sameElements,
   sameMeter,
+  sameSetting,
+  SETTING_NAMES,
+  signList,
   storableText,
   type Clef,
   type Measure,
   type Meter,
-  type NavigationMark,
+  type Sign,
+  type Tempo,
   type Patch,
 } from '../../model';
 import { measureAt, startOfMeasure } from '../cursor';
@@ -25,13 +29,13 @@ import { type EditResult, type EditState } from '../state';
 export interface MeasureChanges {
   readonly meter?: Meter;
   readonly writtenFifths?: number;
-  readonly tempoBpm?: number | null;
+  readonly tempo?: Tempo | null;
   readonly clef?: Clef | null;
   /** 「音符も合わせる」: the notes follow the new key, and keep their staff positions under the new clef. */
   readonly notesFollow?: boolean;
   readonly actualTicks?: number | null;
   readonly rehearsalMark?: string | null;
-  readonly navigation?: NavigationMark | null;
+  readonly signs?: readonly Sign[];
   readonly repeatStart?: boolean;
   readonly repeatEnd?: number | null;
   /** Goes to every measure of the range; all else goes to its first. */
@@ -39,12 +43,12 @@ export interface MeasureChanges {
 }
 
 function setMarks(measures: Measure[], first: number, count: number, changes: MeasureChanges): void {
-  const { rehearsalMark, navigation, repeatStart, repeatEnd, ending } = changes;
+  const { rehearsalMark, signs, repeatStart, repeatEnd, ending } = changes;
   const marks: Patch<Measure> = {
     ...(rehearsalMark !== undefined && {
       rehearsalMark: storableText(rehearsalMark ?? '').trim() || undefined,
     }),
-    ...(navigation !== undefined && { navigation: navigation ?? undefined }),
+    ...(signs !== undefined && { signs: signList(signs) }),
     ...(repeatStart !== undefined && { repeatStart: repeatStart || undefined }),
     ...(repeatEnd !== undefined && { repeatEnd: repeatEnd ?? undefined }),
   };
@@ -62,10 +66,10 @@ function setSettings(state: EditState, measures: Measure[], changes: MeasureChan
   const instrument = instrumentOf(state.score.instrumentId);
   const reading = { instrument, notesFollow: changes.notesFollow ?? false };
   const inherited = measures[first - 1]?.settings ?? { ...DEFAULT_SETTINGS, clef: instrument.defaultClef };
-  if (changes.tempoBpm !== undefined) {
-    const old = measures[first]!.settings.tempoBpm;
-    setFrom(measures, first, ({ tempoBpm }) => tempoBpm === old, {
-      tempoBpm: changes.tempoBpm ?? inherited.tempoBpm,
+  if (changes.tempo !== undefined) {
+    const old = measures[first]!.settings.tempo;
+    setFrom(measures, first, ({ tempo }) => tempo === old, {
+      tempo: changes.tempo ?? inherited.tempo,
     });
   }
   if (changes.writtenFifths !== undefined) changeKey(measures, first, changes.writtenFifths, reading);
@@ -92,6 +96,11 @@ export function setMeasure(state: EditState, changes: MeasureChanges, rangeCount
     ({ farthest } = reflow(measures, { from: first }));
   }
   if (sameElements(measures, untouched)) return state;
+  for (const name of SETTING_NAMES) {
+    const [previous, measure] = [measures[first - 1], measures[first]!];
+    if (!previous || sameSetting(name, previous.settings, measure.settings)) continue;
+    measures[first] = { ...measure, stated: { ...measure.stated, [name]: true } };
+  }
   const notesMoved = measures[first]!.items !== marked!.items;
   const result = resultOf(score, measures.map(atHome), notesMoved ? startOfMeasure(first) : cursor);
   return withTieNotice(withReachNotice(result, first, farthest), tieCut);

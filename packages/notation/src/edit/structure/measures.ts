@@ -1,24 +1,24 @@
 // Inserting and deleting measures. Marks and settings live on their measures, so they move with them.
 import {
+  carryForward,
   emptyMeasures,
   measureNumber,
   patched,
-  placedEvents,
   Refusal,
+  retreatSpanners,
   sameEnding,
   type Measure,
   type Score,
 } from '../../model';
-import { EDIT_TEXT, NAVIGATION_NAMES } from '../../strings/edit';
+import { signName, STRUCTURE_TEXT } from '../../strings/structure';
 import { startOfMeasure } from '../cursor';
 import { resultOf } from '../flow';
 import { atHome } from '../reflow';
-import { retreatSlurs } from '../marks/slurs';
 import { checkMeasureCount, type EditResult, type EditState } from '../state';
 import { cutTieAfter } from '../ties';
 
 export function withTieNotice(result: EditResult, tieCut: boolean): EditResult {
-  return tieCut ? { ...result, notice: EDIT_TEXT.tieCut } : result;
+  return tieCut ? { ...result, notice: STRUCTURE_TEXT.tieCut } : result;
 }
 
 /** Between two endings, the side of the repeat sign decides which one a new measure belongs to. */
@@ -34,6 +34,7 @@ export function openMeasures(measures: Measure[], index: number, count: number):
   const ending = endingBetween(measures[index - 1], measures[index]);
   const added = emptyMeasures(measures[Math.max(0, index - 1)]!.settings, count);
   measures.splice(index, 0, ...added.map((measure) => patched(measure, { ending })));
+  carryForward(measures, index, index + count);
   return tieCut;
 }
 
@@ -57,17 +58,17 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
   const measures = score.measures.map(atHome);
   const going = measures.slice(first, first + count);
   if (going.length === 0) return state;
-  if (going.length === measures.length) throw new Refusal(EDIT_TEXT.lastMeasure);
+  if (going.length === measures.length) throw new Refusal(STRUCTURE_TEXT.lastMeasure);
   const last = first + going.length - 1;
-  const events = going.flatMap(placedEvents).map(({ event }) => event);
-  retreatSlurs(
+  retreatSpanners(
     measures,
-    events,
     { measure: first, item: 0 },
     { measure: last, item: going.at(-1)!.items.length },
+    'deleted',
   );
   const tiesCut = [cutTieAfter(measures, first - 1), cutTieAfter(measures, last)];
   measures.splice(first, going.length);
+  carryForward(measures, first, first);
   const caret = startOfMeasure(Math.min(first, measures.length - 1));
   return withTieNotice(resultOf(score, measures, caret), tiesCut.includes(true));
 }
@@ -76,17 +77,17 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
 export function marksDroppedWith({ measures }: Score, first: number, count: number): string[] {
   const outside = [measures[first - 1], measures[first + count]];
   return measures.slice(first, first + count).flatMap((measure, offset) => {
-    const { rehearsalMark, navigation, repeatStart, repeatEnd, ending } = measure;
+    const { rehearsalMark, signs = [], repeatStart, repeatEnd, ending } = measure;
     const sharesEnding = (other: Measure | undefined): boolean => sameEnding(other, measure);
     const endingGoes = !sharesEnding(measures[first + offset - 1]) && !outside.some(sharesEnding);
     return [
-      rehearsalMark && EDIT_TEXT.rehearsalMark(rehearsalMark),
-      navigation && NAVIGATION_NAMES[navigation],
-      repeatStart && EDIT_TEXT.repeatStart,
-      repeatEnd && EDIT_TEXT.repeatEnd,
-      ending && endingGoes && EDIT_TEXT.ending(ending),
+      rehearsalMark && STRUCTURE_TEXT.rehearsalMark(rehearsalMark),
+      ...signs.map(signName),
+      repeatStart && STRUCTURE_TEXT.repeatStart,
+      repeatEnd && STRUCTURE_TEXT.repeatEnd,
+      ending && endingGoes && STRUCTURE_TEXT.ending(ending),
     ]
       .filter((name): name is string => Boolean(name))
-      .map((name) => EDIT_TEXT.markIn(measureNumber(measures, first + offset), name));
+      .map((name) => STRUCTURE_TEXT.markIn(measureNumber(measures, first + offset), name));
   });
 }

@@ -5,6 +5,7 @@ import {
   patched,
   sameEnding,
   sameMeter,
+  SIGN_EDGES,
   tieSoundsInto,
   type Measure,
   type Meter,
@@ -14,13 +15,13 @@ import { endOfRun, holdsEvents, withLength } from '../shortMeasure';
 import { checkMeasureCount } from '../state';
 import { cutTieAfter } from '../ties';
 
-type EndMarks = Pick<Measure, 'navigation' | 'repeatEnd'>;
+type EndMarks = Pick<Measure, 'signs' | 'repeatEnd'>;
 
-function endMarksOf(measure: Measure, leavesForCoda: boolean): EndMarks | undefined {
-  const { navigation, repeatEnd } = measure;
-  const atEnd = navigation === 'coda' ? leavesForCoda : navigation !== 'segno' && navigation !== undefined;
+function endMarksOf(measure: Measure): EndMarks | undefined {
+  const { signs, repeatEnd } = measure;
+  const atEnd = signs?.some(({ kind }) => SIGN_EDGES[kind] === 'end');
   if (!atEnd && !repeatEnd) return undefined;
-  return { ...(atEnd && { navigation }), ...(repeatEnd && { repeatEnd }) };
+  return { ...(atEnd && { signs }), ...(repeatEnd && { repeatEnd }) };
 }
 
 interface Run {
@@ -30,17 +31,17 @@ interface Run {
   readonly closing?: { readonly index: number; readonly marks: EndMarks };
 }
 
-function runWithRoom(section: readonly Measure[], first: number, last: number, toCodas: Set<number>): Run {
+function runWithRoom(section: readonly Measure[], first: number, last: number): Run {
   const measures = section.slice(first, last + 1);
   let closing: Run['closing'];
   for (let index = last; ; index++) {
-    const marks = endMarksOf(section[index]!, toCodas.has(index));
+    const marks = endMarksOf(section[index]!);
     if (marks) closing = { index: index - first, marks };
     const next = section[index + 1];
     if (!next || next.items.length > 0) break;
     // Closing marks never pass another part of the form; new measures go in before it instead.
     const opensOwnPart =
-      next.navigation || next.repeatStart || next.repeatEnd || !sameEnding(next, section[index]);
+      next.signs || next.repeatStart || next.repeatEnd || !sameEnding(next, section[index]);
     if (closing && opensOwnPart) break;
     measures.push(next);
   }
@@ -50,7 +51,7 @@ function runWithRoom(section: readonly Measure[], first: number, last: number, t
 function moveClosingMarks({ measures, closing }: Run, to: number): void {
   if (!closing || closing.index >= to) return;
   const { index, marks } = closing;
-  const cleared = { repeatEnd: undefined, ...(marks.navigation && { navigation: undefined }) };
+  const cleared = { repeatEnd: undefined, ...(marks.signs && { signs: undefined }) };
   measures[index] = patched(measures[index]!, cleared);
   measures[to] = { ...measures[to]!, ...marks };
 }
@@ -79,9 +80,6 @@ export function changeMeter(
       index === 0 ? firstTicks : measure.actualTicks,
     ),
   );
-  // Coda marks pair off in order, and the first of a pair stands at its measure's end.
-  const codas = measures.flatMap(({ navigation }, index) => (navigation === 'coda' ? [index - from] : []));
-  const toCodas = new Set(codas.filter((_, order) => order % 2 === 0));
   const result = measures.slice(0, from);
   const runEnds: number[] = [];
 
@@ -91,7 +89,7 @@ export function changeMeter(
       continue;
     }
     const last = endOfRun(before, first);
-    const run = runWithRoom(section, first, last, toCodas);
+    const run = runWithRoom(section, first, last);
     const available = run.measures.length;
     const numberOf = (index: number): number => measureNumber(measures, from + first + index);
     pour(run.measures, { from: 0, through: last - first, numberOf });

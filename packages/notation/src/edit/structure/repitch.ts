@@ -23,7 +23,7 @@ import {
   type ScoreEvent,
   type Settings,
 } from '../../model';
-import { EDIT_TEXT } from '../../strings/edit';
+import { STRUCTURE_TEXT } from '../../strings/structure';
 import { mapEvents } from '../events';
 import { withMeasures, type EditResult, type EditState } from '../state';
 
@@ -57,7 +57,7 @@ function repitch(
       const pitch = tiedFrom && tiedFrom.midi !== changed.midi ? tiedFrom : changed;
       tiedFrom = tiesOnward(event) ? pitch : undefined;
       if (pitch.midi !== event.pitch.midi && !within(pitch.midi, LIMITS.enteredMidi)) {
-        throw new Refusal(EDIT_TEXT.outOfRangeIn(measureNumber(measures, index)));
+        throw new Refusal(STRUCTURE_TEXT.outOfRangeIn(measureNumber(measures, index)));
       }
       const same = pitch.midi === event.pitch.midi && pitch.step === event.pitch.step;
       return same ? event : (patched<Note>(event, { pitch }) as Event);

@@ -1,17 +1,19 @@
 // Whole scores: making a new one, and settling one that came from a file.
 import {
+  carryForward,
   emptyMeasures,
   filledTicks,
   instrumentOf,
   keyFromWritten,
   measureTicks,
+  repairSpanners,
   storableText,
   type Clef,
   type Meter,
   type Score,
+  type Tempo,
 } from '../../model';
 import { atHome, reflow } from '../reflow';
-import { repairSlurs } from '../marks/slurs';
 import { withMeasures } from '../state';
 import { repairTies } from '../ties';
 
@@ -21,14 +23,14 @@ export interface NewScore {
   readonly clef: Clef;
   readonly meter: Meter;
   readonly writtenFifths: number;
-  readonly tempoBpm: number;
+  readonly tempo: Tempo;
   readonly measureCount: number;
 }
 
 export function createScore(fields: NewScore): Score {
-  const { title, instrumentId, clef, meter, writtenFifths, tempoBpm, measureCount } = fields;
+  const { title, instrumentId, clef, meter, writtenFifths, tempo, measureCount } = fields;
   const key = keyFromWritten(writtenFifths, instrumentOf(instrumentId));
-  const measures = emptyMeasures({ meter, key, tempoBpm, clef }, measureCount);
+  const measures = emptyMeasures({ meter, key, tempo, clef }, measureCount);
   return { title: storableText(title), instrumentId, measures };
 }
 
@@ -36,10 +38,11 @@ export function createScore(fields: NewScore): Score {
 export function settle(score: Score): Score {
   const measures = score.measures.slice();
   repairTies(measures, 0, measures.length);
-  repairSlurs(measures);
+  repairSpanners(measures);
   for (let index = 0; index < measures.length; index++) {
     const measure = measures[index]!;
     if (filledTicks(measure) > measureTicks(measure)) index = reflow(measures, { from: index }).last;
   }
+  carryForward(measures);
   return withMeasures(score, measures.map(atHome));
 }
