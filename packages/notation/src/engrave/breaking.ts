@@ -62,7 +62,7 @@ function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page)
 
 function systemOf(measures: readonly Measure[], run: Run, page: Page): System {
   const { first, end, carriedIn } = run;
-  let { slur, coda } = carriedIn;
+  let { slur } = carriedIn;
   let above = USUAL_REACH;
   let below = USUAL_REACH;
   let short = false;
@@ -75,7 +75,6 @@ function systemOf(measures: readonly Measure[], run: Run, page: Page): System {
     above = Math.max(above, Math.max(reach.above, STEM_ROOM) + marks + ending);
     below = Math.max(below, reach.below);
     slur = estimate.slurAfter ?? slur;
-    if (measure.navigation === 'coda') coda = !coda;
     short ||= estimate.short;
   }
   return {
@@ -89,7 +88,7 @@ function systemOf(measures: readonly Measure[], run: Run, page: Page): System {
     previous: measures[first - 1],
     next: measures[end],
     carriedIn,
-    carriedOut: slur === carriedIn.slur && coda === carriedIn.coda ? carriedIn : { slur, coda },
+    carriedOut: slur === carriedIn.slur ? carriedIn : { slur },
     shortBeforeMusic: short && run.lastMusic >= end,
   };
 }

@@ -4,6 +4,7 @@ import {
   diatonicOf,
   flagCount,
   keyAlter,
+  markOf,
   measureTicks,
   MIDDLE_LINE,
   stepsMoved,
@@ -79,8 +80,8 @@ class Estimate {
 
   private addMarks(event: ScoreEvent): void {
     if (event.kind === 'slot') return;
-    if (event.dynamic) this.dynamic = true;
-    if (event.fermata) this.fermata = true;
+    if (markOf(event, 'dynamic')) this.dynamic = true;
+    if (markOf(event, 'fermata')) this.fermata = true;
   }
 
   private add(event: ScoreEvent, value: NoteValue, ticks: number): void {
@@ -98,8 +99,9 @@ class Estimate {
       }
       if (event.tie) rod = Math.max(rod, TIE_ROD);
       if (value.base !== 'eighth') this.flags = Math.max(this.flags, flagCount(value.base));
-      if (event.slurStart || event.slurStop) this.slurAfter = event.slurStart === true;
-      if (event.articulations) this.articulations = Math.max(this.articulations, event.articulations.length);
+      for (const { kind, edge } of event.spannerEnds ?? [])
+        if (kind === 'slur') this.slurAfter = edge === 'start';
+      if (event.marks) this.articulations = Math.max(this.articulations, event.marks.length);
       if (event.stemDir === 'up') this.stemsUp = true;
       else if (event.stemDir === 'down') this.stemsDown = true;
     } else if (event.kind === 'slot') rod += ROOM.slot;

@@ -1,7 +1,7 @@
 // Marks on one note or rest: articulations by the head, a fermata above, a dynamic below.
-import type { ScoreEvent } from '../model';
+import { markOf, type ScoreEvent } from '../model';
 import type { Column } from './columns';
-import { ARTICULATION_GLYPHS, dynamicGlyphs, glyphRow, type GlyphName } from './glyphs';
+import { MARK_GLYPHS, dynamicGlyphs, glyphRow, type GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
 import { HEAD_WIDTH, headSide, headY } from './notes';
 import { ABOVE, BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
@@ -29,11 +29,11 @@ function drawOutside(sheet: Sheet, name: GlyphName, centre: number, side: Side, 
 
 /** Dots and dashes go in the nearest free space of the staff; accents stay outside it, and a marcato above. */
 export function drawArticulations(sheet: Sheet, { placed: { event, note }, centre }: Column): void {
-  if (event.kind !== 'note' || !event.articulations || !note) return;
+  if (event.kind !== 'note' || !note) return;
   const side = headSide(note);
   for (const articulation of INNER_FIRST) {
-    if (!event.articulations.includes(articulation)) continue;
-    const name = ARTICULATION_GLYPHS[articulation];
+    if (!markOf(event, articulation)) continue;
+    const name = MARK_GLYPHS[articulation];
     if (articulation === 'accent' || articulation === 'marcato') {
       drawOutside(sheet, name, centre, articulation === 'marcato' ? ABOVE : side, 0.35);
       continue;
@@ -58,7 +58,7 @@ export function dynamicWidth(dynamic: string): number {
 }
 
 export function dynamicOf(event: ScoreEvent): string | undefined {
-  return event.kind === 'slot' ? undefined : event.dynamic;
+  return markOf(event, 'dynamic')?.text;
 }
 
 /** The dynamics of a system share a baseline, apart from those that low notes push far down. */
@@ -84,7 +84,6 @@ export function drawDynamics(sheet: Sheet, columns: readonly Column[], lineWidth
 
 export function drawFermatas(sheet: Sheet, columns: readonly Column[]): void {
   for (const { placed, centre } of columns) {
-    if ('fermata' in placed.event && placed.event.fermata)
-      drawOutside(sheet, 'fermataAbove', centre, ABOVE, 0.55);
+    if (markOf(placed.event, 'fermata')) drawOutside(sheet, 'fermataAbove', centre, ABOVE, 0.55);
   }
 }

@@ -1,5 +1,5 @@
 // Which Bravura glyph stands for what, and the glyphs as icons.
-import type { Alter, Articulation, Clef, DurationBase } from '../model';
+import type { Alter, Clef, DurationBase, MarkKind, SpannerKind } from '../model';
 import { GLYPHS, UNITS_PER_SPACE } from './glyphs.generated';
 
 /** A SMuFL name. */
@@ -38,12 +38,72 @@ export const CLEF_GLYPHS = {
   tenor: 'cClef',
 } as const satisfies Record<Clef, GlyphName>;
 
-export const ARTICULATION_GLYPHS: Record<Articulation, GlyphName> = {
+/** Head, stem and flag in one symbol. */
+export const NOTE_GLYPHS: Record<DurationBase, GlyphName> = {
+  whole: 'noteWhole',
+  half: 'noteHalfUp',
+  quarter: 'noteQuarterUp',
+  eighth: 'note8thUp',
+  '16th': 'note16thUp',
+  '32nd': 'note32ndUp',
+  '64th': 'note64thUp',
+  '128th': 'note128thUp',
+};
+
+export const GRACE_GLYPHS = {
+  slashed: 'graceNoteAcciaccaturaStemUp',
+  plain: 'graceNoteAppoggiaturaStemUp',
+} as const satisfies Record<string, GlyphName>;
+
+/** The symbol of each kind, as it stands above a note. Kinds that are text, or that vary, have a typical one. */
+export const MARK_GLYPHS = {
   staccato: 'articStaccatoAbove',
+  staccatissimo: 'articStaccatissimoAbove',
+  spiccato: 'articStaccatissimoStrokeAbove',
+  portato: 'articTenutoStaccatoAbove',
   accent: 'articAccentAbove',
   tenuto: 'articTenutoAbove',
   marcato: 'articMarcatoAbove',
-};
+  softAccent: 'articSoftAccentAbove',
+  stopped: 'brassMuteClosed',
+  open: 'brassMuteOpen',
+  harmonic: 'stringsHarmonic',
+  upBow: 'stringsUpBow',
+  downBow: 'stringsDownBow',
+  trill: 'ornamentTrill',
+  turn: 'ornamentTurn',
+  invertedTurn: 'ornamentTurnInverted',
+  mordent: 'ornamentMordent',
+  invertedMordent: 'ornamentShortTrill',
+  tremolo: 'tremolo3',
+  fermata: 'fermataAbove',
+  breath: 'breathMarkComma',
+  caesura: 'caesura',
+  courtesy: 'accidentalNatural',
+  cue: 'noteQuarterUp',
+  dynamic: 'dynamicForte',
+  words: undefined,
+  clef: 'fClefChange',
+  shelvedClef: undefined,
+} as const satisfies Record<MarkKind, GlyphName | undefined>;
+
+/** A row of glyphs that stands for each kind on a button. Empty for a kind that is only a curve or line. */
+export const SPANNER_GLYPHS = {
+  slur: [],
+  glissando: ['wiggleGlissando', 'wiggleGlissando', 'wiggleGlissando'],
+  trillLine: ['ornamentTrill', 'wiggleTrill', 'wiggleTrill'],
+  crescendo: ['dynamicCrescendoHairpin'],
+  diminuendo: ['dynamicDiminuendoHairpin'],
+  dashes: [],
+  octaveUp: ['ottavaAlta'],
+  octaveDown: ['ottavaBassaVb'],
+  twoOctavesUp: ['quindicesimaAlta'],
+  twoOctavesDown: ['quindicesimaBassaMb'],
+} as const satisfies Record<SpannerKind, readonly GlyphName[]>;
+
+export function tremoloGlyph(strokes: number): GlyphName {
+  return `tremolo${strokes}` as GlyphName;
+}
 
 const DYNAMIC_LETTERS: Partial<Record<string, GlyphName>> = {
   p: 'dynamicPiano',
@@ -52,11 +112,12 @@ const DYNAMIC_LETTERS: Partial<Record<string, GlyphName>> = {
   r: 'dynamicRinforzando',
   s: 'dynamicSforzando',
   z: 'dynamicZ',
+  n: 'dynamicNiente',
 };
 
 /** The letters of a dynamic such as "sfz". Empty if it is other text. */
 export function dynamicGlyphs(dynamic: string): GlyphName[] {
-  return /^[pmfrsz]{1,6}$/.test(dynamic) ? [...dynamic].map((letter) => DYNAMIC_LETTERS[letter]!) : [];
+  return /^[pmfrszn]{1,8}$/.test(dynamic) ? [...dynamic].map((letter) => DYNAMIC_LETTERS[letter]!) : [];
 }
 
 export function digitGlyphs(family: 'timeSig' | 'tuplet', number: number): GlyphName[] {

@@ -1,10 +1,14 @@
 export {
   ACCIDENTAL_GLYPHS,
-  ARTICULATION_GLYPHS,
   CLEF_GLYPHS,
   dynamicGlyphs,
   glyphIcon,
+  GRACE_GLYPHS,
+  MARK_GLYPHS,
+  NOTE_GLYPHS,
   REST_GLYPHS,
+  SPANNER_GLYPHS,
+  tremoloGlyph,
   type Box,
   type GlyphName,
 } from './glyphs';

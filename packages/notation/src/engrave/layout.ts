@@ -44,7 +44,7 @@ export interface Layout {
  */
 const BLOCK_MEASURES = 24;
 
-const NOTHING_OPEN: Carry = { slur: false, coda: false };
+const NOTHING_OPEN: Carry = { slur: false };
 
 /** In staff spaces. A view that is not measured yet reports a width of 0. */
 const LEAST_WIDTH = 20;

@@ -1,5 +1,5 @@
 // Marks above the staff. Endings lie nearest; the others stand in a row, each just clear of what is under it.
-import { statesSetting, sameEnding, type Measure } from '../model';
+import { statesSetting, sameEnding, SIGN_EDGES, signFace, type Measure } from '../model';
 import type { Bar } from './columns';
 import type { GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
@@ -20,7 +20,6 @@ const REHEARSAL_SIZE = 1.9;
 const NUMBER_SIZE = 1.4;
 export const REHEARSAL_HEIGHT = 2.6;
 export const ENDING_HEIGHT = 2;
-const JUMP_WORDS = { dc: 'D.C.', ds: 'D.S.', fine: 'Fine' } as const;
 
 /** `lift` raises the words to the middle of a symbol beside them. */
 function words(text: string, anchor: 'start' | 'end' = 'start', lift = 0): Mark {
@@ -75,36 +74,33 @@ function boxed(text: string): Mark {
   };
 }
 
-const CODA = symbol('coda', 0.62);
-const CODA_LIFT = 0.5;
+function signMarks({ signs = [] }: Measure, edge: 'start' | 'end'): Mark[] {
+  return signs
+    .filter(({ kind }) => SIGN_EDGES[kind] === edge)
+    .map((sign) => {
+      const face = signFace(sign);
+      const text = words(face.before ?? face.after ?? '');
+      return face.symbol ? joined(symbol(face.symbol, 0.7), text) : text;
+    });
+}
 
-function openingMarks(measure: Measure, previous: Measure | undefined, startsCoda: boolean): Mark[] {
-  const marks: Mark[] = [];
-  if (measure.rehearsalMark) marks.push(boxed(measure.rehearsalMark));
-  if (measure.navigation === 'segno') marks.push(symbol('segno', 0.82));
-  if (measure.navigation === 'coda' && startsCoda)
-    marks.push(joined(CODA, words('Coda', 'start', CODA_LIFT)));
-  if (statesSetting('tempoBpm', measure, previous)) {
-    marks.push(joined(symbol('noteQuarterUp', 0.62), words(`= ${measure.settings.tempoBpm}`)));
+function openingMarks(measure: Measure, previous: Measure | undefined): Mark[] {
+  const marks = signMarks(measure, 'start');
+  if (measure.rehearsalMark) marks.unshift(boxed(measure.rehearsalMark));
+  if (statesSetting('tempo', measure, previous)) {
+    marks.push(joined(symbol('noteQuarterUp', 0.62), words(`= ${measure.settings.tempo.perMinute}`)));
   }
   return marks;
 }
 
-/** From the barline backwards. */
-function closingMarks({ navigation, repeatEnd }: Measure, startsCoda: boolean): Mark[] {
-  const marks: Mark[] = [];
-  if (navigation === 'coda') {
-    if (!startsCoda) marks.push(joined(words('to', 'end', CODA_LIFT), CODA));
-  } else if (navigation && navigation !== 'segno') marks.push(words(JUMP_WORDS[navigation], 'end'));
-  if (repeatEnd && repeatEnd > 2) marks.push(words(`×${repeatEnd}`, 'end'));
+function closingMarks(measure: Measure): Mark[] {
+  const marks = signMarks(measure, 'end');
+  if (measure.repeatEnd && measure.repeatEnd > 2) marks.push(words(`×${measure.repeatEnd}`, 'end'));
   return marks;
 }
 
-/** The room in which a measure's marks stand side by side, or 0 if it has none. */
 export function marksWidth(measure: Measure, previous: Measure | undefined): number {
-  const plain = !measure.rehearsalMark && !measure.navigation && !measure.repeatEnd;
-  if (plain && measure.settings.tempoBpm === previous?.settings.tempoBpm) return 0;
-  const marks = [...openingMarks(measure, previous, true), ...closingMarks(measure, true)];
+  const marks = [...openingMarks(measure, previous), ...closingMarks(measure)];
   return marks.reduce((sum, { width }) => sum + width + MARK_GAP, 0);
 }
 
@@ -161,18 +157,16 @@ export function drawMeasureMarks(
     sheet.text({ text, x: 0, y, size: NUMBER_SIZE, weight: 400, anchor: 'start' });
   }
   drawEndings(sheet, bars, system);
-  let startsCoda = system.carriedIn.coda;
   bars.forEach((bar, offset) => {
     let x = markStart(bar);
-    for (const mark of openingMarks(bar.measure, measureAt(system, offset - 1), startsCoda)) {
+    for (const mark of openingMarks(bar.measure, measureAt(system, offset - 1))) {
       drawAbove(sheet, mark, x, lineWidth);
       x += mark.width + MARK_GAP;
     }
     x = bar.right - 0.3;
-    for (const mark of closingMarks(bar.measure, startsCoda)) {
+    for (const mark of closingMarks(bar.measure)) {
       drawAbove(sheet, mark, x - mark.width, lineWidth);
       x -= mark.width + MARK_GAP;
     }
-    if (bar.measure.navigation === 'coda') startsCoda = !startsCoda;
   });
 }

@@ -1,6 +1,7 @@
 // The signs round a measure's notes. A new clef stands before the barline, a new key or meter after it,
 // and a change at the start of a system is announced at the end of the one before.
 import {
+  barlineAfter,
   diatonicAt,
   MIDDLE_LINE,
   sameMeter,
@@ -8,7 +9,6 @@ import {
   type Clef,
   type Measure,
   type Meter,
-  type NavigationMark,
   type Transposition,
 } from '../model';
 import { CLEF_GLYPHS, digitGlyphs, glyphRow, type GlyphName } from './glyphs';
@@ -51,8 +51,6 @@ const THICK = 0.5;
 const LINE_GAP = 0.4;
 const DOT_GAP = 0.25;
 const SIGN_GAP = 0.8;
-
-const STOPPING_MARKS: readonly NavigationMark[] = ['dc', 'ds', 'fine'];
 
 const NO_SIGNS = new Signs();
 const PLAIN_BARLINE = new Signs().addLine(0, THIN);
@@ -148,7 +146,7 @@ export function measureClosing(
   transposition: Transposition,
 ): Signs {
   const final = next ? isExtra(next) : !isExtra(measure);
-  const stops = measure.navigation !== undefined && STOPPING_MARKS.includes(measure.navigation);
+  const stops = barlineAfter(measure, next) === 'double';
   if (!final && !stops && !measure.repeatEnd && (!next || next.settings === measure.settings))
     return PLAIN_BARLINE;
   const signs = new Signs();

@@ -18,8 +18,10 @@ const CLEARANCE = 0.35;
 const OPEN_END_SPAN = 6;
 const MAX_SLOPE = 0.5;
 
-const starts = ({ event }: NotatedEvent): boolean => (event as Note).slurStart === true;
-const stops = ({ event }: NotatedEvent): boolean => (event as Note).slurStop === true;
+const starts = ({ event }: NotatedEvent): boolean =>
+  !!(event as Note).spannerEnds?.some(({ kind, edge }) => kind === 'slur' && edge === 'start');
+const stops = ({ event }: NotatedEvent): boolean =>
+  !!(event as Note).spannerEnds?.some(({ kind, edge }) => kind === 'slur' && edge === 'stop');
 const stemsUp = (events: readonly NotatedEvent[]): boolean =>
   events.every(({ note }) => note?.stem !== 'down');
 

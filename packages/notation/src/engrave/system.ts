@@ -3,6 +3,7 @@ import {
   lastEventOf,
   sameEnding,
   sameSetting,
+  SETTING_NAMES,
   tiesOnward,
   type Measure,
   type Settings,
@@ -21,8 +22,6 @@ export interface Page {
 /** What earlier measures have left open. */
 export interface Carry {
   readonly slur: boolean;
-  /** A "to Coda" has been passed, so the next coda mark starts the coda. */
-  readonly coda: boolean;
 }
 
 export interface System {
@@ -64,8 +63,6 @@ export function endsWithTie(measure: Measure | undefined): boolean {
   return tiesOnward(lastEventOf(measure?.items.at(-1)));
 }
 
-const SETTING_NAMES = ['meter', 'key', 'tempoBpm', 'clef'] as const;
-
 /** A neighbour's notes matter only when a tie or slur joins them to the system. */
 function sameNeighbour(a: Measure | undefined, b: Measure | undefined, joined: boolean): boolean {
   if (a === b || !a || !b || joined) return a === b;
@@ -78,7 +75,7 @@ function sameNeighbour(a: Measure | undefined, b: Measure | undefined, joined: b
 }
 
 export function sameCarry(a: Carry, b: Carry): boolean {
-  return a.slur === b.slur && a.coda === b.coda;
+  return a.slur === b.slur;
 }
 
 /** Whether two systems of one page that start at the same measure give the same picture. */
