@@ -4,10 +4,10 @@ import { importStrings } from '../../strings/musicxmlImport';
 import { xmlStrings } from '../../strings/xml';
 import {
   attributesOf,
-  childSpans,
+  childOutlines,
   outlineXml,
-  parseSpan,
-  type Span,
+  parseOutlined,
+  type Outline,
   type Steps,
   type XmlElement,
 } from '../xml';
@@ -16,7 +16,7 @@ import { child, children, childText, textOf } from './elements';
 export interface MusicXmlPart {
   /** Never empty. */
   readonly name: string;
-  readonly measures: readonly Span[];
+  readonly measures: readonly Outline[];
   /** Its entry in the part list. */
   readonly listing: XmlElement | undefined;
 }
@@ -56,21 +56,21 @@ export function* openMusicXml(text: string): Steps<MusicXmlFile> {
 
   const header = root.children
     .filter(({ name }) => HEADER.includes(name))
-    .map((span) => parseSpan(text, span));
+    .map((outline) => parseOutlined(text, outline));
   const listings = children(
     header.find(({ name }) => name === 'part-list'),
     'score-part',
   );
   const listingById = new Map(listings.map((listing) => [listing.attributes.id, listing]));
-  const parts = childSpans(root, 'part')
-    .map((span, index): MusicXmlPart => {
-      const { id } = attributesOf(text, span);
+  const parts = childOutlines(root, 'part')
+    .map((outline, index): MusicXmlPart => {
+      const { id } = attributesOf(text, outline);
       const listing = id === undefined ? listings[index] : listingById.get(id);
       const stated =
         childText(listing, 'part-name') ?? childText(child(listing, 'score-instrument'), 'instrument-name');
       return {
         name: stated ?? importStrings.partName(index + 1),
-        measures: childSpans(span, 'measure'),
+        measures: childOutlines(outline, 'measure'),
         listing,
       };
     })

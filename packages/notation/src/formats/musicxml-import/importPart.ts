@@ -10,7 +10,7 @@ import {
 } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { musilStrings } from '../../strings/musil';
-import { inMeasure, parseSpan, type Steps, type Writable } from '../xml';
+import { inMeasure, parseOutlined, type Steps, type Writable } from '../xml';
 import { MarkAttacher } from './attachMarks';
 import { firstCharacters } from './elements';
 import type { MusicXmlFile, MusicXmlPart } from './file';
@@ -70,8 +70,8 @@ export function* importPart(
   const part = file.parts[partIndex];
   if (!part) throw new Refusal(importStrings.noSuchPart(file.parts.length));
   const state = newPartState();
-  const sources = yield* eachMeasure(0, part.measures, (span, index) =>
-    readMeasure(parseSpan(file.text, span), state, index === part.measures.length - 1),
+  const sources = yield* eachMeasure(0, part.measures, (outline, index) =>
+    readMeasure(parseOutlined(file.text, outline), state, index === part.measures.length - 1),
   );
 
   const overall: Losses = new Set(file.hasCredits ? ['credits'] : []);

@@ -1,7 +1,7 @@
 // What the other parts say about the imported one. Tempos, rehearsal marks, endings and jumps are usually
 // written in the top part only, and a part may leave out the rests that close a measure.
 import { Refusal } from '../../model';
-import { parseSpan } from '../xml';
+import { parseOutlined } from '../xml';
 import type { MusicXmlFile, MusicXmlPart } from './file';
 import { readMeasure } from './readMeasure';
 import { newPartState, type SourceMeasure } from './sourceMeasure';
@@ -18,13 +18,13 @@ export function otherPartsReader({ text, parts }: MusicXmlFile, imported: MusicX
   const others = parts.filter((part) => part !== imported).map((part) => ({ part, state: newPartState() }));
   return (index, all) =>
     others.flatMap(({ part, state }) => {
-      const span = part.measures[index];
-      if (!span) return [];
-      const source = text.slice(span.start, span.end);
+      const outline = part.measures[index];
+      if (!outline) return [];
+      const source = text.slice(outline.start, outline.end);
       const matters =
         all || WORTH_READING.test(source) || (part === parts[0] && WORTH_READING_AT_TOP.test(source));
       try {
-        return matters ? [readMeasure(parseSpan(text, span), state, false)] : [];
+        return matters ? [readMeasure(parseOutlined(text, outline), state, false)] : [];
       } catch (error) {
         // A fault in a part that was not asked for is no reason to refuse this one.
         if (error instanceof Refusal) return [];

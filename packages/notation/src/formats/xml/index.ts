@@ -2,15 +2,17 @@ export { declaredAsUtf8, decodeXml } from './decode';
 export { escapeXml } from './escape';
 export { inMeasure } from './inMeasure';
 export { checkXmlSize, checkXmlTextSize } from './limits';
-export { childSpans, outlineXml, type Span } from './outline';
+export { childOutlines, outlineXml, type Outline } from './outline';
 export {
   attributesOf,
   elementReader,
-  parseSpan,
-  parseSpanExactly,
+  parseOutlined,
+  parseOutlinedExactly,
   type Attributes,
   type ExactElement,
   type XmlElement,
 } from './parse';
 export { finish, type Steps } from './steps';
 export type { Writable } from './writable';
+export { childOutlines as childSpans, type Outline as Span } from './outline';
+export { parseOutlined as parseSpan, parseOutlinedExactly as parseSpanExactly } from './parse';

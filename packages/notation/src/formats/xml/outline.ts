@@ -8,14 +8,14 @@ import { checkXmlTextSize, MAX_XML_DEPTH } from './limits';
 import type { Steps } from './steps';
 
 /** Where an element lies in the text. In `<a/>`, the content starts and ends at the element's end. */
-export interface Span {
+export interface Outline {
   readonly name: string;
   readonly start: number;
   readonly contentStart: number;
   contentEnd: number;
   end: number;
   /** Only those that were asked for. */
-  readonly children: Span[];
+  readonly children: Outline[];
 }
 
 const SPACE = '[ \\t\\r\\n]';
@@ -39,13 +39,13 @@ const CHARACTERS_PER_STEP = 32_768;
 
 interface OpenElement {
   readonly name: string;
-  readonly span: Span | undefined;
+  readonly outline: Outline | undefined;
   measureCount: number;
 }
 
 /** Each method that takes the position of some markup returns the position after it. */
 class Scanner {
-  root: Span | undefined;
+  root: Outline | undefined;
   readonly open: OpenElement[] = [];
   private hasDoctype = false;
   private nextAmpersand: number;
@@ -136,8 +136,8 @@ class Scanner {
     const end = this.text[at] === '>' ? at + 1 : this.matchEnd(TAG_END, at);
     if (!end) throw this.badMarkup(at);
     if (this.nextAmpersand < end) this.references(end);
-    const span = this.enter(name, start, end);
-    if (this.text[end - 2] !== '/') this.open.push({ name, span, measureCount: 0 });
+    const outline = this.enter(name, start, end);
+    if (this.text[end - 2] !== '/') this.open.push({ name, outline, measureCount: 0 });
     return end;
   }
 
@@ -161,32 +161,32 @@ class Scanner {
     return at;
   }
 
-  private enter(name: string, start: number, end: number): Span | undefined {
+  private enter(name: string, start: number, end: number): Outline | undefined {
     const parent = this.open[this.open.length - 1];
     if (!parent && this.root) throw this.broken(start, xmlStrings.outsideRoot);
     if (this.open.length >= MAX_XML_DEPTH) throw new Refusal(xmlStrings.tooDeep(MAX_XML_DEPTH));
-    if (parent && !(parent.span && this.wanted.includes(name))) return undefined;
+    if (parent && !(parent.outline && this.wanted.includes(name))) return undefined;
     if (parent && name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
       throw new Refusal(xmlStrings.tooManyMeasures);
     }
-    const span: Span = { name, start, contentStart: end, contentEnd: end, end, children: [] };
-    parent?.span?.children.push(span);
-    this.root ??= span;
-    return span;
+    const outline: Outline = { name, start, contentStart: end, contentEnd: end, end, children: [] };
+    parent?.outline?.children.push(outline);
+    this.root ??= outline;
+    return outline;
   }
 
   private endTag(start: number): number {
     const element = this.open.pop();
     if (!element) throw this.broken(start, xmlStrings.outsideRoot);
-    const { name, span } = element;
+    const { name, outline } = element;
     const nameEnd = start + 2 + name.length;
     const end = this.text[nameEnd] === '>' ? nameEnd + 1 : this.matchEnd(END_TAG_END, nameEnd);
     if (!end || !this.text.startsWith(name, start + 2)) {
       throw this.badMarkup(start, xmlStrings.wrongEndTag(excerpt(name)));
     }
-    if (span) {
-      span.contentEnd = start;
-      span.end = end;
+    if (outline) {
+      outline.contentEnd = start;
+      outline.end = end;
     }
     return end;
   }
@@ -223,7 +223,7 @@ class Scanner {
 }
 
 /** Returns the root, with those of its descendants whose whole path is made of `wanted` names. */
-export function* outlineXml(text: string, wanted: readonly string[]): Steps<Span> {
+export function* outlineXml(text: string, wanted: readonly string[]): Steps<Outline> {
   checkXmlTextSize(text);
   let at = text[0] === '\uFEFF' ? 1 : 0;
   if (!/\S/.test(text)) throw new Refusal(xmlStrings.empty);
@@ -239,6 +239,6 @@ export function* outlineXml(text: string, wanted: readonly string[]): Steps<Span
   return scanner.root;
 }
 
-export function childSpans(parent: Span, name: string): Span[] {
+export function childOutlines(parent: Outline, name: string): Outline[] {
   return parent.children.filter((child) => child.name === name);
 }

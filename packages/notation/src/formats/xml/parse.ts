@@ -4,7 +4,7 @@ import { Refusal } from '../../model';
 import { xmlStrings } from '../../strings/xml';
 import { unescapeXml } from './escape';
 import { MAX_XML_DEPTH } from './limits';
-import type { Span } from './outline';
+import type { Outline } from './outline';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
 
@@ -17,7 +17,7 @@ export interface XmlElement {
 }
 
 /** An outlined element, with its place in the text and its attributes. */
-export interface ExactElement extends Readonly<Omit<Span, 'children'>> {
+export interface ExactElement extends Readonly<Omit<Outline, 'children'>> {
   readonly id: string | undefined;
   /** Shared by elements that differ only in their id, so the id is to be read from the field above. */
   readonly attributes: Attributes;
@@ -87,33 +87,42 @@ function parse(parser: XMLParser, text: string, start: number, end: number): Xml
 }
 
 /** Text and values come trimmed. */
-export function parseSpan(text: string, { start, end }: Span): XmlElement {
+export function parseOutlined(text: string, { start, end }: Outline): XmlElement {
   return parse(quickParser, text, start, end);
 }
 
 /** White space is kept. */
-export function parseSpanExactly(text: string, { start, end }: Span): XmlElement {
+export function parseOutlinedExactly(text: string, { start, end }: Outline): XmlElement {
   return parse(exactParser, text, start, end);
 }
 
 /** Reads the start tag alone, however large the element is. */
-export function attributesOf(text: string, { start, contentStart }: Span): Attributes {
+export function attributesOf(text: string, { start, contentStart }: Outline): Attributes {
   return parse(exactParser, text, start, contentStart).attributes;
 }
 
 const UP_TO_PLAIN_ID = /^<\w+ id="([\w-]*)"/;
 
 /** Music repeats itself, so start tags that differ only in a leading id are parsed once between them. */
-export function elementReader(text: string): (span: Span) => ExactElement {
+export function elementReader(text: string): (outline: Outline) => ExactElement {
   const parsed = new Map<string, Attributes>();
-  return function read(span): ExactElement {
-    const { name, start, contentStart, contentEnd, end } = span;
+  return function read(outline): ExactElement {
+    const { name, start, contentStart, contentEnd, end } = outline;
     const tag = text.slice(start, contentStart);
     const leading = UP_TO_PLAIN_ID.exec(tag);
     const rest = leading ? tag.slice(leading[0].length) : tag;
     let attributes = parsed.get(rest);
-    if (!attributes) parsed.set(rest, (attributes = attributesOf(text, span)));
+    if (!attributes) parsed.set(rest, (attributes = attributesOf(text, outline)));
     const id = leading ? leading[1] : attributes.id;
-    return { name, start, contentStart, contentEnd, end, id, attributes, children: span.children.map(read) };
+    return {
+      name,
+      start,
+      contentStart,
+      contentEnd,
+      end,
+      id,
+      attributes,
+      children: outline.children.map(read),
+    };
   };
 }
