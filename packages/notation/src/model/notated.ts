@@ -1,30 +1,55 @@
 // A measure as it is written: the choices that the engraver and the MusicXML writer share.
 import { accidentalReader } from './accidentals';
-import { beamStates, upbeatTicks, type BeamState } from './beaming';
-import { diatonicOf, MIDDLE_LINE, type Alter, type Pitch } from './pitch';
+import { beamStates, graceBeamStates, upbeatTicks, type BeamState } from './beaming';
+import type { NoteValue } from './duration';
+import { markOf } from './marks';
+import { diatonicOf, type Alter, type Pitch } from './pitch';
 import { lastEventOf, placedEvents, tieSoundsInto, tiesOnward, type PlacedEvent } from './position';
-import type { Measure, Note, StemDirection } from './score';
+import { middleLineOf, registerReader, type Register } from './register';
+import type { Grace, Measure, Note, StemDirection } from './score';
 import { automaticStem } from './stems';
 import { toWritten, writtenFifths, type Transposition } from './transposition';
 
+export { middleLineOf, registerAt, registerReader, type Register } from './register';
+
 export interface NotatedNote {
+  /** As the player reads it, with any octave line applied. */
   readonly written: Pitch;
-  /** Staff steps above the middle line. */
+  /** Staff steps above the middle line, where the head is drawn. */
   readonly step: number;
   /** The written note that is tied to this one. */
   readonly tiedFrom: Pitch | undefined;
   /** The sign that is printed, if any. */
   readonly accidental: Alter | undefined;
+  /** The sign is printed although the rules need none. */
+  readonly cautionary: boolean;
+  readonly bracketed: boolean;
   /** A whole note has one too, which decides the side of its tie and marks. */
   readonly stem: StemDirection;
   /** From the outermost beam in. Empty if the note is not beamed. */
   readonly beams: readonly BeamState[];
 }
 
+export interface NotatedGrace {
+  readonly event: Grace;
+  /** As in a `Position`. */
+  readonly grace: number;
+  readonly value: NoteValue;
+  readonly register: Register;
+  readonly note: NotatedNote;
+}
+
 export interface NotatedEvent extends PlacedEvent {
+  readonly register: Register;
   /** Absent for a rest or slot. */
   readonly note: NotatedNote | undefined;
+  readonly gracesBefore: readonly NotatedGrace[];
+  readonly gracesAfter: readonly NotatedGrace[];
 }
+
+type Unfinished = { -readonly [Field in keyof NotatedNote]: NotatedNote[Field] };
+
+const NO_GRACES: readonly NotatedGrace[] = [];
 
 function writtenNoteTiedInto(
   measure: Measure,
@@ -35,47 +60,75 @@ function writtenNoteTiedInto(
   return toWritten((lastEventOf(previous.items.at(-1)) as Note).pitch, previous.settings.key, transposition);
 }
 
-/** The measure's `placedEvents`, each with its written pitch, accidental, stem and beams. */
+/** A direction stored on any note of a beam turns the whole beam. */
+function turnStems(events: readonly NotatedEvent[]): void {
+  let first = 0;
+  events.forEach(({ note }, index) => {
+    const state = note?.beams[0];
+    if (state === undefined || state === 'begin') first = index;
+    if (!note || (state !== undefined && state !== 'end')) return;
+    const group = events.slice(first, index + 1);
+    const turned = group.find(({ event }) => (event as Note).stemDir)?.event as Note | undefined;
+    const stem = turned?.stemDir ?? automaticStem(group.map((member) => member.note!.step));
+    for (const member of group) (member.note as Unfinished).stem = stem;
+  });
+}
+
+/** The measure's `placedEvents`, each with its written pitch, accidental, stem, beams and grace notes. */
 export function notatedEvents(
   measure: Measure,
   previous: Measure | undefined,
   transposition: Transposition,
 ): NotatedEvent[] {
-  const { key, clef, meter } = measure.settings;
-  const events = placedEvents(measure);
-  const beams = beamStates(events, meter, upbeatTicks(measure, previous));
-  const pitches = events.map(({ event }) =>
-    event.kind === 'note' ? toWritten(event.pitch, key, transposition) : undefined,
-  );
-  const steps = pitches.map((written) => (written ? diatonicOf(written) - MIDDLE_LINE[clef] : 0));
-
-  // A direction stored on any note of a beam turns the whole beam.
-  const stemFrom = (first: number): StemDirection => {
-    let last = first;
-    while (beams[last]!.length > 0 && beams[last]![0] !== 'end') last++;
-    for (let index = first; index <= last; index++) {
-      const { stemDir } = events[index]!.event as Note;
-      if (stemDir) return stemDir;
-    }
-    return automaticStem(steps.slice(first, last + 1));
-  };
-
+  const { key, meter } = measure.settings;
+  const placed = placedEvents(measure);
+  const beams = beamStates(placed, meter, upbeatTicks(measure, previous));
+  const registers = registerReader(measure);
   const accidentalOf = accidentalReader(writtenFifths(key, transposition));
-  let tiedFrom = writtenNoteTiedInto(measure, previous, transposition);
-  let stem: StemDirection = 'up';
-  return events.map(({ event, item, member, tuplet, onset, ticks, value }, index) => {
-    const written = pitches[index];
-    const states = beams[index]!;
-    if (written && (states.length === 0 || states[0] === 'begin')) stem = stemFrom(index);
-    const note = written && {
+  let tiedFromNote = writtenNoteTiedInto(measure, previous, transposition);
+  let tiedFromGrace: Pitch | undefined;
+
+  const notate = (event: Note | Grace, register: Register, states: readonly BeamState[]): NotatedNote => {
+    const written = toWritten(event.pitch, key, transposition);
+    const tiedFrom =
+      event.kind === 'grace' ? tiedFromGrace : (tiedFromGrace ?? (event.tiedIn ? written : tiedFromNote));
+    tiedFromGrace = event.kind === 'grace' && event.tie ? written : undefined;
+    const middleLine = middleLineOf(register);
+    const needed = accidentalOf(written, tiedFrom, middleLine);
+    const courtesy = markOf(event, 'courtesy');
+    return {
       written,
-      step: steps[index]!,
+      step: diatonicOf(written) - middleLine,
       tiedFrom,
-      accidental: accidentalOf(written, tiedFrom),
-      stem,
+      accidental: courtesy ? written.alter : needed,
+      cautionary: courtesy !== undefined && needed === undefined,
+      bracketed: courtesy?.brackets === true,
+      stem: 'up',
       beams: states,
     };
-    tiedFrom = tiesOnward(event) ? written : undefined;
-    return { event, item, member, tuplet, onset, ticks, value, note };
+  };
+
+  const notateGraces = (
+    graces: readonly Grace[] | undefined,
+    side: 'before' | 'after',
+  ): readonly NotatedGrace[] => {
+    if (!graces) return NO_GRACES;
+    const states = graceBeamStates(graces);
+    return graces.map((event, index) => {
+      const register = registers.next(event);
+      const grace = side === 'before' ? index - graces.length : index + 1;
+      return { event, grace, value: event.value, register, note: notate(event, register, states[index]!) };
+    });
+  };
+
+  const events = placed.map(({ event, item, member, tuplet, onset, ticks, value }, index): NotatedEvent => {
+    const gracesBefore = notateGraces((event as Note).gracesBefore, 'before');
+    const register = registers.next(event);
+    const note = event.kind === 'note' ? notate(event, register, beams[index]!) : undefined;
+    const gracesAfter = notateGraces((event as Note).gracesAfter, 'after');
+    tiedFromNote = tiesOnward(event) ? note!.written : undefined;
+    return { event, item, member, tuplet, onset, ticks, value, register, note, gracesBefore, gracesAfter };
   });
+  turnStems(events);
+  return events;
 }
