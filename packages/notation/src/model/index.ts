@@ -19,6 +19,7 @@ export * from './pieces';
 export * from './pitch';
 export * from './position';
 export * from './refusal';
+export * from './register';
 export * from './score';
 export * from './signs';
 export * from './spannerKinds';
