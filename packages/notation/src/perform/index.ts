@@ -1,4 +1,4 @@
-export { jumpsWithoutTarget, jumpTargets } from './jumps';
+export { impliedJumpEnds, routesOf, signsLeadingNowhere, type LostSign, type Route } from './jumps';
 export { createMixer } from './mixer';
 export { pitfallsOf, type Pitfall } from './pitfalls';
 export { playingOrder } from './playingOrder';

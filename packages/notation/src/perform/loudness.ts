@@ -1,5 +1,5 @@
 // Dynamics and accents as MIDI velocities.
-import type { Note, ScoreEvent } from '../model';
+import { markOf, type Note, type ScoreEvent } from '../model';
 
 const LEVELS = new Map(
   Object.entries({ ppp: 20, pp: 33, p: 49, mp: 64, mf: 80, f: 96, ff: 112, fff: 126, fp: 49 }),
@@ -13,12 +13,11 @@ export const OPENING_LEVEL = LEVELS.get('mf')!;
 
 /** The level that holds from an event on. Text that is not a known dynamic changes nothing. */
 export function levelSetBy(event: ScoreEvent): number | undefined {
-  return event.kind !== 'slot' && event.dynamic ? LEVELS.get(event.dynamic) : undefined;
+  return LEVELS.get(markOf(event, 'dynamic')?.text ?? '');
 }
 
-export function velocityOf({ dynamic = '', articulations }: Note, level: number): number {
-  const strike = STRIKES.get(dynamic);
-  const accented =
-    strike !== undefined || articulations?.some((mark) => mark === 'accent' || mark === 'marcato');
+export function velocityOf(note: Note, level: number): number {
+  const strike = STRIKES.get(markOf(note, 'dynamic')?.text ?? '');
+  const accented = strike !== undefined || markOf(note, 'accent') || markOf(note, 'marcato');
   return Math.min(MAX_VELOCITY, Math.max(strike ?? 0, level + (accented ? ACCENT : 0)));
 }

@@ -1,6 +1,6 @@
 // What in a score would mislead a metronome that follows its export.
 import { isShort, lastMeasureWithMusic, type Measure } from '../model';
-import { jumpsWithoutTarget } from './jumps';
+import { signsLeadingNowhere } from './jumps';
 import { playingOrder } from './playingOrder';
 import { passagesByMeasure } from './repeats';
 
@@ -19,7 +19,10 @@ export function pitfallsOf(measures: readonly Measure[]): Pitfall[] {
     { kind: 'short', measures: where((index) => isShort(measures[index]!)) },
     { kind: 'emptyAtEnd', measures: where((index) => index > lastFilled) },
     { kind: 'neverPlayed', measures: where((index) => !played.has(index)) },
-    { kind: 'jumpWithoutTarget', measures: jumpsWithoutTarget(measures) },
+    {
+      kind: 'jumpWithoutTarget',
+      measures: [...new Set(signsLeadingNowhere(measures).map(({ measure }) => measure))],
+    },
     {
       kind: 'endingWithoutRepeat',
       measures: where((index) => !!measures[index]!.ending && !passages[index]),

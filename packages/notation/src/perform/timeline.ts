@@ -1,5 +1,14 @@
 // A line of music laid out in time, in ticks for MIDI and in seconds for sound. It is produced as it is read.
-import { measureTicks, placedEvents, QUARTER_TICKS, tieSoundsInto, tiesOnward, type Measure } from '../model';
+import {
+  markOf,
+  quartersPerMinute,
+  measureTicks,
+  placedEvents,
+  QUARTER_TICKS,
+  tieSoundsInto,
+  tiesOnward,
+  type Measure,
+} from '../model';
 import { levelSetBy, OPENING_LEVEL, velocityOf } from './loudness';
 
 /** Exact: inside a tuplet, `tick` can be a fraction. */
@@ -28,7 +37,7 @@ export interface Tone {
 export const BEGINNING: Moment = { tick: 0, seconds: 0 };
 
 export function momentIn({ measure, start }: Pick<Bar, 'measure' | 'start'>, ticks: number): Moment {
-  const seconds = (ticks * 60) / (QUARTER_TICKS * measure.settings.tempoBpm);
+  const seconds = (ticks * 60) / (QUARTER_TICKS * quartersPerMinute(measure.settings.tempo));
   return { tick: start.tick + ticks, seconds: start.seconds + seconds };
 }
 
@@ -60,7 +69,7 @@ export function* tonesOf(bars: Iterable<Bar>, level = OPENING_LEVEL): Generator<
           held = { ...held, end, staccato: false };
         } else {
           if (held) yield held;
-          const staccato = event.articulations?.includes('staccato') ?? false;
+          const staccato = !!markOf(event, 'staccato');
           held = { midi, velocity: velocityOf(event, level), staccato, start: momentIn(bar, onset), end };
         }
       }

@@ -5,6 +5,7 @@ import {
   measureNumber,
   measureTicks,
   sameMeter,
+  sameTempo,
   type Instrument,
   type Item,
   type Measure,
@@ -59,9 +60,9 @@ function withTail(edited: readonly Measure[], voice: readonly Measure[], from: n
   let { settings } = edited.at(-1)!;
   const tail = voice
     .slice(from)
-    .map(({ settings: { meter, tempoBpm }, actualTicks, rehearsalMark }, offset): Measure => {
-      const changesTempo = tempoBpm !== voice[from + offset - 1]?.settings.tempoBpm;
-      settings = { ...settings, meter, ...(changesTempo && { tempoBpm }) };
+    .map(({ settings: { meter, tempo }, actualTicks, rehearsalMark }, offset): Measure => {
+      const changesTempo = !sameTempo(tempo, voice[from + offset - 1]!.settings.tempo);
+      settings = { ...settings, meter, ...(changesTempo && { tempo }) };
       return { settings, items: [], actualTicks, rehearsalMark, alignsWith: from + offset };
     });
   return edited.concat(tail);

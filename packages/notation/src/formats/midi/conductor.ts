@@ -1,5 +1,12 @@
 // Track 0, which a metronome follows: every tempo, time signature, key and rehearsal mark, in playing order.
-import { beatTicks, measureTicks, QUARTER_TICKS, WHOLE_TICKS, type Measure } from '../../model';
+import {
+  beatTicks,
+  quartersPerMinute,
+  measureTicks,
+  QUARTER_TICKS,
+  WHOLE_TICKS,
+  type Measure,
+} from '../../model';
 import type { Bar } from '../../perform';
 import { bigEndian, META, Track } from './track';
 
@@ -50,7 +57,11 @@ export function conductorTrack(title: string, bars: Iterable<Bar>): Track {
     const { settings, rehearsalMark } = measure;
     if (rehearsalMark) track.meta(start.tick, META.marker, rehearsalMark);
     if (settings !== previous?.settings || measure.actualTicks || previous.actualTicks) {
-      state(start.tick, META.tempo, bigEndian(Math.round(MICROSECONDS_A_MINUTE / settings.tempoBpm), 3));
+      state(
+        start.tick,
+        META.tempo,
+        bigEndian(Math.round(MICROSECONDS_A_MINUTE / quartersPerMinute(settings.tempo)), 3),
+      );
       state(start.tick, META.keySignature, [settings.key.fifths & 0xff, MAJOR]);
       for (const [offset, data] of signaturesOf(measure))
         state(start.tick + offset, META.timeSignature, data);

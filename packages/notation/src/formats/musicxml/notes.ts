@@ -1,30 +1,13 @@
 // <note> elements, at written pitch, with their marks. The schema fixes the order of the children.
-import {
-  DYNAMICS,
-  octaveOf,
-  tupletRatio,
-  type Articulation,
-  type NotatedEvent,
-  type NotatedNote,
-  type NoteValue,
-} from '../../model';
-import { escapeXml } from '../xml';
-import { direction, wrapped } from './markup';
-import type { Slurs } from './slurs';
+import { octaveOf, tupletRatio, type NotatedEvent, type NotatedNote, type NoteValue } from '../../model';
+import { wrapped } from './markup';
 
 const ACCIDENTALS = ['flat-flat', 'flat', 'natural', 'sharp', 'double-sharp'];
-const ARTICULATION_ELEMENTS: Record<Articulation, string> = {
-  staccato: '<staccato/>',
-  accent: '<accent/>',
-  tenuto: '<tenuto/>',
-  marcato: '<strong-accent/>',
-};
 
 export interface NoteContext {
   readonly duration: number;
   readonly tiedIn: boolean;
   readonly tiedOut: boolean;
-  readonly slurs: Slurs;
 }
 
 const VOICE = '<voice>1</voice>';
@@ -44,21 +27,10 @@ function stemAndBeams({ stem, beams }: NotatedNote, value: NoteValue): string {
   return `<stem>${stem}</stem>${beams.map((state, level) => `<beam number="${level + 1}">${state}</beam>`).join('')}`;
 }
 
-function notationsXml(
-  { event, tuplet, member }: NotatedEvent,
-  { tiedIn, tiedOut, slurs }: NoteContext,
-): string {
+function notationsXml({ tuplet, member }: NotatedEvent, { tiedIn, tiedOut }: NoteContext): string {
   let xml = ends('tied', tiedIn, tiedOut);
   if (member === 0) xml += '<tuplet type="start" bracket="yes"/>';
   if (tuplet && member === tuplet.members.length - 1) xml += '<tuplet type="stop"/>';
-  if (event.kind === 'note') {
-    xml += ends('slur', slurs.stops.has(event), slurs.starts.has(event));
-    xml += wrapped(
-      'articulations',
-      event.articulations?.map((mark) => ARTICULATION_ELEMENTS[mark]).join('') ?? '',
-    );
-  }
-  if (event.kind !== 'slot' && event.fermata) xml += '<fermata/>';
   return wrapped('notations', xml);
 }
 
@@ -75,17 +47,4 @@ export function noteXml(notated: NotatedEvent, context: NoteContext): string {
   }
   if (note) xml += stemAndBeams(note, value);
   return `<note>${xml}${notationsXml(notated, context)}</note>`;
-}
-
-export function dynamicXml({ event }: NotatedEvent): string {
-  if (event.kind === 'slot' || !event.dynamic) return '';
-  const { dynamic } = event;
-  const isStandard = DYNAMICS.some((name) => name === dynamic);
-  return direction(
-    'below',
-    wrapped(
-      'dynamics',
-      isStandard ? `<${dynamic}/>` : `<other-dynamics>${escapeXml(dynamic)}</other-dynamics>`,
-    ),
-  );
 }

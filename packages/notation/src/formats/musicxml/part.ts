@@ -15,8 +15,7 @@ import { ENSEMBLE_TEXT } from '../../strings/ensemble';
 import type { Part } from '../ensemble';
 import { attributesXml } from './attributes';
 import { divisionsOf, paddingOf } from './durations';
-import { dynamicXml, noteXml } from './notes';
-import { completeSlurs } from './slurs';
+import { noteXml } from './notes';
 import type { MeasureStructure } from './structure';
 
 /** All that the schema allows. */
@@ -36,7 +35,6 @@ export function measuresXml(
   const { name, instrument } = part;
   const measures = part.measures.map((measure, index) => filledWithRests(measure, part.measures[index - 1]));
   const divisions = divisionsOf(measures);
-  const slurs = completeSlurs(measures);
   let tiedIn = false;
 
   return measures.map((measure, index) => {
@@ -55,7 +53,7 @@ export function measuresXml(
         ? tiesOnward(event) && following.note?.written.midi === note?.written.midi
         : next !== undefined && tieSoundsInto(measure, next);
       const duration = Math.round((ticks * divisions) / QUARTER_TICKS);
-      lines.push(dynamicXml(notated), noteXml(notated, { duration, tiedIn, tiedOut, slurs }));
+      lines.push(noteXml(notated, { duration, tiedIn, tiedOut }));
       tiedIn = tiedOut;
     });
 
