@@ -40,6 +40,7 @@ export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-che
 export { default as SquareIcon } from 'lucide-react-native/icons/square';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
+export { default as TypeIcon } from 'lucide-react-native/icons/type';
 export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
 export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';
 export { default as XIcon } from 'lucide-react-native/icons/x';
