@@ -11,6 +11,8 @@ export type Routes = {
   Jump: undefined;
   Export: undefined;
   Import: undefined;
+  Marks: undefined;
+  Words: undefined;
   Settings: undefined;
   Licenses: undefined;
   Help: undefined;
