@@ -1,7 +1,7 @@
 // Sharing what a note carries between the two pieces that a barline cuts it into, and gathering it again.
 import type { Inside, Mark } from './markKinds';
-import { excludes, markList, markRule, nonEmpty, offsetOf } from './marks';
-import { patched, type Patch } from './patch';
+import { excludes, markList, markRule, nonEmpty, offsetOf, withMark } from './marks';
+import { patched, sameElements, type Patch } from './patch';
 import type { Note } from './score';
 import { spannerRule, type SpannerEnd } from './spannerKinds';
 import { sameSpanner } from './spanners';
@@ -48,14 +48,18 @@ export function cutCarried(whole: Carried, ticks: number): [Patch<Carried>, Patc
 function joinedEnds(head: Carried, tail: Carried, ticks: number): readonly SpannerEnd[] | undefined {
   const keepsItsMoment = (end: SpannerEnd): boolean => spannerRule(end.kind).onRest && !stopsAtEnd(end);
   const late = (tail.spannerEnds ?? []).map((end) => (keepsItsMoment(end) ? movedBy(end, ticks) : end));
+  const early = (head.spannerEnds ?? []).map((end, index, own) => {
+    const meetsNext = own.slice(index + 1).some((next) => sameSpanner(next, end));
+    return spannerRule(end.kind).onRest && stopsAtEnd(end) && !meetsNext ? movedBy(end, ticks) : end;
+  });
   const ends: SpannerEnd[] = [];
-  for (const end of [...(head.spannerEnds ?? []), ...late]) {
+  for (const end of [...early, ...late]) {
     // A slur from one piece to the other has nothing left to span.
     const start = ends.findIndex((other) => other.edge === 'start' && sameSpanner(other, end));
     if (start >= 0 && end.edge === 'stop' && !spannerRule(end.kind).onOneEvent) ends.splice(start, 1);
     else ends.push(end);
   }
-  return nonEmpty(ends);
+  return sameElements(ends, head.spannerEnds ?? []) ? head.spannerEnds : nonEmpty(ends);
 }
 
 /** A patch for the first piece, which lasts `ticks`, that gives it what both carry. */
@@ -66,7 +70,21 @@ export function joinCarried(head: Carried, tail: Carried, ticks: number): Patch<
     .filter((mark) => !early.some((other) => excludes(other, mark)));
   return {
     marks: late.length > 0 ? markList([...early, ...late]) : head.marks,
-    spannerEnds: tail.spannerEnds ? joinedEnds(head, tail, ticks) : head.spannerEnds,
+    spannerEnds: joinedEnds(head, tail, ticks),
     gracesAfter: tail.gracesAfter ?? head.gracesAfter,
+  };
+}
+
+/** A patch for a note or rest whose length changes from `ticks` to `shorter`: what stood inside it stays inside. */
+export function fitCarried({ marks, spannerEnds }: Carried, ticks: number, shorter: number): Patch<Carried> {
+  const offsets = [...(marks ?? []), ...(spannerEnds ?? [])].map((placed) => (placed as Inside).offset ?? 0);
+  if (offsets.every((offset) => offset < shorter)) return {};
+  const scaled = <Placed extends Mark | SpannerEnd>(placed: Placed): Placed => {
+    const { offset } = placed as Inside;
+    return offset ? { ...placed, offset: Math.max(1, Math.floor((offset * shorter) / ticks)) } : placed;
+  };
+  return {
+    marks: marks?.map(scaled).reduce<readonly Mark[]>(withMark, []),
+    spannerEnds: spannerEnds?.map(scaled),
   };
 }

@@ -39,7 +39,7 @@ export function spannerEndsIn(measure: Measure): readonly PlacedEnd[] {
   return ends;
 }
 
-function anchorsIn(measures: readonly Measure[], measure: number): Anchor[] {
+export function anchorsIn(measures: readonly Measure[], measure: number): Anchor[] {
   return spannerEndsIn(measures[measure]!).map(({ end, place }) => ({ end, at: { measure, ...place } }));
 }
 
@@ -87,7 +87,7 @@ export function partnerOf(measures: readonly Measure[], anchor: Anchor): Anchor 
   return undefined;
 }
 
-function changeEnds(
+export function changeEnds(
   measures: Measure[],
   at: Position,
   change: (ends: readonly SpannerEnd[]) => readonly SpannerEnd[],
@@ -127,7 +127,9 @@ function retreat(measures: Measure[], anchor: Anchor, stays: (at: Position) => b
       if (toPartner > 0)
         return changeEnds(measures, at, (ends) => (direction > 0 ? [...ends, end] : [end, ...ends]));
       if (!spannerRule(end.kind).onOneEvent) break;
-      const both = direction > 0 ? [end, partner.end] : [partner.end, end];
+      // A stop at the onset would leave the spanner no length.
+      const kept = partner.end.offset === 0 ? patched(partner.end, { offset: undefined }) : partner.end;
+      const both = direction > 0 ? [end, kept] : [kept, end];
       return changeEnds(measures, at, (ends) => ends.flatMap((own) => (own === partner.end ? both : own)));
     }
   }

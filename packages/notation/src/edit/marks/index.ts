@@ -1,2 +1,19 @@
-export { toggleMark, toggleStem } from './marks';
-export { markTarget } from './target';
+export {
+  changeGrace,
+  enterGrace,
+  gracesOf,
+  graceSlur,
+  removeGrace,
+  toggleGraceSlur,
+  type GraceFields,
+  type GraceSide,
+} from './graces';
+export { findMark, marksOn, setMark, toggleMark, toggleStem, type PlacedMark } from './marks';
+export { beatOf, momentsIn, type Point } from './moments';
+export { auxiliaryChoices, auxiliarySign, writtenPitchAt } from './ornaments';
+export { keepPlaces } from './register';
+export { addSpanner, changeSpanner, isHairpin, nextAnchorPlace, removeSpanner } from './spanners';
+export { spannerFrom, spannersOver } from './spannerSearch';
+export { spanOf, type Span } from './spans';
+export { carrierPieces, carrierWithId, isPitched, markTarget, nextCarrier, requireTarget } from './target';
+export { changeWithDashes, removeWithDashes } from './words';

@@ -1,5 +1,5 @@
 // The strip of marks, which stays open between notes. Each acts on the selected or last-entered note.
-import { toggleMark } from '@shafu/notation/edit';
+import { requireTarget, toggleMark } from '@shafu/notation/edit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { applyEdit } from '../../../stores/editor';
@@ -12,7 +12,7 @@ export function MarksStrip(): ReactElement {
       <Key
         label="スタッカート"
         face={glyphFace('articStaccatoAbove', 13)}
-        onPress={() => applyEdit((state) => toggleMark(state, { kind: 'staccato' }))}
+        onPress={() => applyEdit((state) => toggleMark(state, requireTarget(state), { kind: 'staccato' }))}
         testID="mark-staccato"
       />
     </View>
