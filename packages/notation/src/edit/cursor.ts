@@ -1,11 +1,13 @@
-// Where the cursor can stand, and how taps and arrows move it.
+// Where the cursor can stand, and how a tap moves it.
 import {
+  carrierAt,
   comparePositions,
   eventAt,
   isFull,
   isSplit,
   lastMeasureWithMusic,
   LIMITS,
+  type Carrier,
   type Cursor,
   type Measure,
   type Position,
@@ -13,7 +15,7 @@ import {
   type ScoreEvent,
   type Tuplet,
 } from '../model';
-import { adjacentEvent, eventPositions, piecesAt, type Direction } from './events';
+import { adjacentEvent, piecesAt } from './events';
 import type { EditState } from './state';
 
 type Measures = readonly Measure[];
@@ -23,7 +25,8 @@ function cursorAt({ measure, item, member }: Position, selected: boolean): Curso
 }
 
 export const caretAt = (at: Position): Cursor => cursorAt(at, false);
-export const selecting = (at: Position): Cursor => cursorAt(at, true);
+export const selecting = (at: Position): Cursor =>
+  at.grace === undefined ? cursorAt(at, true) : { ...cursorAt(at, true), grace: at.grace };
 export const startOfMeasure = (measure: number): Cursor => caretAt({ measure, item: 0 });
 
 /** Whether the faint extra measure follows the last one. */
@@ -36,13 +39,29 @@ export function measureAt(measures: Measures, index: number): Measure {
   return measures[index] ?? { settings: measures.at(-1)!.settings, items: [] };
 }
 
+export function sameCursor(a: Cursor, b: Cursor): boolean {
+  return a.selected === b.selected && comparePositions(a, b) === 0;
+}
+
+/** With a grace note selected, it gives the note that has it. */
 export function selectedEvent({ score, cursor }: EditState): ScoreEvent | undefined {
   return cursor.selected ? eventAt(score.measures, cursor) : undefined;
 }
 
+export function selectedCarrier({ score, cursor }: EditState): Carrier | undefined {
+  return cursor.selected ? carrierAt(score.measures, cursor) : undefined;
+}
+
+/** Whether the pad and keys change what is selected. A measure of rest is written into instead. */
+export function corrects(state: EditState): boolean {
+  const carrier = selectedCarrier(state);
+  return carrier !== undefined && carrier.kind !== 'measureRest';
+}
+
 /** Every piece of the selected note or rest. */
 export function selectedPositions({ score, cursor }: EditState): Position[] {
-  return cursor.selected ? piecesAt(score.measures, cursor) : [];
+  if (!cursor.selected) return [];
+  return cursor.grace === undefined ? piecesAt(score.measures, cursor) : [cursor];
 }
 
 export function tupletAt(measures: Measures, at: Position): Tuplet | undefined {
@@ -60,8 +79,9 @@ export function validCursor(score: Score, cursor: Cursor): Cursor {
   const measure = Math.max(0, cursor.measure);
   const item = Math.max(0, Math.min(cursor.item, measures[measure]!.items.length));
   const at = { measure, item, member: tupletAt(measures, cursor)?.members[cursor.member!] && cursor.member };
-  const event = eventAt(measures, at);
-  return cursorAt(at, cursor.selected && event !== undefined && event.kind !== 'slot');
+  if (!cursor.selected || !carrierAt(measures, at)) return caretAt(at);
+  const grace = { ...at, grace: cursor.grace };
+  return selecting(carrierAt(measures, grace) ? grace : at);
 }
 
 /** The caret just after the event at `at` and all its pieces. */
@@ -78,25 +98,30 @@ export function pastBarline(measures: Measures, caret: Cursor): Cursor {
   return atEnd ? startOfMeasure(caret.measure + 1) : caret;
 }
 
-function continuesPiece(measures: Measures, at: Position): boolean {
+export function continuesPiece(measures: Measures, at: Position): boolean {
   const before = adjacentEvent(measures, at, -1);
   return before !== undefined && isSplit(eventAt(measures, before));
 }
 
 /** Where the next note will go: never between the pieces of one note, nor into a measure without room. */
 export function entryPoint({ score: { measures }, cursor }: EditState): Cursor {
-  if (measures[cursor.measure]?.items[0]?.kind === 'measureRest') return startOfMeasure(cursor.measure);
-  if (cursor.selected) return selecting(piecesAt(measures, cursor)[0]!);
+  if (cursor.selected) {
+    const isMeasureRest = eventAt(measures, cursor)?.kind === 'measureRest';
+    return isMeasureRest ? startOfMeasure(cursor.measure) : selecting(piecesAt(measures, cursor)[0]!);
+  }
   const tuplet = tupletAt(measures, cursor);
   if (tuplet) {
     const standsBefore = cursor.member === 0 && tuplet.members.every(({ kind }) => kind !== 'slot');
     return standsBefore ? caretAt({ measure: cursor.measure, item: cursor.item }) : cursor;
   }
   const caret = pastBarline(measures, cursor);
-  if (eventAt(measures, caret) && continuesPiece(measures, caret)) {
-    return pastBarline(measures, caretAfter(measures, caret));
-  }
-  return measures[caret.measure]?.items[0]?.kind === 'measureRest' ? startOfMeasure(caret.measure) : caret;
+  const isInsideNote = eventAt(measures, caret) && continuesPiece(measures, caret);
+  return isInsideNote ? pastBarline(measures, caretAfter(measures, caret)) : caret;
+}
+
+/** Where the pad acts: on what is selected, or else where the next note will go. */
+export function focusOf(state: EditState): Cursor {
+  return state.cursor.selected ? state.cursor : entryPoint(state);
 }
 
 /** Where copying goes on: after the last event, or in the first empty slot of a closing tuplet. */
@@ -114,34 +139,7 @@ export function endOfMusic(score: Score): Cursor {
 /** A tap selects an event; a second tap on it puts the caret after it. */
 export function cursorAfterTap(state: EditState, tapped: Cursor): Cursor {
   const again = tapped.selected && selectedPositions(state).some((at) => comparePositions(at, tapped) === 0);
-  return validCursor(state.score, again ? caretAfter(state.score.measures, tapped) : tapped);
-}
-
-function stopsIn(measures: Measures, measure: number): Cursor[] {
-  if (measure === measures.length) return hasExtraMeasure({ measures }) ? [startOfMeasure(measure)] : [];
-  const stops: Cursor[] = [];
-  for (const at of eventPositions(measures, measure)) {
-    if (continuesPiece(measures, at)) continue;
-    const isSlot = eventAt(measures, at)!.kind === 'slot';
-    if (at.member === 0) stops.push(caretAt({ measure, item: at.item }));
-    if (at.member !== 0 || isSlot) stops.push(caretAt(at));
-    if (!isSlot) stops.push(selecting(at));
-  }
-  const whole = measures[measure]!;
-  if (!isFull(whole)) stops.push(caretAt({ measure, item: whole.items.length }));
-  return stops;
-}
-
-/** One arrow press: every event and every gap between two is a stop. */
-export function steppedCursor(state: EditState, direction: Direction): Cursor {
-  const { measures } = state.score;
-  const from = state.cursor.selected ? selecting(selectedPositions(state)[0]!) : state.cursor;
-  const isBeyond = (stop: Cursor): boolean =>
-    direction * (comparePositions(stop, from) || Number(stop.selected) - Number(from.selected)) > 0;
-  for (let measure = from.measure; measure >= 0 && measure <= measures.length; measure += direction) {
-    const stops = stopsIn(measures, measure);
-    const stop = direction === 1 ? stops.find(isBeyond) : stops.findLast(isBeyond);
-    if (stop) return stop;
-  }
-  return state.cursor;
+  if (!again) return validCursor(state.score, tapped);
+  const leadsIn = (tapped.grace ?? 0) < 0;
+  return validCursor(state.score, leadsIn ? caretAt(tapped) : caretAfter(state.score.measures, tapped));
 }
