@@ -124,6 +124,11 @@ export function focusOf(state: EditState): Cursor {
   return state.cursor.selected ? state.cursor : entryPoint(state);
 }
 
+export function isInOrAfterTuplet({ score: { measures }, cursor }: EditState): boolean {
+  if (cursor.member !== undefined) return true;
+  return !cursor.selected && adjacentEvent(measures, cursor, -1)?.member !== undefined;
+}
+
 /** Where copying goes on: after the last event, or in the first empty slot of a closing tuplet. */
 export function endOfMusic(score: Score): Cursor {
   const { measures } = score;

@@ -33,6 +33,18 @@ export function droppedAccidental(score: Score, measure: number, id: string): Dr
   };
 }
 
+/** The id of a note on this staff step that an edit has left without an earlier accidental. */
+export function newlyDropped(
+  before: Score,
+  after: Score,
+  measure: number,
+  diatonic: number,
+): string | undefined {
+  return notesOnStep(after, measure, diatonic).find(
+    ({ note: { id } }) => droppedAccidental(after, measure, id) && !droppedAccidental(before, measure, id),
+  )?.note.id;
+}
+
 /** Gives those notes the accidental, and leaves the cursor where it is. */
 export function keepAccidental(
   { score, cursor }: EditState,

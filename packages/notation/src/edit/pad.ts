@@ -42,6 +42,10 @@ export interface PadChoice {
   readonly accidental?: Alter;
   /** Lets an earlier accidental on the same staff position hold to the barline. */
   readonly accidentalsLast?: boolean;
+  /** The concert pitch that a tie comes from. On its staff position it is the pitch, unless `accidental` differs. */
+  readonly tiedFrom?: Pitch;
+  /** It reaches new notes only. */
+  readonly lockedAccidental?: Alter;
 }
 
 export function writtenIn(score: Score, measure: number, concert: Pitch): Pitch {
@@ -131,7 +135,8 @@ function lastingAccidental(state: EditState, diatonic: number): NoteOnStep | und
   );
 }
 
-function pitchOnStep(state: EditState, { diatonic, accidental, accidentalsLast }: PadChoice): PadPitch {
+function pitchOnStep(state: EditState, choice: PadChoice): PadPitch {
+  const { diatonic, accidental, accidentalsLast, tiedFrom, lockedAccidental } = choice;
   const { score } = state;
   const { measure } = entryPoint(state);
   const result = (alter: Alter, typed?: true): PadPitch => {
@@ -148,6 +153,9 @@ function pitchOnStep(state: EditState, { diatonic, accidental, accidentalsLast }
       concert: selectedNote(state)!.ownAccidental ? { ...concert, ownAccidental: true } : concert,
     };
   }
+  const tied = tiedFrom && writtenIn(score, measure, tiedFrom);
+  if (tied && diatonicOf(tied) === diatonic) return result(tied.alter);
+  if (lockedAccidental !== undefined && !selected) return result(lockedAccidental, true);
   const earlier = accidentalsLast ? lastingAccidental(state, diatonic) : undefined;
   if (earlier) return result(earlier.alter, earlier.note.ownAccidental);
   return result(keyAlterIn(score, measure, diatonic));
