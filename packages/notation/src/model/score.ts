@@ -187,6 +187,10 @@ export interface Score extends Credits {
   readonly instrumentId: string;
   /** The first voice of the first part. Never empty. */
   readonly measures: readonly Measure[];
-  /** The rest of the file that the score came from. Only the native format's code looks inside. */
-  readonly sourceExtras?: { readonly hasOtherVoices: boolean };
+  /** The rest of the file that the score came from. Only the native format's code looks further inside. */
+  readonly sourceExtras?: {
+    readonly hasOtherVoices: boolean;
+    /** How many measures the edited voice had when `alignsWith` was first given. */
+    readonly originalEnd?: number;
+  };
 }
