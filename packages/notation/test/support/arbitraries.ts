@@ -20,6 +20,7 @@ import {
   sameSetting,
   valueTicks,
 } from '../../src/model';
+import { impliedJumpEnds } from '../../src/perform';
 import {
   addSpanners,
   anyBandInstrumentId,
@@ -302,6 +303,9 @@ class Builder {
     // Fresh lists, since the model caches by list what their events carry.
     const measures = this.measures.map((measure) => ({ ...measure, items: [...measure.items] }));
     carryForward(measures);
+    for (const [index, until] of this.range === PLAIN ? impliedJumpEnds(measures) : []) {
+      measures[index].signs = [{ ...measures[index].signs[0], until }];
+    }
     return measures;
   }
 }

@@ -1,6 +1,7 @@
 // Unknown content inside the edited voice, cut from the source text to travel with its measure or event.
 import type { Extras } from '../../model';
 import type { ExactElement } from '../xml';
+import { addedElements, FOREIGN, type Version } from './elements';
 import { startTagAt, withoutAttributes } from './tags';
 
 const names = (list: string): ReadonlySet<string> => new Set(list.split(' '));
@@ -19,32 +20,53 @@ export const KNOWN_ATTRIBUTES = {
 
 export type KnownElement = keyof typeof KNOWN_ATTRIBUTES;
 
+export interface Reading {
+  readonly text: string;
+  readonly version: Version;
+  readonly inventId: () => string;
+  /** The elements of version 2 that hold nothing unknown. The text of any other is kept as foreign content. */
+  readonly readWhole: Set<ExactElement>;
+}
+
 const isSpace = (code: number): boolean => code <= 0x20;
 
 /** Unlike `trim`, this leaves ideographic and no-break spaces, which are content in XML. */
-function between(text: string, start: number, end: number): string {
+export function between(text: string, start: number, end: number): string {
   while (start < end && isSpace(text.charCodeAt(start))) start++;
   if (start === end) return '';
   while (isSpace(text.charCodeAt(end - 1))) end--;
   return text.slice(start, end);
 }
 
-/** `next` is where the next known sibling starts, or where the parent's content ends. */
+/** What `parent` holds from `start` to `end`, less what has been read there. */
+export function foreignText(reading: Reading, parent: ExactElement, start: number, end: number): string {
+  const { text, version, readWhole } = reading;
+  let kept = '';
+  for (const child of addedElements(parent, version)) {
+    const isWrapper = child.name === FOREIGN && !startTagAt(text, child.start).attributes;
+    if (child.start < start || child.start >= end || !(isWrapper || readWhole.has(child))) continue;
+    kept += between(text, start, child.start);
+    if (isWrapper) kept += between(text, child.contentStart, child.contentEnd);
+    start = child.end;
+  }
+  return kept + between(text, start, end);
+}
+
+/** Call once the element has been read. `after` is the unknown content that follows it. */
 export function readExtras(
-  text: string,
+  reading: Reading,
   element: ExactElement,
-  firstKnownChild: ExactElement | undefined,
-  next: number,
+  firstEvent: ExactElement | undefined,
+  after: string,
 ): Extras | undefined {
   const known = KNOWN_ATTRIBUTES[element.name as KnownElement];
   let attributes = '';
   for (const name in element.attributes) {
     if (known.has(name)) continue;
-    attributes = withoutAttributes(startTagAt(text, element.start).attributes, known);
+    attributes = withoutAttributes(startTagAt(reading.text, element.start).attributes, known);
     break;
   }
-  const inside = between(text, element.contentStart, firstKnownChild?.start ?? element.contentEnd);
-  const after = between(text, element.end, next);
+  const inside = foreignText(reading, element, element.contentStart, firstEvent?.start ?? element.contentEnd);
   if (!attributes && !inside && !after) return undefined;
   return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };
 }

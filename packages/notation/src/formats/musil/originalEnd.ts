@@ -1,7 +1,8 @@
 // Where the edited voice ended before it was edited. What other voices hold beyond that is exported last.
 import { LIMITS, within, type Measure } from '../../model';
+import { badValue } from '../../model/checkMeasure';
 import type { Attributes } from '../xml';
-import { badValue, integer } from './values';
+import { integer } from './values';
 
 export const ORIGINAL_END = 'originalMeasures';
 

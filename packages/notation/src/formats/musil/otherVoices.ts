@@ -11,7 +11,8 @@ import {
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
-import { childSpans, type Span } from '../xml';
+import { childOutlines, type Outline } from '../xml';
+import type { Version } from './elements';
 import { readVoice } from './readVoice';
 import { instrumentIdOf, sourceExtrasOf } from './source';
 
@@ -42,11 +43,11 @@ function isOneLine(measure: Measure): boolean {
   );
 }
 
-function readMusic(text: string, voice: Span, instrumentId: string): Music {
-  const ahead = text.slice(voice.contentStart, childSpans(voice, 'measure')[0]?.start ?? voice.contentEnd);
+function readMusic(text: string, voice: Outline, instrumentId: string, version: Version): Music {
+  const ahead = text.slice(voice.contentStart, childOutlines(voice, 'measure')[0]?.start ?? voice.contentEnd);
   if (hidesMusic(ahead)) return { reason: musilStrings.notOneLine };
   try {
-    const measures = readVoice(text, voice, instrumentId, false);
+    const measures = readVoice(text, voice, { version, instrumentId, aligned: false });
     if (measures.length === 0) return { reason: musilStrings.noMeasures };
     const faulty = measures.findIndex((measure) => !isOneLine(measure));
     if (faulty >= 0) return { reason: xmlStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };
@@ -57,23 +58,26 @@ function readMusic(text: string, voice: Span, instrumentId: string): Music {
   }
 }
 
-const musicByVoice = new WeakMap<Span, Music>();
+const musicByVoice = new WeakMap<Outline, Music>();
 
 export function readOtherVoices(score: Score): OtherVoices {
   const source = sourceExtrasOf(score);
   if (!source?.hasOtherVoices) return { voices: [], originalEnd: 0 };
   const { text, root, originalEnd } = source;
-  const voices = childSpans(root, 'part').flatMap((part, partIndex): OtherVoice[] => {
+  const { otherVoicesVersion } = source.headerElement;
+  const voices = childOutlines(root, 'part').flatMap((part, partIndex): OtherVoice[] => {
     const statedId = instrumentIdOf(text, part);
     const instrumentId = part === source.part ? score.instrumentId : statedId;
     const name = isKnownInstrument(instrumentId) ? instrumentOf(instrumentId).nameJa : undefined;
-    const spans = childSpans(part, 'voice');
+    const outlines = childOutlines(part, 'voice');
     const labelOf = (index: number): string =>
-      musilStrings.voiceLabel(partIndex + 1, name, spans.length > 1 ? index + 1 : undefined);
-    if (spans.length === 0) return [{ label: labelOf(0), instrumentId, reason: musilStrings.noVoiceInPart }];
-    return spans.flatMap((voice, index) => {
+      musilStrings.voiceLabel(partIndex + 1, name, outlines.length > 1 ? index + 1 : undefined);
+    if (outlines.length === 0)
+      return [{ label: labelOf(0), instrumentId, reason: musilStrings.noVoiceInPart }];
+    return outlines.flatMap((voice, index) => {
       if (voice === source.voice) return [];
-      if (!musicByVoice.has(voice)) musicByVoice.set(voice, readMusic(text, voice, statedId));
+      if (!musicByVoice.has(voice))
+        musicByVoice.set(voice, readMusic(text, voice, statedId, otherVoicesVersion));
       return [{ label: labelOf(index), instrumentId, ...musicByVoice.get(voice)! }];
     });
   });

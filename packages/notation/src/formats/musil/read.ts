@@ -1,13 +1,14 @@
 // Opens a native file.
 import { settle } from '../../edit';
 import type { Score } from '../../model';
-import { attributesOf, childSpans } from '../xml';
+import { attributesOf, childOutlines } from '../xml';
 import { readOriginalEnd } from './originalEnd';
 import { readVoice } from './readVoice';
 import { openSource, type SourceExtras } from './source';
 
 export interface MusilSummary {
   readonly title: string;
+  readonly partName?: string;
   readonly instrumentId: string;
   readonly measureCount: number;
   readonly modifiedAt?: string;
@@ -15,8 +16,12 @@ export interface MusilSummary {
 
 export function readMusil(fileText: string): Score {
   const source = openSource(fileText);
-  const { text, voice, header, hasOtherVoices } = source;
-  const measures = readVoice(text, voice, header.instrumentId, hasOtherVoices);
+  const { text, version, voice, header, hasOtherVoices } = source;
+  const measures = readVoice(text, voice, {
+    version,
+    instrumentId: header.instrumentId,
+    aligned: hasOtherVoices,
+  });
   const originalEnd = hasOtherVoices ? readOriginalEnd(attributesOf(text, voice), measures) : 0;
   const sourceExtras: SourceExtras = { ...source, originalEnd };
   return settle({ ...header, measures, sourceExtras });
@@ -25,7 +30,13 @@ export function readMusil(fileText: string): Score {
 /** What a library row shows. The notes are not read, so a file that passes here may still be refused. */
 export function summarizeMusil(fileText: string): MusilSummary {
   const { header, voice } = openSource(fileText);
-  const { title, instrumentId, modifiedAt } = header;
-  const measureCount = childSpans(voice, 'measure').length;
-  return { title, instrumentId, measureCount, ...(modifiedAt && { modifiedAt }) };
+  const { title, partName, instrumentId, modifiedAt } = header;
+  const measureCount = childOutlines(voice, 'measure').length;
+  return {
+    title,
+    instrumentId,
+    measureCount,
+    ...(partName && { partName }),
+    ...(modifiedAt && { modifiedAt }),
+  };
 }

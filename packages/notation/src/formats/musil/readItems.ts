@@ -1,32 +1,32 @@
 // The notes, rests and tuplets of one measure.
 import {
-  markList,
-  type Mark,
-  DURATION_BASES,
+  drawnMemberValue,
   Refusal,
-  STEPS,
+  sameValue,
+  tupletCount,
   tupletRatio,
-  type Alter,
-  type Dots,
   type Extras,
   type Item,
   type Member,
   type Note,
-  type NoteValue,
   type Rest,
+  type ScoreEvent,
   type Timed,
   type TimedNote,
   type Tuplet,
+  type TupletRatio,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
-import type { Attributes, Writable, ExactElement } from '../xml';
-import { readExtras } from './extras';
-import { EVENT_ELEMENTS } from './source';
-import { badValue, choice, flag, integer, required, subset } from './values';
+import type { Attributes, ExactElement, Writable } from '../xml';
+import { MEMBER_DETAILS, MEMBER_NOTE_DETAILS, NOTE_DETAILS } from './details';
+import { addedElements, eventElements } from './elements';
+import { foreignText, readExtras, type Reading } from './extras';
+import { readFields } from './fields';
+import { readGraces } from './graces';
+import { readMarkAttributes, readMarkElements } from './marks';
+import { choice, flag, integer, readPitch, readValue, required } from './values';
 
-export interface Reading {
-  readonly text: string;
-  readonly inventId: () => string;
+export interface ItemReading extends Reading {
   /** Tags that differ only in their id share their attributes, and are read once between them. */
   readonly notesRead: Map<Attributes, TimedNote>;
 }
@@ -34,12 +34,6 @@ export interface Reading {
 const NOTE_TIES = ['true', 'split'] as const;
 const REST_TIES = ['split'] as const;
 const STEM_DIRECTIONS = ['up', 'down'] as const;
-const SLUR_ENDS = ['stop', 'start'] as const;
-export const ARTICULATIONS = ['staccato', 'accent', 'tenuto', 'marcato'] as const;
-
-export function eventElements(parent: ExactElement): ExactElement[] {
-  return parent.children.filter(({ name }) => EVENT_ELEMENTS.includes(name));
-}
 
 function readChildren<Child extends { readonly extras?: Extras }>(
   parent: ExactElement,
@@ -49,59 +43,61 @@ function readChildren<Child extends { readonly extras?: Extras }>(
   return eventElements(parent).map((element, index, elements) => {
     const child: Writable<Child> = read(element);
     const firstMember = element.name === 'tuplet' ? eventElements(element)[0] : undefined;
-    const next = elements[index + 1]?.start ?? parent.contentEnd;
-    const extras = readExtras(reading.text, element, firstMember, next);
+    const after = foreignText(reading, parent, element.end, elements[index + 1]?.start ?? parent.contentEnd);
+    const extras = readExtras(reading, element, firstMember, after);
     if (extras) child.extras = extras;
     return child;
   });
 }
 
-function readValue(attributes: Attributes, name: 'durationBase' | 'baseValue'): NoteValue {
-  const dots = integer(attributes, 'dots') ?? 0;
-  if (dots < 0 || dots > 2) throw badValue('dots', dots);
-  return { base: required(name, choice(attributes, name, DURATION_BASES)), dots: dots as Dots };
-}
-
-function readNote(attributes: Attributes, id: string): Writable<Note> {
-  const pitch = {
-    midi: required('concertMidi', integer(attributes, 'concertMidi')),
-    step: required('spellingStep', choice(attributes, 'spellingStep', STEPS)),
-    alter: (integer(attributes, 'alter') ?? 0) as Alter,
-  };
-  const note: Writable<Note> = { kind: 'note', id, pitch };
-  const stemDir = choice(attributes, 'stemDir', STEM_DIRECTIONS, 'auto');
-  const slur = subset(attributes, 'slur', SLUR_ENDS);
-  const articulations = subset(attributes, 'articulations', ARTICULATIONS);
-  if (stemDir) note.stemDir = stemDir;
-  if (slur) note.spannerEnds = slur.map((edge) => ({ kind: 'slur', edge, lane: 1 }));
-  if (articulations) note.marks = articulations.map((kind) => ({ kind }));
-  return note;
-}
-
-/** A note or rest, without its length. */
+/** A note or rest as its attributes give it, without its length. */
 function readEvent(element: ExactElement, reading: Reading): Writable<Note | Rest> {
   const { name, attributes } = element;
   const id = element.id || reading.inventId();
-  const event: Writable<Note | Rest> = name === 'note' ? readNote(attributes, id) : { kind: 'rest', id };
+  const event: Writable<Note | Rest> =
+    name === 'note' ? { kind: 'note', id, pitch: readPitch(attributes) } : { kind: 'rest', id };
   const tie = choice(attributes, 'tie', name === 'note' ? NOTE_TIES : REST_TIES, 'false');
-  if (event.kind === 'note' && tie === 'true') event.tie = true;
-  const marks: Mark[] = [...(event.marks ?? [])];
-  if (attributes.dynamic) marks.push({ kind: 'dynamic', text: attributes.dynamic });
-  if (flag(attributes, 'fermata')) marks.push({ kind: 'fermata' });
-  if (marks.length > 0) event.marks = markList(marks);
+  if (event.kind === 'note') {
+    const stemDir = choice(attributes, 'stemDir', STEM_DIRECTIONS, 'auto');
+    if (stemDir) event.stemDir = stemDir;
+    if (tie === 'true') event.tie = true;
+  }
+  readMarkAttributes(event, attributes, name === 'note');
   return event;
 }
 
-function readMember(element: ExactElement, drawn: NoteValue, reading: Reading): Member {
+/** Gives an event that was just read what its child elements say. */
+function withAdded<Event extends ScoreEvent>(
+  event: Event,
+  element: ExactElement,
+  reading: Reading,
+  isMember = false,
+): Event {
+  const added = addedElements(element, reading.version);
+  if (added.length === 0) return event;
+  if (event.kind !== 'slot') readMarkElements(event, added, reading);
+  if (event.kind === 'note') readGraces(event, added, reading);
+  const noteDetails = isMember ? MEMBER_NOTE_DETAILS : NOTE_DETAILS;
+  const fields = event.kind === 'note' ? noteDetails : isMember ? MEMBER_DETAILS : {};
+  for (const child of added)
+    if (child.name === 'details') Object.assign(event, readFields<object>(child, fields, reading));
+  return event;
+}
+
+function readMember(element: ExactElement, ratio: TupletRatio, reading: Reading): Member {
   const { name, attributes } = element;
-  if (name === 'slot') return { kind: 'slot' };
   if (name === 'tuplet') throw new Refusal(musilStrings.nestedTuplet);
-  const { durationBase = drawn.base } = attributes;
-  const { base, dots } = readValue({ durationBase, dots: attributes.dots }, 'durationBase');
-  if (base !== drawn.base || dots > 0 || flag(attributes, 'wholeMeasure')) {
+  if (name === 'slot') return withAdded({ kind: 'slot' }, element, reading, true);
+  const member: Writable<Member> = withAdded(readEvent(element, reading), element, reading, true);
+  const drawn = drawnMemberValue(ratio, member);
+  if (!drawn) throw new Refusal(musilStrings.undrawableMember);
+  const { durationBase = drawn.base, dots = String(drawn.dots) } = attributes;
+  if (
+    !sameValue(readValue({ durationBase, dots }, 'durationBase'), drawn) ||
+    flag(attributes, 'wholeMeasure')
+  ) {
     throw new Refusal(musilStrings.unequalMember);
   }
-  const member = readEvent(element, reading);
   // No barline cuts a group, so a member that goes on is simply tied.
   if (member.kind === 'note' && attributes.tie === 'split') member.tie = true;
   return member;
@@ -114,15 +110,14 @@ function readTuplet(element: ExactElement, reading: Reading): Tuplet {
   const value = readValue(attributes, 'baseValue');
   const ratio = tupletRatio(count, value);
   if (!ratio) throw new Refusal(musilStrings.offGrid);
-  const members = readChildren(element, reading, (child) => readMember(child, ratio.memberValue, reading));
-  if (members.length !== count) throw new Refusal(musilStrings.memberCount(count, members.length));
+  const members = readChildren(element, reading, (child) => readMember(child, ratio, reading));
+  const found = tupletCount({ members });
+  if (found !== count) throw new Refusal(musilStrings.memberCount(count, found));
   return { kind: 'tuplet', id, value, members };
 }
 
-function readItem(element: ExactElement, reading: Reading): Item {
+function readTimed(element: ExactElement, reading: ItemReading): Exclude<Item, Tuplet> {
   const { name, attributes } = element;
-  if (name === 'tuplet') return readTuplet(element, reading);
-  if (name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);
   const alike = name === 'note' && reading.notesRead.get(attributes);
   if (alike) return { ...alike, id: element.id || reading.inventId() };
   const event = readEvent(element, reading) as (Note | Rest) & Writable<Timed>;
@@ -133,6 +128,10 @@ function readItem(element: ExactElement, reading: Reading): Item {
   return event;
 }
 
-export function readItems(measure: ExactElement, reading: Reading): Item[] {
-  return readChildren(measure, reading, (element) => readItem(element, reading));
+export function readItems(measure: ExactElement, reading: ItemReading): Item[] {
+  return readChildren(measure, reading, (element): Item => {
+    if (element.name === 'tuplet') return readTuplet(element, reading);
+    if (element.name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);
+    return withAdded(readTimed(element, reading), element, reading);
+  });
 }

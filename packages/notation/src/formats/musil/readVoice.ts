@@ -1,29 +1,29 @@
 // The measures of one voice, as the file states them.
+import { DEFAULT_SETTINGS, instrumentOf, type Measure, type Settings } from '../../model';
+import { checkMeasure } from '../../model/checkMeasure';
 import {
-  CLEFS,
-  DEFAULT_SETTINGS,
-  instrumentOf,
-  sameSetting,
-  SETTING_NAMES,
-  type Key,
-  type Measure,
-  type Settings,
-} from '../../model';
-import {
-  childSpans,
+  childOutlines,
   elementReader,
   inMeasure,
   type Attributes,
-  type Span,
+  type Outline,
   type Writable,
-  type ExactElement,
 } from '../xml';
-import { checkMeasure } from './checkMeasure';
-import { readExtras } from './extras';
-import { eventElements, readItems, type Reading } from './readItems';
-import { choice, flag, integer, integers } from './values';
+import { readMeasureDetails } from './details';
+import { addedElements, eventElements, type Version } from './elements';
+import { between, readExtras } from './extras';
+import { nestSlurs } from './nestedSlurs';
+import { readItems, type ItemReading } from './readItems';
+import { readSettings, settingsAtEnd } from './settings';
+import { SignReader } from './signs';
+import { flag, integer, integers } from './values';
 
-const NAVIGATION_MARKS = ['segno', 'coda', 'dc', 'ds', 'fine'] as const;
+export interface VoiceOptions {
+  readonly version: Version;
+  readonly instrumentId: string;
+  /** Each measure also says which measure of the other voices it sounds with. */
+  readonly aligned: boolean;
+}
 
 /** The same file always gets the same ids, and none that it holds already. */
 function idInventor(text: string): () => string {
@@ -36,68 +36,56 @@ function idInventor(text: string): () => string {
   };
 }
 
-function readKey(attributes: Attributes, before: Key): Key {
-  const fifths = integer(attributes, 'keyFifths');
-  const writtenFifths = integer(attributes, 'writtenKeyFifths');
-  if (writtenFifths !== undefined) return { fifths: fifths ?? before.fifths, writtenFifths };
-  return fifths === undefined ? before : { fifths };
-}
-
-/** Measures without a change share one object, which later comparisons rely on for speed. */
-function readSettings(attributes: Attributes, before: Settings): Settings {
-  const num = integer(attributes, 'timeSigNum') ?? before.meter.num;
-  const den = integer(attributes, 'timeSigDen') ?? before.meter.den;
-  const meter = num === before.meter.num && den === before.meter.den ? before.meter : { num, den };
-  const key = readKey(attributes, before.key);
-  const perMinute = integer(attributes, 'tempoBpm');
-  const tempo = perMinute === undefined ? before.tempo : { ...before.tempo, perMinute };
-  const clef = choice(attributes, 'clef', CLEFS) ?? before.clef;
-  const same = meter === before.meter && key === before.key && tempo === before.tempo;
-  return same && clef === before.clef ? before : { meter, key, tempo, clef };
-}
-
-function readMeasure(element: ExactElement, before: Settings, reading: Reading): Writable<Measure> {
-  const { attributes } = element;
-  const measure: Writable<Measure> = {
-    settings: readSettings(attributes, before),
-    items: readItems(element, reading),
-  };
-  const navigation = choice(attributes, 'navigation', NAVIGATION_MARKS, 'none');
+function readOwnAttributes(measure: Writable<Measure>, attributes: Attributes): void {
   const actualTicks = integer(attributes, 'actualTicks');
   const repeatEnd = integer(attributes, 'repeatEnd');
   const ending = integers(attributes, 'ending');
   if (attributes.rehearsalMark) measure.rehearsalMark = attributes.rehearsalMark;
-  if (navigation) measure.signs = [{ kind: navigation }];
   if (actualTicks !== undefined) measure.actualTicks = actualTicks;
   if (flag(attributes, 'repeatStart')) measure.repeatStart = true;
   if (repeatEnd !== undefined) measure.repeatEnd = repeatEnd;
   if (ending) measure.ending = ending;
-  return measure;
 }
 
-/** With `aligned`, each measure also says which measure of the other voices it sounds with. */
-export function readVoice(text: string, voice: Span, instrumentId: string, aligned: boolean): Measure[] {
-  const reading: Reading = { text, inventId: idInventor(text), notesRead: new Map() };
+export function readVoice(text: string, voice: Outline, options: VoiceOptions): Measure[] {
+  const { version, instrumentId, aligned } = options;
+  const reading: ItemReading = {
+    text,
+    version,
+    inventId: idInventor(text),
+    notesRead: new Map(),
+    readWhole: new Set(),
+  };
   const readElement = elementReader(text);
-  let settings: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
-  let codaMarks = 0;
-  return childSpans(voice, 'measure').map((span, index, spans) =>
+  const signReader = new SignReader();
+  let inherited: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
+
+  const measures = childOutlines(voice, 'measure').map((outline, index, outlines) =>
     inMeasure(index, () => {
-      const element = readElement(span);
-      const measure = readMeasure(element, settings, reading);
-      const changed = SETTING_NAMES.filter((name) => !sameSetting(name, settings, measure.settings));
-      if (index > 0 && changed.length > 0)
-        measure.stated = Object.fromEntries(changed.map((name) => [name, true]));
-      if (measure.signs?.[0]?.kind === 'coda' && codaMarks++ % 2 === 0) measure.signs = [{ kind: 'toCoda' }];
-      settings = measure.settings;
-      if (aligned && element.attributes.alignsWith !== 'none') {
-        measure.alignsWith = integer(element.attributes, 'alignsWith') ?? index;
+      const element = readElement(outline);
+      const { attributes } = element;
+      const added = addedElements(element, version);
+      const { settings, stated } = readSettings(attributes, added, inherited, reading);
+      const measure: Writable<Measure> = { settings, items: [] };
+      const signs = signReader.read(element, added, reading);
+      if (stated && index > 0) measure.stated = stated;
+      if (signs) measure.signs = signs;
+      readOwnAttributes(measure, attributes);
+      readMeasureDetails(measure, added, reading);
+      measure.items = readItems(element, reading);
+      if (aligned && attributes.alignsWith !== 'none') {
+        measure.alignsWith = integer(attributes, 'alignsWith') ?? index;
       }
-      const next = spans[index + 1]?.start ?? voice.contentEnd;
-      const extras = readExtras(text, element, eventElements(element)[0], next);
+      const after = between(text, element.end, outlines[index + 1]?.start ?? voice.contentEnd);
+      const extras = readExtras(reading, element, eventElements(element)[0], after);
       if (extras) measure.extras = extras;
       checkMeasure(measure);
+      inherited = version === 1 ? settings : settingsAtEnd(measure);
+      reading.readWhole.clear();
       return measure;
     }),
   );
+  signReader.spellOutJumps(measures);
+  if (version === 1) nestSlurs(measures);
+  return measures;
 }

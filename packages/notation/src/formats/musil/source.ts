@@ -1,34 +1,38 @@
 // The file that a score came from: its text, and where in it the parts that a save may change lie.
-import { CONCERT_INSTRUMENT, Refusal, type Score } from '../../model';
+import { CONCERT_INSTRUMENT, Refusal, type Credits, type Score } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
 import {
   attributesOf,
-  childSpans,
+  childOutlines,
   declaredAsUtf8,
   finish,
   outlineXml,
-  parseSpanExactly,
+  parseOutlinedExactly,
   type Attributes,
-  type Span,
+  type Outline,
 } from '../xml';
 
-const VERSION = 1;
+import { ADDED_ELEMENTS, EVENT_ELEMENTS, type Version } from './elements';
+import { HEADER, readHeaderElement, type HeaderElement } from './headerElement';
 
-export const EVENT_ELEMENTS = ['note', 'rest', 'tuplet', 'slot'];
+const NEWEST_VERSION = 2;
+const OUTLINED = [...EVENT_ELEMENTS, 'measure', 'voice', 'part', 'title', ...ADDED_ELEMENTS, HEADER];
 
-export type Header = Pick<Score, 'id' | 'title' | 'createdAt' | 'modifiedAt' | 'instrumentId'>;
+export type Header = Pick<Score, 'id' | 'title' | 'createdAt' | 'modifiedAt' | 'instrumentId'> & Credits;
 
 export interface Source {
+  readonly version: Version;
   readonly hasOtherVoices: boolean;
   readonly text: string;
   readonly lineEnd: string;
   /** As the text states it. A field that still has this value keeps its bytes. */
   readonly header: Header;
-  readonly root: Span;
-  readonly title: Span | undefined;
-  readonly part: Span;
-  readonly voice: Span;
+  readonly root: Outline;
+  readonly title: Outline | undefined;
+  readonly headerElement: HeaderElement;
+  readonly part: Outline;
+  readonly voice: Outline;
 }
 
 /** What a score read from a file keeps in `sourceExtras`. */
@@ -41,41 +45,46 @@ export function sourceExtrasOf(score: Score): SourceExtras | undefined {
   return score.sourceExtras as SourceExtras | undefined;
 }
 
-export function instrumentIdOf(text: string, part: Span): string {
+export function instrumentIdOf(text: string, part: Outline): string {
   return attributesOf(text, part).instrumentId || CONCERT_INSTRUMENT.id;
 }
 
-function checkVersion({ version = String(VERSION) }: Attributes): void {
-  if (parseFloat(version) > VERSION) throw new Refusal(musilStrings.newerVersion(version));
-  if (Number(version) !== VERSION) throw new Refusal(musilStrings.badVersion(version));
+function readVersion({ version = '1' }: Attributes): Version {
+  if (parseFloat(version) > NEWEST_VERSION) throw new Refusal(musilStrings.newerVersion(version));
+  const number = Number(version);
+  if (number !== 1 && number !== 2) throw new Refusal(musilStrings.badVersion(version));
+  return number;
 }
 
-function readTitle(text: string, span: Span | undefined): string {
-  if (!span) return musilStrings.untitled;
-  const title = parseSpanExactly(text, span).text;
+function readTitle(text: string, outline: Outline | undefined): string {
+  if (!outline) return musilStrings.untitled;
+  const title = parseOutlinedExactly(text, outline).text;
   // The writer escapes line ends, so bare ones come from a program that indents the title.
-  const indented = /[\r\n]/.test(text.slice(span.contentStart, span.contentEnd));
+  const indented = /[\r\n]/.test(text.slice(outline.contentStart, outline.contentEnd));
   return (indented ? title.trim() : title) || musilStrings.untitled;
 }
 
 /** Checks everything about a file except the music in it. */
 export function openSource(fileText: string): Source {
   const text = declaredAsUtf8(fileText);
-  const root = finish(outlineXml(text, [...EVENT_ELEMENTS, 'measure', 'voice', 'part', 'title']));
+  const root = finish(outlineXml(text, OUTLINED));
   if (root.name !== 'musil') throw new Refusal(xmlStrings.otherRoot(root.name));
   const attributes = attributesOf(text, root);
-  checkVersion(attributes);
+  const version = readVersion(attributes);
 
-  const parts = childSpans(root, 'part');
+  const parts = childOutlines(root, 'part');
   const part = parts[0];
-  const voices = part ? childSpans(part, 'voice') : [];
+  const voices = part ? childOutlines(part, 'voice') : [];
   const voice = voices[0];
   if (!part || !voice) throw new Refusal(musilStrings.noVoice);
-  if (childSpans(voice, 'measure').length === 0) throw new Refusal(musilStrings.noMeasures);
+  if (childOutlines(voice, 'measure').length === 0) throw new Refusal(musilStrings.noMeasures);
 
-  const [title] = childSpans(root, 'title');
+  const [title] = childOutlines(root, 'title');
   const { id, createdAt, modifiedAt } = attributes;
+  const others = parts.flatMap((any) => childOutlines(any, 'voice')).slice(1);
+  const headerElement = readHeaderElement(text, root, version, others);
   const header: Header = {
+    ...headerElement.credits,
     ...(id && { id }),
     ...(createdAt && { createdAt }),
     ...(modifiedAt && { modifiedAt }),
@@ -84,5 +93,5 @@ export function openSource(fileText: string): Source {
   };
   const hasOtherVoices = parts.length > 1 || voices.length > 1;
   const lineEnd = /\r\n?|\n/.exec(text)?.[0] ?? '\n';
-  return { hasOtherVoices, text, lineEnd, header, root, title, part, voice };
+  return { version, hasOtherVoices, text, lineEnd, header, root, title, headerElement, part, voice };
 }

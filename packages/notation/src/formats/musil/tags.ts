@@ -29,6 +29,8 @@ export function startTagAt(text: string, start: number): StartTag {
   return { attributes, attributesStart, attributesEnd, end: matchEnd(TAG_END, text, attributesEnd)! };
 }
 
+export const INDENT = '  ';
+
 /** The attribute as text, or nothing when it has no value. */
 export function attribute(name: string, value: string | number | boolean | undefined): string {
   if (value === undefined || value === '' || value === false) return '';
@@ -49,3 +51,18 @@ export function withAttribute(attributes: string, name: string, value: string | 
   });
   return found ? changed : changed + attribute(name, value);
 }
+
+/** Text that takes the place of a range of the source. */
+export interface Splice {
+  readonly start: number;
+  readonly end: number;
+  readonly text: string;
+}
+
+export interface Markup {
+  readonly attributes: string;
+  /** Elements of version 2, each on a line of its own. */
+  readonly added: string;
+}
+
+export const NO_MARKUP: Markup = { attributes: '', added: '' };

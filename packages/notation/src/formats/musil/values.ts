@@ -1,11 +1,16 @@
 // Attribute values as numbers, choices and flags. Whatever is not one is refused by name.
-import { Refusal } from '../../model';
+import {
+  DURATION_BASES,
+  Refusal,
+  STEPS,
+  type Alter,
+  type Dots,
+  type NoteValue,
+  type Pitch,
+} from '../../model';
+import { badValue } from '../../model/checkMeasure';
 import { musilStrings, type CheckedAttribute } from '../../strings/musil';
 import type { Attributes } from '../xml';
-
-export function badValue(name: CheckedAttribute, value: string | number): Refusal {
-  return new Refusal(musilStrings.badValue(name, value));
-}
 
 export function required<Value>(name: CheckedAttribute, value: Value | undefined): Value {
   if (value === undefined) throw new Refusal(musilStrings.missingValue(name));
@@ -20,6 +25,12 @@ function toInteger(name: CheckedAttribute, value: string): number {
 export function integer(attributes: Attributes, name: CheckedAttribute): number | undefined {
   const value = attributes[name];
   return value === undefined ? undefined : toInteger(name, value);
+}
+
+export function decimal(attributes: Attributes, name: CheckedAttribute): number | undefined {
+  const value = attributes[name];
+  if (value !== undefined && !/^ *\d{1,9}(\.\d+)? *$/.test(value)) throw badValue(name, value);
+  return value === undefined ? undefined : Number(value);
 }
 
 /** Ascending, each once. */
@@ -58,4 +69,23 @@ export function subset<Choice extends string>(
   const unknown = words.find((word) => !choices.includes(word as Choice));
   if (unknown) throw badValue(name, unknown);
   return choices.filter((word) => words.includes(word));
+}
+
+export function dotCount(attributes: Attributes, name: CheckedAttribute): Dots | undefined {
+  const dots = integer(attributes, name);
+  if (dots !== undefined && (dots < 0 || dots > 2)) throw badValue(name, dots);
+  return dots as Dots | undefined;
+}
+
+export function readValue(attributes: Attributes, name: 'durationBase' | 'baseValue'): NoteValue {
+  const dots = dotCount(attributes, 'dots') ?? 0;
+  return { base: required(name, choice(attributes, name, DURATION_BASES)), dots };
+}
+
+export function readPitch(attributes: Attributes): Pitch {
+  return {
+    midi: required('concertMidi', integer(attributes, 'concertMidi')),
+    step: required('spellingStep', choice(attributes, 'spellingStep', STEPS)),
+    alter: (integer(attributes, 'alter') ?? 0) as Alter,
+  };
 }

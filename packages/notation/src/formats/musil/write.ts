@@ -2,10 +2,12 @@
 import { LIMITS, Refusal, type Score } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
-import { checkXmlTextSize, childSpans, escapeXml, type Span } from '../xml';
+import { checkXmlTextSize, childOutlines, escapeXml, type Outline } from '../xml';
+import type { Version } from './elements';
+import { headerElementSplices, hasCredits } from './headerElement';
 import { impliedEnd, ORIGINAL_END } from './originalEnd';
 import { openSource, sourceExtrasOf, type Header, type Source, type SourceExtras } from './source';
-import { startTagAt, withAttribute } from './tags';
+import { startTagAt, withAttribute, type Splice } from './tags';
 import { writeMeasures } from './writeMeasures';
 
 const NEW_FILE = `<?xml version="1.0" encoding="UTF-8"?>
@@ -19,22 +21,23 @@ const NEW_FILE = `<?xml version="1.0" encoding="UTF-8"?>
 </musil>
 `;
 
-interface Splice {
-  readonly start: number;
-  readonly end: number;
-  readonly text: string;
-}
-
-function attributeSplice(source: Source, element: Span, change: (attributes: string) => string): Splice {
+function attributeSplice(source: Source, element: Outline, change: (attributes: string) => string): Splice {
   const { attributes, attributesStart, attributesEnd } = startTagAt(source.text, element.start);
   return { start: attributesStart, end: attributesEnd, text: change(attributes) };
 }
 
-function headerSplice(source: Source, element: Span, score: Score, names: (keyof Header)[]): Splice {
-  const changed = names.filter((name) => score[name] !== undefined && score[name] !== source.header[name]);
-  return attributeSplice(source, element, (attributes) =>
-    changed.reduce((text, name) => withAttribute(text, name, score[name]), attributes),
-  );
+function withChanged(attributes: string, source: Source, score: Score, names: (keyof Header)[]): string {
+  return names
+    .filter((name) => score[name] !== undefined && score[name] !== source.header[name])
+    .reduce((text, name) => withAttribute(text, name, score[name]), attributes);
+}
+
+function rootSplice(source: Source, score: Score, version: Version): Splice {
+  return attributeSplice(source, source.root, (attributes) => {
+    const versioned =
+      version === source.version ? attributes : withAttribute(attributes, 'version', String(version));
+    return withChanged(versioned, source, score, ['id', 'createdAt', 'modifiedAt']);
+  });
 }
 
 function titleSplices({ header, title, root, lineEnd }: Source, score: Score): Splice[] {
@@ -48,12 +51,12 @@ function titleSplices({ header, title, root, lineEnd }: Source, score: Score): S
   return [{ start: title.contentStart, end: title.contentEnd, text }];
 }
 
-function voiceSplices(source: SourceExtras, { measures }: Score): Splice[] {
+function voiceSplices(source: SourceExtras, { measures }: Score, written: string): Splice[] {
   const { voice, lineEnd, hasOtherVoices, originalEnd } = source;
   const music: Splice = {
-    start: childSpans(voice, 'measure')[0]!.start,
+    start: childOutlines(voice, 'measure')[0]!.start,
     end: voice.contentEnd,
-    text: `${writeMeasures(measures, lineEnd, hasOtherVoices)}${lineEnd}    `,
+    text: `${written}${lineEnd}    `,
   };
   if (!hasOtherVoices) return [music];
   const stated = originalEnd > impliedEnd(measures) ? String(originalEnd) : undefined;
@@ -65,11 +68,17 @@ export function writeMusil(score: Score): string {
   if (score.measures.length < LIMITS.measures.min) throw new Refusal(musilStrings.noMeasures);
   if (score.measures.length > LIMITS.measures.max) throw new Refusal(xmlStrings.tooManyMeasures);
   const source = sourceExtrasOf(score) ?? { ...openSource(NEW_FILE), originalEnd: 0 };
+  const { version, text: music } = writeMeasures(score.measures, {
+    lineEnd: source.lineEnd,
+    aligned: source.hasOtherVoices,
+    lowestVersion: hasCredits(score) ? 2 : source.headerElement.otherVoicesVersion,
+  });
   const splices = [
-    headerSplice(source, source.root, score, ['id', 'createdAt', 'modifiedAt']),
+    rootSplice(source, score, version),
     ...titleSplices(source, score),
-    headerSplice(source, source.part, score, ['instrumentId']),
-    ...voiceSplices(source, score),
+    ...headerElementSplices(source, score, version),
+    attributeSplice(source, source.part, (text) => withChanged(text, source, score, ['instrumentId'])),
+    ...voiceSplices(source, score, music),
   ].sort((a, b) => a.start - b.start);
 
   let file = '';

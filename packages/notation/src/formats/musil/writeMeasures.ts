@@ -1,127 +1,82 @@
 // The edited voice's measures as text. A measure is written once, and its text reused until it is edited.
-import {
-  statesSetting,
-  isSplit,
-  markOf,
-  quartersPerMinute,
-  type Extras,
-  type Item,
-  type Measure,
-  type Member,
-  type Note,
-  type NoteValue,
-} from '../../model';
+import { type Measure } from '../../model';
+import { checkMeasure } from '../../model/checkMeasure';
 import { inMeasure } from '../xml';
-import { checkMeasure } from './checkMeasure';
-import { KNOWN_ATTRIBUTES, type KnownElement } from './extras';
-import { ARTICULATIONS } from './readItems';
-import { attribute, withoutAttributes } from './tags';
+import { writeMeasureDetails } from './details';
+import type { Version } from './elements';
+import { writeSettings } from './settings';
+import { SignWriter } from './signs';
+import { attribute, INDENT, type Markup } from './tags';
+import { closing, writeItems, type Writing } from './writeItems';
 
-const INDENT = '  ';
-const MEASURE_INDENT = INDENT.repeat(3);
-
-/** All of an element that follows its known attributes. `line` is the line end and indent before it. */
-function closing(name: KnownElement, extras: Extras | undefined, children: string, line: string): string {
-  // What was unknown on a rest may mean something on the note that it has become.
-  const attributes = extras?.attributes ? withoutAttributes(extras.attributes, KNOWN_ATTRIBUTES[name]) : '';
-  const inside = extras?.inside ?? '';
-  const content = children ? `${inside && line + INDENT + inside}${children}${line}` : inside;
-  return `${attributes}${content ? `>${content}</${name}>` : '/>'}${extras?.after ? line + extras.after : ''}`;
+/** A measure's text from the attributes that follow its settings and alignment. */
+interface Written {
+  /** What the text depends on besides the measure. */
+  readonly context: string;
+  readonly needsVersion2: boolean;
+  readonly byVersion: Readonly<Record<Version, string>>;
 }
 
-function valueAttributes(name: string, { base, dots }: NoteValue): string {
-  return ` ${name}="${base}"${dots ? ` dots="${dots}"` : ''}`;
-}
-
-function pitchAttributes({ pitch: { midi, step, alter } }: Note): string {
-  return ` concertMidi="${midi}" spellingStep="${step}"${alter ? ` alter="${alter}"` : ''}`;
-}
-
-function noteMarks(note: Note): string {
-  const { tie, stemDir, spannerEnds } = note;
-  const slur = spannerEnds?.flatMap(({ kind, edge }) => (kind === 'slur' ? [edge] : [])).join(' ');
-  const articulations = ARTICULATIONS.filter((kind) => markOf(note, kind));
-  return (
-    attribute('tie', tie) +
-    attribute('stemDir', stemDir) +
-    attribute('slur', slur) +
-    attribute('articulations', articulations.join(' '))
-  );
-}
-
-function knownAttributes(event: Item | Member): string {
-  if (event.kind === 'slot') return '';
-  let text = attribute('id', event.id);
-  if (event.kind === 'tuplet') {
-    return `${text} count="${event.members.length}"${valueAttributes('baseValue', event.value)}`;
-  }
-  if (event.kind === 'note') text += pitchAttributes(event);
-  if (event.kind === 'measureRest') text += ' wholeMeasure="true"';
-  else if ('value' in event) text += valueAttributes('durationBase', event.value);
-  if (event.kind === 'note') text += noteMarks(event);
-  if (isSplit(event) && !('tie' in event && event.tie)) text += ' tie="split"';
-  return (
-    text +
-    attribute('dynamic', markOf(event, 'dynamic')?.text) +
-    attribute('fermata', !!markOf(event, 'fermata'))
-  );
-}
-
-function writeEvents(events: readonly (Item | Member)[], line: string): string {
-  return events
-    .map((event) => {
-      const name = event.kind === 'measureRest' ? 'rest' : event.kind;
-      const members = event.kind === 'tuplet' ? writeEvents(event.members, line + INDENT) : '';
-      return `${line}<${name}${knownAttributes(event)}${closing(name, event.extras, members, line)}`;
-    })
-    .join('');
-}
-
-function changedSettings(measure: Measure, previous: Measure | undefined): string {
-  if (measure.settings === previous?.settings) return '';
-  const { meter, key, tempo, clef } = measure.settings;
-  let text = '';
-  if (statesSetting('meter', measure, previous)) {
-    text += attribute('timeSigNum', meter.num) + attribute('timeSigDen', meter.den);
-  }
-  if (statesSetting('key', measure, previous)) {
-    text += attribute('keyFifths', key.fifths) + attribute('writtenKeyFifths', key.writtenFifths);
-  }
-  if (statesSetting('tempo', measure, previous))
-    text += attribute('tempoBpm', Math.round(quartersPerMinute(tempo)));
-  if (statesSetting('clef', measure, previous)) text += attribute('clef', clef);
-  return text;
-}
-
-/** The part of a measure's text that depends neither on its position nor on its neighbours. */
-function ownText(measure: Measure, line: string): string {
-  checkMeasure(measure);
+function ownText(measure: Measure, placed: Markup, line: string, writing: Writing): string {
+  const inner = line + INDENT;
+  const added = placed.added + writeMeasureDetails(measure, inner);
+  if (added) writing.needsVersion2 = true;
   return (
     attribute('rehearsalMark', measure.rehearsalMark) +
-    attribute('navigation', measure.signs?.[0]?.kind.replace('toCoda', 'coda')) +
+    placed.attributes +
     attribute('actualTicks', measure.actualTicks) +
     attribute('repeatStart', measure.repeatStart) +
     attribute('repeatEnd', measure.repeatEnd) +
     attribute('ending', measure.ending?.join(',')) +
-    closing('measure', measure.extras, writeEvents(measure.items, line + INDENT), line)
+    closing('measure', measure.extras, added + writeItems(measure.items, inner, writing), line, writing)
   );
 }
 
-const written = new WeakMap<Measure, { readonly lineEnd: string; readonly text: string }>();
+const cache = new WeakMap<Measure, Written>();
 
-/** Starts at the first measure's tag, and ends with the last measure. */
-export function writeMeasures(measures: readonly Measure[], lineEnd: string, aligned: boolean): string {
-  const line = lineEnd + MEASURE_INDENT;
-  return measures
-    .map((measure, index) => {
-      let own = written.get(measure);
-      if (own?.lineEnd !== lineEnd) {
-        own = { lineEnd, text: inMeasure(index, () => ownText(measure, line)) };
-        written.set(measure, own);
-      }
-      const moved = aligned && measure.alignsWith !== index;
-      const alignment = moved ? ` alignsWith="${measure.alignsWith ?? 'none'}"` : '';
-      return `<measure${changedSettings(measure, measures[index - 1])}${alignment}${own.text}`;
-    })
-    .join(line);
+/** `placed` is the markup that depends on other measures. */
+function written(measure: Measure, index: number, placed: Markup, line: string): Written {
+  const context = line + placed.attributes + placed.added;
+  const cached = cache.get(measure);
+  if (cached?.context === context) return cached;
+  inMeasure(index, () => checkMeasure(measure));
+  const writing: Writing = { version: 1, needsVersion2: false, collides: false };
+  const text = ownText(measure, placed, line, writing);
+  const wrapped = writing.collides ? ownText(measure, placed, line, { ...writing, version: 2 }) : text;
+  const fresh = { context, needsVersion2: writing.needsVersion2, byVersion: { 1: text, 2: wrapped } };
+  cache.set(measure, fresh);
+  return fresh;
+}
+
+export interface MeasureOptions {
+  readonly lineEnd: string;
+  readonly aligned: boolean;
+  /** What the rest of the file needs. */
+  readonly lowestVersion: Version;
+}
+
+/** The text starts at the first measure's tag and ends with the last measure. The version is the lowest that fits. */
+export function writeMeasures(
+  measures: readonly Measure[],
+  { lineEnd, aligned, lowestVersion }: MeasureOptions,
+): { version: Version; text: string } {
+  const line = lineEnd + INDENT.repeat(3);
+  const inner = line + INDENT;
+  const signWriter = new SignWriter(measures);
+  const starts: string[] = [];
+  const bodies = measures.map((measure, index) => {
+    const settings = writeSettings(measure, measures[index - 1], inner);
+    const signs = signWriter.write(index, inner);
+    const moved = aligned && measure.alignsWith !== index;
+    starts.push(
+      `<measure${settings.attributes}${moved ? ` alignsWith="${measure.alignsWith ?? 'none'}"` : ''}`,
+    );
+    const placed = settings.added ? { ...signs, added: settings.added + signs.added } : signs;
+    return written(measure, index, placed, line);
+  });
+  const version = bodies.some(({ needsVersion2 }) => needsVersion2) ? 2 : lowestVersion;
+  return {
+    version,
+    text: bodies.map(({ byVersion }, index) => starts[index] + byVersion[version]).join(line),
+  };
 }
