@@ -2,6 +2,7 @@ export * from './accidentals';
 export * from './barlines';
 export * from './beaming';
 export * from './carriers';
+export * from './checkMeasure';
 export * from './clef';
 export * from './drift';
 export * from './duration';
