@@ -1,143 +1,123 @@
-// Correcting the selected note or rest: its pitch, its length and its tie.
+// Correcting what is selected: its pitch, whether it is a note or a rest, and its tie.
 import {
   diatonicOf,
   eventAt,
-  itemTicks,
   LIMITS,
   marksForRest,
   patched,
-  retreatSpanners,
   pitchAt,
   Refusal,
+  retreatSpanners,
   tiesOnward,
-  tupletRatio,
-  valueOfTicks,
-  valueTicks,
   within,
   type Alter,
-  type Item,
+  type Grace,
   type Note,
-  type NoteValue,
-  type Pitch,
-  type TimedRest,
+  type Rest,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { entryPoint, selectedEvent, selectedPositions, selecting } from './cursor';
-import { isWhole } from './entry';
-import { adjacentEvent, chainAt, patchEvent, spliceItems } from './events';
-import { flowedResult, resultOf } from './flow';
-import { concertIn, selectedWrittenPitch } from './pad';
+import { selectedCarrier, selectedPositions } from './cursor';
+import { pitchFields } from './entry';
+import { adjacentEvent, chainAt, patchEvent, putEvent } from './events';
+import { resultOf } from './flow';
+import { selectedValue, setLength } from './length';
+import { changeGrace } from './marks/graces';
+import { isWhole } from './measureRests';
+import { selectedNote, selectedWrittenPitch, typedPitch, type TypedPitch } from './pad';
 import { type EditResult, type EditState } from './state';
-import { join, stretchOf, type MovingItem } from './stretch';
+import { canTieIn } from './tiedIn';
 import { continuesPitch, repairTies } from './ties';
-
-const itemAt = ({ score }: EditState, at: { measure: number; item: number }): Item =>
-  score.measures[at.measure]!.items[at.item]!;
-
-/** The length of the selected note or rest with all its pieces. Tuplet members have none of their own. */
-export function selectedValue(state: EditState): NoteValue | undefined {
-  if (!state.cursor.selected || state.cursor.member !== undefined) return undefined;
-  const pieces = selectedPositions(state);
-  const first = itemAt(state, pieces[0]!);
-  if (first.kind === 'measureRest') return { base: 'whole', dots: 0 };
-  const { measures } = state.score;
-  const ticks = pieces.reduce((sum, at) => sum + itemTicks(itemAt(state, at), measures[at.measure]!), 0);
-  return valueOfTicks(ticks) ?? first.value;
-}
-
-/** How the held note is drawn: like the tuplet's members, like the event that it corrects, or as `pending`. */
-export function previewValue(state: EditState, pending: NoteValue): NoteValue {
-  const at = state.cursor.selected ? state.cursor : entryPoint(state);
-  const item = state.score.measures[at.measure]?.items[at.item];
-  if (item?.kind === 'tuplet' && at.member !== undefined)
-    return tupletRatio(item.members.length, item.value).memberValue;
-  return at.selected && item && 'value' in item ? item.value : pending;
-}
+import { withClefsOf } from './vacate';
 
 /** Re-pitches the selected note with its whole tied chain, or turns the selected rest into a note. */
-export function setPitch(state: EditState, concert: Pitch): EditResult {
-  const event = selectedEvent(state);
-  if (!event || event.kind === 'measureRest') return state;
-  const isNote = event.kind === 'note';
-  if (isNote && event.pitch.midi === concert.midi && event.pitch.step === concert.step) return state;
-  const measures = state.score.measures.slice();
-  for (const at of isNote ? chainAt(measures, state.cursor, tiesOnward) : selectedPositions(state)) {
-    patchEvent(measures, at, { kind: 'note', pitch: concert });
+export function setPitch(state: EditState, concert: TypedPitch): EditResult {
+  const carrier = selectedCarrier(state);
+  if (!carrier || carrier.kind === 'measureRest') return state;
+  const fields = pitchFields(concert);
+  if (carrier.kind !== 'rest' && carrier.pitch.midi === concert.midi && carrier.pitch.step === concert.step) {
+    if (carrier.ownAccidental === fields.ownAccidental) return state;
   }
+  if (carrier.kind === 'grace') return changeGrace(state, state.cursor, fields);
+  const measures = state.score.measures.slice();
+  const chain =
+    carrier.kind === 'note' ? chainAt(measures, state.cursor, tiesOnward) : selectedPositions(state);
+  for (const at of chain) patchEvent(measures, at, { kind: 'note', ...fields });
+  repairTies(measures, chain[0]!.measure, chain.at(-1)!.measure);
   return resultOf(state.score, measures, state.cursor);
 }
 
-function respell(state: EditState, change: (written: Pitch) => Pitch): EditResult {
-  const written = selectedWrittenPitch(state);
-  if (!written) return state;
-  const concert = concertIn(state.score, entryPoint(state).measure, change(written));
+function setPitchInRange(state: EditState, concert: TypedPitch): EditResult {
   if (!within(concert.midi, LIMITS.enteredMidi)) throw new Refusal(EDIT_TEXT.outOfRange);
   return setPitch(state, concert);
 }
 
 export function setAccidental(state: EditState, alter: Alter): EditResult {
-  return respell(state, (written) => pitchAt(diatonicOf(written), alter));
+  const written = selectedWrittenPitch(state);
+  return written ? setPitchInRange(state, typedPitch(state, pitchAt(diatonicOf(written), alter))) : state;
 }
 
 export function shiftOctave(state: EditState, octaves: number): EditResult {
-  return respell(state, (written) => ({ ...written, midi: written.midi + 12 * octaves }));
+  const note = selectedNote(state);
+  if (!note) return state;
+  const { pitch, ownAccidental } = note;
+  return setPitchInRange(state, { ...pitch, midi: pitch.midi + 12 * octaves, ownAccidental });
 }
 
+function silenced(note: Note): Rest {
+  const { gracesBefore = [], gracesAfter = [] } = note;
+  const rest = patched(note, {
+    pitch: undefined,
+    ownAccidental: undefined,
+    tie: undefined,
+    tiedIn: undefined,
+    stemDir: undefined,
+    gracesBefore: undefined,
+    gracesAfter: undefined,
+    marks: marksForRest(note.marks),
+  });
+  return withClefsOf<Rest>({ ...rest, kind: 'rest' }, [...gracesBefore, ...gracesAfter]);
+}
+
+/** A whole note becomes what a whole rest entered in its place would be. */
 export function turnIntoRest(state: EditState): EditResult {
-  if (selectedEvent(state)?.kind !== 'note') return state;
+  const kind = selectedCarrier(state)?.kind;
+  if (kind === 'grace') throw new Refusal(EDIT_TEXT.graceIsNoRest);
+  if (kind !== 'note') return state;
   const measures = state.score.measures.slice();
   const pieces = selectedPositions(state);
   retreatSpanners(measures, pieces[0]!, pieces.at(-1)!, 'rests');
-  for (const at of pieces) {
-    patchEvent(measures, at, {
-      kind: 'rest',
-      pitch: undefined,
-      tie: undefined,
-      stemDir: undefined,
-      tiedIn: undefined,
-      ownAccidental: undefined,
-      gracesBefore: undefined,
-      gracesAfter: undefined,
-      marks: marksForRest((eventAt(measures, at) as Note).marks),
-    });
-  }
+  for (const at of pieces) putEvent(measures, at, silenced(eventAt(measures, at) as Note));
   repairTies(measures, pieces[0]!.measure, pieces.at(-1)!.measure);
-  return resultOf(state.score, measures, state.cursor);
+  const result = resultOf(state.score, measures, state.cursor);
+  const value = selectedValue(result)!;
+  return pieces.length === 1 && isWhole(value) ? setLength(result, value) : result;
 }
 
-export function setLength(state: EditState, value: NoteValue): EditResult {
-  if (!state.cursor.selected) return state;
-  if (state.cursor.member !== undefined) throw new Refusal(EDIT_TEXT.tupletMemberLength);
+function toggleGraceTie(state: EditState, grace: Grace): EditResult {
+  const result = changeGrace(state, state.cursor, { tie: grace.tie ? undefined : true });
+  const tied = (selectedCarrier(result) as Grace).tie;
+  if (tied === grace.tie) throw new Refusal(EDIT_TEXT.nothingToTieTo);
+  return result;
+}
+
+/**
+ * Ties the selected note to a next note of the same pitch, or unties it. The first note of a later ending or a coda
+ * can also be tied from before the jump; where both are possible, presses go through onward, both, in and none.
+ */
+export function toggleTie(state: EditState): EditResult {
+  const selected = selectedNote(state);
+  if (!selected) throw new Refusal(EDIT_TEXT.restIsNotTied);
+  if (selected.kind === 'grace') return toggleGraceTie(state, selected);
   const measures = state.score.measures.slice();
   const pieces = selectedPositions(state);
-  const head = pieces[0]!;
-  const old = pieces.map((at) => itemAt(state, at));
-  const first = old[0]!;
-  const oldTicks = old.reduce((sum, item) => sum + itemTicks(item, measures[head.measure]!), 0);
-  if (first.kind === 'measureRest' ? isWhole(value) : oldTicks === valueTicks(value)) return state;
-
-  const whole =
-    first.kind === 'measureRest'
-      ? { ...first, kind: 'rest' }
-      : (old as MovingItem[]).map((item) => stretchOf(item, 0)).reduce(join).item;
-  // The note keeps the home of its start, whatever its new length.
-  const pushedBy = (first as TimedRest).drift?.[0]?.measures;
-  const drift = pushedBy ? [{ ticks: valueTicks(value), measures: pushedBy }] : undefined;
-  const resized = patched(whole as MovingItem, { value, drift });
-  for (const at of pieces.slice(1).reverse()) spliceItems(measures, at, 1);
-  spliceItems(measures, head, 1, resized);
-  const request = { from: head.measure, through: pieces.at(-1)!.measure, follow: resized };
-  return flowedResult(state.score, measures, request, selecting);
-}
-
-/** Ties the selected note to a next note of the same pitch, or unties it. */
-export function toggleTie(state: EditState): EditResult {
-  if (selectedEvent(state)?.kind !== 'note') throw new Refusal(EDIT_TEXT.markNeedsNote);
-  const measures = state.score.measures.slice();
-  const at = selectedPositions(state).at(-1)!;
-  const note = eventAt(measures, at) as Note;
-  const next = adjacentEvent(measures, at, 1);
-  if (!continuesPitch(note, next && eventAt(measures, next))) throw new Refusal(EDIT_TEXT.nothingToTieTo);
-  patchEvent(measures, at, { tie: note.tie ? undefined : true });
+  const [first, last] = [pieces[0]!, pieces.at(-1)!];
+  const [head, tail] = [eventAt(measures, first) as Note, eventAt(measures, last) as Note];
+  const next = adjacentEvent(measures, last, 1);
+  const onward = continuesPitch(tail, next && eventAt(measures, next));
+  const inward = canTieIn(measures, first, head);
+  if (!onward && !inward) throw new Refusal(EDIT_TEXT.nothingToTieTo);
+  if (onward && (!inward || head.tiedIn === tail.tie)) {
+    patchEvent(measures, last, { tie: tail.tie ? undefined : true });
+  } else patchEvent(measures, first, { tiedIn: head.tiedIn ? undefined : true });
   return resultOf(state.score, measures, state.cursor);
 }

@@ -1,6 +1,7 @@
 // Walking from event to event, and rewriting events in an edit's own copy of the measures.
 import {
   eventAt,
+  filledTicks,
   isSplit,
   patched,
   sameElements,
@@ -127,4 +128,18 @@ export function mapEvents(
     return sameElements(members, item.members) ? item : { ...item, members };
   });
   return sameElements(items, measure.items) ? measure : { ...measure, items };
+}
+
+export function isMeasureOfRest(measure: Measure | undefined): boolean {
+  return measure?.items[0]?.kind === 'measureRest';
+}
+
+/** Whether the measure has notes or rests with lengths of their own. */
+export function holdsEvents(measure: Measure | undefined): boolean {
+  return measure !== undefined && measure.items.length > 0 && !isMeasureOfRest(measure);
+}
+
+/** The time from the start of its measure to the item. */
+export function onsetOf(measure: Measure, item: number): number {
+  return filledTicks({ ...measure, items: measure.items.slice(0, item) });
 }

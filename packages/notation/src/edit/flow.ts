@@ -1,28 +1,48 @@
-// The last steps of every edit that changes lengths: re-flow, mend ties, and say how far notes moved.
+// The last steps of every edit: mend what depends on the changed measures, and say what happened out of sight.
 import { carryForward, measureNumber, type Cursor, type Measure, type Position, type Score } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 import { validCursor } from './cursor';
-import { reflow, type ReflowOutcome, type ReflowRequest } from './reflow';
+import { firstGap } from './gaps';
+import { reflow, type ReflowRequest } from './reflow';
 import { withMeasures, type EditResult } from './state';
+import { repairTiesIn } from './tiedIn';
 import { repairTies } from './ties';
 
-export function resultOf(score: Score, measures: readonly Measure[], cursor: Cursor): EditResult {
-  const carried = measures.slice();
-  carryForward(carried);
-  const edited = withMeasures(score, carried);
-  return { score: edited, cursor: validCursor(edited, cursor) };
+/** The first and last of `measures` outside the start and end that they share with `old`. */
+function changedRange(old: readonly Measure[], measures: readonly Measure[]): [number, number] {
+  let first = 0;
+  while (first < measures.length && measures[first] === old[first]) first++;
+  let last = measures.length - 1;
+  while (last >= first && measures[last] === old[last + old.length - measures.length]) last--;
+  return [first, last];
 }
 
+export function resultOf(score: Score, edited: readonly Measure[], cursor: Cursor): EditResult {
+  const measures = edited.slice();
+  const [first, last] = changedRange(score.measures, measures);
+  carryForward(measures, first, last);
+  repairTiesIn(measures, first, last);
+  const result = withMeasures(score, measures);
+  return { score: result, cursor: validCursor(result, cursor) };
+}
+
+/** Names the first gap in the measures `from` to `through`. */
+export function withGap(result: EditResult, from: number, through: number): EditResult {
+  const gap = firstGap(result.score.measures, from, through);
+  return gap === undefined ? result : { ...result, gap };
+}
+
+/** The result of an edit that changed lengths. */
 export function flowedResult(
   score: Score,
   measures: Measure[],
   request: ReflowRequest,
   cursorAfter: (followed: Position) => Cursor,
-  flow: (measures: Measure[], request: ReflowRequest) => ReflowOutcome = reflow,
 ): EditResult {
-  const { first, last, farthest, followed } = flow(measures, request);
+  const { first, last, farthest, followed } = reflow(measures, request);
   repairTies(measures, first, last);
-  return withReachNotice(resultOf(score, measures, cursorAfter(followed!)), request.from, farthest);
+  const result = resultOf(score, measures, cursorAfter(followed!));
+  return withReachNotice(withGap(result, first, last), request.from, farthest);
 }
 
 /** Says how far notes moved, when that is beyond the measure after `from`. */

@@ -1,45 +1,24 @@
-export {
-  previewValue,
-  selectedValue,
-  setAccidental,
-  setLength,
-  setPitch,
-  shiftOctave,
-  toggleTie,
-  turnIntoRest,
-} from './correction';
-export {
-  cursorAfterTap,
-  endOfMusic,
-  entryPoint,
-  hasExtraMeasure,
-  measureAt,
-  selectedEvent,
-  selectedPositions,
-  startOfMeasure,
-  steppedCursor,
-  validCursor,
-} from './cursor';
-export { deleteEvent, removeUntouchedTuplet } from './deletion';
+export { copyMeasures, type Clip } from './clip';
+export * from './correction';
+export * from './cursor';
+export * from './deletion';
+export { enterNote, enterRest, enterTiedNote, tieSource } from './entry';
+export { gapNear, hasGap, shortMeasures } from './gaps';
+export * from './keptAccidental';
+export * from './length';
+export * from './marks';
+export { enterMeasureRests } from './measureRests';
+export * from './pad';
+export { acceptLength, canAcceptLength, canCloseGap, closeGap, isInMarkedShortMeasure } from './shortMeasure';
+export type { Edit, EditResult, EditState } from './state';
+export * from './stepping';
+export * from './structure';
 export {
   continueTuplets,
-  enterNote,
-  enterRest,
-  enterTiedNote,
   enterTuplet,
+  removeUntouchedTuplet,
   TUPLET_COUNTS,
   tupletCountsFor,
   tupletObstacle,
-} from './entry';
-export { padOrigin, padPitch, selectedWrittenPitch, type PadChoice, type PadPitch } from './pad';
-export { acceptLength, canCloseGap, closeGap, isInMarkedShortMeasure } from './shortMeasure';
-export type { Edit, EditResult, EditState } from './state';
-export {
-  copyMeasures,
-  enterMeasureRests,
-  pasteMeasures,
-  repeatPreviousMeasure,
-  type Clip,
-} from './wholeMeasures';
-export * from './marks';
-export * from './structure';
+} from './tuplets';
+export * from './wholeMeasures';

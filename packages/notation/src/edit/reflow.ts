@@ -1,4 +1,12 @@
 // Re-flow: a measure that holds too much passes the excess on, and what was pushed comes back when room opens.
+//
+// Each item has a home, the measure that it was entered in, and never moves ahead of it. A measure of rest is
+// never entered: the excess gets a new measure in front of it. In 4/4, with ' for a pushed item:
+//
+//   C D E F | G:1 | R                          C becomes a half
+//   C:2 D E | F' G:2.~ | G' | R                F and a beat of G are pushed, the beat into a new measure
+//   C D E F | G:1 | R                          C is a quarter again: both come home, and the new measure goes
+//   C E F | G:1 | R                            D is deleted: G is at home, so a gap stays
 import {
   isFull,
   isSplit,
@@ -12,17 +20,15 @@ import {
   type Position,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { checkMeasureCount } from './state';
-import { cut, homelessStretch, join, stretchOf, ticksAllowedIn, writeOut, type Stretch } from './stretch';
+import { insertOverflowMeasure, removeBlankMeasure } from './blankMeasures';
+import { isMeasureOfRest } from './events';
+import { join, writeOut, type MovingItem } from './movingItem';
+import { startsWithPushed, Waiting, type Following } from './waiting';
 
-export interface ReflowRequest {
+export interface ReflowRequest extends Following {
   /** The measures whose items or length the edit changed. */
   readonly from: number;
   readonly through?: number;
-  /** An item whose new place is wanted. */
-  readonly follow?: Item;
-  /** Whether `follow` is being entered, and so has no home yet. */
-  readonly entering?: boolean;
   /** Names a measure in a refusal, when `measures` is an excerpt. */
   readonly numberOf?: (index: number) => number;
 }
@@ -36,123 +42,87 @@ export interface ReflowOutcome {
   readonly followed?: Position;
 }
 
-function startsWithPushed(measure: Measure | undefined): boolean {
-  const first = measure?.items[0];
-  return first !== undefined && first.kind !== 'measureRest' && first.drift !== undefined;
+/** A pushed tuplet leaves room behind it, which an edit in a later measure can let music back into. */
+function firstWithRoom(measures: readonly Measure[], from: number): number {
+  let first = from;
+  while (first > 0 && startsWithPushed(measures[first]) && !isFull(measures[first - 1]!)) first--;
+  return first;
 }
 
-/** The music waiting for a place, read from the measures no sooner than it is needed. */
-class Waiting {
-  private readonly stretches: Stretch[] = [];
-  private taken = 0;
-  followed?: Stretch;
-
-  constructor(
-    private readonly measures: readonly Measure[],
-    public nextToRead: number,
-    private readonly request: ReflowRequest,
-  ) {}
-
-  get isEmpty(): boolean {
-    return this.taken === this.stretches.length;
-  }
-
-  read(): void {
-    const measure = this.nextToRead++;
-    for (const item of this.measures[measure]!.items) {
-      if (item.kind === 'measureRest') continue;
-      const follows = item === this.request.follow;
-      const stretch = follows && this.request.entering ? homelessStretch(item) : stretchOf(item, measure);
-      if (follows) this.followed = stretch;
-      this.stretches.push(stretch);
+/** Takes waiting music until the measure is full, joining the pieces of a note that meet in it. */
+function fillMeasure(waiting: Waiting, index: number, ticks: number): { items: Item[]; followed?: number } {
+  const items: Item[] = [];
+  let followed: number | undefined;
+  let room = ticks;
+  let open: MovingItem | undefined;
+  for (let next; room > 0 && (next = waiting.take(room, index)); room -= next.ticks) {
+    if (open && isSplit(open.item)) {
+      open = join(open, next);
+      continue;
     }
+    if (open) writeOut(open, index, false, items);
+    if (next === waiting.followed) followed = items.length;
+    open = next;
   }
-
-  /** Takes what fits in `room` and is not ahead of its home. A tuplet comes whole or not at all. */
-  take(room: number, measure: number): Stretch | undefined {
-    // The edit may have emptied measures that pushed notes can now come back through.
-    const { from, through = from } = this.request;
-    while (this.isEmpty && (this.nextToRead <= through || startsWithPushed(this.measures[this.nextToRead]))) {
-      this.read();
-    }
-    const next = this.stretches[this.taken];
-    if (!next) return undefined;
-    const ticks = Math.min(room, ticksAllowedIn(next, measure));
-    if (ticks === next.ticks) {
-      this.taken++;
-      return next;
-    }
-    if (ticks === 0 || next.item.kind === 'tuplet') return undefined;
-    const [head, tail] = cut(next, ticks);
-    this.stretches[this.taken] = tail;
-    if (next === this.followed) this.followed = head;
-    return head;
-  }
-
-  blocks(measure: number): boolean {
-    return !this.isEmpty && ticksAllowedIn(this.stretches[this.taken]!, measure) > 0;
-  }
+  if (open) writeOut(open, index, room === 0 && items.length > 0, items);
+  return { items, followed };
 }
 
-function withItems(measure: Measure, items: Item[]): Measure {
-  const first = measure.items[0];
-  const rest = first?.kind === 'measureRest' ? first : undefined;
-  const held = items.length === 0 && rest ? [rest] : items;
-  if (sameElements(held, measure.items)) return measure;
-  return patched(measure, { items: held });
+/** Removes the emptied overflow measures that end at `last`, and gives the new last. */
+function dropEmptiedOverflow(measures: Measure[], last: number): number {
+  for (; measures[last]?.appended && measures[last]!.items.length === 0; last--) {
+    if (last === measures.length - 1) measures.pop();
+    else if (!isMeasureOfRest(measures[last + 1]) || !removeBlankMeasure(measures, last)) break;
+  }
+  return last;
 }
 
 /** Re-flows an edit's own copy of the measures in place, and stops at the first measure that nothing reaches. */
 export function reflow(measures: Measure[], request: ReflowRequest): ReflowOutcome {
   const { from, through = from, numberOf = (index) => measureNumber(measures, index) } = request;
-  let first = from;
-  while (first > 0 && startsWithPushed(measures[first]) && !isFull(measures[first - 1]!)) first--;
-
-  const waiting = new Waiting(measures, first, request);
+  const first = firstWithRoom(measures, from);
+  const waiting = new Waiting(measures, first, through, request);
   let followed: Position | undefined;
   let farthest = from;
   let index = first;
-  for (; index <= through || index < waiting.nextToRead || !waiting.isEmpty; index++) {
-    if (index === measures.length) {
-      checkMeasureCount(index + 1);
-      measures.push({ settings: measures[index - 1]!.settings, items: [], appended: true });
+  for (; index <= waiting.through || index < waiting.nextToLift || !waiting.isEmpty; index++) {
+    if (isMeasureOfRest(measures[index]) && waiting.isEmpty) {
+      waiting.nextToLift++;
+      continue;
     }
-    if (index === waiting.nextToRead) waiting.read();
+    if (isMeasureOfRest(measures[index]) || index === measures.length) {
+      insertOverflowMeasure(measures, index);
+      if (index <= waiting.through) waiting.through++;
+    }
+    if (index === waiting.nextToLift) waiting.lift();
     const measure = measures[index]!;
-    const items: Item[] = [];
-    let room = measureTicks(measure);
-    let open: Stretch | undefined;
-    for (let next; room > 0 && (next = waiting.take(room, index)); room -= next.ticks) {
-      if (open && isSplit(open.item)) {
-        open = join(open, next);
-        continue;
-      }
-      if (open) writeOut(open, index, false, items);
-      if (next === waiting.followed) followed = { measure: index, item: items.length };
-      open = next;
+    const filled = fillMeasure(waiting, index, measureTicks(measure));
+    if (filled.items.length === 0 && waiting.isDueIn(index)) {
+      throw new Refusal(EDIT_TEXT.tupletLongerThanMeasure(numberOf(index)));
     }
-    if (open) writeOut(open, index, room === 0 && items.length > 0, items);
-    else if (waiting.blocks(index)) throw new Refusal(EDIT_TEXT.tupletLongerThanMeasure(numberOf(index)));
-    measures[index] = withItems(measure, items);
-    if (measures[index] !== measure) farthest = Math.max(farthest, index);
+    if (filled.followed !== undefined) followed = { measure: index, item: filled.followed };
+    if (sameElements(filled.items, measure.items)) continue;
+    measures[index] = { ...measure, items: filled.items };
+    farthest = Math.max(farthest, index);
   }
-  while (measures.at(-1)!.appended && measures.at(-1)!.items.length === 0) measures.pop();
-  const end = measures.length - 1;
-  return { first, last: Math.min(index - 1, end), farthest: Math.min(farthest, end), followed };
+  const last = dropEmptiedOverflow(measures, index - 1);
+  return { first, last, farthest: Math.min(farthest, last), followed };
 }
 
 /** Makes every event's present measure its home. */
 export function atHome(measure: Measure): Measure {
-  const drifts = measure.items.some((item) => item.kind !== 'measureRest' && item.drift);
-  if (!drifts && !measure.appended) return measure;
-  const items = measure.items.map((item) =>
-    item.kind === 'measureRest' ? item : patched(item, { drift: undefined }),
-  );
-  return patched(measure, { items, appended: undefined });
+  if (!measure.items.some(({ drift }) => drift) && !measure.appended && !measure.replacedRest) return measure;
+  const items = measure.items.map((item) => patched(item, { drift: undefined }));
+  return patched(measure, { items, appended: undefined, replacedRest: undefined });
+}
+
+/** Makes the music that was pushed into `index` and beyond stay there, before measures come or go ahead of it. */
+export function rehomeFrom(measures: Measure[], index: number): void {
+  for (; startsWithPushed(measures[index]); index++) measures[index] = atHome(measures[index]!);
 }
 
 /** Lays the music of measures `from` to `through` end to end, from the start of `from`, in new homes. */
-export function pour(
+export function packMeasures(
   measures: Measure[],
   request: ReflowRequest & { readonly through: number },
 ): ReflowOutcome {
@@ -165,3 +135,5 @@ export function pour(
   for (let index = from; index <= outcome.last; index++) measures[index] = atHome(measures[index]!);
   return outcome;
 }
+
+export { packMeasures as pour };

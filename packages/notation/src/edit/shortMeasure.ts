@@ -1,24 +1,28 @@
-// The two repairs for a short measure that has music after it.
+// The two repairs for a gap: closing it, and accepting the measure's length.
 import {
   filledTicks,
   isFull,
   isShort,
-  lastEventOf,
-  lastMeasureWithMusic,
+  measureNumber,
   measureTicks,
   meterTicks,
   patched,
-  tiesOnward,
+  Refusal,
   valueTicks,
+  type Cursor,
   type Measure,
 } from '../model';
-import { flowedResult, resultOf } from './flow';
-import { atHome, pour } from './reflow';
+import { EDIT_TEXT } from '../strings/edit';
+import { removeBlankMeasure } from './blankMeasures';
+import { startOfMeasure } from './cursor';
+import { holdsEvents } from './events';
+import { resultOf, withGap, withReachNotice } from './flow';
+import { gapNear, hasGap } from './gaps';
+import { atHome, packMeasures, rehomeFrom } from './reflow';
 import { type EditResult, type EditState } from './state';
+import { repairTies } from './ties';
 
-export function holdsEvents(measure: Measure | undefined): measure is Measure {
-  return measure !== undefined && measure.items.length > 0 && measure.items[0]!.kind !== 'measureRest';
-}
+export { holdsEvents };
 
 /** The last measure of the continuous music that starts at `first`: full measures and one closing short one. */
 export function endOfRun(measures: readonly Measure[], first: number, limit = measures.length): number {
@@ -28,53 +32,89 @@ export function endOfRun(measures: readonly Measure[], first: number, limit = me
 }
 
 export function isInMarkedShortMeasure({ score: { measures }, cursor }: EditState): boolean {
-  const measure = measures[cursor.measure];
-  if (!measure || !isShort(measure)) return false;
-  return holdsEvents(measures[cursor.measure + 1]) || lastMeasureWithMusic(measures) > cursor.measure;
+  return hasGap(measures, cursor.measure) && isShort(measures[cursor.measure]!);
 }
 
-const gapIn = (measure: Measure): number => measureTicks(measure) - filledTicks(measure);
+const isBlank = (measure: Measure | undefined): boolean => measure?.items.length === 0;
 
-export function canCloseGap({ score: { measures }, cursor }: EditState): boolean {
-  const [measure, next] = [measures[cursor.measure]!, measures[cursor.measure + 1]];
-  if (!holdsEvents(next) || !isShort(measure)) return false;
-  // A group is never cut, so one that is longer than the gap holds back everything behind it.
-  const first = next.items[0]!;
-  return first.kind !== 'tuplet' || valueTicks(first.value) <= gapIn(measure);
+/** A group is never cut, so one that is longer than the gap holds back everything behind it. */
+function canPullInto(measures: readonly Measure[], index: number): boolean {
+  const [measure, next] = [measures[index]!, measures[index + 1]];
+  if (!isShort(measure) || !holdsEvents(next)) return false;
+  const first = next!.items[0]!;
+  return first.kind !== 'tuplet' || filledTicks(measure) + valueTicks(first.value) <= measureTicks(measure);
 }
 
-/** Pulls the following music forward to new homes, as far as the next short or empty measure. */
-export function closeGap(state: EditState): EditResult {
-  if (!canCloseGap(state)) return state;
+export function canCloseGap(state: EditState, index = gapNear(state)): boolean {
+  const { measures } = state.score;
+  if (index === undefined || !hasGap(measures, index)) return false;
+  return isBlank(measures[index]) || isBlank(measures[index + 1]) || canPullInto(measures, index);
+}
+
+function removeBlanks(measures: Measure[], index: number): void {
+  while (isBlank(measures[index])) {
+    if (removeBlankMeasure(measures, index)) continue;
+    throw new Refusal(EDIT_TEXT.blankHasMarks(measureNumber(measures, index)));
+  }
+  rehomeFrom(measures, index);
+}
+
+/** Packs the measures, and gives the last that still holds music. Those emptied in front of more music go. */
+function pullForward(measures: Measure[], from: number, through: number): number {
+  rehomeFrom(measures, through + 1);
+  const closesUp = Boolean(measures[through + 1]?.items.length);
+  let { last } = packMeasures(measures, { from, through });
+  while (isBlank(measures[last])) last--;
+  if (closesUp) removeBlanks(measures, last + 1);
+  return last;
+}
+
+/** Short and blank measures in a row are one gap. Gives the measure that is left with its remainder. */
+function gatherGap(measures: Measure[], first: number): number {
+  let last = first;
+  while (hasGap(measures, last)) {
+    removeBlanks(measures, last + 1);
+    if (isFull(measures[last + 1]!)) break;
+    last++;
+  }
+  return last > first ? pullForward(measures, first, last) : first;
+}
+
+/** The cursor stays where its music has not moved. */
+function cursorAfterClosing(cursor: Cursor, gap: number, removed: number, farthest: number): Cursor {
+  if (cursor.measure <= gap) return cursor;
+  if (cursor.measure - removed > farthest) return { ...cursor, measure: cursor.measure - removed };
+  return startOfMeasure(Math.max(gap, cursor.measure - removed));
+}
+
+/** Pulls the following music forward to new homes, as far as the next gap or measure of rest. */
+export function closeGap(state: EditState, index = gapNear(state)): EditResult {
+  if (index === undefined || !canCloseGap(state, index)) return state;
   const { score, cursor } = state;
   const measures = score.measures.slice();
-  let through = endOfRun(measures, cursor.measure + 1);
-  // Emptying a short measure would part its last note from the one that it is tied to.
-  for (
-    let gap = gapIn(measures[cursor.measure]!);
-    tiesOnward(lastEventOf(measures[through]!.items.at(-1)));
-  ) {
-    if (filledTicks(measures[through]!) > gap) break;
-    gap += gapIn(measures[through]!);
-    through = endOfRun(measures, through + 1);
+  let last = index;
+  if (isBlank(measures[index])) removeBlanks(measures, index);
+  else {
+    last = gatherGap(measures, index);
+    if (canPullInto(measures, last)) last = pullForward(measures, last, endOfRun(measures, last + 1));
   }
-  return flowedResult(
-    score,
-    measures,
-    { from: cursor.measure },
-    () => cursor,
-    (draft) => pour(draft, { from: cursor.measure, through }),
-  );
+  repairTies(measures, index, last);
+  const removed = score.measures.length - measures.length;
+  const result = resultOf(score, measures, cursorAfterClosing(cursor, index, removed, last));
+  return withReachNotice(withGap(result, index, last), index, last);
 }
 
-/** Makes the cursor's short measure an irregular one, as long as what it holds. */
-export function acceptLength(state: EditState): EditResult {
-  const { score, cursor } = state;
-  const measures = score.measures.map(atHome);
-  const measure = measures[cursor.measure];
-  if (!measure || !isShort(measure)) return state;
-  measures[cursor.measure] = withLength(measure, filledTicks(measure));
-  return resultOf(score, measures, cursor);
+export function canAcceptLength(state: EditState, index = gapNear(state)): boolean {
+  const measure = state.score.measures[index ?? -1];
+  return measure !== undefined && isShort(measure);
+}
+
+/** Makes a short measure an irregular one, as long as what it holds. */
+export function acceptLength(state: EditState, index = gapNear(state) ?? state.cursor.measure): EditResult {
+  if (!canAcceptLength(state, index)) return state;
+  const measures = state.score.measures.map(atHome);
+  measures[index] = withLength(measures[index]!, filledTicks(measures[index]!));
+  return resultOf(state.score, measures, state.cursor);
 }
 
 /** A length that equals the time signature's is no irregularity. */

@@ -11,6 +11,8 @@ export interface EditState {
 export interface EditResult extends EditState {
   /** A side effect that the user may not see, for the status line. */
   readonly notice?: string;
+  /** The measure in which the edit left a gap, which need not be the cursor's. */
+  readonly gap?: number;
 }
 
 export type Edit = (state: EditState) => EditResult;

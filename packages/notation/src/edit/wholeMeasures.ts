@@ -1,98 +1,65 @@
-// Entering whole measures at once: pasting, repeating the previous measure, and measures of rest.
+// Entering whole measures at once: pasting, and repeating the previous measure.
 import {
   filledTicks,
   isFull,
   measureNumber,
   measureTicks,
-  newEventId,
-  patched,
+  openAfter,
   Refusal,
-  repairSpanners,
-  type Item,
   type Measure,
-  type Score,
+  type SpannerEnd,
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { caretAt, measureAt, pastBarline, startOfMeasure } from './cursor';
+import { copyMeasures, freshItems, under, withoutDirections, type Clip } from './clip';
+import { caretAt, measureAt, pastBarline, selecting } from './cursor';
+import { holdsEvents, isMeasureOfRest } from './events';
 import { resultOf } from './flow';
-import { openMeasures, withTieNotice } from './structure/measures';
+import { selectedMeasureRest } from './opening';
 import { atHome } from './reflow';
-import { holdsEvents } from './shortMeasure';
 import { type EditResult, type EditState } from './state';
-import { cutTieAfter } from './ties';
+import { openMeasures, withTieNotice } from './structure/measures';
+import { vacate } from './vacate';
 
-/** Copied measures. Only their notes and rests are pasted, at concert pitch. */
-export type Clip = readonly Measure[];
-
-export function copyMeasures({ measures }: Score, first: number, count: number): Clip {
-  const clip = measures.slice(first, first + count).map(atHome);
-  cutTieAfter(clip, clip.length - 1);
-  repairSpanners(clip);
-  return clip;
-}
-
-function freshCopy(item: Item): Item {
-  const renewed = <Part extends object>(part: Part): Part =>
-    patched(part as Item, { extras: undefined, ...('id' in part && { id: newEventId() }) }) as Part;
-  return renewed(item.kind === 'tuplet' ? { ...item, members: item.members.map(renewed) } : item);
-}
-
-type IsFree = (measure: Measure, offset: number) => boolean;
-
-const isEmpty: IsFree = ({ items }) => items.length === 0;
-
-/** The cursor's measure if it is free or the caret is at its start, or else the one after. */
-function firstTarget({ score, cursor }: EditState, isFree: IsFree): number {
+/** The cursor's measure if it is blank, is a selected rest or has the caret at its start; or else the next. */
+function firstTarget(state: EditState): number {
+  const { score, cursor } = state;
   const atStart = !cursor.selected && cursor.item === 0 && !cursor.member;
-  return atStart || isFree(measureAt(score.measures, cursor.measure), 0)
-    ? cursor.measure
-    : cursor.measure + 1;
+  const isBlank = measureAt(score.measures, cursor.measure).items.length === 0;
+  return atStart || isBlank || selectedMeasureRest(state) ? cursor.measure : cursor.measure + 1;
 }
 
-type Content = (target: Measure, offset: number) => readonly Item[];
-
-/** Fills the measures that are free, and inserts new ones for the remainder: nothing is overwritten. */
-function enterMeasures(state: EditState, count: number, isFree: IsFree, content: Content): EditResult {
-  const first = firstTarget(state, isFree);
-  const measures = state.score.measures.map(atHome);
-  let free = 0;
-  while (free < count && measures[first + free] && isFree(measures[first + free]!, free)) free++;
-  const tieCut = free < count && openMeasures(measures, first + free, count - free);
-  for (let offset = 0; offset < count; offset++) {
-    const target = measures[first + offset]!;
-    measures[first + offset] = { ...target, items: content(target, offset) };
-  }
-  repairSpanners(measures);
-  const last = first + count - 1;
-  const caret = pastBarline(measures, caretAt({ measure: last, item: measures[last]!.items.length }));
-  return withTieNotice(resultOf(state.score, measures, caret), tieCut);
+function fits(source: Measure, target: Measure): boolean {
+  const spare = measureTicks(target) - filledTicks(source);
+  return !holdsEvents(source) || (isFull(source) ? spare === 0 : spare >= 0);
 }
 
+/** Fills blank measures, and the rests that start at a selected one. The remainder is inserted. */
 export function pasteMeasures(state: EditState, clip: Clip): EditResult {
   if (clip.length === 0) return state;
-  const isFree: IsFree = (measure, offset) =>
-    measure.items.length === 0 || (!holdsEvents(measure) && holdsEvents(clip[offset]));
-  return enterMeasures(state, clip.length, isFree, (target, offset) => {
-    const source = clip[offset]!;
-    const fits = isFull(source)
-      ? filledTicks(source) === measureTicks(target)
-      : filledTicks(source) <= measureTicks(target);
-    if (holdsEvents(source) && !fits) {
-      throw new Refusal(
-        EDIT_TEXT.meterDiffers(measureNumber(state.score.measures, firstTarget(state, isFree) + offset)),
-      );
-    }
-    return source.items.map(freshCopy);
+  const first = firstTarget(state);
+  const measures = state.score.measures.map(atHome);
+  const overRests = selectedMeasureRest(state) !== undefined;
+  const isFree = (measure: Measure | undefined, source: Measure): boolean =>
+    measure?.items.length === 0 || (overRests && isMeasureOfRest(measure) && holdsEvents(source));
+  let free = 0;
+  while (free < clip.length && isFree(measures[first + free], clip[free]!)) free++;
+  if (free > 0) vacate(measures, { measure: first, item: 0 }, { measure: first + free - 1, item: 0 });
+  const tieCut = free < clip.length && openMeasures(measures, first + free, clip.length - free);
+  const open = measures.slice(0, first).reduce<readonly SpannerEnd[]>(openAfter, []);
+  under(open, clip).forEach((source, offset) => {
+    const target = measures[first + offset]!;
+    if (!fits(source, target))
+      throw new Refusal(EDIT_TEXT.meterDiffers(measureNumber(measures, first + offset)));
+    measures[first + offset] = { ...target, items: freshItems(source) };
   });
+  const last = first + clip.length - 1;
+  const caret = pastBarline(measures, caretAt({ measure: last, item: measures[last]!.items.length }));
+  const runsOn = overRests && caret.measure > last && isMeasureOfRest(measures[caret.measure]);
+  return withTieNotice(resultOf(state.score, measures, runsOn ? selecting(caret) : caret), tieCut);
 }
 
 export function repeatPreviousMeasure(state: EditState): EditResult {
-  const { score } = state;
-  const target = firstTarget(state, (measure) => !holdsEvents(measure));
-  if (!score.measures[target - 1]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
-  return pasteMeasures({ score, cursor: startOfMeasure(target) }, copyMeasures(score, target - 1, 1));
-}
-
-export function enterMeasureRests(state: EditState, count: number): EditResult {
-  return enterMeasures(state, count, isEmpty, () => [{ kind: 'measureRest', id: newEventId() }]);
+  const previous = firstTarget(state) - 1;
+  if (!state.score.measures[previous]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
+  return pasteMeasures(state, withoutDirections(copyMeasures(state.score, previous, 1)));
 }

@@ -1,4 +1,6 @@
-// What re-flow remembers, so that pushed music can come back. None of it is saved.
+// What entry and re-flow remember, so that a slip can be taken back. None of it is saved.
+import type { Mark } from './markKinds';
+
 /** A part of an item that re-flow has pushed past its home measure. */
 export interface Drift {
   readonly ticks: number;
@@ -11,6 +13,8 @@ export interface Movable {
 }
 
 export interface Pushable {
-  /** Appended by a push, and removed again when it empties. */
+  /** Added to take what overflowed, and removed again when it empties. */
   readonly appended?: true;
+  /** Entry is writing over this measure's rest, and has not filled it yet. `marks` wait for the first event. */
+  readonly replacedRest?: { readonly marks?: readonly Mark[] };
 }

@@ -6,9 +6,15 @@ export const EDIT_TEXT = {
   tupletLongerThanMeasure: (measure: number): string => `連符が${measure}小節目の長さに収まりません。`,
   tupletCrossesBarline: '連符が小節線をまたいでしまいます。短い長さを選んでください。',
   tupletInsideTuplet: '連符の中に連符は作れません。',
-  tupletNotOffered: '付点のついた長さで作れるのは、付点1つの5連符と7連符だけです。',
+  tupletNotOffered:
+    '付点1つの長さで作れるのは2・4・5・7連符、付点のない長さでは3・5・6・7連符です。複付点では作れません。',
   tupletFull: 'この連符に空きがありません。直す音をタップして選んでください。',
-  tupletMemberLength: '連符の中の音の長さは変えられません。',
+  graceIsNoRest: '装飾音符は休符にできません。消すには「削除」を押してください。',
+  restIsNotTied: '休符はタイでつなげません。',
+  noRoomInTuplet: '連符に空きが足りません。先に、連符の中のほかの音を短くするか削除してください。',
+  valueTooFine: 'この付点は128分音符より細かくなるため、つけられません。',
+  blankHasMarks: (measure: number): string =>
+    `${measure}小節目が空になりますが、その記号を隣の小節に移せないため、詰められません。先に小節の設定で記号を外してください。`,
   tupletRunEnded: '次の連符が小節に収まらないため、連符の連続入力を終えました。',
   outOfRange: '入力できる音域（実音でピアノの88鍵）を超えます。',
   outOfRangeIn: (measure: number): string => `${measure}小節目の音が、入力できる音域を超えてしまいます。`,

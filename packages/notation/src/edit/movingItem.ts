@@ -14,7 +14,7 @@ import {
   type Tuplet,
 } from '../model';
 
-export type MovingItem = TimedNote | TimedRest | Tuplet;
+export type TimedItem = TimedNote | TimedRest | Tuplet;
 
 interface Home {
   readonly ticks: number;
@@ -22,13 +22,15 @@ interface Home {
   readonly measure: number;
 }
 
-export interface Stretch {
-  readonly item: MovingItem;
+/** `ticks` is its length, which `item.value` gives again only once it is written out. */
+export interface MovingItem {
+  readonly item: TimedItem;
   readonly ticks: number;
   readonly homes: readonly Home[];
 }
 
-export function stretchOf(item: MovingItem, measure: number): Stretch {
+/** The item taken out of `measure`, with the homes that its drift tells. */
+export function lifted(item: TimedItem, measure: number): MovingItem {
   const ticks = valueTicks(item.value);
   if (!item.drift) return { item, ticks, homes: [{ ticks, measure }] };
   const homes = item.drift.map((drift) => ({
@@ -40,12 +42,12 @@ export function stretchOf(item: MovingItem, measure: number): Stretch {
   return { item, ticks, homes };
 }
 
-export function homelessStretch(item: MovingItem): Stretch {
-  return stretchOf(patched(item, { drift: undefined }), -Infinity);
+export function beingEntered(item: TimedItem): MovingItem {
+  return lifted(patched(item, { drift: undefined }), -Infinity);
 }
 
-/** How much of the stretch, from its start, may stand in `measure`. */
-export function ticksAllowedIn({ homes }: Stretch, measure: number): number {
+/** How much of the item, from its start, may stand in `measure`. */
+export function ticksAllowedIn({ homes }: MovingItem, measure: number): number {
   let ticks = 0;
   for (const home of homes) {
     if (home.measure > measure) break;
@@ -54,13 +56,16 @@ export function ticksAllowedIn({ homes }: Stretch, measure: number): number {
   return ticks;
 }
 
-function extrasOf(attributes?: string, inside?: string, after?: string): Extras | undefined {
-  if (!attributes && !inside && !after) return undefined;
+export function joinExtras(head: Extras | undefined, tail: Extras | undefined): Extras | undefined {
+  if (!head || !tail) return head ?? tail;
+  const attributes = head.attributes ?? tail.attributes;
+  const inside = (head.inside ?? '') + (tail.inside ?? '');
+  const after = (head.after ?? '') + (tail.after ?? '');
   return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };
 }
 
 /** Marks that belong to a note's attack stay on the first piece; those of its release go to the last. */
-export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretch, Stretch] {
+export function cut({ item, ticks, homes }: MovingItem, headTicks: number): [MovingItem, MovingItem] {
   const whole = item as TimedNote;
   const [early, late] = cutCarried(whole, headTicks);
   const head = patched(whole, { ...early, split: true, tie: undefined });
@@ -81,21 +86,17 @@ export function cut({ item, ticks, homes }: Stretch, headTicks: number): [Stretc
 }
 
 /** One note or rest with the marks of both pieces. Its value is still the first piece's. */
-export function joinPieces(first: MovingItem, second: MovingItem, firstTicks: number): MovingItem {
+function joinPieces(first: TimedItem, second: TimedItem, firstTicks: number): TimedItem {
   const [head, tail] = [first as TimedNote, second as TimedNote];
   return patched(head, {
     ...joinCarried(head, tail, firstTicks),
     split: tail.split,
     tie: tail.tie,
-    extras: extrasOf(
-      head.extras?.attributes ?? tail.extras?.attributes,
-      (head.extras?.inside ?? '') + (tail.extras?.inside ?? ''),
-      (head.extras?.after ?? '') + (tail.extras?.after ?? ''),
-    ),
+    extras: joinExtras(head.extras, tail.extras),
   });
 }
 
-export function join(head: Stretch, tail: Stretch): Stretch {
+export function join(head: MovingItem, tail: MovingItem): MovingItem {
   return {
     item: joinPieces(head.item, tail.item, head.ticks),
     ticks: head.ticks + tail.ticks,
@@ -103,7 +104,7 @@ export function join(head: Stretch, tail: Stretch): Stretch {
   };
 }
 
-function driftIn({ homes, item }: Stretch, measure: number): readonly Drift[] | undefined {
+function driftIn({ homes, item }: MovingItem, measure: number): readonly Drift[] | undefined {
   const drift: Drift[] = [];
   for (const home of homes) {
     const measures = measure - home.measure;
@@ -117,12 +118,12 @@ function driftIn({ homes, item }: Stretch, measure: number): readonly Drift[] | 
   return item.drift?.length === drift.length && item.drift.every(same) ? item.drift : drift;
 }
 
-/** Appends the stretch to `items` in the fewest values. Before a barline the short ones go first, as in print. */
-export function writeOut(stretch: Stretch, measure: number, leadsToBarline: boolean, items: Item[]): void {
-  const keepsValue = valueTicks(stretch.item.value) === stretch.ticks;
-  if (keepsValue) return void items.push(patched(stretch.item, { drift: driftIn(stretch, measure) }));
-  const longestFirst = fewestValues(stretch.ticks);
-  let left = stretch;
+/** Appends the item to `items` in the fewest values. Before a barline the short ones go first, as in print. */
+export function writeOut(moving: MovingItem, measure: number, leadsToBarline: boolean, items: Item[]): void {
+  const keepsValue = valueTicks(moving.item.value) === moving.ticks;
+  if (keepsValue) return void items.push(patched(moving.item, { drift: driftIn(moving, measure) }));
+  const longestFirst = fewestValues(moving.ticks);
+  let left = moving;
   for (const value of leadsToBarline ? [...longestFirst].reverse() : longestFirst) {
     let piece = left;
     if (valueTicks(value) < left.ticks) [piece, left] = cut(left, valueTicks(value));

@@ -1,0 +1,82 @@
+// Adding and removing measures that hold nothing, in an edit's own copy, so that marks stay with their music.
+import {
+  emptyMeasures,
+  isJump,
+  patched,
+  sameEnding,
+  SETTING_NAMES,
+  SIGN_EDGES,
+  signList,
+  type Closing,
+  type Measure,
+  type Opening,
+  type Sign,
+} from '../model';
+import { joinExtras } from './movingItem';
+import { checkMeasureCount } from './state';
+
+/** Between two endings, the side of the repeat sign decides which one a new measure belongs to. */
+function endingBetween(before: Measure | undefined, after: Measure | undefined): Measure['ending'] {
+  if (!before?.ending || !after?.ending) return undefined;
+  return before.repeatEnd ? after.ending : before.ending;
+}
+
+/** The new measures continue the one before them. */
+export function insertBlankMeasures(measures: Measure[], index: number, count: number): void {
+  checkMeasureCount(measures.length + count);
+  const ending = endingBetween(measures[index - 1], measures[index]);
+  const added = emptyMeasures(measures[Math.max(0, index - 1)]!.settings, count);
+  measures.splice(index, 0, ...added.map((measure) => patched(measure, { ending })));
+}
+
+/** Adds a measure for what overflows. It goes again when it empties. */
+export function insertOverflowMeasure(measures: Measure[], index: number): void {
+  insertBlankMeasures(measures, index, 1);
+  measures[index] = { ...measures[index]!, appended: true };
+}
+
+const EDGE_FIELDS = {
+  start: ['tempoHeading', 'rehearsalMark', 'repeatStart', 'number', 'breakBefore'],
+  end: ['repeatEnd', 'barline', 'barlineFermata'],
+} as const satisfies { start: (keyof Opening)[]; end: (keyof Closing)[] };
+
+const clashes = (a: Sign, b: Sign): boolean => a.kind === b.kind || (isJump(a) && isJump(b));
+
+/** `heir` with what stands on that edge of `blank`, unless it has such a mark of its own. */
+function inheriting(heir: Measure, blank: Measure, edge: 'start' | 'end'): Measure | undefined {
+  for (const field of EDGE_FIELDS[edge]) {
+    if (blank[field] === undefined || blank[field] === heir[field]) continue;
+    if (heir[field] !== undefined) return undefined;
+    heir = { ...heir, [field]: blank[field] };
+  }
+  const own = heir.signs ?? [];
+  const signs = blank.signs?.filter(({ kind }) => SIGN_EDGES[kind] === edge) ?? [];
+  if (signs.some((sign) => own.some((other) => clashes(sign, other)))) return undefined;
+  return signs.length > 0 ? { ...heir, signs: signList([...own, ...signs]) } : heir;
+}
+
+function withChangesOf(blank: Measure, next: Measure): Measure {
+  const passed = SETTING_NAMES.filter((name) => blank.stated?.[name]);
+  return patched(next, {
+    extras: joinExtras(blank.extras, next.extras),
+    stated: passed.length > 0 ? { ...blank.stated, ...next.stated } : next.stated,
+    shelvedClefs: blank.shelvedClefs ? { ...blank.shelvedClefs, ...next.shelvedClefs } : next.shelvedClefs,
+  });
+}
+
+/**
+ * Removes a blank measure that is not the last. What opens it goes to the next measure, and what closes it to
+ * the one before. False, with nothing changed, if a mark would be lost.
+ */
+export function removeBlankMeasure(measures: Measure[], index: number): boolean {
+  const [previous, blank, next] = [measures[index - 1], measures[index]!, measures[index + 1]!];
+  const before = inheriting(previous ?? next, blank, 'end');
+  const after = inheriting(withChangesOf(blank, next), blank, 'start');
+  const isWholeEnding = blank.ending && !sameEnding(blank, previous) && !sameEnding(blank, next);
+  const isWholeRepeat = blank.repeatStart && blank.repeatEnd;
+  if (!before || !after || isWholeEnding || isWholeRepeat) return false;
+  if (previous) measures[index - 1] = before;
+  else if (before !== next) return false;
+  measures.splice(index, 2, after);
+  return true;
+}
