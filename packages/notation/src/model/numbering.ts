@@ -1,9 +1,10 @@
 // The numbers that measures are printed with, and that every message names them by.
+import { measureTicks, meterTicks } from './measure';
 import type { Measure } from './score';
 
 /** An irregular first measure is a pickup, and is not counted unless it is given a number. */
-function isCounted({ uncounted, actualTicks }: Measure, index: number): boolean {
-  return !uncounted && (index > 0 || actualTicks === undefined);
+function isCounted(measure: Measure, index: number): boolean {
+  return !measure.uncounted && (index > 0 || measureTicks(measure) === meterTicks(measure.settings.meter));
 }
 
 /** `index` may be that of the extra measure after the last. */
@@ -23,4 +24,10 @@ export function measureNumbers(measures: readonly Measure[]): number[] {
   return measures.map(
     (measure, index) => (number = measure.number ?? number + Number(isCounted(measure, index))),
   );
+}
+
+/** The first measure, at or after `from`, that is printed with `number`. */
+export function measureIndexOf(measures: readonly Measure[], number: number, from = 0): number | undefined {
+  const index = measureNumbers(measures).indexOf(number, from);
+  return index < 0 ? undefined : index;
 }

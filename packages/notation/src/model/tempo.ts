@@ -1,5 +1,6 @@
 // A tempo as the part prints it: a beat and its number.
 import { QUARTER_TICKS, sameValue, valueTicks, type NoteValue } from './duration';
+import { patched } from './patch';
 
 export interface Tempo {
   readonly beat: NoteValue;
@@ -28,4 +29,26 @@ export function sameTempo(a: Tempo, b: Tempo): boolean {
     sameValue(a.tiedBeat, b.tiedBeat) &&
     sameValue(a.formerBeat, b.formerBeat)
   );
+}
+
+const COMMON_BEATS: readonly NoteValue[] = [
+  { base: 'whole', dots: 0 },
+  ...(['half', 'quarter', 'eighth'] as const).flatMap((base) => [
+    { base, dots: 1 } as const,
+    { base, dots: 0 } as const,
+  ]),
+  { base: '16th', dots: 0 },
+];
+
+/** The beats that parts print a tempo in, with any rarer ones that are `needed`, longest first. */
+export function printedBeats(...needed: NoteValue[]): NoteValue[] {
+  const byTicks = new Map([...COMMON_BEATS, ...needed].map((beat) => [valueTicks(beat), beat]));
+  return [...byTicks.values()].sort((a, b) => valueTicks(b) - valueTicks(a));
+}
+
+/** A tempo typed over another. What only an imported page gives it stays for as long as that is still true. */
+export function retypedTempo(old: Tempo | undefined, typed: Tempo): Tempo {
+  if (!old || !sameValue(old.beat, typed.beat)) return typed;
+  const { perMinute, unprinted } = typed;
+  return patched(old, { perMinute, unprinted, ...(perMinute !== old.perMinute && { wording: undefined }) });
 }

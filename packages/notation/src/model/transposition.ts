@@ -33,6 +33,24 @@ export function keyFromWritten(written: number, transposition: Transposition): K
     : { fifths, writtenFifths: written };
 }
 
+/** The staff steps that notes move when a key is respelled as its enharmonic: 1 from C♯ major to D♭. Else 0. */
+export function enharmonicSteps(fromFifths: number, toFifths: number): number {
+  return Math.abs(fromFifths - toFifths) === ENHARMONIC_FIFTHS ? Math.sign(fromFifths) : 0;
+}
+
+/** The key to store when `written` is typed over `old`. Respelling a transposed part leaves its concert key. */
+export function retypedKey(old: Key, written: number, transposition: Transposition): Key {
+  const shown = writtenFifths(old, transposition);
+  if (shown === written) return old;
+  if (enharmonicSteps(shown, written) === 0 || fifthsMoved(transposition) === 0) {
+    return keyFromWritten(written, transposition);
+  }
+  const { fifths } = old;
+  return writtenFifths({ fifths }, transposition) === written
+    ? { fifths }
+    : { fifths, writtenFifths: written };
+}
+
 /** The staff steps between concert and written notes. A key shown as its enharmonic respells its notes. */
 export function stepsMoved(key: Key, transposition: Transposition): number {
   const exact = key.fifths + fifthsMoved(transposition);

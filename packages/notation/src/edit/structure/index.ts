@@ -1,5 +1,7 @@
 export { signName } from '../../strings/structure';
+export { signsAround } from './barlineMarks';
+export { changeInstrument, correctInstrument } from './instrument';
 export { deleteMeasures, insertMeasures, marksDroppedWith } from './measures';
 export { setMeasure, type MeasureChanges } from './measureSettings';
-export { changeInstrument, correctInstrument } from './repitch';
-export { createScore, settle, type NewScore } from './score';
+export { createScore, normalizeScore, normalizeScore as settle, type NewScore } from './score';
+export { inheritedSettings } from './statements';

@@ -1,107 +1,94 @@
-// Applies the Measure Settings sheet to the cursor's measure, as one edit.
+// Applies the Measure Settings sheet to the cursor's measure, or to a range that starts there, as one edit.
 import {
-  DEFAULT_SETTINGS,
+  carryForward,
   instrumentOf,
-  patched,
+  measureNumber,
+  retypedKey,
   sameElements,
-  sameMeter,
-  sameSetting,
   SETTING_NAMES,
-  signList,
-  storableText,
+  writtenFifths,
   type Clef,
   type Measure,
   type Meter,
-  type Sign,
+  type Score,
+  type SettingName,
+  type Settings,
   type Tempo,
-  type Patch,
 } from '../../model';
+import { STRUCTURE_TEXT } from '../../strings/structure';
 import { measureAt, startOfMeasure } from '../cursor';
 import { resultOf, withReachNotice } from '../flow';
-import { withTieNotice } from './measures';
-import { changeMeter } from './meter';
-import { atHome, reflow } from '../reflow';
-import { changeClef, changeKey, setFrom } from './repitch';
+import { atHome } from '../reflow';
 import { withLength } from '../shortMeasure';
-import { type EditResult, type EditState } from '../state';
+import type { EditResult, EditState } from '../state';
+import { repairTies } from '../ties';
+import { setMarks, type MarkChanges } from './measureMarks';
+import { rebar } from './rebar';
+import { rereadNotes } from './reread';
+import { applyStatement, inheritedSettings, type MeasureRange } from './statements';
 
-/** A field that is left out stays as it is. `null` removes a mark or a change. */
-export interface MeasureChanges {
-  readonly meter?: Meter;
-  readonly writtenFifths?: number;
+/** A field that is left out stays as it is. `null` removes a change, and so does the value of the measure before. */
+export interface MeasureChanges extends MarkChanges {
+  readonly meter?: Meter | null;
+  readonly writtenFifths?: number | null;
   readonly tempo?: Tempo | null;
   readonly clef?: Clef | null;
+  /** Of the settings given, those to state even if they equal the measure before. */
+  readonly restate?: readonly SettingName[];
   /** 「音符も合わせる」: the notes follow the new key, and keep their staff positions under the new clef. */
   readonly notesFollow?: boolean;
+  /** The length of the range's first measure. */
   readonly actualTicks?: number | null;
-  readonly rehearsalMark?: string | null;
-  readonly signs?: readonly Sign[];
-  readonly repeatStart?: boolean;
-  readonly repeatEnd?: number | null;
-  /** Goes to every measure of the range; all else goes to its first. */
-  readonly ending?: readonly number[] | null;
 }
 
-function setMarks(measures: Measure[], first: number, count: number, changes: MeasureChanges): void {
-  const { rehearsalMark, signs, repeatStart, repeatEnd, ending } = changes;
-  const marks: Patch<Measure> = {
-    ...(rehearsalMark !== undefined && {
-      rehearsalMark: storableText(rehearsalMark ?? '').trim() || undefined,
-    }),
-    ...(signs !== undefined && { signs: signList(signs) }),
-    ...(repeatStart !== undefined && { repeatStart: repeatStart || undefined }),
-    ...(repeatEnd !== undefined && { repeatEnd: repeatEnd ?? undefined }),
+function setSettings(score: Score, measures: Measure[], range: MeasureRange, changes: MeasureChanges): void {
+  const instrument = instrumentOf(score.instrumentId);
+  const inherited = inheritedSettings(score, range.first);
+  const { meter, writtenFifths: fifths, tempo, clef, restate = [] } = changes;
+  const given = { meter, key: fifths, tempo, clef };
+  const inheritedFifths = writtenFifths(inherited.key, instrument);
+  const keyFrom =
+    range.first > 0 && (fifths ?? inheritedFifths) === inheritedFifths
+      ? inherited
+      : measures[range.first]!.settings;
+  const wanted: Settings = {
+    meter: meter ?? inherited.meter,
+    key: retypedKey(keyFrom.key, fifths ?? inheritedFifths, instrument),
+    tempo: tempo ?? inherited.tempo,
+    clef: clef ?? inherited.clef,
   };
-  measures[first] = patched(measures[first]!, marks);
-  if (ending === undefined) return;
-  for (let index = first; index < Math.min(first + count, measures.length); index++) {
-    const measure = measures[index]!;
-    if (sameElements(measure.ending ?? [], ending ?? [])) continue;
-    measures[index] = patched(measure, { ending: ending?.length ? ending : undefined });
+  const names = SETTING_NAMES.filter((name) => given[name] !== undefined);
+  if (names.length === 0) return;
+  const before = measures.slice();
+  for (const name of names) {
+    const restated = given[name] !== null && restate.includes(name);
+    applyStatement(measures, range, { name, wanted, inherited, restated });
   }
-}
-
-function setSettings(state: EditState, measures: Measure[], changes: MeasureChanges): void {
-  const first = state.cursor.measure;
-  const instrument = instrumentOf(state.score.instrumentId);
-  const reading = { instrument, notesFollow: changes.notesFollow ?? false };
-  const inherited = measures[first - 1]?.settings ?? { ...DEFAULT_SETTINGS, clef: instrument.defaultClef };
-  if (changes.tempo !== undefined) {
-    const old = measures[first]!.settings.tempo;
-    setFrom(measures, first, ({ tempo }) => tempo === old, {
-      tempo: changes.tempo ?? inherited.tempo,
-    });
-  }
-  if (changes.writtenFifths !== undefined) changeKey(measures, first, changes.writtenFifths, reading);
-  if (changes.clef !== undefined) changeClef(measures, first, changes.clef ?? inherited.clef, reading);
+  carryForward(measures, range.first, range.last + 1);
+  if (fifths === undefined && clef === undefined) return;
+  rereadNotes(before, measures, { instrument, notesFollow: changes.notesFollow ?? false });
 }
 
 export function setMeasure(state: EditState, changes: MeasureChanges, rangeCount = 1): EditResult {
   const { score, cursor } = state;
   const first = cursor.measure;
-  const untouched = score.measures.map(atHome);
-  untouched[first] = measureAt(untouched, first);
-  let measures = untouched.slice();
-  setSettings(state, measures, changes);
-  setMarks(measures, first, rangeCount, changes);
-  const marked = measures[first];
+  const before = score.measures.map(atHome);
+  before[first] = measureAt(before, first);
+  const range = { first, last: Math.min(first + rangeCount, before.length) - 1 };
 
-  const { actualTicks = marked!.actualTicks } = changes;
-  let tieCut = false;
-  let farthest = first;
-  if (changes.meter && !sameMeter(changes.meter, measures[first]!.settings.meter)) {
-    ({ measures, tieCut, farthest } = changeMeter(measures, first, changes.meter, actualTicks ?? undefined));
-  } else if (changes.actualTicks !== undefined) {
-    measures[first] = withLength(measures[first]!, actualTicks ?? undefined);
-    ({ farthest } = reflow(measures, { from: first }));
-  }
-  if (sameElements(measures, untouched)) return state;
-  for (const name of SETTING_NAMES) {
-    const [previous, measure] = [measures[first - 1], measures[first]!];
-    if (!previous || sameSetting(name, previous.settings, measure.settings)) continue;
-    measures[first] = { ...measure, stated: { ...measure.stated, [name]: true } };
-  }
-  const notesMoved = measures[first]!.items !== marked!.items;
-  const result = resultOf(score, measures.map(atHome), notesMoved ? startOfMeasure(first) : cursor);
-  return withTieNotice(withReachNotice(result, first, farthest), tieCut);
+  // Marks go on before re-barring, so that each stays with the note that it was put beside.
+  const after = before.slice();
+  setSettings(score, after, range, changes);
+  setMarks(after, range, changes);
+  if (changes.actualTicks !== undefined)
+    after[first] = withLength(after[first]!, changes.actualTicks ?? undefined);
+  if (sameElements(after, before)) return state;
+
+  const { measures, farthest, gap } = rebar({ before, after, source: score.sourceExtras });
+  if (changes.meter !== undefined || changes.actualTicks !== undefined) carryForward(measures, first);
+  if (changes.ending !== undefined || changes.signs !== undefined) repairTies(measures, 0, measures.length);
+  const notesMoved = measures[first]!.items !== after[first]!.items;
+  const result = resultOf(score, measures, notesMoved ? startOfMeasure(first) : cursor);
+  if (gap === undefined) return withReachNotice(result, first, farthest);
+  return { ...result, notice: STRUCTURE_TEXT.endsShort(measureNumber(measures, gap)) };
 }

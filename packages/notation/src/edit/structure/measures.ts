@@ -16,6 +16,7 @@ import { resultOf } from '../flow';
 import { atHome } from '../reflow';
 import { checkMeasureCount, type EditResult, type EditState } from '../state';
 import { cutTieAfter } from '../ties';
+import { inheritedHeading, inheriting } from './inheritance';
 
 export function withTieNotice(result: EditResult, tieCut: boolean): EditResult {
   return tieCut ? { ...result, notice: STRUCTURE_TEXT.tieCut } : result;
@@ -27,6 +28,14 @@ function endingBetween(before: Measure | undefined, after: Measure | undefined):
   return before.repeatEnd ? after.ending : before.ending;
 }
 
+/** New first measures take over how the piece begins. Marks stay with their music. */
+function handOverOpening(measures: Measure[], formerFirst: number): void {
+  const { shelvedClefs, tempoHeading, number } = measures[formerFirst]!;
+  const handedOver = { shelvedClefs: undefined, tempoHeading: undefined, number: undefined };
+  measures[0] = patched(measures[0]!, { shelvedClefs, tempoHeading, number });
+  measures[formerFirst] = patched(measures[formerFirst]!, handedOver);
+}
+
 /** Inserts into an edit's own copy of the measures, and tells whether that cut a tie. */
 export function openMeasures(measures: Measure[], index: number, count: number): boolean {
   checkMeasureCount(measures.length + count);
@@ -34,6 +43,7 @@ export function openMeasures(measures: Measure[], index: number, count: number):
   const ending = endingBetween(measures[index - 1], measures[index]);
   const added = emptyMeasures(measures[Math.max(0, index - 1)]!.settings, count);
   measures.splice(index, 0, ...added.map((measure) => patched(measure, { ending })));
+  if (index === 0) handOverOpening(measures, count);
   carryForward(measures, index, index + count);
   return tieCut;
 }
@@ -67,6 +77,8 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
     'deleted',
   );
   const tiesCut = [cutTieAfter(measures, first - 1), cutTieAfter(measures, last)];
+  const next = measures[last + 1];
+  if (next) measures[last + 1] = inheriting(measures[first - 1], going, next, score.instrumentId);
   measures.splice(first, going.length);
   carryForward(measures, first, first);
   const caret = startOfMeasure(Math.min(first, measures.length - 1));
@@ -76,15 +88,27 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
 /** The marks that deleting these measures would drop, named for the warning. */
 export function marksDroppedWith({ measures }: Score, first: number, count: number): string[] {
   const outside = [measures[first - 1], measures[first + count]];
-  return measures.slice(first, first + count).flatMap((measure, offset) => {
-    const { rehearsalMark, signs = [], repeatStart, repeatEnd, ending } = measure;
+  const going = measures.slice(first, first + count);
+  const keepsHeading = inheritedHeading(going, measures[first + count]);
+  return going.flatMap((measure, offset) => {
+    const {
+      rehearsalMark,
+      tempoHeading,
+      signs = [],
+      repeatStart,
+      repeatEnd,
+      barlineFermata,
+      ending,
+    } = measure;
     const sharesEnding = (other: Measure | undefined): boolean => sameEnding(other, measure);
     const endingGoes = !sharesEnding(measures[first + offset - 1]) && !outside.some(sharesEnding);
     return [
       rehearsalMark && STRUCTURE_TEXT.rehearsalMark(rehearsalMark),
+      tempoHeading && measure !== keepsHeading && STRUCTURE_TEXT.tempoHeading(tempoHeading),
       ...signs.map(signName),
       repeatStart && STRUCTURE_TEXT.repeatStart,
       repeatEnd && STRUCTURE_TEXT.repeatEnd,
+      barlineFermata && STRUCTURE_TEXT.barlineFermata,
       ending && endingGoes && STRUCTURE_TEXT.ending(ending),
     ]
       .filter((name): name is string => Boolean(name))

@@ -1,4 +1,4 @@
-// Whole scores: making a new one, and settling one that came from a file.
+// Whole scores: making a new one, and normalizing one that came from a file.
 import {
   carryForward,
   emptyMeasures,
@@ -24,18 +24,21 @@ export interface NewScore {
   readonly meter: Meter;
   readonly writtenFifths: number;
   readonly tempo: Tempo;
+  /** Not counting the pickup. */
   readonly measureCount: number;
+  readonly pickupTicks?: number | null;
 }
 
 export function createScore(fields: NewScore): Score {
-  const { title, instrumentId, clef, meter, writtenFifths, tempo, measureCount } = fields;
+  const { title, instrumentId, clef, meter, writtenFifths, tempo, measureCount, pickupTicks } = fields;
   const key = keyFromWritten(writtenFifths, instrumentOf(instrumentId));
   const measures = emptyMeasures({ meter, key, tempo, clef }, measureCount);
+  if (pickupTicks) measures.unshift({ ...measures[0]!, actualTicks: pickupTicks });
   return { title: storableText(title), instrumentId, measures };
 }
 
-/** Drops ties and slurs that lead nowhere, re-flows overfull measures, and leaves every event at home. */
-export function settle(score: Score): Score {
+/** Drops ties and spanners that lead nowhere, re-flows overfull measures, and leaves every event at home. */
+export function normalizeScore(score: Score): Score {
   const measures = score.measures.slice();
   repairTies(measures, 0, measures.length);
   repairSpanners(measures);

@@ -1,0 +1,80 @@
+// Stating and removing a change of meter, key, tempo or clef. `carryForward` derives the measures between.
+import {
+  clefAtEnd,
+  DEFAULT_SETTINGS,
+  instrumentOf,
+  patched,
+  sameSetting,
+  type Measure,
+  type Score,
+  type SettingName,
+  type Settings,
+} from '../../model';
+import { withoutClefMarks } from './clefLayout';
+
+/** The measures from `first` through `last`. */
+export interface MeasureRange {
+  readonly first: number;
+  readonly last: number;
+}
+
+/** What would be in force at `index` if that measure stated nothing. */
+export function inheritedSettings({ measures, instrumentId }: Score, index: number): Settings {
+  const previous = measures[index - 1];
+  if (!previous) return { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
+  return patched(previous.settings, { clef: clefAtEnd(previous) });
+}
+
+/** The measure, stating the value that `source` has for the setting. */
+export function stating(measure: Measure, name: SettingName, source: Settings): Measure {
+  const { settings, stated = {} } = measure;
+  return patched(measure, {
+    settings: sameSetting(name, settings, source) ? settings : { ...settings, [name]: source[name] },
+    stated: patched(stated, { [name]: true }),
+  });
+}
+
+export function notStating(measure: Measure, name: SettingName): Measure {
+  if (!measure.stated?.[name]) return measure;
+  const stated = patched(measure.stated, { [name]: undefined });
+  return patched(measure, { stated: Object.keys(stated).length > 0 ? stated : undefined });
+}
+
+export interface Statement {
+  readonly name: SettingName;
+  readonly wanted: Settings;
+  readonly inherited: Settings;
+  /** Stated although it equals the inherited value, which otherwise removes the change. */
+  readonly restated: boolean;
+}
+
+/** After a range, what was in force resumes. Removing a range's change removes the one that closed it too. */
+function resuming(next: Measure, { name, wanted }: Statement, removesChange: boolean): Measure {
+  if (sameSetting(name, next.settings, wanted)) return removesChange ? notStating(next, name) : next;
+  if (next.stated?.[name]) return next;
+  // A metric modulation relates to the tempo before it, which is another one here.
+  return stating(next, name, {
+    ...next.settings,
+    tempo: patched(next.settings.tempo, { formerBeat: undefined }),
+  });
+}
+
+/** In an edit's own copy. One measure sets a value until the next change; a wider range sets only itself. */
+export function applyStatement(
+  measures: Measure[],
+  { first, last }: MeasureRange,
+  statement: Statement,
+): void {
+  const { name, wanted, inherited, restated } = statement;
+  const opening = measures[first]!;
+  const states = first === 0 || restated || !sameSetting(name, wanted, inherited);
+  measures[first] = states ? stating(opening, name, wanted) : notStating(opening, name);
+  if (last === first) return;
+  for (let index = first; index <= last; index++) {
+    if (index > first) measures[index] = notStating(measures[index]!, name);
+    if (name === 'clef') measures[index] = withoutClefMarks(measures[index]!);
+  }
+  const next = measures[last + 1];
+  const removesChange = !states && !sameSetting(name, opening.settings, wanted);
+  if (next) measures[last + 1] = resuming(next, statement, removesChange);
+}
