@@ -1,12 +1,15 @@
 // Turns tones into sound, a stretch at a time. The line is single, so each tone is over before the next.
-import { MAX_VELOCITY } from './loudness';
+import { MAX_VELOCITY } from './dynamics';
 import { SAMPLE_RATE, sampleFor, type Samples } from './samples';
-import type { Tone } from './timeline';
+import { velocityWithin, type Tone } from './tones';
 
 /** A breath between notes keeps repeated ones apart, and the fade before it avoids a click. */
 const BREATH_FRAMES = 0.004 * SAMPLE_RATE;
 const FADE_FRAMES = 0.02 * SAMPLE_RATE;
-const STACCATO_SHARE = 0.5;
+/** A swell's gain is renewed this often, which is too often to hear. */
+const SWELL_FRAMES = 32;
+
+const gainOf = (velocity: number): number => (velocity / MAX_VELOCITY) ** 1.5;
 
 /** Writes the part of `tone` that falls in `out`, which starts at frame `offset`. */
 function sound(tone: Tone, samples: Samples, out: Int16Array, offset: number): void {
@@ -14,13 +17,16 @@ function sound(tone: Tone, samples: Samples, out: Int16Array, offset: number): v
   const recording = samples[pitch];
   const start = Math.round(tone.start.seconds * SAMPLE_RATE);
   const written = (tone.end.seconds - tone.start.seconds) * SAMPLE_RATE;
-  const held = tone.staccato ? written * STACCATO_SHARE : written - Math.min(BREATH_FRAMES, written / 8);
+  const held = tone.held < 1 ? written * tone.held : written - Math.min(BREATH_FRAMES, written / 8);
   const length = Math.floor(Math.min(held, (recording.length - 1) / rate));
   const fade = Math.min(FADE_FRAMES, length / 4);
-  const gain = (tone.velocity / MAX_VELOCITY) ** 1.5;
+  let gain = gainOf(tone.velocity);
 
   const stop = Math.min(length, offset + out.length - start);
-  for (let frame = Math.max(0, offset - start); frame < stop; frame++) {
+  const first = Math.max(0, offset - start);
+  for (let frame = first; frame < stop; frame++) {
+    if (tone.swell && (frame === first || frame % SWELL_FRAMES === 0))
+      gain = gainOf(velocityWithin(tone.swell, (frame - (frame % SWELL_FRAMES)) / written));
     const place = frame * rate;
     const whole = place | 0;
     const before = recording[whole]!;

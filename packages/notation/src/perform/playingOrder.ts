@@ -1,7 +1,7 @@
 // The order in which measures are played. Playback and MIDI both follow it.
 import { isJump, Refusal, type Jump, type Measure } from '../model';
 import { PERFORM_TEXT } from '../strings/perform';
-import { obeys, routesOf } from './jumps';
+import { obeys, routesOf, type Route } from './jumps';
 import { goesBack, isPlayedOnPass, passagesByMeasure, type Passage } from './repeats';
 
 /** Above the longest score repeated 16 times. Only a file with hundreds of jumps gets here. */
@@ -14,15 +14,40 @@ function comesAgain(passage: Passage, index: number, pass: number): boolean {
   return false;
 }
 
-/** Measure indices. It always ends: a passage has a fixed number of passes, and each jump back is taken once. */
-export function playingOrder(measures: readonly Measure[]): number[] {
+export interface Journey {
+  /** Measure indices. */
+  readonly order: number[];
+  /** The times through its measure, from 1, at which each sign is obeyed. */
+  readonly obeyed: Map<Route, number[]>;
+  /** Each Fine or To Coda that is passed after a jump, although a plain D.C. or D.S. would obey it. */
+  readonly passedOver: Set<Route>;
+  /** The measures whose repeat sign is taken again after a jump. */
+  readonly repeatedAfterJump: Set<number>;
+}
+
+/** It always ends: a passage has a fixed number of passes, and each jump back is taken once. */
+export function journeyThrough(measures: readonly Measure[], routes = routesOf(measures)): Journey {
   const passages = passagesByMeasure(measures);
-  const routes = routesOf(measures);
-  const jumpedFrom = new Set<number>();
-  const order: number[] = [];
+  const journey: Journey = {
+    order: [],
+    obeyed: new Map(),
+    passedOver: new Set(),
+    repeatedAfterJump: new Set(),
+  };
+  const visits = new Uint32Array(measures.length);
   let pass = 1;
   /** In force until its Fine or To Coda. */
   let jump: Jump | undefined;
+
+  /** Where repeats are taken again, a Fine or To Coda waits for the last time through. */
+  function routeFrom(index: number, isLastTime: boolean): Route | undefined {
+    return routes.get(index)?.find((route) => {
+      if (isJump(route.sign)) return !journey.obeyed.has(route);
+      if (jump && isLastTime && obeys(jump, route.sign)) return true;
+      if (jump) journey.passedOver.add(route);
+      return false;
+    });
+  }
 
   for (let index = 0; index < measures.length;) {
     const passage = passages[index];
@@ -30,23 +55,19 @@ export function playingOrder(measures: readonly Measure[]): number[] {
     let next = index + 1;
 
     if (!passage || isPlayedOnPass(passage, index, takesRepeats ? pass : passage.lastPass)) {
-      if (order.push(index) > MAX_PLAYED_MEASURES)
+      if (journey.order.push(index) > MAX_PLAYED_MEASURES)
         throw new Refusal(PERFORM_TEXT.tooManyPlayed(MAX_PLAYED_MEASURES));
+      visits[index]!++;
       if (takesRepeats && goesBack(passage, index, pass)) {
+        if (jump) journey.repeatedAfterJump.add(index);
         pass++;
         index = passage.first;
         continue;
       }
-      const route = routes
-        .get(index)
-        ?.find(({ sign }) =>
-          isJump(sign)
-            ? !jumpedFrom.has(index)
-            : jump && obeys(jump, sign) && !(takesRepeats && comesAgain(passage, index, pass)),
-        );
+      const route = routeFrom(index, !takesRepeats || !comesAgain(passage, index, pass));
       if (route) {
+        journey.obeyed.set(route, [...(journey.obeyed.get(route) ?? []), visits[index]!]);
         jump = isJump(route.sign) ? route.sign : undefined;
-        if (jump) jumpedFrom.add(index);
         pass = 1;
         next = route.target;
       }
@@ -54,5 +75,9 @@ export function playingOrder(measures: readonly Measure[]): number[] {
     if (index === passage?.last) pass = 1;
     index = next;
   }
-  return order;
+  return journey;
+}
+
+export function playingOrder(measures: readonly Measure[]): number[] {
+  return journeyThrough(measures).order;
 }

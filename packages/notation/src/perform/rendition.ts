@@ -1,15 +1,24 @@
 // What the Play button plays: the timeline from the cursor on, and the place in the score at each moment.
 import {
   comparePositions,
+  markOf,
   measureTicks,
   placedEvents,
-  type ScoreEvent,
   type Measure,
   type Position,
+  type ScoreEvent,
 } from '../model';
-import { levelSetBy } from './loudness';
 import { playingOrder } from './playingOrder';
-import { barsOf, BEGINNING, momentIn, tonesOf, type Bar, type Tone } from './timeline';
+import {
+  BEGINNING,
+  momentIn,
+  TICK_ERROR,
+  ticksOf,
+  timelineOf,
+  type Moment,
+  type PlayedMeasure,
+} from './timeline';
+import { tonesOf, velocityWithin, type SwellPoint, type Tone } from './tones';
 
 /** Seconds count from the cursor. It can be played once. */
 export interface Rendition {
@@ -21,34 +30,43 @@ export interface Rendition {
 
 const TOP: Position = { measure: 0, item: 0 };
 
-function hasEvent({ items }: Measure, test: (event: ScoreEvent) => boolean): boolean {
-  return items.some((item) => (item.kind === 'tuplet' ? item.members.some(test) : test(item)));
+const sounds = (event: ScoreEvent): boolean => event.kind === 'note' && !markOf(event, 'cue');
+
+function hasSound({ items }: Measure): boolean {
+  return items.some((item) => (item.kind === 'tuplet' ? item.members.some(sounds) : sounds(item)));
 }
 
-const isNote = ({ kind }: ScoreEvent): boolean => kind === 'note';
-const setsLevel = (event: ScoreEvent): boolean => levelSetBy(event) !== undefined;
-
-function levelAfter(measures: readonly Measure[], played: readonly number[]): number | undefined {
-  const marked = played.findLast((index) => hasEvent(measures[index]!, setsLevel));
-  if (marked === undefined) return undefined;
-  return levelSetBy(placedEvents(measures[marked]!).findLast(({ event }) => setsLevel(event))!.event);
-}
-
-function* cuesOf(bars: Iterable<Bar>): Generator<{ seconds: number; position: Position }> {
-  for (const bar of bars) {
-    const placed = placedEvents(bar.measure);
-    if (placed.length === 0) yield { seconds: bar.start.seconds, position: { measure: bar.index, item: 0 } };
+function* placesOf(timeline: readonly PlayedMeasure[]): Generator<{ seconds: number; position: Position }> {
+  for (const played of timeline) {
+    const placed = placedEvents(played.measure);
+    if (placed.length === 0)
+      yield { seconds: played.start.seconds, position: { measure: played.index, item: 0 } };
     for (const { onset, item, member } of placed) {
-      const position = { measure: bar.index, item, ...(member !== undefined && { member }) };
-      yield { seconds: momentIn(bar, onset).seconds, position };
+      const position = { measure: played.index, item, ...(member !== undefined && { member }) };
+      yield { seconds: momentIn(played, onset).seconds, position };
     }
   }
 }
 
-function* soundingAfterZero(tones: Iterable<Tone>): Generator<Tone> {
-  for (const tone of tones) {
-    // Half a tick absorbs the rounding of tuplet times.
-    if (tone.end.tick > 0.5) yield tone.start.tick < 0 ? { ...tone, start: BEGINNING } : tone;
+/** What is left of a tone that began before the beginning. */
+function remainderOf(tone: Tone): Tone {
+  if (!tone.swell) return { ...tone, start: BEGINNING };
+  const missed = -tone.start.tick / ticksOf(tone);
+  const velocity = Math.round(velocityWithin(tone.swell, missed));
+  const later = tone.swell
+    .filter(([share]) => share > missed)
+    .map(([share, level]): SwellPoint => [(share - missed) / (1 - missed), level]);
+  return { ...tone, start: BEGINNING, velocity, swell: [[0, velocity], ...later] };
+}
+
+function* countedFrom(origin: Moment, tones: Iterable<Tone>): Generator<Tone> {
+  const since = ({ tick, seconds }: Moment): Moment => ({
+    tick: tick - origin.tick,
+    seconds: seconds - origin.seconds,
+  });
+  for (const whole of tones) {
+    const tone = { ...whole, start: since(whole.start), end: since(whole.end) };
+    if (tone.end.tick > TICK_ERROR) yield tone.start.tick < 0 ? remainderOf(tone) : tone;
   }
 }
 
@@ -59,34 +77,28 @@ function startingAt(
 ): Rendition | undefined {
   const measure = measures[from.measure];
   if (!measure) return undefined;
-  const reached = order.indexOf(from.measure);
   // A measure that the marks never reach can still be checked by ear, straight through.
-  const onward = reached < 0 ? [...measures.keys()].slice(from.measure) : order.slice(reached);
-  const played = onward.slice(0, onward.findLastIndex((index) => hasEvent(measures[index]!, isNote)) + 1);
+  const timeline = timelineOf(measures, order.includes(from.measure) ? order : [...measures.keys()]);
+  const first = timeline.findIndex(({ index }) => index === from.measure);
+  const last = timeline.findLastIndex((played) => hasSound(played.measure));
   const ahead = placedEvents(measure).filter(
-    ({ item, member }) => comparePositions({ measure: from.measure, item, member }, from) >= 0,
+    ({ item, member }) =>
+      comparePositions({ measure: from.measure, item, member, grace: from.grace }, from) >= 0,
   );
+  if (last <= first && !ahead.some(({ event }) => sounds(event))) return undefined;
+
   const isCaretAtEnd = ahead.length === 0 && measure.items.length > 0;
-  if (played.length <= 1 && !ahead.some(({ event }) => isNote(event))) return undefined;
-
-  const skipped = momentIn(
-    { measure, start: BEGINNING },
-    isCaretAtEnd ? measureTicks(measure) : (ahead[0]?.onset ?? 0),
-  );
-  const bars = () => barsOf(measures, played, { tick: -skipped.tick, seconds: -skipped.seconds });
-  let seconds = 0;
-  for (const bar of bars()) seconds = bar.end.seconds;
-
-  const cues = cuesOf(bars());
-  let upcoming = cues.next();
-  let current = from;
+  const origin = momentIn(timeline[first]!, isCaretAtEnd ? measureTicks(measure) : (ahead[0]?.onset ?? 0));
+  const places = placesOf(timeline.slice(first, last + 1));
+  let upcoming = places.next();
+  let position = from;
   return {
-    seconds,
-    tones: soundingAfterZero(tonesOf(bars(), levelAfter(measures, order.slice(0, Math.max(0, reached))))),
+    seconds: timeline[last]!.end.seconds - origin.seconds,
+    tones: countedFrom(origin, tonesOf(timeline, first)),
     positionAt(now) {
-      for (; !upcoming.done && upcoming.value.seconds <= now; upcoming = cues.next())
-        current = upcoming.value.position;
-      return current;
+      for (; !upcoming.done && upcoming.value.seconds - origin.seconds <= now; upcoming = places.next())
+        position = upcoming.value.position;
+      return position;
     },
   };
 }

@@ -1,15 +1,5 @@
-// A line of music laid out in time, in ticks for MIDI and in seconds for sound. It is produced as it is read.
-import {
-  markOf,
-  quartersPerMinute,
-  measureTicks,
-  placedEvents,
-  QUARTER_TICKS,
-  tieSoundsInto,
-  tiesOnward,
-  type Measure,
-} from '../model';
-import { levelSetBy, OPENING_LEVEL, velocityOf } from './loudness';
+// Measures laid out in time as they are played, in ticks for MIDI and in seconds for sound.
+import { measureTicks, QUARTER_TICKS, quartersPerMinute, type Measure } from '../model';
 
 /** Exact: inside a tuplet, `tick` can be a fraction. */
 export interface Moment {
@@ -17,65 +7,52 @@ export interface Moment {
   readonly seconds: number;
 }
 
-/** One playing of a measure. */
-export interface Bar {
-  readonly index: number;
-  readonly measure: Measure;
+export interface Period {
   readonly start: Moment;
   readonly end: Moment;
 }
 
-/** One sound: tied notes are a single tone. */
-export interface Tone {
-  readonly midi: number;
-  readonly velocity: number;
-  readonly staccato: boolean;
-  readonly start: Moment;
-  readonly end: Moment;
+/** One playing of a measure. */
+export interface PlayedMeasure extends Period {
+  readonly index: number;
+  readonly measure: Measure;
+  /** The repeats, skipped endings and jumps so far. Measures with the same count are played straight through. */
+  readonly leaps: number;
 }
 
 export const BEGINNING: Moment = { tick: 0, seconds: 0 };
 
-export function momentIn({ measure, start }: Pick<Bar, 'measure' | 'start'>, ticks: number): Moment {
+/** Tuplet times that are closer than this differ only by rounding. */
+export const TICK_ERROR = 0.001;
+
+export function momentIn(
+  { measure, start }: Pick<PlayedMeasure, 'measure' | 'start'>,
+  ticks: number,
+): Moment {
   const seconds = (ticks * 60) / (QUARTER_TICKS * quartersPerMinute(measure.settings.tempo));
   return { tick: start.tick + ticks, seconds: start.seconds + seconds };
 }
 
-/** Short and empty measures last their full length. */
-export function* barsOf(
-  measures: readonly Measure[],
-  order: readonly number[],
-  start = BEGINNING,
-): Generator<Bar> {
-  for (const index of order) {
-    const measure = measures[index]!;
-    const end = momentIn({ measure, start }, measureTicks(measure));
-    yield { index, measure, start, end };
-    start = end;
-  }
+/** `share` is 0 at the start and 1 at the end. */
+export function momentWithin({ start, end }: Period, share: number): Moment {
+  if (share === 1) return end;
+  return {
+    tick: start.tick + share * (end.tick - start.tick),
+    seconds: start.seconds + share * (end.seconds - start.seconds),
+  };
 }
 
-export function* tonesOf(bars: Iterable<Bar>, level = OPENING_LEVEL): Generator<Tone> {
-  let held: Tone | undefined;
-  let previous: Bar | undefined;
-  for (const bar of bars) {
-    let tied = previous?.index === bar.index - 1 && tieSoundsInto(previous.measure, bar.measure);
-    for (const { event, onset, ticks } of placedEvents(bar.measure)) {
-      level = levelSetBy(event) ?? level;
-      if (event.kind === 'note') {
-        const { midi } = event.pitch;
-        const end = momentIn(bar, onset + ticks);
-        if (tied && held?.midi === midi) {
-          held = { ...held, end, staccato: false };
-        } else {
-          if (held) yield held;
-          const staccato = !!markOf(event, 'staccato');
-          held = { midi, velocity: velocityOf(event, level), staccato, start: momentIn(bar, onset), end };
-        }
-      }
-      tied = tiesOnward(event);
-    }
-    previous = bar;
-  }
-  if (held) yield held;
+export const secondsOf = ({ start, end }: Period): number => end.seconds - start.seconds;
+export const ticksOf = ({ start, end }: Period): number => end.tick - start.tick;
+
+/** Short and empty measures last their full length. */
+export function timelineOf(measures: readonly Measure[], order: readonly number[]): PlayedMeasure[] {
+  let end = BEGINNING;
+  let leaps = 0;
+  return order.map((index, step) => {
+    const [measure, start] = [measures[index]!, end];
+    end = momentIn({ measure, start }, measureTicks(measure));
+    if (step > 0 && index !== order[step - 1]! + 1) leaps++;
+    return { index, measure, start, end, leaps };
+  });
 }

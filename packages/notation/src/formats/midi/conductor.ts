@@ -1,19 +1,23 @@
 // Track 0, which a metronome follows: every tempo, time signature, key and rehearsal mark, in playing order.
 import {
   beatTicks,
+  measureNumber,
+  Refusal,
   quartersPerMinute,
   measureTicks,
   QUARTER_TICKS,
   WHOLE_TICKS,
   type Measure,
 } from '../../model';
-import type { Bar } from '../../perform';
+import type { PlayedMeasure } from '../../perform';
+import { ENSEMBLE_TEXT } from '../../strings/ensemble';
 import { bigEndian, META, Track } from './track';
 
 const MICROSECONDS_A_MINUTE = 60_000_000;
 const TICKS_A_CLOCK = QUARTER_TICKS / 24;
 const THIRTY_SECONDS_A_QUARTER = 8;
 const MAX_BYTE = 255;
+const MAX_TEMPO_MICROSECONDS = 0xffffff;
 const MAJOR = 0;
 
 /** A signature that lasts `ticks`: in the meter's own unit if that divides it, and else in a shorter one. */
@@ -40,7 +44,11 @@ function signaturesOf(measure: Measure): [offset: number, data: number[]][] {
   ];
 }
 
-export function conductorTrack(title: string, bars: Iterable<Bar>): Track {
+export function conductorTrack(
+  title: string,
+  measures: readonly Measure[],
+  timeline: readonly PlayedMeasure[],
+): Track {
   const track = new Track();
   const inForce = new Map<number, string>();
   function state(tick: number, type: number, data: readonly number[]): void {
@@ -52,22 +60,21 @@ export function conductorTrack(title: string, bars: Iterable<Bar>): Track {
   track.meta(0, META.trackName, title);
   let end = 0;
   let previous: Measure | undefined;
-  for (const bar of bars) {
-    const { measure, start } = bar;
+  for (const played of timeline) {
+    const { measure, start } = played;
     const { settings, rehearsalMark } = measure;
     if (rehearsalMark) track.meta(start.tick, META.marker, rehearsalMark);
     if (settings !== previous?.settings || measure.actualTicks || previous.actualTicks) {
-      state(
-        start.tick,
-        META.tempo,
-        bigEndian(Math.round(MICROSECONDS_A_MINUTE / quartersPerMinute(settings.tempo)), 3),
-      );
+      const microseconds = Math.round(MICROSECONDS_A_MINUTE / quartersPerMinute(settings.tempo));
+      if (microseconds > MAX_TEMPO_MICROSECONDS)
+        throw new Refusal(ENSEMBLE_TEXT.tooSlowForMidi(measureNumber(measures, played.index)));
+      state(start.tick, META.tempo, bigEndian(microseconds, 3));
       state(start.tick, META.keySignature, [settings.key.fifths & 0xff, MAJOR]);
       for (const [offset, data] of signaturesOf(measure))
         state(start.tick + offset, META.timeSignature, data);
     }
     previous = measure;
-    end = bar.end.tick;
+    end = played.end.tick;
   }
   track.meta(end, META.endOfTrack, []);
   return track;

@@ -27,7 +27,7 @@ export class Track {
 
   /** The position is rounded, never the distance, so that errors do not add up. */
   event(exactTick: number, data: readonly number[]): void {
-    const tick = Math.round(exactTick);
+    const tick = Math.max(this.tick, Math.round(exactTick));
     while (tick - this.tick > MAX_DELTA) this.meta(this.tick + MAX_DELTA, META.text, '');
     this.quantity(tick - this.tick);
     this.tick = tick;

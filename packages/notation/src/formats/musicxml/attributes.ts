@@ -1,12 +1,6 @@
-// <attributes>: what a measure changes of the written key, meter and clef. The first also has the transposition.
-import { statesSetting, writtenFifths, type Clef, type Measure, type Transposition } from '../../model';
-
-const CLEF_SIGNS: Record<Clef, string> = {
-  treble: '<sign>G</sign><line>2</line>',
-  bass: '<sign>F</sign><line>4</line>',
-  alto: '<sign>C</sign><line>3</line>',
-  tenor: '<sign>C</sign><line>4</line>',
-};
+// <attributes>: what a measure states of the written key, meter and clef. The first also has the transposition.
+import { clefAtEnd, statesSetting, writtenFifths, type Measure, type Transposition } from '../../model';
+import { clefXml } from './markup';
 
 /** MusicXML counts from written to sounding, and keeps whole octaves apart. */
 function transpose({ transposeSemitones, transposeSteps }: Transposition): string {
@@ -19,22 +13,28 @@ function transpose({ transposeSemitones, transposeSteps }: Transposition): strin
   );
 }
 
+/** Another part can also change where the measure that stated its key or clef was deleted. */
 export function attributesXml(
   measure: Measure,
   previous: Measure | undefined,
+  statesMeter: boolean,
   transposition: Transposition,
   divisions: number,
 ): string {
   const { key, meter, clef } = measure.settings;
   const fifths = writtenFifths(key, transposition);
   let xml = previous ? '' : `<divisions>${divisions}</divisions>`;
-  if (!previous || fifths !== writtenFifths(previous.settings.key, transposition)) {
+  if (
+    statesSetting('key', measure, previous) ||
+    fifths !== writtenFifths(previous!.settings.key, transposition)
+  ) {
     xml += `<key><fifths>${fifths}</fifths></key>`;
   }
-  if (statesSetting('meter', measure, previous)) {
-    xml += `<time><beats>${meter.num}</beats><beat-type>${meter.den}</beat-type></time>`;
+  if (statesMeter) {
+    const symbol = meter.symbol ? ` symbol="${meter.symbol}"` : '';
+    xml += `<time${symbol}><beats>${meter.num}</beats><beat-type>${meter.den}</beat-type></time>`;
   }
-  if (statesSetting('clef', measure, previous)) xml += `<clef>${CLEF_SIGNS[clef]}</clef>`;
+  if (statesSetting('clef', measure, previous) || clef !== clefAtEnd(previous!)) xml += clefXml(clef);
   if (!previous) xml += transpose(transposition);
   return xml && `<attributes>${xml}</attributes>`;
 }

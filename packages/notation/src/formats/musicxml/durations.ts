@@ -4,8 +4,10 @@ import {
   PLAIN_VALUES,
   filledTicks,
   isCompound,
-  itemTicks,
   measureTicks,
+  offsetOf,
+  placedEvents,
+  tupletCount,
   QUARTER_TICKS,
   upbeatTicks,
   valueOfTicks,
@@ -24,8 +26,14 @@ export function divisionsOf(measures: readonly Measure[]): number {
     divisions *= needed / gcd(needed, divisions);
   }
   for (const measure of measures) {
-    for (const item of measure.items)
-      include(itemTicks(item, measure), item.kind === 'tuplet' ? item.members.length : 1);
+    include(measureTicks(measure), 1);
+    for (const { event, tuplet, ticks } of placedEvents(measure)) {
+      const count = tuplet ? tupletCount(tuplet) : 1;
+      include(Math.round(ticks * count), count);
+      if (event.kind === 'slot') continue;
+      for (const mark of event.marks ?? []) include(offsetOf(mark), 1);
+      for (const { offset = 0 } of event.spannerEnds ?? []) include(offset, 1);
+    }
   }
   return divisions;
 }

@@ -1,7 +1,8 @@
 // Writes a score as MusicXML 4.0, at written pitch, with the other parts in step.
-import type { Score } from '../../model';
-import { ensembleOf, midiChannelOf, type Part } from '../ensemble';
-import { escapeXml } from '../xml';
+import { Refusal, type Score } from '../../model';
+import { ENSEMBLE_TEXT } from '../../strings/ensemble';
+import { ensembleOf, type Ensemble, type Part } from '../ensemble';
+import { headerXml, partId } from './header';
 import { measuresXml } from './part';
 import { structureOf } from './structure';
 
@@ -9,46 +10,38 @@ const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <!DOCTYPE score-partwise PUBLIC "-//Recordare//DTD MusicXML 4.0 Partwise//EN" "http://www.musicxml.org/dtds/partwise.dtd">
 <score-partwise version="4.0">`;
 
-/** Declares that accidentals, beams and stems are as written, so that a reader does not choose its own. */
-const IDENTIFICATION = `  <identification>
-    <encoding>
-      <software>Shafu Pad</software>
-      <supports element="accidental" type="yes"/>
-      <supports element="beam" type="yes"/>
-      <supports element="stem" type="yes"/>
-    </encoding>
-  </identification>`;
+// MusicXML spells out every measure of every part, so a small file could ask for more than a phone can hold.
+const MAX_MEASURES_OF_EMPTY_PARTS = 20_000;
+const MAX_MEASURES = 500_000;
 
-const partId = (index: number): string => `P${index + 1}`;
+const isEmpty = ({ music }: Part, index: number): boolean =>
+  index > 0 && [...music.values()].every(({ items }) => items.length === 0);
 
-function scorePart({ name, instrument }: Part, index: number): string {
-  const id = partId(index);
-  const { port, channel } = midiChannelOf(index);
-  return `    <score-part id="${id}">
-      <part-name>${escapeXml(name)}</part-name>
-      <score-instrument id="${id}-I1"><instrument-name>${instrument.nameJa}</instrument-name><instrument-sound>${instrument.musicXmlSound}</instrument-sound></score-instrument>
-      <midi-device id="${id}-I1" port="${port + 1}"/>
-      <midi-instrument id="${id}-I1"><midi-channel>${channel + 1}</midi-channel><midi-program>${instrument.midiProgram + 1}</midi-program></midi-instrument>
-    </score-part>`;
+/** The parts that the file will hold, and a sentence about any others. */
+export function musicXmlEnsembleOf(score: Score): Ensemble {
+  const ensemble = ensembleOf(score);
+  const empty = ensemble.parts.filter(isEmpty).length;
+  if (empty * ensemble.measures.length <= MAX_MEASURES_OF_EMPTY_PARTS) return ensemble;
+  return {
+    measures: ensemble.measures,
+    parts: ensemble.parts.filter((part, index) => !isEmpty(part, index)),
+    leftOut: [...ensemble.leftOut, ENSEMBLE_TEXT.emptyPartsLeftOut(empty)],
+  };
 }
 
 export function writeMusicXml(score: Score): string {
-  const { parts } = ensembleOf(score);
-  const structure = structureOf(parts[0].measures);
+  const { measures, parts } = musicXmlEnsembleOf(score);
+  if (parts.length * measures.length > MAX_MEASURES)
+    throw new Refusal(ENSEMBLE_TEXT.tooLargeForMusicXml(MAX_MEASURES));
+  const structure = structureOf(measures);
   return [
     HEAD,
-    `  <work><work-title>${escapeXml(score.title)}</work-title></work>`,
-    IDENTIFICATION,
-    '  <part-list>',
-    parts.map(scorePart),
-    '  </part-list>',
-    parts.flatMap((part, index) => [
+    ...headerXml(score, parts),
+    ...parts.flatMap((part, index) => [
       `  <part id="${partId(index)}">`,
-      measuresXml(part, structure, index === 0).join('\n'),
+      measuresXml(part, measures, structure, index === 0).join('\n'),
       '  </part>',
     ]),
     '</score-partwise>\n',
-  ]
-    .flat()
-    .join('\n');
+  ].join('\n');
 }

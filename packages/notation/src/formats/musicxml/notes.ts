@@ -1,19 +1,31 @@
 // <note> elements, at written pitch, with their marks. The schema fixes the order of the children.
-import { octaveOf, tupletRatio, type NotatedEvent, type NotatedNote, type NoteValue } from '../../model';
-import { wrapped } from './markup';
+import {
+  markOf,
+  octaveOf,
+  sameValue,
+  tupletCount,
+  tupletRatio,
+  type Marked,
+  type NotatedEvent,
+  type NotatedGrace,
+  type NotatedNote,
+  type NoteValue,
+} from '../../model';
+import { markingsOf, type PartContext } from './markings';
+import { accidentalName, wrapped } from './markup';
 
-const ACCIDENTALS = ['flat-flat', 'flat', 'natural', 'sharp', 'double-sharp'];
-
-export interface NoteContext {
-  readonly duration: number;
-  readonly tiedIn: boolean;
-  readonly tiedOut: boolean;
+export interface Ties {
+  readonly stops: boolean;
+  readonly starts: boolean;
 }
 
 const VOICE = '<voice>1</voice>';
+/** The percentage by which MusicXML tells a grace note after its note from one before the next. */
+const AFTER_NOTE = ' steal-time-previous="25"';
+
 const valueXml = ({ base, dots }: NoteValue): string => `<type>${base}</type>${'<dot/>'.repeat(dots)}`;
 
-function ends(name: string, stops: boolean, starts: boolean): string {
+function tieEnds(name: string, { stops, starts }: Ties): string {
   return (stops ? `<${name} type="stop"/>` : '') + (starts ? `<${name} type="start"/>` : '');
 }
 
@@ -22,29 +34,61 @@ function pitchXml({ written }: NotatedNote): string {
   return `<pitch><step>${written.step}</step>${alter}<octave>${octaveOf(written)}</octave></pitch>`;
 }
 
+function accidentalXml({ accidental, cautionary, bracketed }: NotatedNote): string {
+  if (accidental === undefined) return '';
+  // Some programs bracket every cautionary sign that does not say otherwise.
+  const brackets = bracketed || cautionary ? ` parentheses="${bracketed ? 'yes' : 'no'}"` : '';
+  return `<accidental${cautionary ? ' cautionary="yes"' : ''}${brackets}>${accidentalName(accidental)}</accidental>`;
+}
+
 function stemAndBeams({ stem, beams }: NotatedNote, value: NoteValue): string {
   if (value.base === 'whole') return '';
   return `<stem>${stem}</stem>${beams.map((state, level) => `<beam number="${level + 1}">${state}</beam>`).join('')}`;
 }
 
-function notationsXml({ tuplet, member }: NotatedEvent, { tiedIn, tiedOut }: NoteContext): string {
-  let xml = ends('tied', tiedIn, tiedOut);
-  if (member === 0) xml += '<tuplet type="start" bracket="yes"/>';
-  if (tuplet && member === tuplet.members.length - 1) xml += '<tuplet type="stop"/>';
-  return wrapped('notations', xml);
+function timeModification({ tuplet, value }: NotatedEvent): string {
+  if (!tuplet) return '';
+  const { actual, normal, memberValue } = tupletRatio(tupletCount(tuplet), tuplet.value);
+  const unit = sameValue(value, memberValue) ? '' : `<normal-type>${memberValue.base}</normal-type>`;
+  return `<time-modification><actual-notes>${actual}</actual-notes><normal-notes>${normal}</normal-notes>${unit}</time-modification>`;
 }
 
-export function noteXml(notated: NotatedEvent, context: NoteContext): string {
-  const { event, note, tuplet, value } = notated;
+function tupletEnds({ tuplet, member }: NotatedEvent): string {
+  if (!tuplet) return '';
+  const start = member === 0 ? '<tuplet type="start" bracket="yes"/>' : '';
+  return member === tuplet.members.length - 1 ? `${start}<tuplet type="stop"/>` : start;
+}
+
+export function measureRestXml(duration: number): string {
+  return `<note><rest measure="yes"/><duration>${duration}</duration>${VOICE}</note>`;
+}
+
+/** Adds the <note> to `lines`, between its directions. */
+export function writeNote(
+  lines: string[],
+  notated: NotatedEvent | NotatedGrace,
+  ties: Ties,
+  part: PartContext,
+): void {
+  const { event, note, value } = notated;
+  const { before, inside, after } = markingsOf(event as Marked, note?.written, part);
+  const isGrace = 'grace' in notated;
+  const isCue = markOf(event, 'cue') !== undefined;
   const fillsMeasure = event.kind === 'measureRest';
-  let xml = note ? pitchXml(note) : `<rest${fillsMeasure ? ' measure="yes"' : ''}/>`;
-  xml += `<duration>${context.duration}</duration>${ends('tie', context.tiedIn, context.tiedOut)}${VOICE}`;
+
+  let xml = '';
+  if (isGrace)
+    xml += `<grace${notated.grace > 0 ? AFTER_NOTE : ''}${notated.event.slash ? ' slash="yes"' : ''}/>`;
+  if (isCue) xml += '<cue/>';
+  xml += note ? pitchXml(note) : `<rest${fillsMeasure ? ' measure="yes"' : ''}/>`;
+  if (!isGrace) xml += `<duration>${part.inDivisions(notated.ticks)}</duration>`;
+  // <tie> is the sound, which a cue note does not have.
+  if (!isCue) xml += tieEnds('tie', ties);
+  xml += VOICE;
   if (!fillsMeasure) xml += valueXml(value);
-  if (note?.accidental !== undefined) xml += `<accidental>${ACCIDENTALS[note.accidental + 2]}</accidental>`;
-  if (tuplet) {
-    const { actual, normal } = tupletRatio(tuplet.members.length, tuplet.value);
-    xml += `<time-modification><actual-notes>${actual}</actual-notes><normal-notes>${normal}</normal-notes></time-modification>`;
-  }
+  if (note) xml += accidentalXml(note);
+  if (!isGrace) xml += timeModification(notated);
   if (note) xml += stemAndBeams(note, value);
-  return `<note>${xml}${notationsXml(notated, context)}</note>`;
+  xml += wrapped('notations', tieEnds('tied', ties) + (isGrace ? '' : tupletEnds(notated)) + inside);
+  lines.push(...before, `<note>${xml}</note>`, ...after);
 }

@@ -1,6 +1,7 @@
 // One <part>, a measure at a time.
 import {
-  measureNumber,
+  clefAtEnd,
+  measureTicks,
   notatedEvents,
   octaveOf,
   QUARTER_TICKS,
@@ -10,55 +11,104 @@ import {
   within,
   type Item,
   type Measure,
+  type NotatedEvent,
+  type NotatedGrace,
+  type Note,
 } from '../../model';
 import { ENSEMBLE_TEXT } from '../../strings/ensemble';
 import type { Part } from '../ensemble';
 import { attributesXml } from './attributes';
 import { divisionsOf, paddingOf } from './durations';
-import { noteXml } from './notes';
+import type { PartContext } from './markings';
+import { measureRestXml, writeNote, type Ties } from './notes';
+import { spannerWriter } from './spanners';
 import type { MeasureStructure } from './structure';
 
 /** All that the schema allows. */
 const OCTAVES = { min: 0, max: 9 };
+const NO_ITEMS: readonly Item[] = [];
 
 function filledWithRests(measure: Measure, previous: Measure | undefined): Measure {
-  if (measure.items.length === 0) return { ...measure, items: [{ kind: 'measureRest', id: '' }] };
+  if (measure.items.length === 0) return measure;
   const rests = paddingOf(measure, previous).map((value): Item => ({ kind: 'rest', id: '', value }));
   return rests.length === 0 ? measure : { ...measure, items: [...measure.items, ...rests] };
 }
 
+/** The part's music, with an empty measure wherever it rests under the ensemble. */
+function everyMeasureOf({ music }: Part, ensemble: readonly Measure[]): Measure[] {
+  let previous: Measure | undefined;
+  const [first] = music.values();
+  return ensemble.map(({ settings, actualTicks }, index) => {
+    const own = music.get(index);
+    if (own) return (previous = filledWithRests(own, previous));
+    const { key } = (previous ?? first!).settings;
+    const clef = previous ? clefAtEnd(previous) : first!.settings.clef;
+    return (previous = { settings: { ...settings, key, clef }, actualTicks, items: NO_ITEMS });
+  });
+}
+
+const isTiedGrace = (
+  grace: NotatedGrace | undefined,
+  next: NotatedEvent | NotatedGrace | undefined,
+): boolean => grace?.event.tie === true && grace.note.written.midi === next?.note?.written.midi;
+
 export function measuresXml(
   part: Part,
+  ensemble: readonly Measure[],
   structure: readonly MeasureStructure[],
   withDirections: boolean,
 ): string[] {
   const { name, instrument } = part;
-  const measures = part.measures.map((measure, index) => filledWithRests(measure, part.measures[index - 1]));
+  const measures = everyMeasureOf(part, ensemble);
   const divisions = divisionsOf(measures);
-  let tiedIn = false;
+  const context: PartContext = {
+    spanner: spannerWriter(),
+    inDivisions: (ticks) => Math.round((ticks * divisions) / QUARTER_TICKS),
+  };
+  let tiedFromNote = false;
+  let tiedFromGrace = false;
 
   return measures.map((measure, index) => {
     const [previous, next] = [measures[index - 1], measures[index + 1]];
-    const { leftBarline, opening, closing, rightBarline } = structure[index]!;
-    const number = measureNumber(measures, index);
-    const lines = [leftBarline, attributesXml(measure, previous, instrument, divisions)];
+    const { number, startTag, print, statesMeter, leftBarline, opening, closing, rightBarline } =
+      structure[index]!;
+    const lines = [
+      startTag,
+      print,
+      leftBarline,
+      attributesXml(measure, previous, statesMeter, instrument, divisions),
+    ];
     if (withDirections) lines.push(...opening);
 
-    notatedEvents(measure, previous, instrument).forEach((notated, place, events) => {
-      const { event, note, ticks } = notated;
-      if (note && !within(octaveOf(note.written), OCTAVES))
+    function write(notated: NotatedEvent | NotatedGrace, ties: Ties): void {
+      if (notated.note && !within(octaveOf(notated.note.written), OCTAVES))
         throw new Refusal(ENSEMBLE_TEXT.pitchOutOfRange(name, number));
-      const following = events[place + 1];
-      const tiedOut = following
-        ? tiesOnward(event) && following.note?.written.midi === note?.written.midi
-        : next !== undefined && tieSoundsInto(measure, next);
-      const duration = Math.round((ticks * divisions) / QUARTER_TICKS);
-      lines.push(noteXml(notated, { duration, tiedIn, tiedOut }));
-      tiedIn = tiedOut;
-    });
+      writeNote(lines, notated, ties, context);
+    }
+    function writeGraces(graces: readonly NotatedGrace[], following: NotatedEvent | undefined): void {
+      graces.forEach((grace, place) => {
+        const starts = isTiedGrace(grace, graces[place + 1] ?? following);
+        write(grace, { stops: tiedFromGrace, starts });
+        tiedFromGrace = starts;
+      });
+    }
 
-    lines.push(withDirections ? closing : '', rightBarline);
-    const start = `    <measure number="${number}"${number === 0 ? ' implicit="yes"' : ''}>`;
-    return `${[start, ...lines.filter(Boolean)].join('\n      ')}\n    </measure>`;
+    if (measure.items.length === 0) lines.push(measureRestXml(context.inDivisions(measureTicks(measure))));
+    else
+      notatedEvents(measure, previous, instrument).forEach((notated, place, events) => {
+        const { event, note } = notated;
+        const following = events[place + 1];
+        const starts = following
+          ? tiesOnward(event) && following.note?.written.midi === note?.written.midi
+          : next !== undefined && tieSoundsInto(measure, next);
+        writeGraces(notated.gracesBefore, notated);
+        write(notated, { stops: tiedFromNote || tiedFromGrace || (event as Note).tiedIn === true, starts });
+        [tiedFromNote, tiedFromGrace] = [starts, false];
+        writeGraces(notated.gracesAfter, following?.gracesBefore.length ? undefined : following);
+      });
+
+    if (withDirections) lines.push(...closing);
+    lines.push(rightBarline);
+    return `    ${lines.filter(Boolean).join('\n      ')}\n    </measure>`;
   });
 }

@@ -1,75 +1,75 @@
-// What a metronome follows in MusicXML: tempos, rehearsal marks, repeats, endings and jumps.
-import { quartersPerMinute, statesSetting, sameEnding, type Measure } from '../../model';
-import { passagesByMeasure } from '../../perform';
+// What every part's measures share, and a metronome follows: numbers, tempos, rehearsal marks, repeats and jumps.
+import { isJump, measureNumbers, SIGN_EDGES, statesSetting, type Measure } from '../../model';
+import { journeyThrough, passagesByMeasure, routesOf } from '../../perform';
 import { escapeXml } from '../xml';
+import { leftBarline, rightBarline } from './barlines';
 import { direction } from './markup';
+import { signXml } from './signs';
+import { tempoXml } from './tempo';
 
-/** Barlines go in every part, and directions in the first. Each string may be empty. */
+/** `opening` and `closing` go in the first part, and the rest in every part. Each string may be empty. */
 export interface MeasureStructure {
+  readonly number: number;
+  readonly startTag: string;
+  readonly print: string;
+  readonly statesMeter: boolean;
   readonly leftBarline: string;
   readonly opening: readonly string[];
-  readonly closing: string;
+  readonly closing: readonly string[];
   readonly rightBarline: string;
 }
 
-function tempoXml({ settings: { tempo } }: Measure): string {
-  const quarters = quartersPerMinute(tempo);
-  const printed = `<metronome><beat-unit>quarter</beat-unit><per-minute>${quarters}</per-minute></metronome>`;
-  return direction('above', printed, `tempo="${quarters}"`);
-}
-
-const sharesBracket = (a: Measure | undefined, b: Measure | undefined): boolean =>
-  sameEnding(a, b) && !a?.repeatEnd && !b?.repeatStart;
-
-/** Even a regular barline names its style: MuseScore complains otherwise. */
-function barline(location: 'left' | 'right', style: string, signs: string): string {
-  if (style === 'regular' && !signs) return '';
-  return `<barline location="${location}"><bar-style>${style}</bar-style>${signs}</barline>`;
-}
-
-function leftBarline(measure: Measure, previous: Measure | undefined, startsRepeat: boolean): string {
-  const { ending } = measure;
-  let xml = '';
-  if (ending && !sharesBracket(previous, measure)) {
-    xml += `<ending number="${ending.join(', ')}" type="start">${ending.join(', ')}.</ending>`;
-  }
-  if (startsRepeat) xml += '<repeat direction="forward"/>';
-  return barline('left', startsRepeat ? 'heavy-light' : 'regular', xml);
-}
-
-function rightBarline(measure: Measure, next: Measure | undefined, highestEnding: number): string {
-  const { ending, repeatEnd } = measure;
-  let xml = '';
-  if (ending && !sharesBracket(measure, next)) {
-    xml += `<ending number="${ending.join(', ')}" type="${repeatEnd ? 'stop' : 'discontinue'}"/>`;
-  }
-  if (repeatEnd) {
-    // Other programs go by the count alone, so it must cover every pass of the ending.
-    const times = Math.max(repeatEnd, 1 + (ending?.filter((pass) => pass < highestEnding).length ?? 0));
-    xml += `<repeat direction="backward"${times > 2 ? ` times="${times}"` : ''}/>`;
-  }
-  return barline('right', repeatEnd || !next ? 'light-heavy' : 'regular', xml);
-}
+const BREAK_ELEMENTS: Record<NonNullable<Measure['breakBefore']>, string> = {
+  line: '<print new-system="yes"/>',
+  page: '<print new-page="yes"/>',
+};
 
 export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
   const passages = passagesByMeasure(measures);
+  const routes = routesOf(measures);
+  // Only a jump that says more than D.C. or D.S. needs to be followed.
+  const saysMore = measures.some(({ signs }) =>
+    signs?.some((sign) => isJump(sign) && (sign.until || sign.repeats)),
+  );
+  const journey = journeyThrough(saysMore ? measures : [], routes);
+  const numbers = measureNumbers(measures);
+
   return measures.map((measure, index) => {
-    const previous = measures[index - 1];
-    const passage = passages[index];
-    const [sign, closing] = ['', ''];
+    const { rehearsalMark, signs = [], breakBefore } = measure;
+    const [previous, passage, number] = [measures[index - 1], passages[index], numbers[index]!];
+    const isUncounted =
+      measure.uncounted || (index === 0 && number === 0 && measure.actualTicks !== undefined);
+    const signsAt = (edge: 'start' | 'end'): string[] =>
+      signs
+        .filter(({ kind }) => SIGN_EDGES[kind] === edge)
+        .map((sign) =>
+          signXml(
+            sign,
+            index,
+            routes.get(index)?.find((route) => route.sign === sign),
+            journey,
+          ),
+        );
     // Programs disagree on where a repeat without a start sign goes, unless it is the top, so the sign is written.
     const startsRepeat = measure.repeatStart ?? (index > 0 && passage?.first === index);
     return {
+      number,
+      startTag: `<measure number="${number}"${isUncounted ? ' implicit="yes"' : ''}>`,
+      print: breakBefore ? BREAK_ELEMENTS[breakBefore] : '',
+      statesMeter: statesSetting('meter', measure, previous),
       leftBarline: leftBarline(measure, previous, startsRepeat),
       opening: [
-        measure.rehearsalMark
-          ? direction('above', `<rehearsal>${escapeXml(measure.rehearsalMark)}</rehearsal>`)
-          : '',
-        statesSetting('tempo', measure, previous) ? tempoXml(measure) : '',
-        sign,
+        rehearsalMark ? direction('above', [`<rehearsal>${escapeXml(rehearsalMark)}</rehearsal>`]) : '',
+        tempoXml(measure, statesSetting('tempo', measure, previous)),
+        ...signsAt('start'),
       ],
-      closing,
-      rightBarline: rightBarline(measure, measures[index + 1], passage?.highestEnding ?? 0),
+      closing: signsAt('end'),
+      rightBarline: rightBarline(
+        measure,
+        measures[index + 1],
+        passage?.highestEnding ?? 0,
+        journey.repeatedAfterJump.has(index),
+      ),
     };
   });
 }

@@ -1,11 +1,11 @@
 // A score as sound: the edited line, from the top to the end of its last measure.
 import { Refusal, type Score } from '../../model';
 import {
-  barsOf,
   createMixer,
   playingOrder,
   SAMPLE_PITCHES,
   SAMPLE_RATE,
+  timelineOf,
   tonesOf,
   type SamplePitch,
   type Samples,
@@ -23,8 +23,8 @@ export async function readSamples(readFile: (pitch: SamplePitch) => Promise<Uint
 }
 
 export function writeWav({ measures }: Score, samples: Samples): Uint8Array {
-  const bars = [...barsOf(measures, playingOrder(measures))];
-  const seconds = bars.at(-1)?.end.seconds ?? 0;
+  const timeline = timelineOf(measures, playingOrder(measures));
+  const seconds = timeline.at(-1)?.end.seconds ?? 0;
   if (seconds > MAX_MINUTES * 60) throw new Refusal(PERFORM_TEXT.tooLongForWav(MAX_MINUTES));
-  return encodeWav(createMixer(tonesOf(bars), samples)(Math.round(seconds * SAMPLE_RATE)));
+  return encodeWav(createMixer(tonesOf(timeline), samples)(Math.round(seconds * SAMPLE_RATE)));
 }
