@@ -70,10 +70,10 @@ const MARK_ELEMENTS: {
   caesura: empty('articulations', 'caesura'),
   courtesy: () => undefined,
   cue: () => undefined,
-  dynamic: ({ text, before, after, placement = 'below' }) => {
+  dynamic: ({ text, before, after, placement }) => {
     const letters = NAMED_DYNAMIC.test(text) ? `<${text}/>` : wrapped('other-dynamics', escapeXml(text));
     const printed = [words(before, ITALIC), `<dynamics>${letters}</dynamics>`, words(after, ITALIC)];
-    return { in: 'direction', placement, printed };
+    return { in: 'direction', placement: placement ?? 'below', printed };
   },
   words: ({ text, placement }) => ({
     in: 'direction',

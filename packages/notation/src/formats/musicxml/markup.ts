@@ -8,9 +8,14 @@ export function wrapped(name: string, content: string): string {
 }
 
 /** What is printed, from left to right, and then any <offset> and <sound>. Empty entries are skipped. */
-export function direction(placement: Placement, printed: readonly (string | undefined)[], tail = ''): string {
+export function direction(
+  placement: Placement,
+  printed: readonly (string | undefined)[],
+  tail = '',
+  attributes = '',
+): string {
   const types = printed.map((type) => wrapped('direction-type', type ?? '')).join('');
-  return `<direction placement="${placement}">${types}${tail}</direction>`;
+  return `<direction placement="${placement}"${attributes}>${types}${tail}</direction>`;
 }
 
 export function words(text: string | undefined, font = ''): string {

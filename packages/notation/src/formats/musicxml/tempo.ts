@@ -14,8 +14,8 @@ function metronomeXml({ beat, tiedBeat, formerBeat, perMinute, wording }: Tempo)
 
 export function tempoXml({ settings: { tempo }, tempoHeading }: Measure, isStated: boolean): string {
   const heading = words(tempoHeading, 'font-weight="bold"');
-  if (!isStated) return heading && direction('above', [heading]);
-  const sound = `<sound tempo="${quartersPerMinute(tempo)}"/>`;
-  const metronome = tempo.unprinted ? '' : metronomeXml(tempo);
-  return heading || metronome ? direction('above', [heading, metronome], sound) : sound;
+  const sound = isStated ? `<sound tempo="${quartersPerMinute(tempo)}"/>` : '';
+  const metronome = isStated && !tempo.unprinted ? metronomeXml(tempo) : '';
+  if (!heading && !metronome) return sound;
+  return direction('above', [heading, metronome], sound, heading && ' directive="yes"');
 }
