@@ -141,6 +141,11 @@ export function endOfMusic(score: Score): Cursor {
   return validCursor(score, pastBarline(measures, caretAt({ measure, item: items.length })));
 }
 
+/** The cursor on going to a measure. A measure of rest is selected, so that notes can be written into it. */
+export function arrivalAt({ measures }: Score, measure: number): Cursor {
+  return cursorAt({ measure, item: 0 }, measures[measure]?.items[0]?.kind === 'measureRest');
+}
+
 /** A tap selects an event; a second tap on it puts the caret after it. */
 export function cursorAfterTap(state: EditState, tapped: Cursor): Cursor {
   const again = tapped.selected && selectedPositions(state).some((at) => comparePositions(at, tapped) === 0);

@@ -7,28 +7,49 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   tone?: 'tint' | 'warning';
   onPress?: () => void;
+  /** A button for a crowded line. Its target is as tall as any. */
+  compact?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
 
-export function Chip({ label, tone = 'tint', onPress, accessibilityLabel, testID }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, detail, tone = 'tint', onPress, compact, accessibilityLabel, testID } = props;
   const colors = useColors();
   const chip = (
     <View
       testID={onPress ? undefined : testID}
-      style={[styles.chip, onPress && styles.roomy, { backgroundColor: colors[`${tone}Faint`] }]}
+      style={[
+        styles.chip,
+        onPress && !detail && (compact ? styles.compact : styles.roomy),
+        { backgroundColor: colors[`${tone}Faint`] },
+      ]}
     >
       <AppText
-        variant={onPress ? 'label' : 'caption'}
+        variant={onPress && !compact ? 'label' : 'caption'}
         color={`${tone}Text`}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={compact ? 1.2 : 1.5}
         centered
       >
         {label}
       </AppText>
+      {detail ? (
+        <AppText
+          variant="caption"
+          color={`${tone}Text`}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          allowFontScaling={false}
+          centered
+        >
+          {detail}
+        </AppText>
+      ) : null}
     </View>
   );
   if (!onPress) return chip;
@@ -47,5 +68,6 @@ export function Chip({ label, tone = 'tint', onPress, accessibilityLabel, testID
 const styles = StyleSheet.create({
   chip: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
   roomy: { paddingHorizontal: 12, paddingVertical: 6 },
+  compact: { paddingVertical: 7 },
   target: { flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

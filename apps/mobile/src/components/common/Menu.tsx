@@ -3,6 +3,7 @@ import { MenuView, type MenuComponentRef } from '@react-native-menu/menu';
 import { useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useColors, useScheme } from '../../theme';
+import { raiseTapShield } from '../overlays/TapShield';
 import { IconFace } from './IconButton';
 import type { MenuProps } from './menuTypes';
 
@@ -21,6 +22,7 @@ export function Menu({ label, items, testID, ...face }: MenuProps): ReactElement
         // Without a colour, the new architecture draws the symbol transparent.
         ...(Platform.OS === 'ios' && { image: symbol, imageColor: colors.text }),
       }))}
+      onCloseMenu={raiseTapShield}
       onPressAction={({ nativeEvent }) => items.find(({ id }) => id === nativeEvent.event)?.onSelect()}
     >
       <View

@@ -2,6 +2,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FLOATING_SHADOW, iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { raiseTapShield } from '../overlays/TapShield';
 import { AppText } from './AppText';
 import { IconFace } from './IconButton';
 import type { MenuProps } from './menuTypes';
@@ -14,7 +15,10 @@ export function Menu({ label, items, testID, ...face }: MenuProps): ReactElement
   const window = useWindowDimensions();
   const button = useRef<View>(null);
   const [corner, setCorner] = useState<{ top: number; left: number } | null>(null);
-  const close = (): void => setCorner(null);
+  const close = (): void => {
+    raiseTapShield();
+    setCorner(null);
+  };
   const open = (): void =>
     button.current?.measureInWindow((x, y, width, height) =>
       setCorner({ top: y + height + space.xs, left: Math.max(space.sm, x + width - WIDTH) }),

@@ -5,6 +5,7 @@ import { common } from '../../strings/common';
 import { FLOATING_SHADOW, radius, space, useColors } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { TapShield } from './TapShield';
 
 interface DialogFrameProps {
   title: string;
@@ -84,6 +85,7 @@ export function DialogFrame({
       onRequestClose={onCancel}
     >
       {dialog}
+      <TapShield />
     </Modal>
   );
 }

@@ -1,10 +1,19 @@
 // Where dialogs and toasts appear. A native modal hides what is beneath it, so each sheet has one of these.
 import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
+import { useDialogStore } from '../../stores/dialogs';
+import { navigationRef } from '../../stores/routing';
 import { DialogHost } from './DialogHost';
+import { raiseTapShield, TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 const useSheetHosts = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
+
+// Whenever a screen, sheet or dialog comes or goes, something new lies under the finger.
+navigationRef.addListener('state', raiseTapShield);
+useDialogStore.subscribe(({ dialogs }, before) => {
+  if (dialogs[0] !== before.dialogs[0]) raiseTapShield();
+});
 
 interface OverlaysProps {
   /** The app's own, which serves while no sheet is open. */
@@ -27,6 +36,7 @@ export function Overlays({ root = false }: OverlaysProps): ReactElement | null {
     <>
       <DialogHost />
       <ToastHost />
+      <TapShield />
     </>
   );
 }

@@ -1,55 +1,57 @@
 // The Editor: staff above, pad at bottom left and panel at bottom right. In landscape the staff lies between them.
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { space, TOUCH_TARGET, useColors } from '../../theme';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useColors } from '../../theme';
+import { editorLayout } from './editorLayout';
 import { Pad } from './pad/Pad';
-import { STEP_HEIGHT } from './pad/padTouches';
-import { MarksStrip } from './panel/MarksStrip';
 import { Panel } from './panel/Panel';
 import { Staff } from './staff/Staff';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from './status/StatusLine';
 import { Toolbar } from './Toolbar';
 import { useEditorLifecycle } from './useEditorLifecycle';
 
-/** Five keys and the gaps between them, in either direction. */
-const LEAST_PANEL = 5 * TOUCH_TARGET + 4 * space.xs;
-const FULL_PAD_HEIGHT = 14 * STEP_HEIGHT;
-
 export function EditorScreen(): ReactElement {
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const layout = editorLayout(useWindowDimensions(), useSafeAreaInsets());
+  const { sideBySide, marksPlace } = layout;
   const [marksOpen, setMarksOpen] = useState(false);
   const toggleMarks = useCallback(() => setMarksOpen((open) => !open), []);
   useEditorLifecycle();
 
-  const sideBySide = width > height && height < 600;
-  const panelWidth = sideBySide ? LEAST_PANEL : Math.min(Math.max(LEAST_PANEL, width * 0.66), 380);
-  const controlsHeight = Math.min(Math.max(LEAST_PANEL, height * 0.4), FULL_PAD_HEIGHT);
-  const panel = <Panel marksOpen={marksOpen} onToggleMarks={toggleMarks} />;
+  const marks = null;
+  const pad = (
+    <View style={layout.pad}>
+      <Pad />
+    </View>
+  );
+  const panel = (
+    <View style={[styles.panel, { width: layout.panelWidth }, sideBySide && styles.sidePanel]}>
+      <Panel marksOpen={marksOpen} onToggleMarks={toggleMarks} />
+    </View>
+  );
 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
-      <Toolbar />
-      <View style={[styles.body, sideBySide && styles.beside]}>
-        {sideBySide && (
-          <View style={styles.sidePad}>
-            <Pad />
+      <View style={[styles.body, sideBySide && styles.row]}>
+        <View style={styles.fill}>
+          <Toolbar />
+          <View style={[styles.fill, styles.row]}>
+            {sideBySide && pad}
+            <View style={styles.fill}>
+              <Staff />
+              {marksPlace === 'strip' && marks}
+              <StatusLine />
+            </View>
           </View>
-        )}
-        <View style={styles.music}>
-          <Staff />
-          {marksOpen && <MarksStrip />}
-          <StatusLine />
         </View>
         {sideBySide ? (
-          <View style={{ width: panelWidth }}>{panel}</View>
+          panel
         ) : (
-          <View style={[styles.controls, { height: controlsHeight }]}>
-            <View style={styles.pad}>
-              <Pad />
-            </View>
-            <View style={{ width: panelWidth }}>{panel}</View>
+          <View style={[styles.row, styles.controls, { height: layout.controlsHeight }]}>
+            {pad}
+            {marksPlace === 'column' && <View style={styles.fill}>{marks}</View>}
+            {panel}
           </View>
         )}
       </View>
@@ -60,14 +62,9 @@ export function EditorScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, userSelect: 'none' },
   body: { flex: 1, paddingBottom: space.xs },
-  beside: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
-  music: { flex: 1 },
-  controls: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingHorizontal: space.xs,
-  },
-  pad: { flex: 1, maxWidth: 240 },
-  sidePad: { width: 100 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: space.sm },
+  controls: { justifyContent: 'space-between' },
+  panel: { marginRight: space.xs },
+  sidePanel: { marginTop: space.xs },
 });

@@ -12,6 +12,7 @@ import {
   Redo2Icon,
   SettingsIcon,
   ShareIcon,
+  SlidersHorizontalIcon,
   Undo2Icon,
 } from '../../components/icons';
 import { askAboutOpenScore, redo, undo, useEditorStore } from '../../stores/editor';
@@ -57,6 +58,13 @@ const SONG_MENU: readonly MenuItem[] = [
     onSelect: () => void rename(),
   },
   {
+    id: 'menu-settings',
+    title: editorText.settings,
+    icon: SlidersHorizontalIcon,
+    symbol: 'slider.horizontal.3',
+    onSelect: () => goTo('Settings'),
+  },
+  {
     id: 'menu-help',
     title: editorText.help,
     icon: CircleQuestionMarkIcon,
@@ -78,14 +86,16 @@ function HistoryButtons(): ReactElement {
 
 function InstrumentChip(): ReactElement {
   const id = useEditorStore(({ score }) => score?.instrumentId);
-  const name =
-    id === undefined || isKnownInstrument(id)
-      ? instrumentOf(id ?? '').nameJa
-      : editorText.unknownInstrumentName;
+  const partName = useEditorStore(({ score }) => score?.partName);
+  const instrument = id === undefined || isKnownInstrument(id) ? instrumentOf(id ?? '') : undefined;
   return (
     <Chip
-      label={name}
-      accessibilityLabel={editorText.instrument(name)}
+      label={instrument?.shortNameJa ?? editorText.unknownInstrumentName}
+      detail={partName}
+      accessibilityLabel={editorText.instrument(
+        instrument?.nameJa ?? editorText.unknownInstrumentName,
+        partName,
+      )}
       onPress={() => goTo('Instrument')}
       testID="instrument"
     />

@@ -1,12 +1,13 @@
 // The Tuplet sheet: creates an empty group, as long as the duration chosen on the panel.
 import { useNavigation } from '@react-navigation/native';
-import { TUPLET_COUNTS, tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
+import { tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
+import type { GlyphName } from '@shafu/notation/engrave';
 import { tupletRatio } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
 import { Row, Section, Sheet, SwitchRow } from '../../components/common';
 import { LockIcon, MusicGlyph, TriangleAlertIcon } from '../../components/icons';
 import { editState } from '../../stores/editor';
-import { createTuplet, tupletValue } from '../../stores/editor/panel';
+import { createTuplet, tupletValue } from '../../stores/editor/tuplets';
 import { goBack } from '../../stores/routing';
 import { tupletText } from '../../strings/editor';
 import { noteValueName } from '../../strings/music';
@@ -41,14 +42,17 @@ export function TupletScreen(): ReactElement {
           />
         </Section>
       ) : null}
-      <Section title={tupletText.length(noteValueName(value))} footer={tupletText.lengthHint}>
-        {TUPLET_COUNTS.filter((count) => offered.includes(count)).map((count) => {
+      <Section
+        title={tupletText.length(noteValueName(value))}
+        footer={offered.length > 0 ? tupletText.hints[value.dots] : undefined}
+      >
+        {offered.map((count) => {
           const { actual, normal, memberValue } = tupletRatio(count, value);
           return (
             <Row
               key={count}
               kind="action"
-              leading={<MusicGlyph name={`tuplet${count}`} color={colors.tint} staffSpace={11} />}
+              leading={<MusicGlyph name={`tuplet${count}` as GlyphName} color={colors.tint} staffSpace={11} />}
               title={tupletText.count(count)}
               subtitle={tupletText.result(noteValueName(memberValue), actual, normal)}
               disabled={Boolean(obstacle)}

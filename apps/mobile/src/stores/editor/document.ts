@@ -1,7 +1,8 @@
 // The open score, its cursor and its undo history.
-import { endOfMusic, startOfMeasure, validCursor, type Edit, type EditState } from '@shafu/notation/edit';
+import { endOfMusic, sameCursor, startOfMeasure, validCursor, type Edit, type EditState } from '@shafu/notation/edit';
 import { Refusal, type Cursor, type Score } from '@shafu/notation/model';
 import { create } from 'zustand';
+import { editorText } from '../../strings/editor';
 import { askText, showToast, type TextQuestion } from '../dialogs';
 
 const UNDO_STEPS = 100;
@@ -17,13 +18,15 @@ interface EditorState {
   cursor: Cursor;
   /** What the last edit did out of sight, for the status line. */
   notice: string | undefined;
+  /** The short measure that an edit left. It is remembered until the cursor moves. */
+  gap: number | undefined;
   done: readonly Step[];
   undone: readonly Step[];
   /** Counts the scores loaded, so that state kept for one score can be dropped for the next. */
   loads: number;
 }
 
-const FRESH = { cursor: startOfMeasure(0), notice: undefined, done: [], undone: [] };
+const FRESH = { cursor: startOfMeasure(0), notice: undefined, gap: undefined, done: [], undone: [] };
 
 export const useEditorStore = create<EditorState>(() => ({ ...FRESH, score: null, loads: 0 }));
 
@@ -57,13 +60,16 @@ export async function askAboutOpenScore(question: TextQuestion): Promise<string 
   return loads === useEditorStore.getState().loads ? answer : null;
 }
 
-/** Runs `action`, showing a refusal to the user in place of its result. */
+/** Runs `action`. Edits are pure, so one that is refused or fails has changed nothing, and the user is told. */
 export function unlessRefused<T>(action: () => T): T | undefined {
   try {
     return action();
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    showToast('warning', error.message);
+    if (error instanceof Refusal) showToast('warning', error.message);
+    else {
+      console.error(error);
+      showToast('error', editorText.editFailed, editorText.editFailedDetail);
+    }
     return undefined;
   }
 }
@@ -76,24 +82,35 @@ export function applyEdit(edit: Edit): boolean {
   const { score, cursor, notice } = result;
   if (score === before.score) moveCursor(cursor);
   else {
-    const done = [
-      ...useEditorStore.getState().done.slice(1 - UNDO_STEPS),
-      { before, after: { score, cursor } },
-    ];
-    useEditorStore.setState({ score, cursor, notice, done, undone: [] });
+    useEditorStore.setState(({ done, gap }) => ({
+      score,
+      cursor,
+      notice,
+      gap: result.gap ?? (sameCursor(cursor, before.cursor) ? gap : undefined),
+      done: [...done.slice(1 - UNDO_STEPS), { before, after: { score, cursor } }],
+      undone: [],
+    }));
   }
   return true;
 }
 
-export function moveCursor(cursor: Cursor): void {
-  const { score } = useEditorStore.getState();
-  if (score) useEditorStore.setState({ cursor: validCursor(score, cursor), notice: undefined });
+export function moveCursor(wanted: Cursor): void {
+  const { score, cursor: old, gap } = useEditorStore.getState();
+  if (!score) return;
+  const cursor = validCursor(score, wanted);
+  useEditorStore.setState({ cursor, notice: undefined, gap: sameCursor(cursor, old) ? gap : undefined });
+}
+
+/** Gives a way back to this moment that leaves no trace in the history, for a tap that turns out to be half of two. */
+export function checkpoint(): () => void {
+  const saved = useEditorStore.getState();
+  return () => useEditorStore.setState(saved);
 }
 
 /** The title names the file, and is no part of the history. */
 function restored({ score, cursor }: EditState): Partial<EditorState> {
   const { title } = useEditorStore.getState().score!;
-  return { score: score.title === title ? score : { ...score, title }, cursor, notice: undefined };
+  return { score: score.title === title ? score : { ...score, title }, cursor, notice: undefined, gap: undefined };
 }
 
 export function undo(): void {

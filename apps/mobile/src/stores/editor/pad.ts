@@ -1,52 +1,52 @@
 // The pad's part in entry: hold a note, move it by steps, and lift to enter it.
 import {
+  corrects,
   enterNote,
   enterRest,
-  entryPoint,
+  enterTiedNote,
   padOrigin,
   padPitch,
-  selectedEvent,
+  sameCursor,
   setLength,
   setPitch,
+  tieSource,
+  toggleTie,
   turnIntoRest,
   type Edit,
   type EditState,
   type PadPitch,
 } from '@shafu/notation/edit';
+import { diatonicOf } from '@shafu/notation/model';
 import { audio } from '../../platform/audio';
 import { tick } from '../../platform/haptics';
 import { updateSettings, useSettingsStore } from '../settings';
-import { applyEdit, editState, moveCursor, useEditorStore } from './document';
-import { AFTER_A_NOTE, enter, pendingValue, useEntryStore, useHoldStore, type Hold } from './entry';
+import { applyEdit, editState, useEditorStore } from './document';
+import { enter } from './entering';
+import { changeEntry, disarm, isHeld, useEntryStore, useHoldStore, type Hold } from './entry';
+import { offerDroppedAccidental } from './repairs';
 
 export function sound(midi: number): void {
   if (useSettingsStore.getState().audioPreview) audio.previewPitch(midi);
 }
 
-/** Whether the pad changes the selected event. A measure rest gives way to a new note instead. */
-export function corrects(state: EditState): boolean {
-  const event = selectedEvent(state);
-  return event !== undefined && event.kind !== 'measureRest';
-}
-
-function pitchUnderFinger(state: EditState, diatonic: number): PadPitch {
-  const { accidental, lockedAccidental, octaves } = useEntryStore.getState();
+function pitchUnderFinger(state: EditState, diatonic: number, tied: boolean): PadPitch {
+  const { accidental, lockedAccidental, octaves, tieWaits } = useEntryStore.getState();
   return padPitch(state, {
     diatonic: diatonic + 7 * octaves,
-    accidental: accidental ?? (selectedEvent(state)?.kind === 'note' ? undefined : lockedAccidental),
+    accidental,
+    lockedAccidental,
+    tiedFrom: (tied || tieWaits) && !corrects(state) ? tieSource(state)?.pitch : undefined,
     accidentalsLast: useSettingsStore.getState().accidentalsLast,
   });
 }
 
 export function beginHold(): void {
   const state = editState();
-  if (!state || useHoldStore.getState().hold) return;
-  // The panel must show the new note's length, and not that of the measure rest which gives way to it.
-  if (state.cursor.selected && !corrects(state)) moveCursor(entryPoint(state));
+  if (!state || isHeld()) return;
   const diatonic = padOrigin(state);
-  const pitch = pitchUnderFinger(state, diatonic);
+  const pitch = pitchUnderFinger(state, diatonic, false);
   sound(pitch.concert.midi);
-  useHoldStore.setState({ hold: { diatonic, pitch, asRest: false } });
+  useHoldStore.setState({ hold: { diatonic, pitch, corrects: corrects(state), asRest: false, tied: false } });
 }
 
 /** Works out the held pitch again, after `changes`, and sounds it if it is new. Tells whether it is. */
@@ -55,7 +55,7 @@ export function updateHold(changes: Partial<Hold> = {}): boolean {
   const old = useHoldStore.getState().hold;
   if (!state || !old) return false;
   const hold = { ...old, ...changes };
-  const pitch = pitchUnderFinger(state, hold.diatonic);
+  const pitch = pitchUnderFinger(state, hold.diatonic, hold.tied);
   const moved =
     pitch.written.midi !== old.pitch.written.midi || pitch.written.step !== old.pitch.written.step;
   if (moved && !hold.asRest) sound(pitch.concert.midi);
@@ -63,20 +63,34 @@ export function updateHold(changes: Partial<Hold> = {}): boolean {
   return moved;
 }
 
+/** Steps count from the pitch that is heard, so after a drag past the limit the first step back moves it. */
 export function stepHold(steps: number): void {
   const { hold } = useHoldStore.getState();
-  if (hold && updateHold({ diatonic: hold.diatonic + steps })) tick();
+  if (!hold) return;
+  const heard = diatonicOf(hold.pitch.written) - 7 * useEntryStore.getState().octaves;
+  if (updateHold({ diatonic: heard + steps })) tick();
 }
 
 export function cancelHold(): void {
+  if (!isHeld()) return;
   useHoldStore.setState({ hold: null });
+  disarm();
 }
 
-function correction({ pitch, asRest, correctedValue }: Hold): Edit {
+function correction({ pitch, asRest, tied, correctedValue }: Hold): Edit {
   return (state) => {
-    const changed = asRest ? turnIntoRest(state) : setPitch(state, pitch.concert);
+    const pitched = asRest ? turnIntoRest(state) : setPitch(state, pitch.concert);
+    const changed = tied && !asRest ? toggleTie(pitched) : pitched;
     return correctedValue ? setLength(changed, correctedValue) : changed;
   };
+}
+
+/** Tie joins the held note to the one before. If that has another pitch, the tie waits for the next note. */
+function enterHeldNote(state: EditState, { pitch: { concert }, tied }: Hold): void {
+  const { tieWaits } = useEntryStore.getState();
+  const tiesBack = (tied || tieWaits) && tieSource(state)?.pitch.midi === concert.midi;
+  const entered = enter(tiesBack ? enterTiedNote : (now, ...length) => enterNote(now, concert, ...length));
+  if (entered && tied && (tieWaits || !tiesBack)) changeEntry({ tieWaits: true });
 }
 
 /** Enters the pitch last previewed. */
@@ -84,15 +98,22 @@ export function commitHold(): void {
   const state = editState();
   const { hold } = useHoldStore.getState();
   if (!state || !hold) return;
-  cancelHold();
+  useHoldStore.setState({ hold: null });
   if (!useSettingsStore.getState().padHintSeen) updateSettings({ padHintSeen: true });
-  if (corrects(state)) {
-    if (applyEdit(correction(hold))) useEntryStore.setState({ ...AFTER_A_NOTE, dots: pendingValue().dots });
-  } else if (hold.asRest) enter((now) => enterRest(now, pendingValue()));
-  else enter((now) => enterNote(now, hold.pitch.concert, pendingValue()));
+  if (hold.corrects) {
+    applyEdit(correction(hold));
+    disarm();
+  } else if (hold.asRest) enter(enterRest);
+  else enterHeldNote(state, hold);
+  offerDroppedAccidental(state, hold.pitch.written);
 }
 
-// The other hand can delete, undo or move the cursor into another key while a note is held.
-useEditorStore.subscribe(({ cursor }, before) => {
-  if (cursor !== before.cursor) updateHold({ correctedValue: undefined });
+// The other hand can delete, undo or move the cursor while a note is held. A new note follows the caret, but a
+// lift never reaches a note that the hold did not begin on.
+useEditorStore.subscribe(({ score, cursor }, before) => {
+  const { hold } = useHoldStore.getState();
+  if (!hold || !score || (score === before.score && cursor === before.cursor)) return;
+  const stays = hold.corrects ? sameCursor(cursor, before.cursor) : !corrects({ score, cursor });
+  if (stays) updateHold();
+  else cancelHold();
 });

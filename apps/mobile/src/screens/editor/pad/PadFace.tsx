@@ -1,11 +1,11 @@
 // What the pad shows: a line for each step, whether it enters or corrects, and the first-time hint.
+import { corrects } from '@shafu/notation/edit';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { ChevronsUpDownIcon } from '../../../components/icons';
 import { useEditState } from '../../../stores/editor';
 import { useHoldStore } from '../../../stores/editor/entry';
-import { corrects } from '../../../stores/editor/pad';
 import { useSettingsStore } from '../../../stores/settings';
 import { editorText } from '../../../strings/editor';
 import { iconSize, radius, space, useColors } from '../../../theme';

@@ -1,17 +1,19 @@
-// The keys whose look follows the state of entry or playback: Rest, Tuplet and Play.
+// The keys whose look follows the state of entry or playback: Rest, Tie, Tuplet and Play.
 import { REST_GLYPHS } from '@shafu/notation/engrave';
 import { LIMITS } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { PlayIcon, SquareIcon } from '../../../components/icons';
 import { askAboutOpenScore } from '../../../stores/editor';
-import { useEntryStore, useHoldStore } from '../../../stores/editor/entry';
+import { useShownValueStore } from '../../../stores/editor/entering';
+import { isHeld, useEntryStore, useHoldStore } from '../../../stores/editor/entry';
 import { cancelHold } from '../../../stores/editor/pad';
-import { endTupletRun, enterRestMeasures, isHeld, pressRest } from '../../../stores/editor/panel';
+import { enterRestMeasures, pressRest, pressTie } from '../../../stores/editor/panel';
+import { endTupletRun } from '../../../stores/editor/tuplets';
 import { digitsSchema } from '../../../stores/fieldRules';
 import { togglePlayback, usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
 import { editorText } from '../../../strings/editor';
-import { glyphFace, iconFace } from './faces';
+import { curveFace, glyphFace, iconFace } from './faces';
 import { Key } from './Key';
 import { LockBadge } from './PitchKeys';
 
@@ -28,7 +30,7 @@ async function askForMeasureRests(): Promise<void> {
 }
 
 export function RestKey(): ReactElement {
-  const base = useEntryStore((entry) => entry.base);
+  const base = useShownValueStore((value) => value.base);
   const asRest = useHoldStore(({ hold }) => hold?.asRest || undefined);
   return (
     <Key
@@ -36,12 +38,28 @@ export function RestKey(): ReactElement {
       instant={isHeld}
       label={editorText.rest}
       caption={editorText.rest}
-      face={glyphFace(REST_GLYPHS[base], base === 'whole' || base === 'half' ? 14 : 7)}
+      face={glyphFace(REST_GLYPHS[base], base === 'whole' || base === 'half' ? 14 : base === '64th' ? 5 : 7)}
       selected={asRest}
       onPress={pressRest}
       onLongPress={() => void askForMeasureRests()}
       longPressLabel={editorText.measureRestAction}
       testID="rest"
+    />
+  );
+}
+
+export function TieKey(): ReactElement {
+  const tied = useHoldStore(({ hold }) => hold?.tied ?? false);
+  const waits = useEntryStore((entry) => entry.tieWaits);
+  return (
+    <Key
+      instant={isHeld}
+      label={editorText.tie}
+      caption={editorText.tie}
+      face={curveFace(0)}
+      selected={tied || waits || undefined}
+      onPress={pressTie}
+      testID="tie"
     />
   );
 }

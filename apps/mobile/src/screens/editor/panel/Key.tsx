@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common';
 import { dragSurfaceRef } from '../../../platform/dragSurface';
 import { DISABLED_OPACITY, radius, TOUCH_TARGET, useColors } from '../../../theme';
 import { createKeyTouches, type KeyActions } from './keyTouches';
+import { createTapPairs } from './tapPairs';
 
 /** A thumb may rest on a key for as long as it likes. */
 const LONGEST_TAP_MS = 600_000;
@@ -22,37 +23,37 @@ interface KeyProps extends KeyActions {
   /** In a filled circle at the key's corner. */
   badge?: ReactNode;
   longPressLabel?: string;
-  /** Lets a drag that starts on the key scroll its strip. */
-  scrolls?: boolean;
+  /** The key means something else when it is tapped twice. */
+  pairsTaps?: boolean;
   testID: string;
 }
 
 export function Key(props: KeyProps): ReactElement {
-  const { label, face, caption, selected, badge, longPressLabel, scrolls, disabled, testID } = props;
+  const { label, face, caption, selected, badge, longPressLabel, pairsTaps, disabled, testID } = props;
   const colors = useColors();
   const [pressed, setPressed] = useState(false);
   const [touches] = useState(() => createKeyTouches(props, setPressed));
   useEffect(() => touches.update(props));
   useEffect(() => touches.ended, [touches]);
-  const gesture = useMemo(
-    () =>
-      Gesture.Tap()
-        .withTestId(testID)
-        .runOnJS(true)
-        .maxDuration(LONGEST_TAP_MS)
-        .maxDistance(TAP_SLOP)
-        .onBegin(touches.down)
-        .onStart(touches.tapped)
-        .onFinalize(touches.ended),
-    [touches, testID],
-  );
+  const gesture = useMemo(() => {
+    const pairs = pairsTaps ? createTapPairs() : undefined;
+    const tap = Gesture.Tap()
+      .withTestId(testID)
+      .runOnJS(true)
+      .maxDuration(LONGEST_TAP_MS)
+      .maxDistance(TAP_SLOP)
+      .onBegin(() => touches.down(pairs?.isSecond() ?? false))
+      .onStart(touches.tapped)
+      .onFinalize(touches.ended);
+    return pairs?.watching(tap, testID) ?? tap;
+  }, [touches, testID, pairsTaps]);
   const ground = selected ? colors.tint : pressed ? colors.line : colors.card;
 
   return (
-    <GestureDetector gesture={gesture} touchAction={scrolls ? 'pan-x' : 'none'}>
+    <GestureDetector gesture={gesture} touchAction="none">
       <View
         // A browser follows a touch with a click, which would land on the sheet or dialog that the key has opened.
-        ref={scrolls ? undefined : dragSurfaceRef}
+        ref={dragSurfaceRef}
         collapsable={false}
         accessible
         role="button"
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   face: { minHeight: 26, justifyContent: 'center', pointerEvents: 'none' },
-  caption: { fontSize: 10, lineHeight: 14, pointerEvents: 'none' },
+  caption: { fontSize: 11, lineHeight: 15, letterSpacing: -0.25, pointerEvents: 'none' },
   disabled: { opacity: DISABLED_OPACITY },
   badge: {
     position: 'absolute',

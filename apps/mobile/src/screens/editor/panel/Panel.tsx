@@ -1,23 +1,15 @@
-// The modifier panel: five rows of five keys, which never move.
-import { deleteEvent, endOfMusic, steppedCursor, type EditState } from '@shafu/notation/edit';
-import type { Cursor } from '@shafu/notation/model';
+// The modifier panel: six rows of five keys, which never move.
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  ArrowLeftIcon,
-  ArrowRightIcon,
-  ArrowRightToLineIcon,
-  DeleteIcon,
-  RepeatIcon,
-} from '../../../components/icons';
-import { applyEdit, editState, moveCursor } from '../../../stores/editor';
-import { pressRepeatMeasure, pressTie } from '../../../stores/editor/panel';
+import { DeleteIcon, RepeatIcon } from '../../../components/icons';
+import { pressDelete, pressRepeatMeasure } from '../../../stores/editor/panel';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
-import { PlayKey, RestKey, TupletKey } from './ActionKeys';
-import { curveFace, glyphFace, iconFace } from './faces';
+import { PlayKey, RestKey, TieKey, TupletKey } from './ActionKeys';
+import { glyphFace, iconFace } from './faces';
 import { Key } from './Key';
 import { DotsKey, DurationKey } from './LengthKeys';
+import { EndKey, GapKey, StepKey } from './MoveKeys';
 import { AccidentalKey, OctaveKey } from './PitchKeys';
 
 const ALTERS = [-2, -1, 0, 1, 2] as const;
@@ -25,13 +17,6 @@ const ALTERS = [-2, -1, 0, 1, 2] as const;
 interface PanelProps {
   marksOpen: boolean;
   onToggleMarks: () => void;
-}
-
-function moveTo(place: (state: EditState) => Cursor): () => void {
-  return () => {
-    const state = editState();
-    if (state) moveCursor(place(state));
-  };
 }
 
 function KeyRow({ children }: { children: ReactNode }): ReactElement {
@@ -62,14 +47,20 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
       </KeyRow>
       <KeyRow>
         <RestKey />
-        <Key
-          label={editorText.tie}
-          caption={editorText.tie}
-          face={curveFace(0)}
-          onPress={pressTie}
-          testID="tie"
-        />
+        <TieKey />
+        <DurationKey base="64th" />
         <TupletKey />
+        <Key
+          label={editorText.delete}
+          caption={editorText.delete}
+          face={iconFace(DeleteIcon)}
+          onPress={pressDelete}
+          testID="delete"
+        />
+      </KeyRow>
+      <KeyRow>
+        <GapKey direction={-1} />
+        <GapKey direction={1} />
         <Key
           label={editorText.repeatMeasure}
           caption={editorText.repeatMeasureCaption}
@@ -77,36 +68,11 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
           onPress={pressRepeatMeasure}
           testID="repeat-measure"
         />
-        <Key
-          label={editorText.delete}
-          caption={editorText.delete}
-          face={iconFace(DeleteIcon)}
-          onPress={() => applyEdit(deleteEvent)}
-          testID="delete"
-        />
       </KeyRow>
       <KeyRow>
-        <Key
-          label={editorText.previous}
-          caption={editorText.previous}
-          face={iconFace(ArrowLeftIcon)}
-          onPress={moveTo((state) => steppedCursor(state, -1))}
-          testID="cursor-prev"
-        />
-        <Key
-          label={editorText.next}
-          caption={editorText.next}
-          face={iconFace(ArrowRightIcon)}
-          onPress={moveTo((state) => steppedCursor(state, 1))}
-          testID="cursor-next"
-        />
-        <Key
-          label={editorText.end}
-          caption={editorText.endCaption}
-          face={iconFace(ArrowRightToLineIcon)}
-          onPress={moveTo(({ score }) => endOfMusic(score))}
-          testID="cursor-end"
-        />
+        <StepKey direction={-1} />
+        <StepKey direction={1} />
+        <EndKey />
         <Key
           label={editorText.marks}
           caption={editorText.marks}

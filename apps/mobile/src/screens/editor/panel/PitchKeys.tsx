@@ -4,8 +4,8 @@ import type { Alter } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/common';
 import { ChevronsDownIcon, ChevronsUpIcon, LockIcon } from '../../../components/icons';
+import { lockAccidental, pressAccidental, pressOctave } from '../../../stores/editor/accidentals';
 import { useEntryStore } from '../../../stores/editor/entry';
-import { pressAccidental, pressOctave } from '../../../stores/editor/panel';
 import { accidentalNames, editorText } from '../../../strings/editor';
 import { useColors } from '../../../theme';
 import { glyphFace, iconFace } from './faces';
@@ -21,11 +21,15 @@ export function AccidentalKey({ alter }: { alter: Alter }): ReactElement {
   return (
     <Key
       instant
+      pairsTaps
       label={locked ? editorText.locked(accidentalNames[alter]) : accidentalNames[alter]}
       face={glyphFace(ACCIDENTAL_GLYPHS[alter], 10)}
       selected={selected}
       badge={locked && <LockBadge />}
-      onPress={() => pressAccidental(alter)}
+      onPress={(isSecondTap) => pressAccidental(alter, isSecondTap)}
+      // A screen reader has no double tap. A finger never gets here, because the key acts at its touch.
+      onLongPress={() => lockAccidental(alter)}
+      longPressLabel={editorText.lock}
       testID={`accidental-${alter}`}
     />
   );

@@ -2,7 +2,8 @@
 const LONG_PRESS_MS = 500;
 
 export interface KeyActions {
-  onPress: () => void;
+  /** Only a key that pairs taps is ever told of a second one. */
+  onPress: (isSecondTap: boolean) => void;
   onLongPress?: () => void;
   /** Acts at the touch, so that a modifier counts even if the pad's finger lifts before this one does. */
   instant?: boolean | (() => boolean);
@@ -11,7 +12,7 @@ export interface KeyActions {
 
 export interface KeyTouches {
   update: (latest: KeyActions) => void;
-  down: () => void;
+  down: (isSecondTap: boolean) => void;
   tapped: () => void;
   ended: () => void;
   /** A screen reader's action. */
@@ -28,8 +29,11 @@ export function finishKeyPresses(): void {
 
 export function createKeyTouches(first: KeyActions, showPressed: (pressed: boolean) => void): KeyTouches {
   let actions = first;
-  const perform = (action: string): void => {
-    if (!actions.disabled) (action === 'longpress' ? actions.onLongPress : actions.onPress)?.();
+  let second = false;
+  const act = (action: string): void => {
+    if (actions.disabled) return;
+    if (action === 'longpress') actions.onLongPress?.();
+    else actions.onPress(second);
   };
   let timer: ReturnType<typeof setTimeout> | undefined;
   const forget = (): void => {
@@ -39,15 +43,19 @@ export function createKeyTouches(first: KeyActions, showPressed: (pressed: boole
   const finish = (action = 'activate'): void => {
     if (!awaitingLift.has(finish)) return;
     forget();
-    perform(action);
+    act(action);
   };
   return {
-    perform,
+    perform: (action) => {
+      second = false;
+      act(action);
+    },
     update: (latest) => void (actions = latest),
-    down: () => {
+    down: (isSecondTap) => {
+      second = isSecondTap;
       showPressed(!actions.disabled);
       const { instant } = actions;
-      if (typeof instant === 'function' ? instant() : instant) return perform('activate');
+      if (typeof instant === 'function' ? instant() : instant) return act('activate');
       awaitingLift.add(finish);
       if (actions.onLongPress) timer = setTimeout(() => finish('longpress'), LONG_PRESS_MS);
     },

@@ -1,12 +1,12 @@
-import { ACCIDENTAL_GLYPHS, REST_GLYPHS } from '@shafu/notation/engrave';
+import { ACCIDENTAL_GLYPHS, NOTE_GLYPHS, REST_GLYPHS } from '@shafu/notation/engrave';
 import { ChevronsDownIcon, ChevronsUpIcon, RepeatIcon } from '../../../components/icons';
 import { keysHelp } from '../../../strings/help/keys';
 import { curveFace, dotsFace, glyphFace, iconFace } from '../../editor/panel/faces';
-import { DURATION_GLYPHS } from '../../editor/panel/LengthKeys';
+import { KEY_DURATIONS } from '../../editor/panel/LengthKeys';
 import { helpSection } from '../helpSection';
 
 export const keysSection = helpSection(keysHelp, {
-  durations: Object.values(DURATION_GLYPHS).map((glyph) => glyphFace(glyph, 6)),
+  durations: KEY_DURATIONS.map((base) => glyphFace(NOTE_GLYPHS[base], 6)),
   dots: [dotsFace(1), dotsFace(2)],
   accidentals: ([-2, -1, 0, 1, 2] as const).map((alter) => glyphFace(ACCIDENTAL_GLYPHS[alter])),
   octave: [iconFace(ChevronsUpIcon), iconFace(ChevronsDownIcon)],

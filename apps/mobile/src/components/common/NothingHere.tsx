@@ -5,7 +5,7 @@ import { iconSize, space, useColors } from '../../theme';
 import type { IconComponent } from '../icons';
 import { AppText } from './AppText';
 
-interface EmptyStateProps {
+interface NothingHereProps {
   icon: IconComponent;
   title: string;
   message: string;
@@ -13,7 +13,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, message, children }: EmptyStateProps): ReactElement {
+export function NothingHere({ icon: Icon, title, message, children }: NothingHereProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.frame}>

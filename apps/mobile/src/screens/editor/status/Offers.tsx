@@ -1,0 +1,69 @@
+// The repairs that the status line offers. They wait to be tapped, and never interrupt entry.
+import { acceptLength, canAcceptLength, canCloseGap, closeGap } from '@shafu/notation/edit';
+import type { Pitch } from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/common';
+import { applyEdit, useEditState } from '../../../stores/editor';
+import { takeSuggestion } from '../../../stores/editor/repairs';
+import { goTo } from '../../../stores/routing';
+import { editorText } from '../../../strings/editor';
+import { space } from '../../../theme';
+
+export function GapOffer({ gap }: { gap: number }): ReactElement {
+  const canClose = useEditState((state) => canCloseGap(state, gap));
+  const canAccept = useEditState((state) => canAcceptLength(state, gap));
+  return (
+    <View style={styles.offer}>
+      {canClose && (
+        <Chip
+          compact
+          tone="warning"
+          label={editorText.closeGap}
+          onPress={() => applyEdit((state) => closeGap(state, gap))}
+          testID="close-gap"
+        />
+      )}
+      {canAccept && (
+        <Chip
+          compact
+          tone="warning"
+          label={editorText.acceptLength}
+          onPress={() => applyEdit((state) => acceptLength(state, gap))}
+          testID="accept-length"
+        />
+      )}
+    </View>
+  );
+}
+
+export function AccidentalOffer({ written }: { written: Pitch }): ReactElement {
+  return (
+    <View style={styles.offer}>
+      <Chip
+        compact
+        tone="warning"
+        label={editorText.keepAccidental(written)}
+        onPress={takeSuggestion}
+        testID="suggestion"
+      />
+      <Chip
+        compact
+        label={editorText.alwaysKeep}
+        accessibilityLabel={editorText.alwaysKeepLabel}
+        onPress={() => goTo('Settings')}
+        testID="suggestion-setting"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
+    columnGap: space.xs,
+  },
+});

@@ -1,0 +1,28 @@
+// A list of measures to jump to. A long one is shown a part at a time, and an empty one not at all.
+import { useState, type ReactElement } from 'react';
+import { Row, Section } from '../../components/common';
+import { jumpText } from '../../strings/editor';
+
+const AT_A_TIME = 60;
+
+interface PlacesProps {
+  title: string;
+  places: readonly { measure: number; title: string; value?: string }[];
+  onChoose: (measure: number) => void;
+  testID: string;
+}
+
+export function Places({ title, places, onChoose, testID }: PlacesProps): ReactElement | null {
+  const [shown, setShown] = useState(AT_A_TIME);
+  if (places.length === 0) return null;
+  return (
+    <Section title={title}>
+      {places.slice(0, shown).map(({ measure, ...words }) => (
+        <Row key={measure} kind="link" {...words} onPress={() => onChoose(measure)} testID={testID} />
+      ))}
+      {places.length > shown && (
+        <Row kind="action" title={jumpText.more} onPress={() => setShown(shown + AT_A_TIME)} />
+      )}
+    </Section>
+  );
+}
