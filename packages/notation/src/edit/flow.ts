@@ -4,18 +4,9 @@ import { EDIT_TEXT } from '../strings/edit';
 import { validCursor } from './cursor';
 import { firstGap } from './gaps';
 import { reflow, type ReflowRequest } from './reflow';
-import { withMeasures, type EditResult } from './state';
+import { changedRange, withMeasures, type EditResult } from './state';
 import { repairTiesIn } from './tiedIn';
 import { repairTies } from './ties';
-
-/** The first and last of `measures` outside the start and end that they share with `old`. */
-function changedRange(old: readonly Measure[], measures: readonly Measure[]): [number, number] {
-  let first = 0;
-  while (first < measures.length && measures[first] === old[first]) first++;
-  let last = measures.length - 1;
-  while (last >= first && measures[last] === old[last + old.length - measures.length]) last--;
-  return [first, last];
-}
 
 export function resultOf(score: Score, edited: readonly Measure[], cursor: Cursor): EditResult {
   const measures = edited.slice();

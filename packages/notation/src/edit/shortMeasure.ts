@@ -35,12 +35,15 @@ export function isInMarkedShortMeasure({ score: { measures }, cursor }: EditStat
   return hasGap(measures, cursor.measure) && isShort(measures[cursor.measure]!);
 }
 
-const isBlank = (measure: Measure | undefined): boolean => measure?.items.length === 0;
+const isEmpty = (measure: Measure | undefined): boolean => measure?.items.length === 0;
+
+/** A pickup or other irregular measure was made on purpose, so it is filled and never removed. */
+const isBlank = (measure: Measure | undefined): boolean => isEmpty(measure) && !measure!.actualTicks;
 
 /** A group is never cut, so one that is longer than the gap holds back everything behind it. */
 function canPullInto(measures: readonly Measure[], index: number): boolean {
   const [measure, next] = [measures[index]!, measures[index + 1]];
-  if (!isShort(measure) || !holdsEvents(next)) return false;
+  if (isFull(measure) || !holdsEvents(next)) return false;
   const first = next!.items[0]!;
   return first.kind !== 'tuplet' || filledTicks(measure) + valueTicks(first.value) <= measureTicks(measure);
 }
@@ -64,7 +67,7 @@ function pullForward(measures: Measure[], from: number, through: number): number
   rehomeFrom(measures, through + 1);
   const closesUp = Boolean(measures[through + 1]?.items.length);
   let { last } = packMeasures(measures, { from, through });
-  while (isBlank(measures[last])) last--;
+  while (last > from && isEmpty(measures[last])) last--;
   if (closesUp) removeBlanks(measures, last + 1);
   return last;
 }

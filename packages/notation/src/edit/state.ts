@@ -1,5 +1,5 @@
 // What every edit takes and returns.
-import { LIMITS, Refusal, sameElements, type Cursor, type Measure, type Score } from '../model';
+import { checkMeasure, LIMITS, Refusal, type Cursor, type Measure, type Score } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 
 export interface EditState {
@@ -21,8 +21,25 @@ export function checkMeasureCount(count: number): void {
   if (count > LIMITS.measures.max) throw new Refusal(EDIT_TEXT.tooManyMeasures);
 }
 
-/** The score with its edited copy of the measures, or the score itself if none of them changed. */
+/** The first and last of `measures` outside the start and end that they share with `old`. */
+export function changedRange(old: readonly Measure[], measures: readonly Measure[]): [number, number] {
+  let first = 0;
+  while (first < measures.length && measures[first] === old[first]) first++;
+  let last = measures.length - 1;
+  while (last >= first && measures[last] === old[last + old.length - measures.length]) last--;
+  return [first, last];
+}
+
+/**
+ * The score with its edited copy of the measures, or the score itself if none of them changed. The changed ones pass
+ * the file writer's check here, so no edit can make a score that cannot be saved.
+ */
 export function withMeasures(score: Score, measures: readonly Measure[]): Score {
   checkMeasureCount(measures.length);
-  return sameElements(measures, score.measures) ? score : { ...score, measures };
+  const [first, last] = changedRange(score.measures, measures);
+  if (first > last && measures.length === score.measures.length) return score;
+  for (let index = first; index <= last; index++) {
+    if (measures[index] !== score.measures[index]) checkMeasure(measures[index]!);
+  }
+  return { ...score, measures };
 }
