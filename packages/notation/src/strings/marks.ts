@@ -9,6 +9,7 @@ export const MARKS_TEXT = {
   noNoteBeyond: 'その先には、線をつなぐ音がありません。',
   outOfRange: '音符の位置を保つと、入力できる音域を超えてしまいます。',
   soundChanged: '音符の位置はそのままで、鳴る高さを変えました。',
+  sameClef: 'ここは、すでにその音部記号です。',
   noGraces: '先に、パッドで装飾音符を入れてください。',
   needsTwoNotes: '始まりと終わりには、別の音を選んでください。',
   tooManyLanes: `同じ線を重ねられるのは${LIMITS.spannerLane.max}本までです。`,

@@ -11,9 +11,10 @@ export {
 export { findMark, marksOn, setMark, toggleMark, toggleStem, type PlacedMark } from './marks';
 export { beatOf, momentsIn, type Point } from './moments';
 export { auxiliaryChoices, auxiliarySign, writtenPitchAt } from './ornaments';
+export { applyPress, isPressed, waitsForNote, type Marking, type OpenLine, type Press } from './presses';
 export { keepPlaces } from './register';
 export { addSpanner, changeSpanner, isHairpin, nextAnchorPlace, removeSpanner } from './spanners';
 export { spannerFrom, spannersOver } from './spannerSearch';
 export { spanOf, type Span } from './spans';
-export { carrierPieces, carrierWithId, isPitched, markTarget, nextCarrier, requireTarget } from './target';
+export { caretAfterTarget, carrierPieces, carrierWithId, isPitched, markTarget, nextCarrier, requireTarget } from './target';
 export { changeWithDashes, removeWithDashes } from './words';

@@ -113,9 +113,14 @@ export function editMeasures(state: EditState, change: (measures: Measure[]) => 
   return resultOf(state.score, measures, state.cursor);
 }
 
+/** The same words again only take the new placement. */
 export function setMark(state: EditState, at: Position, mark: Mark): EditResult {
-  if (findMark(state.score.measures, at, mark) && mark.kind !== 'words') return state;
-  return editMeasures(state, (measures) => putMark(measures, at, mark));
+  const own = findMark(state.score.measures, at, mark);
+  if (own && mark.kind !== 'words') return state;
+  return editMeasures(state, (measures) => {
+    if (own) takeMark(measures, own);
+    putMark(measures, at, mark);
+  });
 }
 
 export function removeMark(state: EditState, placed: PlacedMark): EditResult {

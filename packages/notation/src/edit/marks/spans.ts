@@ -12,6 +12,7 @@ import {
   type Anchor,
   type Measure,
   type Placement,
+  type Position,
   type Spanner,
   type SpannerEnd,
   type SpannerKind,
@@ -58,13 +59,15 @@ export const runsForward = ({ start, stop }: Span): boolean =>
 const standsAt = ({ at, end }: Anchor, point: Point): boolean =>
   comparePositions(at, point.at) === 0 && end.offset === point.offset;
 
+export function requireAnchor(measures: Measures, at: Position, kind: SpannerKind): void {
+  if (!canAnchor(carrierAt(measures, at)!, kind)) throw new Refusal(MARKS_TEXT.needsNote);
+}
+
 /** Puts the ends on the pieces that hold them. An octave line takes in its notes' grace notes. */
 export function settled(measures: Measures, span: Span): Span {
   const { kind, start, stop } = span;
   const { onOneEvent, octaves } = spannerRule(kind);
-  if (![start, stop].every(({ at }) => canAnchor(carrierAt(measures, at)!, kind))) {
-    throw new Refusal(MARKS_TEXT.needsNote);
-  }
+  for (const { at } of [start, stop]) requireAnchor(measures, at, kind);
   const pieces = carrierPieces(measures, stop.at);
   if (!onOneEvent && pieces.some((piece) => comparePositions(piece, start.at) === 0)) {
     throw new Refusal(MARKS_TEXT.needsTwoNotes);

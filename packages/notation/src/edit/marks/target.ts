@@ -6,11 +6,13 @@ import {
   placedCarriers,
   Refusal,
   type Carrier,
+  type Cursor,
   type Measure,
   type Note,
   type Position,
 } from '../../model';
 import { MARKS_TEXT } from '../../strings/marks';
+import { caretAfter } from '../cursor';
 import { adjacentEvent, piecesAt, type Direction } from '../events';
 import type { EditState } from '../state';
 
@@ -34,6 +36,11 @@ export function requireTarget(state: EditState): Position {
   const at = markTarget(state);
   if (!at) throw new Refusal(MARKS_TEXT.nothingToMark);
   return at;
+}
+
+/** The caret from which marks still go to the selected note. */
+export function caretAfterTarget({ score, cursor }: EditState): Cursor {
+  return cursor.selected ? caretAfter(score.measures, cursor) : cursor;
 }
 
 export function isPitched(carrier: Carrier | undefined): boolean {
