@@ -10,7 +10,10 @@ import { markTarget } from './target';
 export function clefTarget(state: EditState): Position | undefined {
   if (state.cursor.selected) return markTarget(state);
   const { measure, item, member } = entryPoint(state);
-  const places = [{ measure, item }, { measure, item, member: member ?? 0 }];
+  const places = [
+    { measure, item },
+    { measure, item, member: member ?? 0 },
+  ];
   return places.find((at) => carrierAt(state.score.measures, at));
 }
 

@@ -25,7 +25,7 @@ import type { EditResult, EditState } from '../state';
 import { editMeasures, takeMark } from './marks';
 import { spannersAcross } from './spannerSearch';
 import { putSpanner, spanOf, takeSpanner } from './spans';
-import { nextCarrier } from './target';
+import { markTarget, nextCarrier } from './target';
 
 type Measures = readonly Measure[];
 export type GraceSide = 'before' | 'after';
@@ -40,6 +40,13 @@ function holderOf(measures: Measures, at: Position, side: GraceSide): Position {
   return holder;
 }
 
+/** The note that grace notes would now be added to. */
+export function requireGraceHolder(state: EditState): Position {
+  const at = markTarget(state);
+  if (!at) throw new Refusal(MARKS_TEXT.graceNeedsNote);
+  return holderOf(state.score.measures, at, 'before');
+}
+
 /** In the order that they are played. */
 export function gracesOf(measures: Measures, at: Position, side: GraceSide): Position[] {
   const holder = holderOf(measures, at, side);
@@ -50,7 +57,7 @@ export function gracesOf(measures: Measures, at: Position, side: GraceSide): Pos
   }));
 }
 
-function changeGraces(
+function rewriteGraces(
   measures: Measure[],
   holder: Position,
   side: GraceSide,
@@ -78,7 +85,7 @@ export function enterGrace(state: EditState, at: Position, side: GraceSide, fiel
     if (previous.length >= LIMITS.graceNotes.max) throw new Refusal(MARKS_TEXT.tooManyGraces);
     const { pitch, value } = fields;
     const grace = patched<Grace>({ kind: 'grace', id: newEventId(), pitch, value }, fields);
-    changeGraces(measures, holder, side, (graces) => [...graces, grace]);
+    rewriteGraces(measures, holder, side, (graces) => [...graces, grace]);
     const entered = gracesOf(measures, at, side).at(-1)!;
     if (side === 'before') handClefOn(measures, holder, gracesOf(measures, at, side)[0]);
     // An octave line on the note, and a slur to the grace note before, grow to take the new one in.
@@ -101,6 +108,20 @@ export function changeGrace(state: EditState, at: Position, changes: Patch<Grace
   });
 }
 
+/** Gives all the grace notes of one side the same length or slash. */
+export function changeGraces(
+  state: EditState,
+  at: Position,
+  side: GraceSide,
+  changes: Patch<GraceFields>,
+): EditResult {
+  return editMeasures(state, (measures) =>
+    rewriteGraces(measures, holderOf(measures, at, side), side, (graces) =>
+      graces.map((grace) => patched<Grace>(grace, changes)),
+    ),
+  );
+}
+
 function dropLooseTie(measures: Measure[], at: Position): void {
   const grace = carrierAt(measures, at)!;
   if (grace.kind !== 'grace' || !grace.tie) return;
@@ -117,7 +138,7 @@ export function removeGrace(state: EditState, at: Position): EditResult {
     const going = carrierAt(measures, at)!.id;
     retreatSpanners(measures, at, at, 'deleted');
     handClefOn(measures, at, nextCarrier(measures, at, 1));
-    changeGraces(measures, holderOf(measures, at, side), side, (graces) =>
+    rewriteGraces(measures, holderOf(measures, at, side), side, (graces) =>
       graces.filter(({ id }) => id !== going),
     );
     for (const place of gracesOf(measures, at, side)) dropLooseTie(measures, place);

@@ -1,9 +1,11 @@
 export {
   changeGrace,
+  changeGraces,
   enterGrace,
   gracesOf,
   graceSlur,
   removeGrace,
+  requireGraceHolder,
   toggleGraceSlur,
   type GraceFields,
   type GraceSide,
@@ -16,5 +18,13 @@ export { keepPlaces } from './register';
 export { addSpanner, changeSpanner, isHairpin, nextAnchorPlace, removeSpanner } from './spanners';
 export { spannerFrom, spannersOver } from './spannerSearch';
 export { spanOf, type Span } from './spans';
-export { caretAfterTarget, carrierPieces, carrierWithId, isPitched, markTarget, nextCarrier, requireTarget } from './target';
+export {
+  caretAfterTarget,
+  carrierPieces,
+  carrierWithId,
+  isNewAttack,
+  markTarget,
+  nextCarrier,
+  requireTarget,
+} from './target';
 export { changeWithDashes, removeWithDashes } from './words';

@@ -76,7 +76,12 @@ function closeHairpins(state: Marking, at: Position, evenOnItsFirstNote: boolean
     .filter(({ line }) => isHairpin(line))
     .reduce((before, line) => {
       const order = comparePositions(carrierWithId(before, line.from) ?? at, at);
-      if (order < 0) return close(before, line, nextCarrier(before.score.measures, at, -1, ({ kind }) => kind !== 'grace') ?? at);
+      if (order < 0)
+        return close(
+          before,
+          line,
+          nextCarrier(before.score.measures, at, -1, ({ kind }) => kind !== 'grace') ?? at,
+        );
       return order === 0 && evenOnItsFirstNote ? close(before, line, at) : before;
     }, state);
 }
@@ -93,12 +98,20 @@ function pressLine(state: Marking, press: Press & LinePress, at: Position): Mark
   if (drawn) return { ...removeSpanner(state, drawn), open: state.open };
   requireAnchor(measures, at, line);
   const before = isHairpin(line) ? closeHairpins(state, at, true) : state;
-  return { ...before, open: [...before.open, { line, placement, moment, from: carrierAt(measures, at)!.id }] };
+  return {
+    ...before,
+    open: [...before.open, { line, placement, moment, from: carrierAt(measures, at)!.id }],
+  };
 }
 
-function pressMark(state: Marking, { mark, moment, adds }: Press & { mark: Mark }, target: Position): Marking {
+function pressMark(
+  state: Marking,
+  { mark, moment, adds }: Press & { mark: Mark },
+  target: Position,
+): Marking {
   const { at, mark: placed } = atMoment(state, target, mark, moment);
-  const endsHairpin = mark.kind === 'dynamic' && LEVEL.test(mark.text) && !findMark(state.score.measures, at, placed);
+  const endsHairpin =
+    mark.kind === 'dynamic' && LEVEL.test(mark.text) && !findMark(state.score.measures, at, placed);
   const before = endsHairpin ? closeHairpins(state, target, false) : state;
   return { ...(adds ? setMark : toggleMark)(before, at, placed), open: before.open };
 }
@@ -107,7 +120,9 @@ function pressed(state: Marking, press: Press, at: Position): Marking {
   if ('line' in press) return pressLine(state, press, at);
   if ('stem' in press) return { ...toggleStem(state, at, press.stem), open: state.open };
   const { mark } = press;
-  return mark.kind === 'clef' ? { ...toggleClef(state, at, mark.clef), open: state.open } : pressMark(state, press, at);
+  return mark.kind === 'clef'
+    ? { ...toggleClef(state, at, mark.clef), open: state.open }
+    : pressMark(state, press, at);
 }
 
 const isClef = (press: Press): boolean => 'mark' in press && press.mark.kind === 'clef';
@@ -117,7 +132,11 @@ function targetOf(state: EditState, press: Press): Position | undefined {
   return isClef(press) ? clefTarget(state) : markTarget(state);
 }
 
-export function applyPress(state: Marking, press: Press, at = targetOf(state, press) ?? requireTarget(state)): Marking {
+export function applyPress(
+  state: Marking,
+  press: Press,
+  at = targetOf(state, press) ?? requireTarget(state),
+): Marking {
   const result = pressed(state, press, at);
   return press.keepsPlaces ? keepPlaces(state, result) : result;
 }
@@ -128,7 +147,8 @@ export function waitsForNote(state: Marking, press: Press): boolean {
   const at = targetOf(state, press);
   if (!at) return true;
   const carrier = carrierAt(state.score.measures, at)!;
-  if (!('line' in press)) return !isPitched(carrier) && !('mark' in press && markRule(press.mark.kind).onRest);
+  if (!('line' in press))
+    return !isPitched(carrier) && !('mark' in press && markRule(press.mark.kind).onRest);
   return !canAnchor(carrier, press.line) && !state.open.some(({ line }) => line === press.line);
 }
 

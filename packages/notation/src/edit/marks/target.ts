@@ -5,6 +5,7 @@ import {
   eventAt,
   placedCarriers,
   Refusal,
+  tiesOnward,
   type Carrier,
   type Cursor,
   type Measure,
@@ -12,7 +13,7 @@ import {
   type Position,
 } from '../../model';
 import { MARKS_TEXT } from '../../strings/marks';
-import { caretAfter } from '../cursor';
+import { caretAfter, selectedEvent } from '../cursor';
 import { adjacentEvent, piecesAt, type Direction } from '../events';
 import type { EditState } from '../state';
 
@@ -45,6 +46,15 @@ export function caretAfterTarget({ score, cursor }: EditState): Cursor {
 
 export function isPitched(carrier: Carrier | undefined): boolean {
   return carrier?.kind === 'note' || carrier?.kind === 'grace';
+}
+
+/** Whether an edit left a new note as the target: not a rest, a corrected note or the end of a tie. */
+export function isNewAttack(before: EditState, after: EditState): boolean {
+  const { measures } = after.score;
+  const at = markTarget(after);
+  if (!at || carrierAt(measures, at)!.kind !== 'note' || selectedEvent(before)?.kind === 'note') return false;
+  const previous = adjacentEvent(measures, at, -1);
+  return !tiesOnward(previous && eventAt(measures, previous));
 }
 
 /** From the first grace note before a note to the last one after it. */

@@ -1,0 +1,2 @@
+export { SlurKey, StaccatoKey } from './MarkKey';
+export { MarksBoard } from './MarksBoard';

@@ -1,0 +1,91 @@
+// The keys of marks. Each acts on the selected or last-entered note, or on the held one when it is entered.
+import { applyPress, isPressed, waitsForNote, type Press } from '@shafu/notation/edit';
+import { excludes, spannerRule, type Mark } from '@shafu/notation/model';
+import { updateSettings, useSettingsStore } from '../settings';
+import { checkpoint, editState, useEditState } from './document';
+import { isHeld, useHoldStore } from './entry';
+import { applyMarking, useMarksStore } from './marksPending';
+
+const RECENT_WORDS = 12;
+
+const signOf = (press: Press): string =>
+  JSON.stringify('mark' in press ? press.mark : 'line' in press ? press.line : press.stem);
+
+const clash = (a: Press, b: Press): boolean => 'mark' in a && 'mark' in b && excludes(a.mark, b.mark);
+
+/** A clef or an octave line follows the user's choice of what its notes keep. */
+export function keepsPlaces(press: Press): boolean {
+  const { clefs, octaves } = useMarksStore.getState().keepsPlaces;
+  if ('line' in press) return octaves && spannerRule(press.line).octaves !== undefined;
+  return clefs && 'mark' in press && press.mark.kind === 'clef';
+}
+
+/** Several presses are one undo step. False if they were refused. */
+export function pressMarks(...presses: Press[]): boolean {
+  const state = editState();
+  if (!state) return false;
+  const { open, waiting } = useMarksStore.getState();
+  const callsOff = (press: Press): boolean => waiting.some((other) => signOf(other) === signOf(press));
+  if (isHeld() || presses.some((press) => callsOff(press) || waitsForNote({ ...state, open }, press))) {
+    const others = waiting.filter(
+      (old) => !presses.some((own) => signOf(own) === signOf(old) || clash(own, old)),
+    );
+    // The held note is previewed in a waiting clef, so it must keep its sound.
+    const added = presses
+      .filter((press) => !callsOff(press))
+      .map((press) => ({ ...press, keepsPlaces: 'line' in press && keepsPlaces(press) }));
+    useMarksStore.setState({ waiting: [...others, ...added] });
+    return true;
+  }
+  return applyMarking((before) =>
+    presses.reduce(
+      (marking, press) => applyPress(marking, { ...press, keepsPlaces: keepsPlaces(press) }),
+      before,
+    ),
+  );
+}
+
+let takeBackFirstTap: (() => void) | undefined;
+
+/**
+ * One tap acts at once, and a second turns it into a lock. Like an accidental's, the lock is for new notes:
+ * the note before the caret is left as it was, and a selected one keeps what the first tap did.
+ */
+export function pressLockable(mark: Mark, isSecondTap: boolean): void {
+  const { locked, waiting } = useMarksStore.getState();
+  const takeBack = takeBackFirstTap;
+  takeBackFirstTap = undefined;
+  const others = locked.filter((other) => !excludes(other, mark));
+  if (locked.some(({ kind }) => kind === mark.kind)) return useMarksStore.setState({ locked: others });
+  if (isSecondTap && takeBack) {
+    if (!editState()?.cursor.selected) takeBack();
+    return useMarksStore.setState({ locked: [...others, mark] });
+  }
+  const restore = checkpoint();
+  pressMarks({ mark });
+  const after = editState()?.score;
+  takeBackFirstTap = () => {
+    if (editState()?.score !== after) return;
+    restore();
+    useMarksStore.setState({ waiting });
+  };
+}
+
+export function useIsLocked(press: Press): boolean {
+  return useMarksStore(({ locked }) => locked.some((mark) => signOf({ mark }) === signOf(press)));
+}
+
+/** Whether its key is lit. While a new note is held, the keys show that note and not the last. */
+export function useIsOn(press: Press): boolean {
+  const pending = useMarksStore(({ open, waiting }) =>
+    [...open, ...waiting].some((own) => signOf(own) === signOf(press)),
+  );
+  const held = useHoldStore(({ hold }) => hold !== null);
+  const onNote = useEditState((state) => (!held || state.cursor.selected) && isPressed(state, press));
+  return useIsLocked(press) || pending || onNote === true;
+}
+
+export function rememberWords({ text, placement }: Extract<Mark, { kind: 'words' }>): void {
+  const others = useSettingsStore.getState().recentWords.filter((old) => old.text !== text);
+  updateSettings({ recentWords: [{ text, placement }, ...others].slice(0, RECENT_WORDS) });
+}

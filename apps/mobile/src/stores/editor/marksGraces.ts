@@ -1,0 +1,90 @@
+// Grace entry: while it is armed, the pad adds grace notes to the note before the caret.
+import {
+  caretAfterTarget,
+  changeGraces,
+  enterGrace,
+  gracesOf,
+  markTarget,
+  removeGrace,
+  requireGraceHolder,
+  toggleGraceSlur,
+  type Edit,
+  type GraceFields,
+} from '@shafu/notation/edit';
+import { carrierAt, type Grace } from '@shafu/notation/model';
+import { applyEdit, editState, moveCursor, unlessRefused } from './document';
+import { useMarksStore, type GraceEntry } from './marksPending';
+
+const ALONE = { base: 'eighth', slash: true } as const;
+const IN_GROUP = { base: '16th', slash: false } as const;
+
+const armed = (): GraceEntry | undefined => useMarksStore.getState().grace;
+
+export const isGraceArmed = (): boolean => armed() !== undefined;
+
+const looksOf = ({
+  base,
+  slash,
+}: Pick<GraceEntry, 'base' | 'slash'>): Pick<GraceFields, 'value' | 'slash'> => ({
+  value: { base, dots: 0 },
+  slash: slash || undefined,
+});
+
+/** A note that has grace notes on that side goes on in their style. */
+export function armGraces(side: GraceEntry['side']): void {
+  const selected = editState();
+  const state = selected && { ...selected, cursor: caretAfterTarget(selected) };
+  const at = state && unlessRefused(() => requireGraceHolder(state));
+  if (!state || !at) return;
+  const { measures } = state.score;
+  const last = gracesOf(measures, at, side).at(-1);
+  const model = last && (carrierAt(measures, last) as Grace);
+  const looks = model
+    ? { base: model.value.base, slash: model.slash === true }
+    : side === 'before'
+      ? ALONE
+      : IN_GROUP;
+  moveCursor(state.cursor);
+  useMarksStore.setState({
+    grace: { noteId: carrierAt(measures, at)!.id, side, ...looks, chosen: Boolean(model) },
+  });
+}
+
+export function disarmGraces(): void {
+  useMarksStore.setState({ grace: undefined });
+}
+
+/** The slash belongs to the whole group. A length is for the grace notes still to come, as on the panel. */
+export function chooseGrace(choice: Partial<Pick<GraceEntry, 'base' | 'slash'>>): void {
+  const grace = { ...armed()!, ...choice, chosen: true };
+  const { slash } = looksOf(grace);
+  if (choice.slash !== undefined)
+    applyEdit((state) => changeGraces(state, markTarget(state)!, grace.side, { slash }));
+  useMarksStore.setState({ grace });
+}
+
+export function enterArmedGrace(pitched: Pick<GraceFields, 'pitch' | 'ownAccidental'>): boolean {
+  const state = editState()!;
+  const at = markTarget(state)!;
+  const { side, chosen } = armed()!;
+  const startsGroup = !chosen && gracesOf(state.score.measures, at, side).length > 0;
+  const grace = startsGroup ? { ...armed()!, ...IN_GROUP } : armed()!;
+  const looks = looksOf(grace);
+  const enter: Edit = (now) =>
+    enterGrace(startsGroup ? changeGraces(now, at, side, looks) : now, at, side, { ...pitched, ...looks });
+  if (!applyEdit(enter)) return false;
+  useMarksStore.setState({ grace });
+  return true;
+}
+
+/** With none left to delete, grace entry ends, so that the note itself is never lost by one tap too many. */
+export function deleteArmedGrace(): void {
+  const state = editState()!;
+  const last = gracesOf(state.score.measures, markTarget(state)!, armed()!.side).at(-1);
+  if (last) applyEdit((now) => removeGrace(now, last));
+  else disarmGraces();
+}
+
+export function slurArmedGraces(): void {
+  applyEdit((state) => toggleGraceSlur(state, markTarget(state)!, armed()!.side));
+}
