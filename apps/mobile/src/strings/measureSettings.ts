@@ -1,15 +1,24 @@
 // The Measure Settings and Jump sheets.
-import type { SignKind } from '@shafu/notation/model';
+import type { Barline, SettingName, SignKind } from '@shafu/notation/model';
 
 const LISTED_MARKS = 8;
 
 const place = (first: number, last = first): string =>
   first === last ? `${first}小節目` : `${first}〜${last}小節目`;
 
-const NAVIGATION_PLACES: Record<SignKind, (measure: string) => string> = {
+const SETTING_WORDS: Record<SettingName, string> = {
+  meter: '拍子',
+  key: '調号',
+  tempo: 'テンポ',
+  clef: '音部記号',
+};
+
+const BARLINE_NAMES: Record<Barline, string> = { single: '縦線', double: '複縦線', final: '終止線' };
+
+const SIGN_PLACES: Record<SignKind, (measure: string) => string> = {
   segno: (measure) => `${measure}のはじめにつきます。D.S. でここに戻ります`,
-  coda: (measure) => `${measure}からコーダです`,
-  toCoda: (measure) => `${measure}の終わりで、コーダへ飛びます`,
+  coda: (measure) => `${measure}からコーダです。飛ぶ小節には To Coda をつけます`,
+  toCoda: (measure) => `D.C.・D.S. のあと、${measure}の終わりでコーダへ飛びます`,
   dc: (measure) => `${measure}の終わりで、曲のはじめに戻ります`,
   ds: (measure) => `${measure}の終わりで、セーニョに戻ります`,
   fine: (measure) => `D.C.・D.S. のあと、${measure}で終わります`,
@@ -25,20 +34,38 @@ export const measureSettings = {
   rangeFrom: (first: number): string => `${first} 〜`,
   rangeEnd: '範囲の最後の小節番号',
   rangeUnit: '小節目',
-  rangeFooter: 'カッコ・リピート・コピー・削除は、範囲を広げるとまとめてできます。',
+  rangeFooter: '範囲を広げると、変えた設定はその範囲だけにかかります。',
 
   fromHere: (first: number): string => `${place(first)}から`,
-  fromHereFooter: '次に変わるところまで続きます。前の小節と同じに戻すと、変更は消えます。',
+  onlyIn: (measures: string): string => `${measures}だけ`,
+  fromHereFooter: '次の指定まで続きます。前の小節と同じに戻すと、この小節の指定は消えます。',
+  onlyInFooter: '範囲の後ろは、元の設定に戻ります。',
+  stated: 'ここで指定',
+  inherited: '前のまま',
+  restate: (name: SettingName): string => `前と同じ${SETTING_WORDS[name]}をここでも指定`,
+  restateDetail: 'オンなら、前の小節を変えても、ここからは変わりません',
   noClefChange: (clef: string): string => `変更なし（${clef}）`,
-  inheritedTempo: (bpm: number): string => `空欄なら、前の小節と同じ ♩＝${bpm}`,
+  inheritedTempo: (tempo: string): string => `空欄なら、前と同じ ${tempo}`,
+  printedAs: (tempo: string): string => `譜面では「${tempo}」`,
+  tempoPrinted: 'テンポの数字を譜面に書く',
+  tempoHeading: '速度標語',
+  tempoHeadingPlaceholder: 'Allegro など',
   notesFollow: '音符も合わせる',
   notesFollowDetail:
     '見落としていたときに。入力済みの音符を五線の同じ位置に残し、新しい調号・音部記号で読み直します',
 
   marks: '記号',
   rehearsalMark: '練習番号',
-  navigation: '反復記号',
-  navigationPlace: (mark: SignKind, measure: number): string => NAVIGATION_PLACES[mark](place(measure)),
+  sign: '反復記号',
+  anotherSign: '反復記号を追加',
+  signPlace: (kind: SignKind, measure: number): string => SIGN_PLACES[kind](place(measure)),
+  signNumbers: {
+    segno: 'セーニョの番号',
+    ds: '戻るセーニョの番号',
+    coda: 'コーダの番号',
+    toCoda: '飛び先のコーダの番号',
+  },
+  repeatsAgain: '戻ったあともリピートする',
   repeatStart: 'リピート開始',
   repeatEnd: 'リピート終了',
   atStartOf: (measure: number): string => `${place(measure)}のはじめ`,
@@ -49,9 +76,18 @@ export const measureSettings = {
 
   irregular: '弱起・不完全小節',
   length: '長さ',
-  lengthUnit: '長さの単位の音符',
-  lengthCount: '音符いくつ分の長さか',
   lengthFooter: '空欄なら拍子どおりの長さです。曲のはじめの弱起は、0小節目と数えます。',
+
+  more: '小節線・小節番号など',
+  barline: '終わりの小節線',
+  barlineName: (barline: Barline): string => BARLINE_NAMES[barline],
+  usualBarline: (barline: Barline): string => `自動（${BARLINE_NAMES[barline]}）`,
+  barlineFermata: '小節線にフェルマータ',
+  number: '小節番号',
+  numberNote: '空欄なら、前の小節から続けて数えます',
+  uncounted: '小節数に数えない',
+  breakBefore: '印刷の改行',
+  breaks: { none: '自動', line: 'ここから次の段', page: 'ここから次のページ' },
 
   insertion: '小節の挿入',
   insertCount: '挿入する小節数',

@@ -1,5 +1,5 @@
 // The names of clefs, keys, note values and transpositions, and the labels of the fields that take them.
-import type { Clef, DurationBase, Instrument, NoteValue, Transposition } from '@shafu/notation/model';
+import type { Clef, DurationBase, Instrument, NoteValue, Tempo, Transposition } from '@shafu/notation/model';
 
 export const clefNames: Record<Clef, string> = {
   treble: 'ト音記号',
@@ -21,6 +21,13 @@ const BASE_NAMES: Record<DurationBase, string> = {
 
 export function noteValueName({ base, dots }: NoteValue): string {
   return `${['', '付点', '複付点'][dots]}${BASE_NAMES[base]}音符`;
+}
+
+/** "付点4分音符＝60", with whatever else an imported page prints. */
+export function tempoInWords({ beat, tiedBeat, perMinute, wording, formerBeat }: Tempo): string {
+  const beats = [beat, ...(tiedBeat ? [tiedBeat] : [])].map(noteValueName).join('＋');
+  if (formerBeat) return `前の${noteValueName(formerBeat)}＝${beats}`;
+  return `${beats}＝${wording ?? Number(perMinute.toFixed(2))}`;
 }
 
 /** The circle of fifths, from the major key of seven flats to the minor key of seven sharps. */
@@ -60,12 +67,13 @@ export const fields = {
   meter: '拍子',
   meterNum: '拍子の分子',
   meterDen: '拍子の分母',
+  meterSymbols: { common: '拍子を C で書く', cut: '拍子を ¢ で書く' },
   key: '調号',
   concertKey: (fifths: number): string => `実音では${tonalities(fifths)}`,
   tempo: 'テンポ',
   tempoBeat: 'テンポの基準の音符',
-  quarterEquals: '♩＝',
-  storedTempo: (bpm: number): string => `♩＝${bpm} として保存します`,
+  lengthUnit: '長さの単位の音符',
+  lengthCount: '音符いくつ分の長さか',
 };
 
 /** What else players call an instrument, by a part of its listed name. */

@@ -7,5 +7,7 @@ export const newScore = {
   opening: '曲のはじめ',
   openingFooter: 'パート譜に書かれているとおりに選びます。あとから「小節の設定」で変えられます。',
   measures: '小節数',
-  measuresFooter: '足りなくなると、入力に合わせて自動で増えます。',
+  pickup: '弱起',
+  measuresFooter:
+    '小節は、足りなくなると自動で増えます。弱起の曲は、その長さを入れます（小節数には数えません）。',
 };

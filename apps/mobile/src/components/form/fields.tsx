@@ -76,11 +76,14 @@ interface SelectBoxProps extends Bound {
   options: readonly Option[];
   /** A field whose rule depends on this one. */
   rechecks?: string;
+  /** Shown while the field is `UNCHOSEN`. */
+  unchosen?: string;
 }
 
-export function SelectBox({ name, rechecks, ...select }: SelectBoxProps): ReactElement {
+export function SelectBox({ name, rechecks, unchosen, ...select }: SelectBoxProps): ReactElement {
   const colors = useColors();
-  const { value, onChange } = useController({ name, rules: { deps: rechecks } }).field;
+  const { value: chosen, onChange } = useController({ name, rules: { deps: rechecks } }).field;
+  const value = chosen || unchosen;
   return (
     <Select
       {...select}

@@ -1,26 +1,41 @@
-// The rows for meter, key, tempo and clef, which New Score and Measure Settings share.
-import { CLEFS, instrumentOf, keyFromWritten, LIMITS, METER_DENOMINATORS } from '@shafu/notation/model';
-import { useEffect, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+// The rows for meter, key, tempo, clef and length, which New Score and Measure Settings share.
+import {
+  CLEFS,
+  instrumentOf,
+  LIMITS,
+  METER_DENOMINATORS,
+  PLAIN_VALUES,
+  printedBeats,
+  retypedKey,
+  usualBeat,
+  keyFromWritten,
+  type Key,
+  type Meter,
+  type NoteValue,
+} from '@shafu/notation/model';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { clefNames, fields, keyName, noteValueName } from '../../strings/music';
 import type { Option } from '../common';
-import { FieldRow, NumberBox, SelectBox, SelectField, Sign } from './fields';
-import { BEATS, numbersIn, printedBeats, tempoSchema, type SettingsValues } from './settingsRules';
+import { FieldRow, NumberBox, SelectBox, SelectField, Sign, SwitchField } from './fields';
+import { beatOption, numbersIn, typedLengthUnit, typedMeter, type SettingsValues } from './settingsRules';
 
 interface SettingProps {
   /** Begins the row's testIDs. */
   form: 'new' | 'measure';
+  subtitle?: string;
 }
 
 const DENOMINATORS = METER_DENOMINATORS.map(String).map((value) => ({ value, label: value }));
 const CLEF_OPTIONS = CLEFS.map((value) => ({ value, label: clefNames[value] }));
+const LENGTH_UNITS = PLAIN_VALUES.map((value) => ({ value: value.base, label: noteValueName(value) }));
 const KEYS = numbersIn(LIMITS.keyFifths)
   .reverse()
   .map((fifths) => ({ value: String(fifths), label: keyName(fifths) }));
 
-export function MeterField({ form }: SettingProps): ReactElement {
+export function MeterField({ form, subtitle }: SettingProps): ReactElement {
   return (
-    <FieldRow name="timeNum" title={fields.meter}>
+    <FieldRow name="timeNum" title={fields.meter} subtitle={subtitle}>
       <NumberBox name="timeNum" label={fields.meterNum} testID={`${form}-time-num`} />
       <Sign>/</Sign>
       <SelectBox name="timeDen" label={fields.meterDen} options={DENOMINATORS} testID={`${form}-time-den`} />
@@ -28,13 +43,29 @@ export function MeterField({ form }: SettingProps): ReactElement {
   );
 }
 
-export function KeyField({ form, instrumentId }: SettingProps & { instrumentId: string }): ReactElement {
+export function MeterSymbolField({
+  form,
+  symbol,
+}: SettingProps & { symbol: NonNullable<Meter['symbol']> }): ReactElement {
+  return <SwitchField name="timeSymbol" title={fields.meterSymbols[symbol]} testID={`${form}-time-symbol`} />;
+}
+
+interface KeyFieldProps extends SettingProps {
+  instrumentId: string;
+  /** The key that is being replaced. */
+  standing?: Key;
+}
+
+export function KeyField({ form, subtitle, instrumentId, standing }: KeyFieldProps): ReactElement {
   const written = Number(useWatch<SettingsValues>({ name: 'key' }));
-  const concert = keyFromWritten(written, instrumentOf(instrumentId)).fifths;
+  const instrument = instrumentOf(instrumentId);
+  const concert = (standing ? retypedKey(standing, written, instrument) : keyFromWritten(written, instrument))
+    .fifths;
   return (
     <SelectField
       name="key"
       title={fields.key}
+      subtitle={subtitle}
       options={KEYS}
       note={concert === written ? undefined : fields.concertKey(concert)}
       testID={`${form}-key`}
@@ -42,49 +73,55 @@ export function KeyField({ form, instrumentId }: SettingProps & { instrumentId: 
   );
 }
 
-export function ClefField({ form, noChange }: SettingProps & { noChange?: Option }): ReactElement {
+export function ClefField({ form, subtitle, noChange }: SettingProps & { noChange?: Option }): ReactElement {
   return (
     <SelectField
       name="clef"
       title={fields.clef}
+      subtitle={subtitle}
       options={noChange ? [noChange, ...CLEF_OPTIONS] : CLEF_OPTIONS}
       testID={`${form}-clef`}
     />
   );
 }
 
-export function TempoField({ form, note }: SettingProps & { note?: string }): ReactElement {
-  const { control, setValue } = useFormContext<SettingsValues>();
-  const [timeDen, beat, tempo] = useWatch({ control, name: ['timeDen', 'beat', 'tempo'] });
-  const beats = printedBeats(timeDen);
-  const stored = tempoSchema(beat).safeParse(tempo).data;
-  const beatOffered = beats.includes(beat);
+interface TempoFieldProps extends SettingProps {
+  /** Shown until the user chooses one. */
+  beat: NoteValue;
+  note?: string;
+}
 
-  // A meter that has no such beat keeps the speed, counted in quarters again.
-  useEffect(() => {
-    if (beatOffered) return;
-    setValue('beat', 'quarter', { shouldDirty: true });
-    if (stored) setValue('tempo', String(stored), { shouldDirty: true });
-  }, [beatOffered, setValue, stored]);
-
+export function TempoField({ form, subtitle, beat, note }: TempoFieldProps): ReactElement {
+  const meter = typedMeter(useWatch() as SettingsValues);
+  const beats = printedBeats(beat, usualBeat(meter));
   return (
-    <FieldRow
-      name="tempo"
-      title={fields.tempo}
-      note={beat !== 'quarter' && stored ? fields.storedTempo(stored) : note}
-    >
-      {beats.length > 1 && beatOffered ? (
-        <SelectBox
-          name="beat"
-          label={fields.tempoBeat}
-          options={beats.map((value) => ({ value, label: noteValueName(BEATS[value]) }))}
-          rechecks="tempo"
-          testID={`${form}-tempo-beat`}
-        />
-      ) : (
-        <Sign>{fields.quarterEquals}</Sign>
-      )}
+    <FieldRow name="tempo" title={fields.tempo} subtitle={subtitle} note={note}>
+      <SelectBox
+        name="beat"
+        label={fields.tempoBeat}
+        options={beats.map((value) => ({ value: beatOption(value), label: noteValueName(value) }))}
+        unchosen={beatOption(beat)}
+        testID={`${form}-tempo-beat`}
+      />
+      <Sign>＝</Sign>
       <NumberBox name="tempo" label={fields.tempo} testID={`${form}-tempo`} />
+    </FieldRow>
+  );
+}
+
+export function LengthField({ title, testID }: { title: string; testID: string }): ReactElement {
+  return (
+    <FieldRow name="lengthCount" title={title}>
+      <SelectBox
+        name="lengthUnit"
+        label={fields.lengthUnit}
+        options={LENGTH_UNITS}
+        unchosen={typedLengthUnit(useWatch() as SettingsValues)}
+        rechecks="lengthCount"
+        testID={`${testID}-unit`}
+      />
+      <Sign>×</Sign>
+      <NumberBox name="lengthCount" label={fields.lengthCount} testID={testID} />
     </FieldRow>
   );
 }

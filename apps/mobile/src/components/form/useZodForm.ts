@@ -4,11 +4,12 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import type { ZodType } from 'zod';
 
 export function useZodForm<Typed extends FieldValues, Checked>(
-  schemaFor: (values: Typed) => ZodType<Checked, Typed>,
+  schemaFor: (values: Typed) => ZodType<Checked>,
   defaultValues: DefaultValues<Typed>,
 ): UseFormReturn<Typed, unknown, Checked> {
   return useForm<Typed, unknown, Checked>({
     defaultValues,
-    resolver: (values, context, options) => zodResolver(schemaFor(values))(values, context, options),
+    resolver: (values, context, options) =>
+      zodResolver(schemaFor(values) as ZodType<Checked, Typed>)(values, context, options),
   });
 }

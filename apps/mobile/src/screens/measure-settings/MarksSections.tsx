@@ -1,22 +1,14 @@
 // What belongs to the measure itself: its marks, repeat signs, ending and length.
-import { signName } from '@shafu/notation/edit';
-import { DURATION_BASES, LIMITS } from '@shafu/notation/model';
+import { LIMITS } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { Section } from '../../components/common';
-import {
-  FieldRow,
-  NumberBox,
-  SelectBox,
-  SelectField,
-  Sign,
-  SwitchField,
-  TextField,
-} from '../../components/form/fields';
-import { numbersIn } from '../../components/form/settingsRules';
+import { SelectField, SwitchField, TextField } from '../../components/form/fields';
+import { LengthField } from '../../components/form/settingsFields';
+import { NONE, numbersIn } from '../../components/form/settingsRules';
 import { measureSettings as words } from '../../strings/measureSettings';
-import { noteValueName } from '../../strings/music';
-import { NAVIGATION_MARKS, NONE, type MeasureValues } from './measureForm';
+import type { MeasureValues } from './measureValues';
+import { SignsSection } from './SignsSection';
 
 interface MarksSectionsProps {
   first: number;
@@ -24,10 +16,6 @@ interface MarksSectionsProps {
 }
 
 const NO_MARK = { value: NONE, label: words.none };
-const NAVIGATION = [
-  NO_MARK,
-  ...NAVIGATION_MARKS.map((value) => ({ value, label: signName({ kind: value }) })),
-];
 const REPEATS = [
   NO_MARK,
   ...numbersIn(LIMITS.repeatTimes).map((times) => ({
@@ -36,16 +24,14 @@ const REPEATS = [
   })),
 ];
 const USUAL_ENDINGS = ['1', '2', '3', '4', '1,2', '1,2,3'];
-const LENGTH_UNITS = DURATION_BASES.map((base) => ({ value: base, label: noteValueName({ base, dots: 0 }) }));
 
 export function MarksSections({ first, last }: MarksSectionsProps): ReactElement {
-  const { control, formState } = useFormContext<MeasureValues>();
-  const navigation = useWatch({ control, name: 'navigation' });
+  const { formState } = useFormContext<MeasureValues>();
   // A file may have an ending that the list would not offer.
   const endings = [...new Set([NONE, ...USUAL_ENDINGS, formState.defaultValues?.ending ?? NONE])].map(
     (value) => (value === NONE ? NO_MARK : { value, label: words.endingName(value) }),
   );
-  const isRange = last > first;
+  const isRange = last !== first;
 
   return (
     <>
@@ -55,13 +41,6 @@ export function MarksSections({ first, last }: MarksSectionsProps): ReactElement
           title={words.rehearsalMark}
           placeholder={words.none}
           testID="measure-rehearsal"
-        />
-        <SelectField
-          name="navigation"
-          title={words.navigation}
-          options={NAVIGATION}
-          note={navigation === NONE ? undefined : words.navigationPlace(navigation, first)}
-          testID="measure-navigation"
         />
         <SwitchField
           name="repeatStart"
@@ -84,18 +63,9 @@ export function MarksSections({ first, last }: MarksSectionsProps): ReactElement
           testID="measure-ending"
         />
       </Section>
+      <SignsSection first={first} last={last} />
       <Section title={words.irregular} footer={words.lengthFooter}>
-        <FieldRow name="lengthCount" title={words.length}>
-          <SelectBox
-            name="lengthUnit"
-            label={words.lengthUnit}
-            options={LENGTH_UNITS}
-            rechecks="lengthCount"
-            testID="measure-length-unit"
-          />
-          <Sign>×</Sign>
-          <NumberBox name="lengthCount" label={words.lengthCount} testID="measure-length" />
-        </FieldRow>
+        <LengthField title={words.length} testID="measure-length" />
       </Section>
     </>
   );

@@ -15,16 +15,17 @@ import {
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { measureSettings as words } from '../../strings/measureSettings';
 import { MarksSections } from './MarksSections';
+import { RareSection } from './RareSection';
 import { SettingsSection } from './SettingsSection';
 import { useMeasureSheet } from './useMeasureSheet';
 
 function MeasureSettings({ state }: { state: EditState }): ReactElement {
   const sheet = useMeasureSheet(state);
-  const { settingsForm, scopeForm, first, last } = sheet;
+  const { settingsForm, scopeForm, first, last, rangeCount } = sheet;
   const place = words.place(first, last);
   const total = state.score.measures.length;
   const isFaintExtra = state.cursor.measure >= total;
-  const coversAll = !isFaintExtra && last - first + 1 === total;
+  const coversAll = !isFaintExtra && rangeCount === total;
 
   return (
     <Sheet
@@ -42,8 +43,9 @@ function MeasureSettings({ state }: { state: EditState }): ReactElement {
         </Section>
       </FormProvider>
       <FormProvider {...settingsForm}>
-        <SettingsSection state={state} first={first} />
+        <SettingsSection state={state} first={first} last={last} />
         <MarksSections first={first} last={last} />
+        <RareSection state={state} rangeCount={rangeCount} last={last} />
       </FormProvider>
       <FormProvider {...scopeForm}>
         <Section title={words.insertion}>

@@ -1,37 +1,104 @@
-// Meter, key, clef and tempo: what holds from this measure until the next change.
-import type { EditState } from '@shafu/notation/edit';
+// Meter, key, clef and tempo: what holds from this measure until the next change, or over a range.
+import { inheritedSettings, measureAt, type EditState } from '@shafu/notation/edit';
+import {
+  instrumentOf,
+  sameMeter,
+  sameTempo,
+  symbolFor,
+  writtenFifths,
+  type SettingName,
+} from '@shafu/notation/model';
 import { useEffect, type ReactElement } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Section } from '../../components/common';
-import { SwitchField } from '../../components/form/fields';
-import { ClefField, KeyField, MeterField, TempoField } from '../../components/form/settingsFields';
+import { SwitchField, TextField } from '../../components/form/fields';
+import {
+  ClefField,
+  KeyField,
+  MeterField,
+  MeterSymbolField,
+  TempoField,
+} from '../../components/form/settingsFields';
+import { NONE, typedMeter } from '../../components/form/settingsRules';
 import { measureSettings as words } from '../../strings/measureSettings';
-import { clefNames } from '../../strings/music';
-import { NONE, type MeasureValues } from './measureForm';
+import { clefNames, tempoInWords } from '../../strings/music';
+import { typedTempoSchema } from './measureForm';
+import { measureValues, statesAtCursor, typedBeat, type MeasureValues } from './measureValues';
 
 interface SettingsSectionProps {
   state: EditState;
   first: number;
+  last: number;
 }
 
-export function SettingsSection({ state: { score, cursor }, first }: SettingsSectionProps): ReactElement {
-  const { control, setValue } = useFormContext<MeasureValues>();
-  const { dirtyFields } = useFormState({ control });
-  const inherited = score.measures[cursor.measure - 1]?.settings;
-  const musicFollows = score.measures.some(({ items }, index) => index >= cursor.measure && items.length > 0);
-  const offersFollowing = musicFollows && Boolean(dirtyFields.key || dirtyFields.clef);
+export function RestateField({ name }: { name: SettingName }): ReactElement {
+  return (
+    <SwitchField
+      name={`restate.${name}`}
+      title={words.restate(name)}
+      subtitle={words.restateDetail}
+      testID={`measure-restate-${name}`}
+    />
+  );
+}
 
+export function SettingsSection({ state, first, last }: SettingsSectionProps): ReactElement {
+  const { score, cursor } = state;
+  const { setValue } = useFormContext<MeasureValues>();
+  const values = useWatch() as MeasureValues;
+  const shown = measureValues(state);
+  const isFirst = cursor.measure === 0;
+  const inherited = inheritedSettings(score, cursor.measure);
+  const meter = typedMeter(values);
+  const symbol = symbolFor(meter);
+  const tempo = typedTempoSchema(state, values).safeParse(values.tempo).data;
+
+  const isBlank = { meter: false, key: false, clef: values.clef === NONE, tempo: tempo === null };
+  const isInherited = {
+    meter: sameMeter(meter, inherited.meter),
+    key: Number(values.key) === writtenFifths(inherited.key, instrumentOf(score.instrumentId)),
+    clef: values.clef === inherited.clef,
+    tempo: Boolean(tempo && sameTempo(tempo, inherited.tempo)),
+  };
+  const states = (name: SettingName): boolean =>
+    isFirst || (!isBlank[name] && (!isInherited[name] || values.restate[name]));
+  const statusOf = (name: SettingName): string | undefined =>
+    isFirst ? undefined : states(name) ? words.stated : words.inherited;
+  const restating = (name: SettingName): ReactElement | false =>
+    !isFirst && isInherited[name] && statesAtCursor(state, name) && <RestateField name={name} />;
+
+  const musicFollows = score.measures.some(({ items }, index) => index >= cursor.measure && items.length > 0);
+  const offersFollowing = musicFollows && (values.key !== shown.key || values.clef !== shown.clef);
   useEffect(() => {
     if (!offersFollowing) setValue('notesFollow', false, { shouldDirty: true });
   }, [offersFollowing, setValue]);
 
+  const isImported = tempo && (tempo.wording ?? tempo.tiedBeat ?? tempo.formerBeat);
+  const tempoNote = isImported
+    ? words.printedAs(tempoInWords(tempo))
+    : isFirst
+      ? undefined
+      : words.inheritedTempo(tempoInWords(inherited.tempo));
+  const isRange = last !== first;
+
   return (
-    <Section title={words.fromHere(first)} footer={inherited && words.fromHereFooter}>
+    <Section
+      title={isRange ? words.onlyIn(words.place(first, last)) : words.fromHere(first)}
+      footer={isRange ? words.onlyInFooter : isFirst ? undefined : words.fromHereFooter}
+    >
       <ClefField
         form="measure"
-        noChange={inherited && { value: NONE, label: words.noClefChange(clefNames[inherited.clef]) }}
+        subtitle={statusOf('clef')}
+        noChange={isFirst ? undefined : { value: NONE, label: words.noClefChange(clefNames[inherited.clef]) }}
       />
-      <KeyField form="measure" instrumentId={score.instrumentId} />
+      {restating('clef')}
+      <KeyField
+        form="measure"
+        subtitle={statusOf('key')}
+        instrumentId={score.instrumentId}
+        standing={measureAt(score.measures, cursor.measure).settings.key}
+      />
+      {restating('key')}
       {offersFollowing && (
         <SwitchField
           name="notesFollow"
@@ -40,8 +107,28 @@ export function SettingsSection({ state: { score, cursor }, first }: SettingsSec
           testID="measure-notes-follow"
         />
       )}
-      <MeterField form="measure" />
-      <TempoField form="measure" note={inherited && words.inheritedTempo(inherited.tempo.perMinute)} />
+      <MeterField form="measure" subtitle={statusOf('meter')} />
+      {symbol && (states('meter') || statesAtCursor(state, 'meter')) && (
+        <MeterSymbolField form="measure" symbol={symbol} />
+      )}
+      {restating('meter')}
+      <TempoField
+        form="measure"
+        subtitle={statusOf('tempo')}
+        beat={typedBeat(state, values)}
+        note={tempoNote}
+      />
+      {restating('tempo')}
+      {!isBlank.tempo && (
+        <SwitchField name="tempoPrinted" title={words.tempoPrinted} testID="measure-tempo-printed" />
+      )}
+      <TextField
+        name="tempoHeading"
+        title={words.tempoHeading}
+        placeholder={words.tempoHeadingPlaceholder}
+        wide
+        testID="measure-tempo-heading"
+      />
     </Section>
   );
 }

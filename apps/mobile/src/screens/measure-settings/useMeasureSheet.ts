@@ -6,15 +6,16 @@ import {
   marksDroppedWith,
   pasteMeasures,
   repeatPreviousMeasure,
+  setMeasure,
   type Clip,
   type Edit,
   type EditState,
   type MeasureChanges,
 } from '@shafu/notation/edit';
-import { LIMITS } from '@shafu/notation/model';
-import { useEffect } from 'react';
+import { LIMITS, measureNumber, measureNumbers } from '@shafu/notation/model';
+import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z, type ZodType } from 'zod';
 import { create } from 'zustand';
 import { useZodForm } from '../../components/form/useZodForm';
 import { choose, confirm, showToast } from '../../stores/dialogs';
@@ -23,20 +24,26 @@ import { acceptsOtherPartsStaying } from '../../stores/editor/otherParts';
 import { integerSchema } from '../../stores/fieldRules';
 import { goTo } from '../../stores/routing';
 import { measureSettings as words } from '../../strings/measureSettings';
-import {
-  changesOf,
-  editOf,
-  measureSchema,
-  measureValues,
-  rangeCountOf,
-  rangeLimits,
-  type CheckedMeasure,
-  type MeasureValues,
-  type ScopeValues,
-} from './measureForm';
+import { validation } from '../../strings/validation';
+import { changesOf, measureSchema, type CheckedMeasure } from './measureForm';
+import { measureValues, type MeasureValues } from './measureValues';
+import { useClosingFields } from './useClosingFields';
 
 /** Outlives the sheet and the score, so that measures can be copied from one score to another. */
 const useClipboard = create<{ clip: Clip }>(() => ({ clip: [] }));
+
+/** The fields that say which measures an action concerns, and set nothing themselves. */
+interface ScopeValues {
+  rangeEnd: string;
+  insertCount: string;
+}
+
+/** From the printed number of the range's end to its length. `numbers` begins at the range's first measure. */
+function rangeSchema(numbers: readonly number[]): ZodType<number, string> {
+  return integerSchema({ min: Math.min(...numbers), max: Math.max(...numbers) })
+    .transform((number) => numbers.indexOf(number) + 1)
+    .refine((count) => count > 0, validation.noSuchMeasure);
+}
 
 export interface MeasureSheet {
   settingsForm: UseFormReturn<MeasureValues, unknown, CheckedMeasure>;
@@ -44,6 +51,7 @@ export interface MeasureSheet {
   /** The printed numbers of the range's ends. */
   first: number;
   last: number;
+  rangeCount: number;
   clipLength: number;
   apply: () => void;
   insert: (side: 'before' | 'after') => void;
@@ -54,29 +62,28 @@ export interface MeasureSheet {
 }
 
 export function useMeasureSheet(state: EditState): MeasureSheet {
-  const limits = rangeLimits(state);
+  const numbers = useMemo(() => {
+    const { measures } = state.score;
+    const ahead = measureNumbers(measures).slice(state.cursor.measure);
+    return ahead.length > 0 ? ahead : [measureNumber(measures, state.cursor.measure)];
+  }, [state]);
+  const first = numbers[0]!;
   const settingsForm = useZodForm(
     (values: MeasureValues) => measureSchema(state, values),
     measureValues(state),
   );
   const scopeForm = useZodForm(
-    () => z.object({ rangeEnd: integerSchema(limits), insertCount: integerSchema(LIMITS.insertedMeasures) }),
-    { rangeEnd: String(limits.min), insertCount: '1' },
+    () => z.object({ rangeEnd: rangeSchema(numbers), insertCount: integerSchema(LIMITS.insertedMeasures) }),
+    { rangeEnd: String(first), insertCount: '1' },
   );
-  const rangeCount = rangeCountOf(state, useWatch({ control: scopeForm.control, name: 'rangeEnd' })) ?? 1;
-  const first = limits.min;
-  const last = first + rangeCount - 1;
+  const rangeEnd = useWatch({ control: scopeForm.control, name: 'rangeEnd' });
+  const rangeCount = rangeSchema(numbers).safeParse(rangeEnd).data ?? 1;
+  const last = numbers[rangeCount - 1]!;
   const place = words.place(first, last);
   const clip = useClipboard((clipboard) => clipboard.clip);
   const { isDirty } = settingsForm.formState;
 
-  const standingRepeat = measureValues(state, rangeCount).repeatEnd;
-  useEffect(() => {
-    const { getFieldState, getValues, resetField, setValue } = settingsForm;
-    const chosen = getFieldState('repeatEnd').isDirty ? getValues('repeatEnd') : standingRepeat;
-    resetField('repeatEnd', { defaultValue: standingRepeat });
-    setValue('repeatEnd', chosen, { shouldDirty: true });
-  }, [settingsForm, standingRepeat]);
+  useClosingFields(settingsForm, state, rangeCount);
 
   const scopeIsValid = (...names: (keyof ScopeValues)[]): Promise<boolean> =>
     scopeForm.trigger(names, { shouldFocus: true });
@@ -90,7 +97,7 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
   /** One undo step, after which the sheet closes. A refused edit leaves it open, with all that was typed. */
   async function commit(changes: MeasureChanges, action: Edit = (same) => same): Promise<boolean> {
     const edit: Edit = (current) => {
-      const set = Object.keys(changes).length > 0 ? editOf(changes, rangeCount)(current) : current;
+      const set = Object.keys(changes).length > 0 ? setMeasure(current, changes, rangeCount) : current;
       return { ...set, ...action(set) };
     };
     if (!(await acceptsOtherPartsStaying(edit, changes.meter !== undefined))) return false;
@@ -120,6 +127,7 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
     scopeForm,
     first,
     last,
+    rangeCount,
     clipLength: clip.length,
 
     async apply() {

@@ -1,23 +1,33 @@
 // The sheet that starts a score.
 import { createScore } from '@shafu/notation/edit';
-import { instrumentOf } from '@shafu/notation/model';
+import { instrumentOf, symbolFor } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { Section, Sheet } from '../../components/common';
 import { NumberField, SelectField, TextField } from '../../components/form/fields';
 import { INSTRUMENT_OPTIONS } from '../../components/form/instrumentOptions';
-import { ClefField, KeyField, MeterField, TempoField } from '../../components/form/settingsFields';
+import {
+  ClefField,
+  KeyField,
+  LengthField,
+  MeterField,
+  MeterSymbolField,
+  TempoField,
+} from '../../components/form/settingsFields';
+import { typedMeter } from '../../components/form/settingsRules';
 import { useZodForm } from '../../components/form/useZodForm';
 import { openNewScore } from '../../stores/session';
 import { updateSettings, useSettingsStore } from '../../stores/settings';
 import { fields, transpositionInWords } from '../../strings/music';
 import { newScore as words } from '../../strings/newScore';
-import { newScoreDefaults, newScoreSchema } from './newScoreForm';
+import { newScoreBeat, newScoreDefaults, newScoreSchema, type NewScoreValues } from './newScoreForm';
 
 export function NewScoreScreen(): ReactElement {
   const form = useZodForm(newScoreSchema, newScoreDefaults(useSettingsStore.getState().lastInstrumentId));
   const { isDirty, isSubmitting } = form.formState;
-  const instrumentId = useWatch({ control: form.control, name: 'instrumentId' });
+  const values = useWatch({ control: form.control }) as NewScoreValues;
+  const { instrumentId } = values;
+  const symbol = symbolFor(typedMeter(values));
 
   const create = form.handleSubmit(async (options) => {
     updateSettings({ lastInstrumentId: options.instrumentId });
@@ -52,10 +62,12 @@ export function NewScoreScreen(): ReactElement {
           <ClefField form="new" />
           <KeyField form="new" instrumentId={instrumentId} />
           <MeterField form="new" />
-          <TempoField form="new" />
+          {symbol && <MeterSymbolField form="new" symbol={symbol} />}
+          <TempoField form="new" beat={newScoreBeat(values)} />
         </Section>
         <Section footer={words.measuresFooter}>
           <NumberField name="measureCount" title={words.measures} testID="new-measures" />
+          <LengthField title={words.pickup} testID="new-pickup" />
         </Section>
       </Sheet>
     </FormProvider>

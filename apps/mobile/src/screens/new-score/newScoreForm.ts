@@ -1,9 +1,27 @@
 // The New Score form's values, defaults and rules.
-import { DEFAULT_SETTINGS, instrumentOf, LIMITS } from '@shafu/notation/model';
 import type { NewScore } from '@shafu/notation/edit';
+import {
+  DEFAULT_SETTINGS,
+  instrumentOf,
+  LIMITS,
+  meterTicks,
+  usualBeat,
+  type NoteValue,
+} from '@shafu/notation/model';
 import { z, type ZodType } from 'zod';
-import { settingsShape, tempoSchema, type SettingsValues } from '../../components/form/settingsRules';
+import {
+  chosenBeat,
+  lengthSchema,
+  meterValues,
+  settingsShape,
+  tempoSchema,
+  typedLengthUnit,
+  typedMeter,
+  UNCHOSEN,
+  type SettingsValues,
+} from '../../components/form/settingsRules';
 import { integerSchema, titleSchema } from '../../stores/fieldRules';
+import { validation } from '../../strings/validation';
 
 const DEFAULT_MEASURE_COUNT = 16;
 
@@ -15,31 +33,42 @@ export function newScoreDefaults(instrumentId: string): NewScoreValues {
     title: '',
     instrumentId,
     clef: instrumentOf(instrumentId).defaultClef,
-    timeNum: String(meter.num),
-    timeDen: String(meter.den),
+    ...meterValues(meter),
     key: String(key.fifths),
-    beat: 'quarter',
+    beat: UNCHOSEN,
     tempo: String(tempo.perMinute),
+    lengthUnit: UNCHOSEN,
+    lengthCount: '',
     measureCount: String(DEFAULT_MEASURE_COUNT),
   };
 }
 
-export function newScoreSchema({ beat }: NewScoreValues): ZodType<NewScore, NewScoreValues> {
+export function newScoreBeat(values: NewScoreValues): NoteValue {
+  return chosenBeat(values.beat) ?? usualBeat(typedMeter(values));
+}
+
+export function newScoreSchema(values: NewScoreValues): ZodType<NewScore> {
+  const meter = typedMeter(values);
   return z
     .object({
       ...settingsShape,
       title: titleSchema,
       instrumentId: z.string(),
-      tempo: tempoSchema(beat),
+      tempo: tempoSchema,
+      lengthCount: lengthSchema(typedLengthUnit(values)).refine(
+        (ticks) => (ticks ?? 0) < meterTicks(meter),
+        validation.pickupTooLong,
+      ),
       measureCount: integerSchema(LIMITS.initialMeasures),
     })
-    .transform(({ title, instrumentId, clef, timeNum, timeDen, key, tempo, measureCount }) => ({
+    .transform(({ title, instrumentId, clef, key, tempo, lengthCount, measureCount }) => ({
       title,
       instrumentId,
       clef,
-      meter: { num: timeNum, den: timeDen },
+      meter,
       writtenFifths: key,
-      tempo: { ...DEFAULT_SETTINGS.tempo, perMinute: tempo },
+      tempo: { beat: newScoreBeat(values), perMinute: tempo },
+      pickupTicks: lengthCount,
       measureCount,
     }));
 }
