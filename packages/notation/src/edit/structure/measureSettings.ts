@@ -21,7 +21,6 @@ import { resultOf, withReachNotice } from '../flow';
 import { atHome } from '../reflow';
 import { withLength } from '../shortMeasure';
 import type { EditResult, EditState } from '../state';
-import { repairTies } from '../ties';
 import { setMarks, type MarkChanges } from './measureMarks';
 import { rebar } from './rebar';
 import { rereadNotes } from './reread';
@@ -85,10 +84,8 @@ export function setMeasure(state: EditState, changes: MeasureChanges, rangeCount
   if (sameElements(after, before)) return state;
 
   const { measures, farthest, gap } = rebar({ before, after, source: score.sourceExtras });
-  if (changes.meter !== undefined || changes.actualTicks !== undefined) carryForward(measures, first);
-  if (changes.ending !== undefined || changes.signs !== undefined) repairTies(measures, 0, measures.length);
   const notesMoved = measures[first]!.items !== after[first]!.items;
   const result = resultOf(score, measures, notesMoved ? startOfMeasure(first) : cursor);
   if (gap === undefined) return withReachNotice(result, first, farthest);
-  return { ...result, notice: STRUCTURE_TEXT.endsShort(measureNumber(measures, gap)) };
+  return { ...result, gap, notice: STRUCTURE_TEXT.endsShort(measureNumber(measures, gap)) };
 }

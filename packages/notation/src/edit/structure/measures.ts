@@ -1,7 +1,6 @@
 // Inserting and deleting measures. Marks and settings live on their measures, so they move with them.
 import {
   carryForward,
-  emptyMeasures,
   measureNumber,
   patched,
   Refusal,
@@ -11,21 +10,16 @@ import {
   type Score,
 } from '../../model';
 import { signName, STRUCTURE_TEXT } from '../../strings/structure';
+import { insertBlankMeasures } from '../blankMeasures';
 import { startOfMeasure } from '../cursor';
 import { resultOf } from '../flow';
 import { atHome } from '../reflow';
-import { checkMeasureCount, type EditResult, type EditState } from '../state';
+import type { EditResult, EditState } from '../state';
 import { cutTieAfter } from '../ties';
 import { inheritedHeading, inheriting } from './inheritance';
 
 export function withTieNotice(result: EditResult, tieCut: boolean): EditResult {
   return tieCut ? { ...result, notice: STRUCTURE_TEXT.tieCut } : result;
-}
-
-/** Between two endings, the side of the repeat sign decides which one a new measure belongs to. */
-function endingBetween(before: Measure | undefined, after: Measure | undefined): Measure['ending'] {
-  if (!before?.ending || !after?.ending) return undefined;
-  return before.repeatEnd ? after.ending : before.ending;
 }
 
 /** New first measures take over how the piece begins. Marks stay with their music. */
@@ -38,11 +32,8 @@ function handOverOpening(measures: Measure[], formerFirst: number): void {
 
 /** Inserts into an edit's own copy of the measures, and tells whether that cut a tie. */
 export function openMeasures(measures: Measure[], index: number, count: number): boolean {
-  checkMeasureCount(measures.length + count);
   const tieCut = cutTieAfter(measures, index - 1);
-  const ending = endingBetween(measures[index - 1], measures[index]);
-  const added = emptyMeasures(measures[Math.max(0, index - 1)]!.settings, count);
-  measures.splice(index, 0, ...added.map((measure) => patched(measure, { ending })));
+  insertBlankMeasures(measures, index, count);
   if (index === 0) handOverOpening(measures, count);
   carryForward(measures, index, index + count);
   return tieCut;
@@ -80,7 +71,6 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
   const next = measures[last + 1];
   if (next) measures[last + 1] = inheriting(measures[first - 1], going, next, score.instrumentId);
   measures.splice(first, going.length);
-  carryForward(measures, first, first);
   const caret = startOfMeasure(Math.min(first, measures.length - 1));
   return withTieNotice(resultOf(score, measures, caret), tiesCut.includes(true));
 }

@@ -15,10 +15,10 @@ import {
   type Measure,
   type Score,
 } from '../../model';
-import { pour } from '../reflow';
-import { holdsEvents } from '../shortMeasure';
+import { holdsEvents } from '../events';
+import { joinExtras } from '../movingItem';
+import { packMeasures } from '../reflow';
 import { checkMeasureCount } from '../state';
-import { joinExtras } from '../stretch';
 import { carriesAnything, marksAround } from './barlineMarks';
 
 /** A tuplet is never cut, so the gap before one that did not fit is no break in the music. */
@@ -59,7 +59,11 @@ function packed({ before, after }: Rebarring, first: number, last: number): Meas
   const bare = after
     .slice(first, last + 1)
     .map(({ settings, items, actualTicks }) => patched<Measure>({ settings, items }, { actualTicks }));
-  pour(bare, { from: 0, through: last - first, numberOf: (index) => measureNumber(before, first) + index });
+  packMeasures(bare, {
+    from: 0,
+    through: last - first,
+    numberOf: (index) => measureNumber(before, first) + index,
+  });
   return bare.slice(0, lastMeasureWithMusic(bare) + 1);
 }
 

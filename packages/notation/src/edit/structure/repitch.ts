@@ -15,6 +15,7 @@ import {
   type Pitched,
 } from '../../model';
 import { STRUCTURE_TEXT } from '../../strings/structure';
+import { noteJumpingTo } from '../tiedIn';
 
 export type Repitched = Patch<Pitched> & Pick<Pitched, 'pitch'>;
 export type NoteReader = (note: Note | Grace) => Repitched;
@@ -30,10 +31,13 @@ export function repitch(measures: Measure[], readerFor: (measure: number) => Not
   const openTies = new Map<number, Pitch>();
   for (let index = 0; index < measures.length; index++) {
     const read = readerFor(index);
-    measures[index] = mapCarriers(measures[index]!, (carrier) => {
+    measures[index] = mapCarriers(measures[index]!, (carrier, place) => {
       if (carrier.kind !== 'note' && carrier.kind !== 'grace') return carrier;
       const old = carrier.pitch;
-      const source = openTies.get(old.midi);
+      const jumpsIn = carrier.kind === 'note' && carrier.tiedIn;
+      const source = jumpsIn
+        ? noteJumpingTo(measures, { measure: index, ...place })?.pitch
+        : openTies.get(old.midi);
       const own = read?.(carrier) ?? { pitch: old };
       const changes = source ? { pitch: heldPitch(old, own.pitch, source) } : own;
       const pitch = changes.pitch.midi === old.midi && changes.pitch.step === old.step ? old : changes.pitch;

@@ -15,6 +15,7 @@ import {
 } from '../../model';
 import { atHome, reflow } from '../reflow';
 import { withMeasures } from '../state';
+import { repairTiesIn } from '../tiedIn';
 import { repairTies } from '../ties';
 
 export interface NewScore {
@@ -47,5 +48,6 @@ export function normalizeScore(score: Score): Score {
     if (filledTicks(measure) > measureTicks(measure)) index = reflow(measures, { from: index }).last;
   }
   carryForward(measures);
+  repairTiesIn(measures, 0, measures.length);
   return withMeasures(score, measures.map(atHome));
 }
