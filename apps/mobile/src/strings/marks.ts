@@ -101,13 +101,13 @@ export const marksText = {
     others: 'そのほか',
   },
   lineHint: '始まりの音で1回、終わりの音でもう1回タップします。',
+  lockHint: '長押しすると固定され、これから入れる音すべてにつきます。',
   clefHint: '選んだ音の前か、カーソルの位置に入ります。',
   keepsPlaces: '音符の位置を変えない',
   keepsPlacesHint: (keeps: boolean): string =>
     keeps ? '入力済みの音は、鳴る高さが変わります' : '鳴る高さはそのままで、音符が動きます',
 
   text: '文字',
-  letters: '記号の文字',
   before: '前につける文字',
   after: '後ろにつける文字',
   examples: { text: undefined, before: '例：più、sempre', after: '例：dolce、subito' },

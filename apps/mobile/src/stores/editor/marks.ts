@@ -45,6 +45,14 @@ export function pressMarks(...presses: Press[]): boolean {
   );
 }
 
+export function toggleLock(mark: Mark): true {
+  useMarksStore.setState(({ locked }) => {
+    const others = locked.filter((other) => !excludes(other, mark));
+    return { locked: locked.some(({ kind }) => kind === mark.kind) ? others : [...others, mark] };
+  });
+  return true;
+}
+
 let takeBackFirstTap: (() => void) | undefined;
 
 /**
@@ -55,11 +63,10 @@ export function pressLockable(mark: Mark, isSecondTap: boolean): void {
   const { locked, waiting } = useMarksStore.getState();
   const takeBack = takeBackFirstTap;
   takeBackFirstTap = undefined;
-  const others = locked.filter((other) => !excludes(other, mark));
-  if (locked.some(({ kind }) => kind === mark.kind)) return useMarksStore.setState({ locked: others });
+  if (locked.some(({ kind }) => kind === mark.kind)) return void toggleLock(mark);
   if (isSecondTap && takeBack) {
     if (!editState()?.cursor.selected) takeBack();
-    return useMarksStore.setState({ locked: [...others, mark] });
+    return void toggleLock(mark);
   }
   const restore = checkpoint();
   pressMarks({ mark });

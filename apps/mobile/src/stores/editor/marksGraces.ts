@@ -30,12 +30,12 @@ const looksOf = ({
   slash: slash || undefined,
 });
 
-/** A note that has grace notes on that side goes on in their style. */
-export function armGraces(side: GraceEntry['side']): void {
+/** A note that has grace notes on that side goes on in their style. False if there is no note. */
+export function armGraces(side: GraceEntry['side']): boolean {
   const selected = editState();
   const state = selected && { ...selected, cursor: caretAfterTarget(selected) };
   const at = state && unlessRefused(() => requireGraceHolder(state));
-  if (!state || !at) return;
+  if (!state || !at) return false;
   const { measures } = state.score;
   const last = gracesOf(measures, at, side).at(-1);
   const model = last && (carrierAt(measures, last) as Grace);
@@ -48,6 +48,7 @@ export function armGraces(side: GraceEntry['side']): void {
   useMarksStore.setState({
     grace: { noteId: carrierAt(measures, at)!.id, side, ...looks, chosen: Boolean(model) },
   });
+  return true;
 }
 
 export function disarmGraces(): void {

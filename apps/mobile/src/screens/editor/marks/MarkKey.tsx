@@ -28,7 +28,7 @@ export const MarkKey = memo(function MarkKey({ id, ...key }: MarkKeyProps): Reac
       face={face}
       selected={useIsOn(press)}
       badge={locked && <LockBadge />}
-      onPress={(isSecondTap) => (lock ? pressLockable(lock, isSecondTap) : pressMarks(press))}
+      onPress={(isSecondTap) => (lock ? pressLockable(lock, isSecondTap) : void pressMarks(press))}
       testID={`mark-${id}`}
     />
   );
