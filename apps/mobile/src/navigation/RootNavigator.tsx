@@ -9,6 +9,8 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { InstrumentScreen } from '../screens/instrument/InstrumentScreen';
 import { JumpScreen } from '../screens/jump/JumpScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { MarksScreen } from '../screens/marks/MarksScreen';
+import { WordsScreen } from '../screens/marks/WordsScreen';
 import { MeasureSettingsScreen } from '../screens/measure-settings/MeasureSettingsScreen';
 import { NewScoreScreen } from '../screens/new-score/NewScoreScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
@@ -54,6 +56,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Instrument" component={InstrumentScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Jump" component={JumpScreen} />
+          <Stack.Screen name="Marks" component={MarksScreen} />
+          <Stack.Screen name="Words" component={WordsScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
