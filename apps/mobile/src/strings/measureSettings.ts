@@ -1,4 +1,4 @@
-// The Measure Settings and Jump sheets.
+// The Measure Settings sheet.
 import type { Barline, SettingName, SignKind } from '@shafu/notation/model';
 
 const LISTED_MARKS = 8;
@@ -129,16 +129,4 @@ export const measureSettings = {
       'このファイルには、ほかのパートや声部があります。小節の挿入・削除や拍子の変更は、編集中のパートだけに行われます。',
     confirmLabel: '続ける',
   },
-};
-
-export const jump = {
-  title: '小節へ移動',
-  go: '移動',
-  number: '小節番号',
-  within: (first: number, last: number): string => `${first}〜${last}`,
-  start: '曲のはじめ',
-  end: '入力した音の終わり',
-  marks: '練習番号',
-  noMarks: '練習番号をつけると、ここから移動できます',
-  more: 'さらに表示',
 };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { tempo } from '../../../../packages/notation/test/support/shorthand';
 import { NewScoreScreen } from '../../src/screens/new-score/NewScoreScreen';
 import { openNewScore } from '../../src/stores/session';
 import { useSettingsStore } from '../../src/stores/settings';
@@ -26,7 +27,7 @@ test('a title alone gives 16 measures of 4/4 at 120, with no sharps or flats', a
   expect(score.measures[0].settings).toEqual({
     meter: { num: 4, den: 4 },
     key: { fifths: 0 },
-    tempoBpm: 120,
+    tempo: tempo(120),
     clef: 'treble',
   });
 });
@@ -37,6 +38,7 @@ test.each([
   ['new-time-num', '17', '1〜16の整数で入力してください'],
   ['new-tempo', '19', '20〜300の整数で入力してください'],
   ['new-tempo', '1e2', '20〜300の整数で入力してください'],
+  ['new-pickup', '4', '1小節より短い長さにしてください'],
   ['new-measures', '0', '1〜200の整数で入力してください'],
   ['new-measures', '201', '1〜200の整数で入力してください'],
   ['new-measures', '1.5', '1〜200の整数で入力してください'],
@@ -54,7 +56,7 @@ test('full-width digits are numbers, and a title counts characters', async () =>
   await type('new-tempo', '３００');
   await type('new-measures', ' ２００ ');
   const score = await create();
-  expect([score.measures.length, score.measures[0].settings.tempoBpm]).toEqual([200, 300]);
+  expect([score.measures.length, score.measures[0].settings.tempo.perMinute]).toEqual([200, 300]);
 });
 
 test('the key is the written one, with the concert key beneath it', async () => {
@@ -71,18 +73,31 @@ test('the instrument sets the clef, and is remembered', async () => {
   expect(useSettingsStore.getState().lastInstrumentId).toBe('tuba');
 });
 
-test('a dotted quarter of 60 is stored as 90, and stays 90 in a meter without that beat', async () => {
+test("the tempo's beat is the meter's until one is chosen, and the limits count that beat", async () => {
   await open();
+  await type('new-time-num', '6');
   await pick('new-time-den', '8');
-  await pick('new-tempo-beat', 'dottedQuarter');
-  await type('new-tempo', '201');
-  expect(await create()).toBeUndefined();
-  expect(shown('14〜200の整数で入力してください')).toBe(true);
-  await type('new-tempo', '60');
-  expect(shown('♩＝90 として保存します')).toBe(true);
-  expect((await create()).measures[0].settings.tempoBpm).toBe(90);
+  expect((await create()).measures[0].settings.tempo).toEqual(tempo(120, '4.'));
+  await pick('new-tempo-beat', 'dottedHalf');
+  await type('new-tempo', '108');
+  await type('new-time-num', '3');
   await pick('new-time-den', '4');
-  expect(screen.getByTestId('new-tempo').props.value).toBe('90');
+  expect((await create()).measures[0].settings.tempo).toEqual(tempo(108, '2.'));
+});
+
+test('a march in ¢ with a pickup', async () => {
+  await open();
+  await type('new-time-num', '2');
+  await pick('new-time-den', '2');
+  await press('new-time-symbol');
+  await pick('new-pickup-unit', 'quarter');
+  await type('new-pickup', '1');
+  const { measures } = await create();
+  expect(measures).toHaveLength(17);
+  expect(measures[0]).toMatchObject({
+    actualTicks: 480,
+    settings: { meter: { num: 2, den: 2, symbol: 'cut' }, tempo: tempo(120, '2') },
+  });
 });
 
 test('closing asks before it discards what was typed', async () => {

@@ -25,9 +25,3 @@ export function measureNumbers(measures: readonly Measure[]): number[] {
     (measure, index) => (number = measure.number ?? number + Number(isCounted(measure, index))),
   );
 }
-
-/** The first measure, at or after `from`, that is printed with `number`. */
-export function measureIndexOf(measures: readonly Measure[], number: number, from = 0): number | undefined {
-  const index = measureNumbers(measures).indexOf(number, from);
-  return index < 0 ? undefined : index;
-}

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createScore, enterNote, padPitch, selectedWrittenPitch, startOfMeasure } from '../../src/edit';
 import {
+  DEFAULT_SETTINGS,
   INSTRUMENTS,
   fewestValues,
   instrumentOf,
@@ -63,7 +64,7 @@ describe('transposition', () => {
           clef: 'treble',
           meter: { num: 4, den: 4 },
           writtenFifths: fifths,
-          tempoBpm: 120,
+          tempo: DEFAULT_SETTINGS.tempo,
           measureCount: 1,
         });
         const { key } = score.measures[0].settings;

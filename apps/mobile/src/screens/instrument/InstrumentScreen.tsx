@@ -2,7 +2,7 @@
 import { changeInstrument, correctInstrument } from '@shafu/notation/edit';
 import { CONCERT_INSTRUMENT, INSTRUMENTS, type Instrument } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
-import { EmptyState, Row, searched, SearchField, Section, Sheet, SwitchRow } from '../../components/common';
+import { NothingHere, Row, searched, SearchField, Section, Sheet, SwitchRow } from '../../components/common';
 import { SearchIcon } from '../../components/icons';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { applyEdit } from '../../stores/editor';
@@ -68,7 +68,7 @@ export function InstrumentScreen(): ReactElement {
         </Section>
       ))}
       {found.length === 0 && (
-        <EmptyState icon={SearchIcon} title={words.noMatchTitle} message={words.noMatchMessage} />
+        <NothingHere icon={SearchIcon} title={words.noMatchTitle} message={words.noMatchMessage} />
       )}
     </Sheet>
   );

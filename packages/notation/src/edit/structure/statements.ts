@@ -25,12 +25,17 @@ export function inheritedSettings({ measures, instrumentId }: Score, index: numb
   return patched(previous.settings, { clef: clefAtEnd(previous) });
 }
 
+function withSetting(measure: Measure, name: SettingName, source: Settings): Measure {
+  const { settings } = measure;
+  return sameSetting(name, settings, source)
+    ? measure
+    : { ...measure, settings: { ...settings, [name]: source[name] } };
+}
+
 /** The measure, stating the value that `source` has for the setting. */
 export function stating(measure: Measure, name: SettingName, source: Settings): Measure {
-  const { settings, stated = {} } = measure;
-  return patched(measure, {
-    settings: sameSetting(name, settings, source) ? settings : { ...settings, [name]: source[name] },
-    stated: patched(stated, { [name]: true }),
+  return patched(withSetting(measure, name, source), {
+    stated: patched(measure.stated ?? {}, { [name]: true }),
   });
 }
 
@@ -68,7 +73,8 @@ export function applyStatement(
   const { name, wanted, inherited, restated } = statement;
   const opening = measures[first]!;
   const states = first === 0 || restated || !sameSetting(name, wanted, inherited);
-  measures[first] = states ? stating(opening, name, wanted) : notStating(opening, name);
+  if (first === 0) measures[first] = withSetting(opening, name, wanted);
+  else measures[first] = states ? stating(opening, name, wanted) : notStating(opening, name);
   if (last === first) return;
   for (let index = first; index <= last; index++) {
     if (index > first) measures[index] = notStating(measures[index]!, name);
