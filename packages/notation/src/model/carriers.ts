@@ -38,7 +38,12 @@ function mapEvent<Event extends ScoreEvent>(event: Event, place: PlaceInMeasure,
     mapList(graces, (grace, index) => change(grace, { ...place, grace: first + index }));
   const gracesBefore = before && mapGraces(before, -before.length);
   const note = change(event as Note, place);
-  return patched(note, { gracesBefore, gracesAfter: after && mapGraces(after, 1) }) as Event;
+  const gracesAfter = after && mapGraces(after, 1);
+  // A change to the note may have replaced its grace notes, and then stands.
+  return patched(note, {
+    ...(note.gracesBefore === before && { gracesBefore }),
+    ...(note.gracesAfter === after && { gracesAfter }),
+  }) as Event;
 }
 
 /** Whatever `change` returns as it came is shared with the original, and so is a measure without a change. */
