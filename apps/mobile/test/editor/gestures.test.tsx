@@ -98,6 +98,45 @@ test.each([
   expect(music()).toBe('');
 });
 
+describe('a double tap is judged by the native side, however late its events arrive', () => {
+  const pairEnds = (state) => emit('onGestureHandlerStateChange', 'accidental--1-pair', { state, oldState: State.BEGAN });
+  const twoNotes = () => [DOWN, UP, DOWN, UP].forEach((type) => touch(type, finger(200)));
+
+  afterEach(() => jest.useRealTimers());
+
+  test('quick taps that a stall delivers far apart lock', () => {
+    jest.useFakeTimers();
+    tap('accidental--1');
+    jest.advanceTimersByTime(2000);
+    tap('accidental--1');
+    twoNotes();
+    expect(music()).toBe('Bb4:4 Bb4:4');
+  });
+
+  test('slow taps that a stall delivers together do not', () => {
+    tap('accidental--1');
+    pairEnds(State.FAILED);
+    tap('accidental--1');
+    twoNotes();
+    expect(music()).toBe('B4:4 B4:4');
+  });
+
+  test('a screen reader locks by an action of its own', () => {
+    fireEvent(screen.getByTestId('accidental--1'), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+    twoNotes();
+    expect(music()).toBe('Bb4:4 Bb4:4');
+  });
+});
+
+test('Tie under a second finger counts even if the pad is lifted first', () => {
+  act(() => loadIntoEditor(scoreOf('G4:4')));
+  touch(DOWN, finger(200));
+  emit('onGestureHandlerStateChange', 'tie', { state: State.BEGAN, oldState: State.UNDETERMINED });
+  touch(UP, finger(200));
+  emit('onGestureHandlerStateChange', 'tie', { state: State.ACTIVE, oldState: State.BEGAN });
+  expect(music()).toBe('G4:4~ G4:4');
+});
+
 test('a screen reader adjusts the pad, presses keys and enters the note', () => {
   const perform = (element, actionName) =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });

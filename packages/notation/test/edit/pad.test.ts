@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { padOrigin, padPitch } from '../../src/edit';
 import { diatonicOf } from '../../src/model';
 import { caret, editing, select } from '../support/editing';
-import { pitch, pitchText } from '../support/shorthand';
+import { grace, pitch, pitchText, start, stop } from '../support/shorthand';
 
 const at = (state, steps, choice) => padPitch(state, { diatonic: padOrigin(state) + steps, ...choice });
 const written = (...args) => pitchText(at(...args).written);
@@ -21,6 +21,22 @@ describe('step 0', () => {
     const state = editing('C4:4 (3:4 D4 G4 r) r:2 | | R | r:4 E5:4');
     expect(written(caret(state, 3, 1), 0)).toBe('G4');
     expect(written(caret(state, 0, 1), 0)).toBe('C4');
+  });
+
+  test('is the middle line of a clef that stands inside the measure', () => {
+    const state = editing('r:4 r:4', { events: { 2: { marks: [{ kind: 'clef', clef: 'bass' }] } } });
+    expect([written(caret(state, 0, 1), 0), written(state, 0)]).toEqual(['B4', 'D3']);
+  });
+
+  test('is where the last note is drawn, on entering and on leaving an 8va line', () => {
+    const events = { 2: { spannerEnds: [start('octaveUp')] }, 3: { spannerEnds: [stop('octaveUp')] } };
+    const state = editing('G5:4 r:4 A6:4', { events });
+    expect([written(caret(state, 0, 2), 0), written(state, 0)]).toEqual(['G6', 'A5']);
+  });
+
+  test('is a selected grace note, and not the note that has it', () => {
+    const { score } = editing('C5:4', { events: { 1: { gracesBefore: [grace('F#5')] } } });
+    expect(written({ score, cursor: { measure: 0, item: 0, grace: -1, selected: true } }, 0)).toBe('F#5');
   });
 
   test('is the selected note, with its own accidental', () => {

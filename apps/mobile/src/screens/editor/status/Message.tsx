@@ -69,7 +69,7 @@ export function Message({ gap, accidentalDropped }: MessageProps): ReactElement 
       testID="status"
       style={styles.message}
     >
-      {failure || offer || notice || entry || standing}
+      {failure || notice || offer || entry || standing}
     </AppText>
   );
 }

@@ -4,11 +4,18 @@ import type { Pitch } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/common';
+import { raiseTapShield } from '../../../components/overlays/TapShield';
 import { applyEdit, useEditState } from '../../../stores/editor';
 import { takeSuggestion } from '../../../stores/editor/repairs';
 import { goTo } from '../../../stores/routing';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
+
+/** A repair takes its chip away, and another offer or the staff comes under the finger. */
+const once = (repair: () => void) => (): void => {
+  raiseTapShield();
+  repair();
+};
 
 export function GapOffer({ gap }: { gap: number }): ReactElement {
   const canClose = useEditState((state) => canCloseGap(state, gap));
@@ -20,7 +27,7 @@ export function GapOffer({ gap }: { gap: number }): ReactElement {
           compact
           tone="warning"
           label={editorText.closeGap}
-          onPress={() => applyEdit((state) => closeGap(state, gap))}
+          onPress={once(() => applyEdit((state) => closeGap(state, gap)))}
           testID="close-gap"
         />
       )}
@@ -29,7 +36,7 @@ export function GapOffer({ gap }: { gap: number }): ReactElement {
           compact
           tone="warning"
           label={editorText.acceptLength}
-          onPress={() => applyEdit((state) => acceptLength(state, gap))}
+          onPress={once(() => applyEdit((state) => acceptLength(state, gap)))}
           testID="accept-length"
         />
       )}
@@ -44,7 +51,7 @@ export function AccidentalOffer({ written }: { written: Pitch }): ReactElement {
         compact
         tone="warning"
         label={editorText.keepAccidental(written)}
-        onPress={takeSuggestion}
+        onPress={once(takeSuggestion)}
         testID="suggestion"
       />
       <Chip
