@@ -74,6 +74,19 @@ export async function hands(page) {
       await Promise.all([...once(), ...once()]);
     },
 
+    /** Taps once at each time, in ms. The touches carry those times, however late the page gets them. */
+    async tapAt(point, times) {
+      const start = Date.now();
+      const sent = [];
+      for (const time of times) {
+        await new Promise((resolve) => setTimeout(resolve, start + time - Date.now()));
+        const touch = { touchPoints: [{ id: OTHER_FINGER, ...point }], timestamp: (start + time) / 1000 };
+        for (const type of ['touchStart', 'touchEnd'])
+          sent.push(session.send('Input.dispatchTouchEvent', { type, ...touch }));
+      }
+      await Promise.all(sent);
+    },
+
     async longPress(testId, appears) {
       await self.touch(OTHER_FINGER, await centre(testId));
       await appears.waitFor();

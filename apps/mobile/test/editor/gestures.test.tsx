@@ -99,7 +99,8 @@ test.each([
 });
 
 describe('a double tap is judged by the native side, however late its events arrive', () => {
-  const pairEnds = (state) => emit('onGestureHandlerStateChange', 'accidental--1-pair', { state, oldState: State.BEGAN });
+  const pairEnds = (state) =>
+    emit('onGestureHandlerStateChange', 'accidental--1-pair', { state, oldState: State.BEGAN });
   const twoNotes = () => [DOWN, UP, DOWN, UP].forEach((type) => touch(type, finger(200)));
 
   afterEach(() => jest.useRealTimers());
@@ -122,7 +123,9 @@ describe('a double tap is judged by the native side, however late its events arr
   });
 
   test('a screen reader locks by an action of its own', () => {
-    fireEvent(screen.getByTestId('accidental--1'), 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
+    fireEvent(screen.getByTestId('accidental--1'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'longpress' },
+    });
     twoNotes();
     expect(music()).toBe('Bb4:4 Bb4:4');
   });

@@ -176,19 +176,22 @@ describe('a double tap on an accidental', () => {
   );
 });
 
-test.each(['C4:4', 'C4:4.', 'C4:2..'])('on %s, the order of a dot key and a duration key does not matter', (text) => {
-  const keys = [() => pressDots(1), () => pressDuration('eighth')];
-  const ways = [keys, keys.toReversed()].flatMap((order) => {
-    const press = () => order.forEach((key) => key());
-    return [press, () => note(0, press)];
-  });
-  for (const way of ways) {
-    open(text);
-    select(0);
-    way();
-    expect(music()).toBe(text === 'C4:4.' ? 'C4:8' : 'C4:8.');
-  }
-});
+test.each(['C4:4', 'C4:4.', 'C4:2..'])(
+  'on %s, the order of a dot key and a duration key does not matter',
+  (text) => {
+    const keys = [() => pressDots(1), () => pressDuration('eighth')];
+    const ways = [keys, keys.toReversed()].flatMap((order) => {
+      const press = () => order.forEach((key) => key());
+      return [press, () => note(0, press)];
+    });
+    for (const way of ways) {
+      open(text);
+      select(0);
+      way();
+      expect(music()).toBe(text === 'C4:4.' ? 'C4:8' : 'C4:8.');
+    }
+  },
+);
 
 describe('tuplets', () => {
   test('a run never holds an empty group to save, and resumes with the length and the lock', () => {
@@ -274,7 +277,8 @@ test('Next sounds each note, and a gap key puts a missing one in', () => {
 
 test('a selected grace note is re-pitched, resized and deleted, and its note is left alone', () => {
   open('C5:4', { events: { 1: { gracesBefore: [grace('A4'), grace('B4')] } } });
-  const graces = () => events()[0].gracesBefore.map(({ pitch, value }) => `${pitchText(pitch)} ${value.base}`);
+  const graces = () =>
+    events()[0].gracesBefore.map(({ pitch, value }) => `${pitchText(pitch)} ${value.base}`);
   [-1, -1].forEach(stepCursor);
   note(2);
   pressAccidental(-1);

@@ -7,7 +7,8 @@ import { beginHold, commitHold, stepHold } from '../../src/stores/editor/pad';
 
 export const music = () => textOf(useEditorStore.getState().score).replace(/[ |]+$/, '');
 export const heard = () => audio.previewPitch.mock.calls.flat();
-export const select = (item, measure = 0, more = {}) => moveCursor({ measure, item, selected: true, ...more });
+export const select = (item, measure = 0, more = {}) =>
+  moveCursor({ measure, item, selected: true, ...more });
 
 export function note(steps = 0, whileHeld = () => undefined) {
   beginHold();

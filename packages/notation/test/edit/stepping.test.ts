@@ -11,7 +11,8 @@ const brief = ({ measure, item, member, grace: index, selected }) =>
 
 function walk(step, score, from, direction) {
   const stops = [];
-  for (let cursor = from, next; (next = step({ score, cursor }, direction)) !== cursor; cursor = next) stops.push(next);
+  for (let cursor = from, next; (next = step({ score, cursor }, direction)) !== cursor; cursor = next)
+    stops.push(next);
   return stops;
 }
 

@@ -2,6 +2,8 @@ import {
   ArrowLeftIcon,
   ArrowRightIcon,
   ArrowRightToLineIcon,
+  BetweenHorizontalEndIcon,
+  BetweenHorizontalStartIcon,
   DeleteIcon,
   ListMusicIcon,
   TriangleAlertIcon,
@@ -12,8 +14,10 @@ import { helpSection } from '../helpSection';
 
 export const fixingSection = helpSection(fixingHelp, {
   select: [glyphFace('noteQuarterUp', 6)],
+  measureRest: [glyphFace('restWhole', 14)],
   delete: [iconFace(DeleteIcon)],
   step: [iconFace(ArrowLeftIcon), iconFace(ArrowRightIcon)],
+  gap: [iconFace(BetweenHorizontalStartIcon), iconFace(BetweenHorizontalEndIcon)],
   end: [iconFace(ArrowRightToLineIcon)],
   jump: [iconFace(ListMusicIcon)],
   short: [iconFace(TriangleAlertIcon)],

@@ -1,5 +1,5 @@
 import { ACCIDENTAL_GLYPHS, NOTE_GLYPHS, REST_GLYPHS } from '@shafu/notation/engrave';
-import { ChevronsDownIcon, ChevronsUpIcon, RepeatIcon } from '../../../components/icons';
+import { ChevronsDownIcon, ChevronsUpIcon, LockIcon, RepeatIcon } from '../../../components/icons';
 import { keysHelp } from '../../../strings/help/keys';
 import { curveFace, dotsFace, glyphFace, iconFace } from '../../editor/panel/faces';
 import { KEY_DURATIONS } from '../../editor/panel/LengthKeys';
@@ -13,5 +13,6 @@ export const keysSection = helpSection(keysHelp, {
   rest: [glyphFace(REST_GLYPHS.quarter)],
   tie: [curveFace(0)],
   tuplet: [glyphFace('tuplet3', 11)],
+  tupletRun: [glyphFace('tuplet3', 11), iconFace(LockIcon)],
   repeat: [iconFace(RepeatIcon)],
 });

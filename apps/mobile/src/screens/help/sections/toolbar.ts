@@ -1,4 +1,12 @@
-import { ChevronLeftIcon, EllipsisIcon, MusicIcon, Redo2Icon, Undo2Icon } from '../../../components/icons';
+import {
+  ChevronLeftIcon,
+  CircleCheckIcon,
+  EllipsisIcon,
+  MusicIcon,
+  Redo2Icon,
+  SlidersHorizontalIcon,
+  Undo2Icon,
+} from '../../../components/icons';
 import { toolbarHelp } from '../../../strings/help/toolbar';
 import { iconFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
@@ -8,4 +16,6 @@ export const toolbarSection = helpSection(toolbarHelp, {
   history: [iconFace(Undo2Icon), iconFace(Redo2Icon)],
   instrument: [iconFace(MusicIcon)],
   songMenu: [iconFace(EllipsisIcon)],
+  settings: [iconFace(SlidersHorizontalIcon)],
+  saving: [iconFace(CircleCheckIcon)],
 });
