@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useColors } from '../../theme';
 import { editorLayout } from './editorLayout';
+import { MarksBoard } from './marks';
 import { Pad } from './pad/Pad';
 import { Panel } from './panel/Panel';
 import { Staff } from './staff/Staff';
@@ -19,7 +20,7 @@ export function EditorScreen(): ReactElement {
   const toggleMarks = useCallback(() => setMarksOpen((open) => !open), []);
   useEditorLifecycle();
 
-  const marks = null;
+  const marks = <MarksBoard open={marksOpen} place={marksPlace} />;
   const pad = (
     <View style={layout.pad}>
       <Pad />

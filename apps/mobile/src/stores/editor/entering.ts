@@ -13,8 +13,9 @@ import {
 import { sameValue, tupletRatio, type NoteValue } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { tupletText } from '../../strings/editor';
-import { applyEdit, editState, useEditorStore } from './document';
+import { editState, useEditorStore } from './document';
 import { changeEntry, disarm, pendingValue, useEntryStore, useHoldStore } from './entry';
+import { applyWithMarks } from './marksPending';
 
 type Entering = (state: EditState, value: NoteValue, memberValue?: NoteValue) => EditResult;
 
@@ -37,9 +38,10 @@ export function enter(entering: Entering): boolean {
     runEnds = run !== undefined && !entersTuplet(result) && tupletObstacle(result, run.value) !== undefined;
     return runEnds ? { ...result, notice: tupletText.runEnded } : result;
   };
-  if (!applyEdit(edit)) return false;
+  if (!applyWithMarks(edit)) return false;
   disarm();
-  if (run && (runEnds || !run.begun)) changeEntry({ tupletRun: runEnds ? undefined : { ...run, begun: true } });
+  if (run && (runEnds || !run.begun))
+    changeEntry({ tupletRun: runEnds ? undefined : { ...run, begun: true } });
   return true;
 }
 

@@ -20,9 +20,11 @@ import { diatonicOf } from '@shafu/notation/model';
 import { audio } from '../../platform/audio';
 import { tick } from '../../platform/haptics';
 import { updateSettings, useSettingsStore } from '../settings';
-import { applyEdit, editState, useEditorStore } from './document';
+import { editState, useEditorStore } from './document';
 import { enter } from './entering';
 import { changeEntry, disarm, isHeld, useEntryStore, useHoldStore, type Hold } from './entry';
+import { enterArmedGrace, isGraceArmed } from './marksGraces';
+import { applyWithMarks, markOrigin } from './marksPending';
 import { offerDroppedAccidental } from './repairs';
 
 export function sound(midi: number): void {
@@ -43,7 +45,7 @@ function pitchUnderFinger(state: EditState, diatonic: number, tied: boolean): Pa
 export function beginHold(): void {
   const state = editState();
   if (!state || isHeld()) return;
-  const diatonic = padOrigin(state);
+  const diatonic = markOrigin(state) ?? padOrigin(state);
   const pitch = pitchUnderFinger(state, diatonic, false);
   sound(pitch.concert.midi);
   useHoldStore.setState({ hold: { diatonic, pitch, corrects: corrects(state), asRest: false, tied: false } });
@@ -101,10 +103,13 @@ export function commitHold(): void {
   useHoldStore.setState({ hold: null });
   if (!useSettingsStore.getState().padHintSeen) updateSettings({ padHintSeen: true });
   if (hold.corrects) {
-    applyEdit(correction(hold));
+    applyWithMarks(correction(hold));
     disarm();
   } else if (hold.asRest) enter(enterRest);
-  else enterHeldNote(state, hold);
+  else if (isGraceArmed()) {
+    const { ownAccidental, ...pitch } = hold.pitch.concert;
+    if (enterArmedGrace({ pitch, ownAccidental })) disarm();
+  } else enterHeldNote(state, hold);
   offerDroppedAccidental(state, hold.pitch.written);
 }
 

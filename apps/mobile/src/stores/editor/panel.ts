@@ -16,6 +16,7 @@ import type { Dots, DurationBase, NoteValue } from '@shafu/notation/model';
 import { applyEdit, editState } from './document';
 import { enter, entersTuplet, useShownValueStore } from './entering';
 import { changeEntry, disarm, isHeld, useEntryStore, useHoldStore } from './entry';
+import { chooseGrace, deleteArmedGrace, isGraceArmed } from './marksGraces';
 import { acceptsOtherPartsStaying } from './otherParts';
 import { updateHold } from './pad';
 import { endRunBetweenGroups } from './tuplets';
@@ -34,6 +35,7 @@ function resizeSelected(changes: Partial<NoteValue>): void {
 
 /** Durations and dots are chosen apart from each other, so the order of the two keys never matters. */
 export function pressDuration(base: DurationBase): void {
+  if (isGraceArmed()) return chooseGrace({ base });
   if (isCorrecting()) return resizeSelected({ base });
   endRunBetweenGroups();
   const state = editState();
@@ -62,7 +64,8 @@ export function pressTie(): void {
 }
 
 export function pressDelete(): void {
-  applyEdit(deleteEvent);
+  if (isGraceArmed()) deleteArmedGrace();
+  else applyEdit(deleteEvent);
 }
 
 /** Ends a run of tuplets in the same undo step, so that no empty group is left behind. */

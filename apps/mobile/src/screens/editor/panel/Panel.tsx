@@ -5,6 +5,7 @@ import { DeleteIcon, RepeatIcon } from '../../../components/icons';
 import { pressDelete, pressRepeatMeasure } from '../../../stores/editor/panel';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
+import { SlurKey, StaccatoKey } from '../marks';
 import { PlayKey, RestKey, TieKey, TupletKey } from './ActionKeys';
 import { glyphFace, iconFace } from './faces';
 import { Key } from './Key';
@@ -68,6 +69,8 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
           onPress={pressRepeatMeasure}
           testID="repeat-measure"
         />
+        <SlurKey />
+        <StaccatoKey />
       </KeyRow>
       <KeyRow>
         <StepKey direction={-1} />

@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
 import { useEntryStore } from '../../../stores/editor/entry';
+import { useMarksStatus } from '../../../stores/editor/marksPending';
 import { useSessionStore } from '../../../stores/session';
 import { editorText, pitchName, tupletText } from '../../../strings/editor';
 import { noteValueName } from '../../../strings/music';
@@ -51,6 +52,7 @@ interface MessageProps {
 export function Message({ gap, accidentalDropped }: MessageProps): ReactElement {
   const failure = useSessionStore(({ saveFailed }) => saveFailed && editorText.saveFailed);
   const notice = useEditorStore((editor) => editor.notice);
+  const marks = useMarksStatus();
   const entry = useEntryStore(({ tieWaits, tupletRun }) =>
     tieWaits ? editorText.tieWaits : tupletRun && tupletText.running(tupletRun.count),
   );
@@ -69,7 +71,7 @@ export function Message({ gap, accidentalDropped }: MessageProps): ReactElement 
       testID="status"
       style={styles.message}
     >
-      {failure || notice || offer || entry || standing}
+      {failure || notice || marks || offer || entry || standing}
     </AppText>
   );
 }
