@@ -1,18 +1,13 @@
 // A beam follows its outer notes at a gentler slope, lies flat when an inner note is nearer to it, and starts
 // and ends touching a staff line.
-import type { Column } from './columns';
-import { headY, stemLeft, stemSide, STEM_THICKNESS } from './notes';
-import { STAFF_EDGE, type Sheet } from './sheet';
+import { isGrace } from './figures';
+import type { Column } from './line';
+import { BEAM_PITCH, beamedStemLength, headY, stemLeft, stemSide, STEM_THICKNESS } from './noteSizes';
+import { STAFF_EDGE, type Plate } from './plate';
 
 const THICKNESS = 0.5;
-const PITCH = 0.75;
 const HOOK_LENGTH = 1.1;
 const MAX_SLOPE = 0.25;
-
-/** From the nearest head to the outer edge of `beams` beams. */
-export function beamedStemLength(beams: number): number {
-  return Math.max(3.25, 2.2 + PITCH * beams);
-}
 
 const upToQuarter = (spaces: number): number => Math.ceil(spaces * 4 - 1e-6) / 4;
 const floatsInSpace = (edge: number): boolean => edge < STAFF_EDGE && edge - Math.floor(edge) === 0.75;
@@ -29,39 +24,70 @@ function riseOf(heads: readonly number[], run: number): number {
 }
 
 /** Draws the beams over one group, and returns the y at which each stem ends. */
-export function drawBeams(sheet: Sheet, group: readonly Column[]): number[] {
+function drawGroup(plate: Plate, group: readonly Column[]): number[] {
+  const { size } = group[0]!.placed;
   const notes = group.map(({ placed }) => placed.note!);
   const side = stemSide(notes[0]!);
-  const stems = group.map(({ x }, index) => stemLeft(notes[index]!, x));
+  const stems = group.map(({ placed, x }) => stemLeft(placed, x));
   const heads = notes.map((note) => side * headY(note));
   const levels = Math.max(...notes.map(({ beams }) => beams.length));
   const run = stems.at(-1)! - stems[0]!;
   const rise = riseOf(heads, run);
-  const riseAt = (x: number): number => (rise * (x - stems[0]!)) / run;
+  const riseAt = (x: number): number => run && (rise * (x - stems[0]!)) / run;
 
-  // Stems reach the middle line, so that no beam lies among ledger lines.
-  const least = Math.max(0, PITCH * (levels - 2));
-  const tips = heads.map((head) => Math.max(head + beamedStemLength(levels), least));
+  // Stems reach the middle line, or for grace notes the staff, so that no beam lies among ledger lines.
+  const least = Math.max(0, BEAM_PITCH * (levels - 2)) - (isGrace(group[0]!.placed) ? 1 : 0);
+  const tips = group.map(({ placed }, index) => {
+    // A small note's accidental stands nearly as high as its stem would.
+    const length = beamedStemLength(levels, placed.strokes) * size + (size < 1 ? 0.15 : 0);
+    return Math.max(heads[index]! + length, least);
+  });
   let start = upToQuarter(Math.max(...tips.map((tip, index) => tip - riseAt(stems[index]!))));
-  while (floatsInSpace(start) || floatsInSpace(start + rise)) start += 0.25;
+  while (size === 1 && (floatsInSpace(start) || floatsInSpace(start + rise))) start += 0.25;
   const centreAt = (x: number, level: number): number =>
-    side * (start + riseAt(x) - THICKNESS / 2 - level * PITCH);
+    side * (start + riseAt(x) - (THICKNESS / 2 + level * BEAM_PITCH) * size);
 
   const drawBeam = (level: number, left: number, right: number): void => {
-    const end = right + STEM_THICKNESS;
-    sheet.band('beam', left, centreAt(left, level), end, centreAt(right, level), THICKNESS);
+    const end = right + STEM_THICKNESS * size;
+    plate.band('beam', left, centreAt(left, level), end, centreAt(right, level), THICKNESS * size);
   };
-  const hookTowards = (x: number, neighbour: number): number =>
-    Math.min(HOOK_LENGTH, 0.6 * Math.abs(neighbour - x));
+  const hookTowards = (x: number, neighbour = Infinity): number =>
+    Math.min(HOOK_LENGTH * size, 0.6 * Math.abs(neighbour - x));
+  // A beam that runs on from another line, or into one, juts out a little.
   const begins: number[] = [];
+  const jut = hookTowards(0) / 2;
   notes.forEach(({ beams }, index) => {
     const x = stems[index]!;
     beams.forEach((state, level) => {
       if (state === 'begin') begins[level] = x;
-      else if (state === 'end') drawBeam(level, begins[level]!, x);
-      else if (state === 'forward hook') drawBeam(level, x, x + hookTowards(x, stems[index + 1]!));
-      else if (state === 'backward hook') drawBeam(level, x - hookTowards(x, stems[index - 1]!), x);
+      const begin = begins[level] ?? stems[0]! - jut;
+      if (state === 'end') drawBeam(level, begin, x);
+      else if (state === 'forward hook') drawBeam(level, x, x + hookTowards(x, stems[index + 1]));
+      else if (state === 'backward hook') drawBeam(level, x - hookTowards(x, stems[index - 1]), x);
+      else if (index === notes.length - 1) drawBeam(level, begin, x + jut);
     });
   });
   return stems.map((x) => centreAt(x, 0));
+}
+
+function beamedGroups(columns: readonly Column[]): Column[][] {
+  const groups: Column[][] = [];
+  const open: { notes?: Column[]; graces?: Column[] } = {};
+  for (const column of columns) {
+    const state = column.placed.note?.beams[0];
+    if (!state) continue;
+    const voice = isGrace(column.placed) ? 'graces' : 'notes';
+    if (state === 'begin' || !open[voice]) groups.push((open[voice] = []));
+    open[voice].push(column);
+  }
+  return groups;
+}
+
+/** Draws every beam of a line, and returns the y at which each beamed note's stem ends. */
+export function drawBeams(plate: Plate, columns: readonly Column[]): Map<Column, number> {
+  const beamYs = new Map<Column, number>();
+  for (const group of beamedGroups(columns)) {
+    drawGroup(plate, group).forEach((y, member) => beamYs.set(group[member]!, y));
+  }
+  return beamYs;
 }

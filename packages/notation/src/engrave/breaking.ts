@@ -1,10 +1,11 @@
 // Breaks a run of measures into systems. Each takes as many as fit, so an edit never moves an earlier line's start.
-import type { Measure } from '../model';
-import { lineWidth } from './engraving';
+import { isFull, measureNumbers, spannerEndsIn, type Measure, type SpannerEnd } from '../model';
 import { estimateOf } from './estimate';
-import { ENDING_HEIGHT, marksWidth, REHEARSAL_HEIGHT } from './measureMarks';
-import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './signs';
-import type { Carry, Page, System } from './system';
+import { reachOf } from './heights';
+import { reservedForLabels } from './measureLabels';
+import { slicesOf } from './slices';
+import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './staffSigns';
+import { lineWidth, openThrough, type Carry, type LineFormat, type Slice, type System } from './system';
 
 export interface Run {
   readonly first: number;
@@ -14,26 +15,39 @@ export interface Run {
   readonly lastMusic: number;
 }
 
-/** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
-const USUAL_REACH = 6;
+/** Ahead of a line's first note, and the least for unfilled time. */
+const LINE_LEAD = 1.8;
+const FREE_ROD = 2.6;
+/** A measure that is estimated at this share of a line is measured exactly. */
+const NEARLY_FULL = 0.8;
 
-const MARK_CLEARANCE = 0.6;
-/** Marks leave room for notes that are still to be entered under them. */
-const STEM_ROOM = 4.7;
-
-/** The index of each system's first measure, and then the run's end. */
-function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page): number[] {
-  const { transposition } = page;
-  const room = lineWidth(page);
+/** Of each measure of the run at its closest, with its barline. */
+function widthsOf(
+  measures: readonly Measure[],
+  { first, end }: Run,
+  { transposition }: LineFormat,
+): number[] {
   const widths: number[] = [];
   for (let index = first; index < end; index++) {
     const measure = measures[index]!;
     const inner = Math.max(
       estimateOf(measure).width(transposition),
-      marksWidth(measure, measures[index - 1]),
+      reservedForLabels(measure, measures[index - 1]),
     );
-    widths.push(inner + measureClosing(measure, measures[index + 1], transposition).width);
+    widths.push(inner + measureClosing(measure, measures[index + 1]).width);
   }
+  return widths;
+}
+
+/** The index of each system's first measure, and then the run's end. */
+function breaksOf(
+  measures: readonly Measure[],
+  { first, end }: Run,
+  widths: readonly number[],
+  format: LineFormat,
+): number[] {
+  const { transposition } = format;
+  const room = lineWidth(format);
   const widthOf = (index: number): number => widths[index - first]!;
 
   const breaks = [first];
@@ -60,46 +74,74 @@ function breaksOf(measures: readonly Measure[], { first, end }: Run, page: Page)
   return breaks;
 }
 
-function systemOf(measures: readonly Measure[], run: Run, page: Page): System {
-  const { first, end, carriedIn } = run;
-  let { slur } = carriedIn;
-  let above = USUAL_REACH;
-  let below = USUAL_REACH;
-  let short = false;
-  for (let index = first; index < end; index++) {
-    const measure = measures[index]!;
-    const estimate = estimateOf(measure);
-    const reach = estimate.reach(page.transposition, slur);
-    const marks = marksWidth(measure, measures[index - 1]) > 0 ? REHEARSAL_HEIGHT + MARK_CLEARANCE : 0;
-    const ending = measure.ending ? ENDING_HEIGHT + MARK_CLEARANCE : 0;
-    above = Math.max(above, Math.max(reach.above, STEM_ROOM) + marks + ending);
-    below = Math.max(below, reach.below);
-    slur = estimate.slurAfter ?? slur;
-    short ||= estimate.short;
-  }
-  return {
-    key: String(first),
-    first,
-    count: end - first,
-    height: Math.round((Math.ceil(above) + Math.ceil(below)) * page.staffSpace),
-    middleLine: Math.round(Math.ceil(above) * page.staffSpace),
-    page,
-    measures: measures.slice(first, end),
-    previous: measures[first - 1],
-    next: measures[end],
-    carriedIn,
-    carriedOut: slur === carriedIn.slur ? carriedIn : { slur },
-    shortBeforeMusic: short && run.lastMusic >= end,
+/** The lines of a system that has one measure, if that is too wide for one. */
+function slicedIfTooWide(whole: System, width: number): System[] {
+  const { format, previous, next, carriedIn, carriedOut } = whole;
+  const measure = whole.measures[0]!;
+  const signs =
+    systemOpening(measure, previous, format.transposition).width +
+    measureClosing(measure, next, true).width +
+    courtesyWidth(changeSigns(next, measure, format.transposition));
+  const room = lineWidth(format) - signs - LINE_LEAD - (isFull(measure) ? 0 : FREE_ROD);
+  const slices = width < NEARLY_FULL * room ? undefined : slicesOf(measure, format.transposition, room);
+  const carryAt = (item: number): Carry => {
+    if (item === measure.items.length) return carriedOut;
+    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (place.item < item ? end : []));
+    return { open: openThrough(carriedIn.open, ends), number: carriedIn.number };
   };
+  const lineOf = (slice: Slice): System => ({
+    ...whole,
+    key: slice.from > 0 ? `${whole.key}:${slice.from}` : whole.key,
+    slice,
+    carriedIn: carryAt(slice.from),
+    carriedOut: carryAt(slice.end),
+  });
+  return slices?.map(lineOf) ?? [whole];
 }
 
-export function breakRun(measures: readonly Measure[], run: Run, page: Page): System[] {
-  const breaks = breaksOf(measures, run, page);
+/** The run's printed numbers, counted on from the one that it is handed. */
+function numbersOf(measures: readonly Measure[], { first, end, carriedIn }: Run): number[] {
+  if (first === 0) return measureNumbers(measures.slice(0, end));
+  const { settings, items } = measures[first - 1]!;
+  return measureNumbers([{ settings, items, number: carriedIn.number }, ...measures.slice(first, end)]).slice(
+    1,
+  );
+}
+
+export function breakRun(measures: readonly Measure[], run: Run, format: LineFormat): System[] {
+  const allWidths = widthsOf(measures, run, format);
+  const allNumbers = numbersOf(measures, run);
+  const breaks = breaksOf(measures, run, allWidths, format);
   const systems: System[] = [];
+  let { carriedIn } = run;
   for (let line = 1; line < breaks.length; line++) {
-    const carriedIn = systems.at(-1)?.carriedOut ?? run.carriedIn;
-    const own = { first: breaks[line - 1]!, end: breaks[line]!, carriedIn, lastMusic: run.lastMusic };
-    systems.push(systemOf(measures, own, page));
+    const [first, end] = [breaks[line - 1]!, breaks[line]!];
+    const own = measures.slice(first, end);
+    const widths = allWidths.slice(first - run.first, end - run.first);
+    const numbers = allNumbers.slice(first - run.first, end - run.first);
+    const previous = measures[first - 1];
+    const opens: (readonly SpannerEnd[])[] = [carriedIn.open];
+    for (const measure of own) opens.push(openThrough(opens.at(-1)!, estimateOf(measure).ends));
+    const { above, below } = reachOf({ measures: own, previous, widths, opens }, format);
+    const system: System = {
+      key: String(first),
+      first,
+      count: own.length,
+      slice: undefined,
+      height: Math.round((Math.ceil(above) + Math.ceil(below)) * format.staffSpace),
+      middleLine: Math.round(Math.ceil(above) * format.staffSpace),
+      format,
+      measures: own,
+      numbers,
+      previous,
+      next: measures[end],
+      carriedIn,
+      carriedOut: { open: opens.at(-1)!, number: numbers.at(-1)! },
+      shortBeforeMusic: run.lastMusic >= end && own.some((measure) => estimateOf(measure).short),
+    };
+    if (own.length > 1) systems.push(system);
+    else systems.push(...slicedIfTooWide(system, widths[0]!));
+    carriedIn = system.carriedOut;
   }
   return systems;
 }

@@ -2,12 +2,16 @@
 import { engraveWithin, engravingOf, type Engraving } from './engraving';
 import type { Box } from './glyphs';
 import { boxOf, rounded, shapePath, staffLines } from './paths';
-import { STAFF_EDGE, type Ink, type TextRun } from './sheet';
+import { STAFF_EDGE, type Ink, type TextRun } from './plate';
 import { isExtra, type System } from './system';
 
 export interface MeasureBox extends Box {
   readonly index: number;
+  /** As it is printed. */
+  readonly number: number;
   readonly extra: boolean;
+  /** The measure began on the line before. */
+  readonly continued: boolean;
 }
 
 export interface SystemDrawing {
@@ -21,7 +25,7 @@ export interface SystemDrawing {
 /** How far measure boxes and the caret reach from the middle line. */
 export const BOX_REACH = STAFF_EDGE + 1.25;
 
-function drawingOf({ sheet, bars, width, placement }: Engraving, first: number): SystemDrawing {
+function drawingOf({ plate, bars, width, projection }: Engraving, { numbers }: System): SystemDrawing {
   const last = bars.at(-1)!;
   const inkedWidth = isExtra(last.measure) ? last.left : width;
   const paths = { staff: '', faint: '', warning: '', ink: '' };
@@ -29,20 +33,22 @@ function drawingOf({ sheet, bars, width, placement }: Engraving, first: number):
     ...(inkedWidth > 0 ? staffLines('staff', 0, inkedWidth) : []),
     ...(inkedWidth < width ? staffLines('faint', inkedWidth, width) : []),
   ];
-  for (const shape of lines.concat(sheet.shapes)) paths[shape.ink] += shapePath(shape, placement);
-  const { space, x, y } = placement;
+  for (const shape of lines.concat(plate.shapes)) paths[shape.ink] += shapePath(shape, projection);
+  const { space, x, y } = projection;
   return {
     paths,
-    texts: sheet.texts.map((run) => ({
+    texts: plate.texts.map((run) => ({
       ...run,
       x: rounded(x + run.x * space),
       y: rounded(y + run.y * space),
       size: rounded(run.size * space),
     })),
-    measures: bars.map(({ measure, left, right }, offset) => ({
-      index: first + offset,
+    measures: bars.map(({ measure, index, opens, left, right }, offset) => ({
+      index,
+      number: numbers[offset]!,
+      continued: !opens,
       extra: isExtra(measure),
-      ...boxOf({ left, top: -BOX_REACH, right, bottom: BOX_REACH }, placement),
+      ...boxOf({ left, top: -BOX_REACH, right, bottom: BOX_REACH }, projection),
     })),
   };
 }
@@ -50,7 +56,7 @@ function drawingOf({ sheet, bars, width, placement }: Engraving, first: number):
 const drawings = new WeakMap<System, SystemDrawing>();
 
 export function drawSystem(system: System): SystemDrawing {
-  if (!drawings.has(system)) drawings.set(system, drawingOf(engravingOf(system), system.first));
+  if (!drawings.has(system)) drawings.set(system, drawingOf(engravingOf(system), system));
   return drawings.get(system)!;
 }
 
@@ -64,13 +70,13 @@ export interface PrintedSystem extends SystemDrawing {
 /** For print, where a system takes just the height that it needs, and has no warnings. */
 export function printSystem(system: System): PrintedSystem {
   const engraving = engraveWithin(system, Infinity);
-  const { above, below, placement } = engraving;
-  const drawing = drawingOf(engraving, system.first);
+  const { above, below, projection } = engraving;
+  const drawing = drawingOf(engraving, system);
   return {
     ...drawing,
     paths: { ...drawing.paths, warning: '' },
-    middleLine: placement.y,
-    top: placement.y - above * placement.space,
-    bottom: placement.y + below * placement.space,
+    middleLine: projection.y,
+    top: projection.y - above * projection.space,
+    bottom: projection.y + below * projection.space,
   };
 }

@@ -21,15 +21,8 @@ export {
   type Layout,
   type LayoutOptions,
 } from './layout';
-export {
-  caretBox,
-  drawEvent,
-  drawPreview,
-  hitTest,
-  type Overlay,
-  type PendingEvent,
-  type Preview,
-} from './overlay';
-export type { Ink, TextRun } from './sheet';
+export { caretBox, drawEvent, hitTest, type Overlay } from './overlay';
+export { drawPreview, type PendingEvent, type Preview } from './preview';
+export type { Ink, TextRun } from './plate';
 export type { System } from './system';
-export { textWidth } from './text';
+export { italicTransform, textWidth } from './text';

@@ -1,24 +1,17 @@
 // Lays a score out as systems, reusing whatever an earlier layout has that is still right.
-import {
-  instrumentOf,
-  isFull,
-  lastMeasureWithMusic,
-  measureNumber,
-  type Measure,
-  type Score,
-} from '../model';
+import { instrumentOf, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
 import { breakRun, type Run } from './breaking';
-import { clamp } from './sheet';
-import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type Page, type System } from './system';
+import { clamp } from './plate';
+import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type LineFormat, type System } from './system';
 
-interface PageSize {
+interface LineSize {
   /** In points, with a staff space of margin at each side. */
   readonly width: number;
   /** The distance between staff lines. A system that cannot fit is drawn smaller. */
   readonly staffSpace: number;
 }
 
-export interface LayoutOptions extends PageSize {
+export interface LayoutOptions extends LineSize {
   /** Whether a faint measure follows a full last one. */
   readonly extraMeasure: boolean;
 }
@@ -33,7 +26,7 @@ export interface Layout {
   /** The top of each system, in points. */
   readonly tops: readonly number[];
   readonly height: number;
-  readonly page: Page;
+  readonly format: LineFormat;
   readonly measures: readonly Measure[];
   readonly blocks: readonly Block[];
 }
@@ -44,18 +37,18 @@ export interface Layout {
  */
 const BLOCK_MEASURES = 24;
 
-const NOTHING_OPEN: Carry = { slur: false };
+const NOTHING_OPEN: Carry = { open: [], number: 0 };
 
 /** In staff spaces. A view that is not measured yet reports a width of 0. */
 const LEAST_WIDTH = 20;
 
-function pageOf(score: Score, options: PageSize, earlier?: Page): Page {
+function formatOf(score: Score, options: LineSize, onPaper: boolean, earlier?: LineFormat): LineFormat {
   const { staffSpace } = options;
   const width = Math.max(options.width, LEAST_WIDTH * staffSpace);
   const transposition = instrumentOf(score.instrumentId);
-  const page: Page = { width, staffSpace, transposition, firstNumber: measureNumber(score.measures, 0) };
-  const names = Object.keys(page) as (keyof Page)[];
-  return earlier && names.every((name) => earlier[name] === page[name]) ? earlier : page;
+  const format: LineFormat = { width, staffSpace, transposition, onPaper };
+  const names = Object.keys(format) as (keyof LineFormat)[];
+  return earlier && names.every((name) => earlier[name] === format[name]) ? earlier : format;
 }
 
 /** The first index from `start` at which two lists of measures differ, or Infinity. */
@@ -67,17 +60,21 @@ function firstDifference(a: readonly Measure[], b: readonly Measure[], start: nu
   return a.length === b.length ? Infinity : Math.max(start, shared);
 }
 
-function rebuilt(run: Run, measures: readonly Measure[], page: Page, earlier: readonly System[]): Block {
-  let at = 0;
-  const systems = breakRun(measures, run, page).map((system) => {
-    while (at < earlier.length && earlier[at]!.first < system.first) at++;
-    const old = earlier[at];
-    return old?.first === system.first && drawsAlike(old, system) ? old : system;
+function rebuilt(
+  run: Run,
+  measures: readonly Measure[],
+  format: LineFormat,
+  earlier: readonly System[],
+): Block {
+  const byKey = new Map(earlier.map((system) => [system.key, system]));
+  const systems = breakRun(measures, run, format).map((system) => {
+    const old = byKey.get(system.key);
+    return old && drawsAlike(old, system) ? old : system;
   });
   return { ...run, systems };
 }
 
-function blocksOf(measures: readonly Measure[], page: Page, earlier: Layout | undefined): Block[] {
+function blocksOf(measures: readonly Measure[], format: LineFormat, earlier: Layout | undefined): Block[] {
   const lastMusic = lastMeasureWithMusic(measures);
   const blocks: Block[] = [];
   let carriedIn = NOTHING_OPEN;
@@ -98,7 +95,7 @@ function blocksOf(measures: readonly Measure[], page: Page, earlier: Layout | un
       block = rebuilt(
         { first, end, carriedIn, lastMusic: ownLastMusic },
         measures,
-        page,
+        format,
         block?.systems ?? [],
       );
     }
@@ -122,27 +119,27 @@ function topsOf(systems: readonly System[]): number[] {
 }
 
 export function layoutScore(score: Score, options: LayoutOptions, previous?: Layout): Layout {
-  const page = pageOf(score, options, previous?.page);
-  const earlier = previous?.page === page ? previous : undefined;
+  const format = formatOf(score, options, false, previous?.format);
+  const earlier = previous?.format === format ? previous : undefined;
   const last = score.measures.at(-1)!;
   const measures =
     options.extraMeasure && isFull(last) ? score.measures.concat(extraMeasureAfter(last)) : score.measures;
-  const blocks = blocksOf(measures, page, earlier);
+  const blocks = blocksOf(measures, format, earlier);
   const systems = ([] as System[]).concat(...blocks.map((block) => block.systems));
   const unmoved =
     earlier?.blocks.length === blocks.length &&
     blocks.every((block, index) => sameHeights(block, earlier.blocks[index]!));
   const tops = unmoved ? earlier.tops : topsOf(systems);
-  return { systems, tops, height: tops.at(-1)! + systems.at(-1)!.height, page, measures, blocks };
+  return { systems, tops, height: tops.at(-1)! + systems.at(-1)!.height, format, measures, blocks };
 }
 
-/** The systems of a score that will not be edited, and so needs no forced breaks. */
-export function layoutForPrint(score: Score, size: PageSize): System[] {
+/** The systems of a score on paper, which will not be edited and so needs no forced breaks. */
+export function layoutForPrint(score: Score, size: LineSize): System[] {
   const end = score.measures.length;
   return breakRun(
     score.measures,
     { first: 0, end, carriedIn: NOTHING_OPEN, lastMusic: end },
-    pageOf(score, size),
+    formatOf(score, size, true),
   );
 }
 
@@ -157,9 +154,12 @@ function lastWhere(count: number, holds: (index: number) => boolean): number {
   return low;
 }
 
-/** The index in `layout.systems` of the system that holds a measure, or of the nearest one. */
-export function systemOfMeasure({ systems }: Layout, measure: number): number {
-  return lastWhere(systems.length, (index) => systems[index]!.first <= measure);
+/** The index in `layout.systems` of the system that holds an item of a measure, or of the nearest one. */
+export function systemOfMeasure({ systems }: Layout, measure: number, item = 0): number {
+  return lastWhere(systems.length, (index) => {
+    const { first, slice } = systems[index]!;
+    return first < measure || (first === measure && (slice?.from ?? 0) <= item);
+  });
 }
 
 /** The index in `layout.systems` of the system at `y`, or of the nearest one. */

@@ -1,10 +1,10 @@
 // Turns shapes into SVG path text, in points.
 import type { Box, GlyphName } from './glyphs';
 import { GLYPHS, UNITS_PER_SPACE } from './glyphs.generated';
-import { STAFF_EDGE, type Bounds, type Ink, type Shape } from './sheet';
+import { STAFF_EDGE, type Bounds, type Ink, type Shape } from './plate';
 
-/** Where a sheet lies in its system: the points in a staff space, and the place of its origin. */
-export interface Placement {
+/** Where a plate lies in its system: the points in a staff space, and the place of its origin. */
+export interface Projection {
   readonly space: number;
   readonly x: number;
   readonly y: number;
@@ -25,7 +25,7 @@ function outlineAt(name: GlyphName, space: number): string {
     .replace(/(\D)0\./g, '$1.'));
 }
 
-export function boxOf({ left, top, right, bottom }: Bounds, { space, x, y }: Placement): Box {
+export function boxOf({ left, top, right, bottom }: Bounds, { space, x, y }: Projection): Box {
   return {
     x: rounded(x + left * space),
     y: rounded(y + top * space),
@@ -34,14 +34,14 @@ export function boxOf({ left, top, right, bottom }: Bounds, { space, x, y }: Pla
   };
 }
 
-export function shapePath(shape: Shape, placement: Placement): string {
-  const { space, x, y } = placement;
+export function shapePath(shape: Shape, projection: Projection): string {
+  const { space, x, y } = projection;
   if (shape.kind === 'glyph') {
     const outline = outlineAt(shape.name, space * shape.scale);
     return `M${rounded(x + shape.x * space)} ${rounded(y + shape.y * space)}${outline}`;
   }
   if (shape.kind === 'rectangle') {
-    const box = boxOf(shape.bounds, placement);
+    const box = boxOf(shape.bounds, projection);
     return `M${box.x} ${box.y}v${box.height}h${box.width}v-${box.height}z`;
   }
   const { points } = shape;
@@ -53,9 +53,9 @@ export function shapePath(shape: Shape, placement: Placement): string {
   return `${path}z`;
 }
 
-export function mergedPath(shapes: readonly Shape[], placement: Placement): string {
+export function mergedPath(shapes: readonly Shape[], projection: Projection): string {
   let path = '';
-  for (const shape of shapes) path += shapePath(shape, placement);
+  for (const shape of shapes) path += shapePath(shape, projection);
   return path;
 }
 

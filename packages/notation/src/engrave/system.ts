@@ -1,39 +1,57 @@
 // A system: one line of music, with everything that its picture depends on.
 import {
+  clefAtEnd,
   lastEventOf,
+  patched,
   sameEnding,
   sameSetting,
+  sameSpanner,
   SETTING_NAMES,
   tiesOnward,
+  type Clef,
   type Measure,
   type Settings,
+  type SpannerEnd,
   type Transposition,
 } from '../model';
 
 /** What all the systems of a layout share. */
-export interface Page {
+export interface LineFormat {
   readonly width: number;
   readonly staffSpace: number;
   readonly transposition: Transposition;
-  /** The printed number of the first measure. */
-  readonly firstNumber: number;
+  /** For print, where a beamed tuplet has no bracket. */
+  readonly onPaper: boolean;
 }
 
-/** What earlier measures have left open. */
+/** What earlier measures hand on. */
 export interface Carry {
-  readonly slur: boolean;
+  /** The starts of the spanners that run on. */
+  readonly open: readonly SpannerEnd[];
+  /** The printed number of the last measure that has ended. */
+  readonly number: number;
+}
+
+/** The items that one line shows of a measure that is too wide for any. */
+export interface Slice {
+  readonly from: number;
+  readonly end: number;
 }
 
 export interface System {
-  /** Stays the same while the system starts at the same measure. */
+  /** Stays the same while the system starts at the same place. */
   readonly key: string;
   readonly first: number;
   readonly count: number;
+  /** A system with a slice has that one measure alone. */
+  readonly slice: Slice | undefined;
   /** In points, as is `middleLine`, which is where the staff goes unless its marks need it elsewhere. */
   readonly height: number;
   readonly middleLine: number;
-  readonly page: Page;
+  readonly format: LineFormat;
   readonly measures: readonly Measure[];
+  /** The printed number of each. */
+  readonly numbers: readonly number[];
   readonly previous: Measure | undefined;
   readonly next: Measure | undefined;
   readonly carriedIn: Carry;
@@ -42,16 +60,33 @@ export interface System {
   readonly shortBeforeMusic: boolean;
 }
 
-const extraMeasures = new WeakMap<Settings, Measure>();
+/** Kept free at each side of a system, in staff spaces. */
+export const SIDE_MARGIN = 1;
+
+/** In staff spaces of `space` points. */
+export function lineWidth({ width, staffSpace }: LineFormat, space = staffSpace): number {
+  return (width - 2 * SIDE_MARGIN * staffSpace) / space;
+}
+
+export const opensHere = ({ slice }: System): boolean => !slice || slice.from === 0;
+export const closesHere = ({ slice, measures }: System): boolean =>
+  !slice || slice.end === measures[0]!.items.length;
+
+const extraMeasures = new WeakMap<Settings, Partial<Record<Clef, Measure>>>();
+const NO_ITEMS: Measure['items'] = [];
 
 /** The faint measure in which the caret stands after a full last one. */
-export function extraMeasureAfter({ settings }: Measure): Measure {
-  if (!extraMeasures.has(settings)) extraMeasures.set(settings, { settings, items: [] });
-  return extraMeasures.get(settings)!;
+export function extraMeasureAfter(last: Measure): Measure {
+  if (!extraMeasures.has(last.settings)) extraMeasures.set(last.settings, {});
+  const clef = clefAtEnd(last);
+  return (extraMeasures.get(last.settings)![clef] ??= {
+    settings: patched(last.settings, { clef }),
+    items: NO_ITEMS,
+  });
 }
 
 export function isExtra(measure: Measure): boolean {
-  return measure.items.length === 0 && extraMeasures.get(measure.settings) === measure;
+  return measure.items === NO_ITEMS;
 }
 
 /** The measure at `offset` from the system's first, which may be a neighbour's. */
@@ -63,33 +98,56 @@ export function endsWithTie(measure: Measure | undefined): boolean {
   return tiesOnward(lastEventOf(measure?.items.at(-1)));
 }
 
-/** A neighbour's notes matter only when a tie or slur joins them to the system. */
+/** A neighbour's notes matter only when a tie or a spanner joins them to the system. */
 function sameNeighbour(a: Measure | undefined, b: Measure | undefined, joined: boolean): boolean {
   if (a === b || !a || !b || joined) return a === b;
   return (
-    SETTING_NAMES.every((name) => sameSetting(name, a.settings, b.settings)) &&
+    SETTING_NAMES.every(
+      (name) => sameSetting(name, a.settings, b.settings) && a.stated?.[name] === b.stated?.[name],
+    ) &&
     a.actualTicks === b.actualTicks &&
     sameEnding(a, b) &&
     isExtra(a) === isExtra(b)
   );
 }
 
-export function sameCarry(a: Carry, b: Carry): boolean {
-  return a.slur === b.slur;
+/** The starts that are still open after `ends`. */
+export function openThrough(open: readonly SpannerEnd[], ends: readonly SpannerEnd[]): readonly SpannerEnd[] {
+  for (const end of ends)
+    open = end.edge === 'start' ? [...open, end] : open.filter((start) => !sameSpanner(start, end));
+  return open;
 }
 
-/** Whether two systems of one page that start at the same measure give the same picture. */
+export function sameCarry(a: Carry, b: Carry): boolean {
+  return (
+    a === b ||
+    (a.number === b.number &&
+      a.open.length === b.open.length &&
+      a.open.every(
+        (start, index) => sameSpanner(start, b.open[index]!) && start.placement === b.open[index]!.placement,
+      ))
+  );
+}
+
+/** Whether a spanner that follows the notes runs on, whose shape depends on its notes in the neighbour. */
+export const carriesNoteLine = ({ open }: Carry): boolean =>
+  open.some(({ kind }) => kind === 'slur' || kind === 'glissando');
+
+/** Whether two systems of one layout that start at the same place give the same picture. */
 export function drawsAlike(a: System, b: System): boolean {
   return (
     a.count === b.count &&
+    a.slice?.end === b.slice?.end &&
     a.measures.every((measure, offset) => measure === b.measures[offset]) &&
     a.shortBeforeMusic === b.shortBeforeMusic &&
+    a.height === b.height &&
+    a.middleLine === b.middleLine &&
     sameCarry(a.carriedIn, b.carriedIn) &&
     sameNeighbour(
       a.previous,
       b.previous,
-      a.carriedIn.slur || endsWithTie(a.previous) || endsWithTie(b.previous),
+      carriesNoteLine(a.carriedIn) || endsWithTie(a.previous) || endsWithTie(b.previous),
     ) &&
-    sameNeighbour(a.next, b.next, a.carriedOut.slur)
+    sameNeighbour(a.next, b.next, carriesNoteLine(a.carriedOut))
   );
 }

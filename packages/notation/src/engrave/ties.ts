@@ -1,17 +1,22 @@
 // A tie curves away from the stem of its first note. It is drawn in two halves where a system ends, or where
 // other signs than a plain barline stand between its notes.
-import { tiesOnward } from '../model';
-import { drawArc } from './arcs';
-import type { Bar, Column } from './columns';
-import { headSide, headY, LEDGER_OVERHANG } from './notes';
-import { BELOW, clamp, STAFF_EDGE, type Sheet, type Side } from './sheet';
+import { markOf, tiesOnward } from '../model';
+import { drawArc, drawArcOver } from './arcs';
+import { isGrace } from './figures';
+import type { Column, SpacedMeasure } from './line';
+import { headSide, headY, LEDGER_OVERHANG, widthBefore } from './noteSizes';
+import { BELOW, clamp, STAFF_EDGE, type Plate, type Side } from './plate';
 
 const FROM_CENTRE = 0.3;
 const FROM_SIGN = 0.2;
 const LINE_CLEARANCE = 0.25;
 
-function drawTie(sheet: Sheet, side: Side, y: number, left: number, right: number): void {
-  const height = side * y + 0.68;
+/** `obstructed` says that grace notes or a clef stand between the two notes, for the tie to go round. */
+function drawTie(plate: Plate, { placed }: Column, left: number, right: number, obstructed: boolean): void {
+  const side = headSide(placed.note!);
+  const height = side * headY(placed.note!) + 0.68 * placed.size;
+  if (obstructed)
+    return drawArcOver(plate, 'tie', { side, left, right, leftHeight: height, rightHeight: height });
   let bow = clamp(0.16 * (right - left), 0.45, 0.9);
   // A crown that lies along a staff line is hard to see, so it goes just short of the line, or else just beyond.
   const crown = height + 0.75 * bow + 0.12;
@@ -20,7 +25,7 @@ function drawTie(sheet: Sheet, side: Side, y: number, left: number, right: numbe
     const short = bow + (line - LINE_CLEARANCE - crown) / 0.75;
     bow = short > 0.4 ? short : bow + (line + LINE_CLEARANCE - crown) / 0.75;
   }
-  drawArc(sheet, 'tie', { side, left, right, leftHeight: height, rightHeight: height, bow });
+  drawArc(plate, 'tie', { side, left, right, leftHeight: height, rightHeight: height, bow });
 }
 
 /** On the staff's side of a far note, a tie keeps clear of the ledger lines. */
@@ -31,32 +36,36 @@ function fromCentre({ placed: { note }, x, centre }: Column, side: Side): number
 /** A tie stops short of an accidental or a stem in its way. */
 function arrivalAt(column: Column, side: Side): number {
   const { note, value } = column.placed;
-  if (note?.accidental !== undefined) return column.left - FROM_SIGN;
+  if (note?.accidental !== undefined) return column.x - widthBefore(column.placed) - FROM_SIGN;
   const meetsStem = side === BELOW && note?.stem === 'down' && value.base !== 'whole';
   return Math.min(column.centre - fromCentre(column, side), meetsStem ? column.x - FROM_SIGN : Infinity);
 }
 
-export function drawTies(sheet: Sheet, bars: readonly Bar[]): void {
+const isMain = ({ placed }: Column): boolean => !isGrace(placed);
+const hasClef = ({ placed }: Column): boolean => !!markOf(placed.event, 'clef');
+
+function drawResumedTie(plate: Plate, { columns, left, opening }: SpacedMeasure): void {
+  const first = columns.find(isMain);
+  if (!first?.placed.note) return;
+  const right = arrivalAt(first, headSide(first.placed.note));
+  drawTie(plate, first, left + opening.width + FROM_SIGN, right, first !== columns[0] || hasClef(first));
+}
+
+export function drawTies(plate: Plate, bars: readonly SpacedMeasure[]): void {
   bars.forEach((bar, offset) => {
-    const first = bar.columns[0];
-    if (bar.tieResumes && first?.placed.note) {
-      const side = headSide(first.placed.note);
-      drawTie(
-        sheet,
-        side,
-        headY(first.placed.note),
-        bar.left + bar.opening.width + FROM_SIGN,
-        arrivalAt(first, side),
-      );
-    }
+    if (bar.tieResumes) drawResumedTie(plate, bar);
     const nextBar = bars[offset + 1];
     bar.columns.forEach((column, index) => {
       const { event, note } = column.placed;
-      if (!note || !tiesOnward(event)) return;
+      if (!note || !(event.kind === 'grace' ? event.tie : tiesOnward(event))) return;
       const side = headSide(note);
-      const next = bar.columns[index + 1] ?? (nextBar?.tieResumes ? undefined : nextBar?.columns[0]);
+      const following = bar.columns
+        .slice(index + 1)
+        .concat(!nextBar || nextBar.tieResumes ? [] : nextBar.columns);
+      const next = isMain(column) ? following.find(isMain) : following[0];
       const right = next ? arrivalAt(next, side) : bar.right - bar.closing.width - FROM_SIGN;
-      drawTie(sheet, side, headY(note), column.centre + fromCentre(column, side), right);
+      const obstructed = next !== following[0] || (!!next && hasClef(next));
+      drawTie(plate, column, column.centre + fromCentre(column, side), right, obstructed);
     });
   });
 }

@@ -10,8 +10,6 @@ import type { Grace, Measure, Note, StemDirection } from './score';
 import { automaticStem } from './stems';
 import { toWritten, writtenFifths, type Transposition } from './transposition';
 
-export { middleLineOf, registerAt, registerReader, type Register } from './register';
-
 export interface NotatedNote {
   /** As the player reads it, with any octave line applied. */
   readonly written: Pitch;

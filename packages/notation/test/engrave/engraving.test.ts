@@ -4,8 +4,8 @@ import { drawSystem } from '../../src/engrave';
 import { engravingOf } from '../../src/engrave/engraving';
 import { CLEFS, keyAlter, MIDDLE_LINE, spell } from '../../src/model';
 import { anyScore } from '../support/arbitraries';
-import { pitchText, scoreOf } from '../support/shorthand';
-import { marked, SAMPLES } from './samples';
+import { pitchText, scoreOf, start, stop, tempo, value } from '../support/shorthand';
+import { below, dynamic, has, SAMPLES } from './samples';
 import { arcs, boxes, clipped, collisions, engraved, glyphs, PHONE, systemsOf, words } from './support';
 
 const names = (engraving, pattern) => glyphs(engraving, pattern).map(({ name }) => name);
@@ -31,24 +31,34 @@ describe('nothing collides or is clipped at 360 pt', () => {
     expectClean(scoreOf(bars.join('|'), { marks: { 1: { clef } } }));
   });
 
-  test('with 32 32nds that all have accidentals, which makes that system alone smaller', () => {
+  test('with 32 32nds that all have accidentals, which go on over several systems at full size', () => {
     const score = scoreOf(`${'C#4:32 Cbb4:32 '.repeat(16)} | C4:1`, { marks: { 1: { key: { fifths: 7 } } } });
     expectClean(score);
-    const [dense, plain] = systemsOf(score).map((system) => engravingOf(system).placement.space);
-    expect(dense).toBeLessThan(PHONE.staffSpace);
-    expect(plain).toBe(PHONE.staffSpace);
+    const systems = systemsOf(score);
+    expect(systems.filter(({ first }) => first === 0).length).toBeGreaterThan(1);
+    for (const system of systems) expect(engravingOf(system).projection.space).toBe(PHONE.staffSpace);
+    expect(systems.flatMap((system) => boxes(engravingOf(system), 'head'))).toHaveLength(33);
   });
 
-  test('with every mark on one measure, and long words for a dynamic', () => {
+  test('with every mark on one measure, and long words, which lose no character', () => {
     const marks = {
       rehearsalMark: '第二主題の再現部',
-      navigation: 'ds',
+      signs: [
+        { kind: 'segno', number: 2 },
+        { kind: 'coda' },
+        { kind: 'fine' },
+        { kind: 'ds', wording: '初めから'.repeat(20) },
+      ],
+      tempoHeading: 'Allegro ma non troppo '.repeat(3),
+      barlineFermata: true,
       repeatStart: true,
       repeatEnd: 16,
       ending: [1, 3, 5],
     };
-    const score = scoreOf('C7:1', { marks: { 1: marks } });
-    expectClean(marked(score, { 0: { fermata: true, dynamic: 'だんだん'.repeat(50) } }));
+    const long = 'だんだん'.repeat(50);
+    const score = scoreOf('C7:1', { marks: { 1: marks }, events: { 1: has('fermata', below(long)) } });
+    expectClean(score);
+    expect(words(engravingOf(systemsOf(score)[0])).join('')).toContain(long);
   });
 });
 
@@ -135,10 +145,69 @@ describe('signs', () => {
     expect(names(second, /./)).toEqual(['fClef', ...announced]);
   });
 
-  test('read "to Coda" at the first coda mark and "Coda" at the second', () => {
-    const marks = { 1: { navigation: 'coda' }, 60: { navigation: 'coda' } };
-    const all = systemsOf(scoreOf('|'.repeat(60), { marks })).flatMap((system) => words(engravingOf(system)));
-    expect(all.filter((text) => /[a-z]/.test(text))).toEqual(['to', 'Coda']);
+  test('are drawn where they are stated, even if nothing changes', () => {
+    const settings = { clef: 'bass', key: { fifths: -1 }, meter: { num: 3, den: 4 }, tempo: tempo(100) };
+    const engraving = engraved('| |', { marks: { 1: settings, 3: settings } });
+    const stated = ['accidentalFlat', 'timeSig3', 'timeSig4'];
+    expect(names(engraving, /Clef|accidental|timeSig/)).toEqual([
+      'fClef',
+      ...stated,
+      'fClefChange',
+      ...stated,
+    ]);
+    expect(words(engraving)).toEqual(['= 100', '= 100']);
+  });
+
+  test('show common and cut time by their symbols', () => {
+    const marks = {
+      1: { meter: { num: 4, den: 4, symbol: 'common' } },
+      2: { meter: { num: 2, den: 2, symbol: 'cut' } },
+    };
+    expect(names(engraved('|', { marks }), /timeSig/)).toEqual(['timeSigCommon', 'timeSigCutCommon']);
+  });
+
+  test.each([
+    [{ tempo: tempo(55, '4.') }, ['noteQuarterUp', 'augmentationDot'], ['= 55']],
+    [{ tempo: { ...tempo(60), tiedBeat: value('8') } }, ['noteQuarterUp', 'note8thUp'], ['= 60']],
+    [{ tempo: { ...tempo(96, '2'), formerBeat: value('4') } }, ['noteQuarterUp', 'noteHalfUp'], ['=']],
+    [
+      { tempo: { ...tempo(120), wording: '120–132' }, tempoHeading: 'Vivo' },
+      ['noteQuarterUp'],
+      ['Vivo', '= 120–132'],
+    ],
+    [{ tempo: { ...tempo(120), unprinted: true }, tempoHeading: 'Vivo' }, [], ['Vivo']],
+  ])('print the tempo %j', (marks, notes, texts) => {
+    const engraving = engraved('', { marks: { 1: marks } });
+    expect([names(engraving, /^note|Dot/), words(engraving)]).toEqual([notes, texts]);
+  });
+
+  test('print every sign of a measure at its own end', () => {
+    const signs = [{ kind: 'segno', number: 2 }, { kind: 'toCoda' }, { kind: 'ds', until: 'coda' }];
+    const engraving = engraved('| |', { marks: { 2: { signs } } });
+    expect(words(engraving).slice(1)).toEqual(['2', 'To Coda', 'D.S. al Coda']);
+    expect(glyphs(engraving, /segno/)[0].x).toBeCloseTo(engraving.bars[1].left, 1);
+  });
+
+  test('close a measure with the barline that it stores, or else the usual one', () => {
+    const marks = {
+      1: { barline: 'double' },
+      2: { barline: 'final' },
+      3: { barline: 'single' },
+      4: { key: { fifths: 1 } },
+    };
+    const lines = engraved('| | |', { marks }).bars.map(({ closing }) =>
+      closing.parts.map(({ thickness }) => (thickness > 0.3 ? 'I' : '|')).join(''),
+    );
+    expect(lines).toEqual(['||', '|I', '|', '|I']);
+  });
+
+  test('give each measure its printed number, through the whole of a long score', () => {
+    const systems = systemsOf(
+      scoreOf('|'.repeat(59), { marks: { 1: { number: 91 }, 25: { uncounted: true } } }),
+    );
+    const numbers = systems.flatMap((system) => drawSystem(system).measures.map(({ number }) => number));
+    expect([numbers[0], numbers[23], numbers[24], numbers[59]]).toEqual([91, 114, 114, 149]);
+    for (const system of systems) expect(words(engravingOf(system))[0]).toBe(String(numbers[system.first]));
   });
 
   test('number each system after the first, counting a pickup as 0', () => {
@@ -165,7 +234,7 @@ describe('signs', () => {
 describe('ties, slurs and tuplets', () => {
   const sideOf = (arc) => (arc[30].top < arc[0].top ? 'above' : 'below');
   const slurred = (music, from, to) =>
-    marked(scoreOf(music), { [from]: { slurStart: true }, [to]: { slurStop: true } });
+    scoreOf(music, { events: { [from + 1]: has(start('slur')), [to + 1]: has(stop('slur')) } });
   const sixteenths = (note) => `${note}:16 `.repeat(16).trim();
   const sidesBySystem = (score) => systemsOf(score).map((system) => arcs(engravingOf(system)).map(sideOf));
 
@@ -189,6 +258,15 @@ describe('ties, slurs and tuplets', () => {
     },
   );
 
+  test('a tie enters both endings', () => {
+    const marks = { 2: { ending: [1], repeatEnd: 2 }, 3: { ending: [2], repeatStart: true } };
+    const engraving = engraved('A4:1~ | A4:1 | A4:1', { marks, events: { 3: { tiedIn: true } } });
+    expect(
+      arcs(engraving).map(([{ left }]) => engraving.bars.findIndex(({ right }) => left < right)),
+    ).toEqual([0, 2]);
+    expect(collisions(engraving)).toEqual([]);
+  });
+
   test('a slur goes below only if every stem points up', () => {
     expect(arcs(engraved(slurred('E4:4 F4:4 G4:4', 0, 2))).map(sideOf)).toEqual(['below']);
     expect(arcs(engraved(slurred('E4:4 F5:4 G4:4', 0, 2))).map(sideOf)).toEqual(['above']);
@@ -210,7 +288,7 @@ describe('ties, slurs and tuplets', () => {
 });
 
 test('a dynamic is set below the staff in Bravura, and other words as text', () => {
-  const engraving = engraved(marked(scoreOf('C5:2 r:2'), { 0: { dynamic: 'mf' }, 1: { dynamic: 'dolce' } }));
+  const engraving = engraved('C5:2 r:2', { events: { 1: has(dynamic('mf')), 2: has(dynamic('dolce')) } });
   expect(names(engraving, /dynamic/)).toEqual(['dynamicMezzo', 'dynamicForte']);
   expect(glyphs(engraving, /dynamic/)[0].y).toBeGreaterThan(4);
   expect(words(engraving)).toContain('dolce');

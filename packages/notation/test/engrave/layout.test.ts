@@ -89,14 +89,16 @@ test('systems hold every measure once, and are found by measure and by height', 
   fc.assert(
     fc.property(anyScore, (score) => {
       const layout = layoutScore(score, { ...PHONE, extraMeasure: false });
-      expect(layout.systems.flatMap(({ measures }) => measures)).toEqual(score.measures);
-      layout.systems.forEach(({ first, count, height }, index) => {
+      expect(layout.systems.flatMap(({ measures, slice }) => (slice?.from ? [] : measures))).toEqual(
+        score.measures,
+      );
+      layout.systems.forEach(({ first, count, slice, height }, index) => {
         const top = layout.tops[index];
         expect(top + height).toBe(layout.tops[index + 1] ?? layout.height);
-        expect([systemOfMeasure(layout, first), systemOfMeasure(layout, first + count - 1)]).toEqual([
-          index,
-          index,
-        ]);
+        expect([
+          systemOfMeasure(layout, first, slice?.from),
+          systemOfMeasure(layout, first + count - 1, slice && slice.end - 1),
+        ]).toEqual([index, index]);
         expect([systemAtY(layout, top), systemAtY(layout, top + height - 1)]).toEqual([index, index]);
       });
     }),

@@ -15,13 +15,18 @@ describe('a touch', () => {
     fc.assert(
       fc.property(anyScore, (score) => {
         for (const system of systemsOf(score)) {
-          const { bars, placement } = engravingOf(system);
+          const { bars, projection } = engravingOf(system);
           const { ink, faint } = drawSystem(system).paths;
           expect(system.height).toBeGreaterThanOrEqual(44);
           bars.forEach(({ columns }, offset) => {
             for (const { placed, centre } of columns) {
-              const position = { measure: system.first + offset, item: placed.item, member: placed.member };
-              const x = placement.x + centre * placement.space;
+              const position = {
+                measure: system.first + offset,
+                item: placed.item,
+                member: placed.member,
+                grace: placed.grace,
+              };
+              const x = projection.x + centre * projection.space;
               expect(hitTest(system, x)).toEqual({ ...position, selected: true });
               expect((ink + faint).includes(drawEvent(system, position).path)).toBe(true);
               expect(caretBox(system, position).x).toBeLessThan(x);
@@ -51,7 +56,7 @@ describe('the preview', () => {
     drawPreview(system, cursor, { written: name && pitch(name), value: value(length) });
 
   function shows(system, { path }, name) {
-    const placed = shapePath({ kind: 'glyph', name, x: 0, y: 0, scale: 1 }, engravingOf(system).placement);
+    const placed = shapePath({ kind: 'glyph', name, x: 0, y: 0, scale: 1 }, engravingOf(system).projection);
     return path.includes(placed.slice(placed.indexOf('m')));
   }
 

@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { instrumentOf, notatedEvents } from '../../src/model';
 import { scoreOf } from '../support/shorthand';
-import { marked } from './samples';
 
 function notated(score) {
   const instrument = instrumentOf(score.instrumentId);
@@ -107,7 +106,7 @@ describe('stems', () => {
   });
 
   test('obey a stored direction, which turns its whole beam', () => {
-    const score = marked(scoreOf('E4:4 C5:8 D5:8'), { 0: { stemDir: 'down' }, 2: { stemDir: 'up' } });
+    const score = scoreOf('E4:4 C5:8 D5:8', { events: { 1: { stemDir: 'down' }, 3: { stemDir: 'up' } } });
     expect(stems(score)).toBe('down up up');
   });
 });

@@ -12,9 +12,9 @@ export function engraved(music, fields) {
   return engravingOf(systemsOf(score, { width: 1200, extraMeasure: false })[0]);
 }
 
-export const boxes = ({ sheet }, role) => sheet.obstacles.filter((obstacle) => obstacle.role === role);
-export const glyphs = ({ sheet }, pattern) => sheet.shapes.filter(({ name }) => name && pattern.test(name));
-export const words = ({ sheet }) => sheet.texts.map(({ text }) => text);
+export const boxes = ({ plate }, role) => plate.obstacles.filter((obstacle) => obstacle.role === role);
+export const glyphs = ({ plate }, pattern) => plate.shapes.filter(({ name }) => name && pattern.test(name));
+export const words = ({ plate }) => plate.texts.map(({ text }) => text);
 
 /** Things whose boxes meet by design. */
 const JOINED = new Set([
@@ -26,6 +26,15 @@ const JOINED = new Set([
   'flag ledger',
   'beam stem',
   'beam beam',
+  'slash stem',
+  'flag slash',
+  'beam slash',
+  'ledger slash',
+  'stem tremolo',
+  'flag tremolo',
+  'ledger tremolo',
+  'barline glissando',
+  'arc glissando',
   'barline barline',
   'sign sign',
   'gap gap',
@@ -53,11 +62,16 @@ function arcPoints({ points }) {
   });
 }
 
-export const arcs = ({ sheet }) => sheet.shapes.filter(({ kind }) => kind === 'curve').map(arcPoints);
+export const arcs = ({ plate }) => plate.shapes.filter(({ kind }) => kind === 'curve').map(arcPoints);
 
 export function collisions(engraving) {
-  const solid = engraving.sheet.obstacles.filter(({ role }) => role !== 'tie' && role !== 'slur');
-  return [...solid, ...arcs(engraving).flat()].flatMap((a, index) =>
+  // The tie of a tempo's beat is part of that mark.
+  const arcRoles = engraving.plate.obstacles.filter(({ role }) => role === 'tie' || role === 'slur');
+  const curves = arcs(engraving).filter(([{ left, top }]) =>
+    arcRoles.some((box) => Math.abs(box.left - left) < 1e-6 && box.top - 0.2 < top && top < box.bottom + 0.2),
+  );
+  const solid = engraving.plate.obstacles.filter(({ role }) => role !== 'tie' && role !== 'slur');
+  return [...solid, ...curves.flat()].flatMap((a, index) =>
     solid
       .slice(0, index)
       .filter((b) => overlap(a, b))
@@ -68,11 +82,11 @@ export function collisions(engraving) {
 
 /** Whatever lies outside the system's own picture. */
 export function clipped(system) {
-  const { sheet, placement } = engravingOf(system);
-  const { x, y, space } = placement;
-  return sheet.obstacles.filter(
+  const { plate, projection } = engravingOf(system);
+  const { x, y, space } = projection;
+  return plate.obstacles.filter(
     ({ left, top, right, bottom }) =>
-      !(x + left * space >= 0 && x + right * space <= system.page.width) ||
+      !(x + left * space >= 0 && x + right * space <= system.format.width) ||
       !(y + top * space >= 0 && y + bottom * space <= system.height),
   );
 }

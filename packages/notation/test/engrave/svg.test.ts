@@ -2,7 +2,7 @@ import { DOMParser } from '@xmldom/xmldom';
 import { expect, test } from 'vitest';
 import { writeSvg, writeSystemSvg } from '../../src/formats/svg';
 import { scoreOf } from '../support/shorthand';
-import { marked, SAMPLES } from './samples';
+import { below, has, SAMPLES } from './samples';
 import { systemsOf } from './support';
 
 function texts(svg) {
@@ -18,8 +18,10 @@ test.each(Object.keys(SAMPLES))('the sample of %s matches its reference picture'
 
 test("users' text stays text", () => {
   const title = '</text><b>&amp;';
-  const score = marked(scoreOf('C4:1', { title, marks: { 1: { rehearsalMark: '<&">' } } }), {
-    0: { dynamic: '<i>' },
+  const score = scoreOf('C4:1', {
+    title,
+    marks: { 1: { rehearsalMark: '<&">' } },
+    events: { 1: has(below('<i>')) },
   });
   expect(texts(writeSvg(score))).toEqual(expect.arrayContaining([title, '<&">', '<i>']));
   expect(texts(writeSystemSvg(systemsOf(score)[0]))).toEqual(expect.arrayContaining(['<&">', '<i>']));

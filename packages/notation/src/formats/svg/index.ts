@@ -1,6 +1,7 @@
 // A score, or one system of it, as an SVG picture.
 import {
   drawSystem,
+  italicTransform,
   layoutForPrint,
   printSystem,
   textWidth,
@@ -20,9 +21,10 @@ const SYSTEM_GAP = 2 * STAFF_SPACE;
 /** Each staff has at least this much of the page on either side of its middle line. */
 const LEAST_REACH = 4 * STAFF_SPACE;
 
-function textElement({ text, x, y, size, weight, anchor, ink }: TextRun): string {
+function textElement({ text, x, y, size, weight, italic, anchor, ink }: TextRun): string {
   const style = `font-size="${size}" font-weight="${weight}" text-anchor="${anchor}" fill="${COLOURS[ink]}"`;
-  return `<text x="${x}" y="${y}" ${style}>${escapeXml(text)}</text>\n`;
+  const lean = italic ? ` transform="${italicTransform(y)}"` : '';
+  return `<text x="${x}" y="${y}" ${style}${lean}>${escapeXml(text)}</text>\n`;
 }
 
 function systemElements({ paths, texts }: SystemDrawing): string {
@@ -35,7 +37,7 @@ function systemElements({ paths, texts }: SystemDrawing): string {
 
 function svgDocument(width: number, height: number, content: string): string {
   const size = `width="${width}" height="${height}"`;
-  const font = `font-family="'Noto Sans JP', 'Noto Sans CJK JP', sans-serif"`;
+  const font = `font-family="'Noto Sans JP', 'Noto Sans CJK JP', Arial, sans-serif"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}" ${font}>
 <rect ${size} fill="#fff"/>
 ${content}</svg>
@@ -44,7 +46,7 @@ ${content}</svg>
 
 /** One system, exactly as the editor shows it. */
 export function writeSystemSvg(system: System): string {
-  return svgDocument(system.page.width, system.height, systemElements(drawSystem(system)));
+  return svgDocument(system.format.width, system.height, systemElements(drawSystem(system)));
 }
 
 /** The whole score on one long page, under its title and the name of its instrument. */

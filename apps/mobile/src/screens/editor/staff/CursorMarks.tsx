@@ -1,6 +1,13 @@
 // What shows the cursor: the tinted measure, the caret, and the selected or sounding note.
 import { selectedPositions, type EditState } from '@shafu/notation/edit';
-import { caretBox, drawEvent, drawSystem, type Box, type Layout } from '@shafu/notation/engrave';
+import {
+  caretBox,
+  drawEvent,
+  drawSystem,
+  systemOfMeasure,
+  type Box,
+  type Layout,
+} from '@shafu/notation/engrave';
 import type { Position } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -19,14 +26,21 @@ function frame({ x, y, width, height }: Box, systemTop: number): ViewStyle {
   return { left: x, top: systemTop + y, width, height };
 }
 
-export function MeasureTint({
-  layout,
-  colors,
-  measure,
-}: MarkProps & { measure: number }): ReactElement | null {
-  const { system, top } = placeOf(layout, measure);
-  const box = drawSystem(system).measures[measure - system.first];
-  return box ? <View style={[styles.tint, frame(box, top), { backgroundColor: colors.tintFaint }]} /> : null;
+/** On every line that the measure takes. */
+export function MeasureTint({ layout, colors, measure }: MarkProps & { measure: number }): ReactElement[] {
+  const first = systemOfMeasure(layout, measure);
+  return layout.systems
+    .slice(first, systemOfMeasure(layout, measure, Infinity) + 1)
+    .flatMap((system, line) => {
+      const box = drawSystem(system).measures.find(({ index }) => index === measure);
+      if (!box) return [];
+      return (
+        <View
+          key={line}
+          style={[styles.tint, frame(box, layout.tops[first + line]!), { backgroundColor: colors.tintFaint }]}
+        />
+      );
+    });
 }
 
 interface HighlightProps {
@@ -37,7 +51,7 @@ interface HighlightProps {
 }
 
 function Highlight({ layout, at, color, testID }: HighlightProps): ReactElement | null {
-  const { system, top } = placeOf(layout, at.measure);
+  const { system, top } = placeOf(layout, at);
   const ink = drawEvent(system, at);
   if (!ink) return null;
   return (
@@ -58,7 +72,7 @@ export function CursorMark({ layout, colors, state }: MarkProps & { state: EditS
       </>
     );
   }
-  const { system, top } = placeOf(layout, cursor.measure);
+  const { system, top } = placeOf(layout, cursor);
   const style = [styles.caret, frame(caretBox(system, cursor), top), { backgroundColor: colors.tint }];
   return <View testID="staff-caret" style={style} />;
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useEditorStore } from '../../../stores/editor';
 import { useColors } from '../../../theme';
-import { Page } from './Page';
+import { ScrollingStaff } from './ScrollingStaff';
 
 export function Staff(): ReactElement {
   const colors = useColors();
@@ -17,7 +17,7 @@ export function Staff(): ReactElement {
       style={[styles.paper, { backgroundColor: colors.card }]}
     >
       {title !== undefined && size && (
-        <Page key={loads} title={title} width={size.width} height={size.height} />
+        <ScrollingStaff key={loads} title={title} width={size.width} height={size.height} />
       )}
     </View>
   );

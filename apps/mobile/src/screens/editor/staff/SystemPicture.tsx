@@ -1,5 +1,5 @@
 // One system as one Svg, redrawn only when the engraver gives a new system.
-import { drawSystem, type Ink, type System, type TextRun } from '@shafu/notation/engrave';
+import { drawSystem, italicTransform, type Ink, type System, type TextRun } from '@shafu/notation/engrave';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import { fonts, type Colors } from '../../../theme';
@@ -16,10 +16,18 @@ const InkPath = memo(function InkPath({ d, fill }: { d: string; fill: string }):
 });
 
 const Label = memo(function Label(props: TextRun & { fill: string }): ReactElement {
-  const { text, x, y, size, weight, anchor, fill } = props;
+  const { text, x, y, size, weight, italic, anchor, fill } = props;
   const family = weight === 600 ? fonts.semibold : fonts.regular;
   return (
-    <Text x={x} y={y} fontSize={size} fontFamily={family} textAnchor={anchor} fill={fill}>
+    <Text
+      x={x}
+      y={y}
+      fontSize={size}
+      fontFamily={family}
+      textAnchor={anchor}
+      fill={fill}
+      transform={italic ? italicTransform(y) : undefined}
+    >
       {text}
     </Text>
   );
@@ -31,7 +39,7 @@ export const SystemPicture = memo(function SystemPicture({
 }: SystemPictureProps): ReactElement {
   const { paths, texts } = drawSystem(system);
   return (
-    <Svg aria-hidden width={system.page.width} height={system.height}>
+    <Svg aria-hidden width={system.format.width} height={system.height}>
       {(Object.keys(paths) as Ink[]).map(
         (ink) => paths[ink] !== '' && <InkPath key={ink} d={paths[ink]} fill={colors[INK_COLORS[ink]]} />,
       )}

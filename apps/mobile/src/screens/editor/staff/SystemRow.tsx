@@ -16,8 +16,8 @@ interface DrawnSystemProps {
   colors: Colors;
 }
 
-const MeasureTarget = memo(function MeasureTarget(props: MeasureBox & { number: number }): ReactElement {
-  const { index, number, extra, x, y, width, height } = props;
+const MeasureTarget = memo(function MeasureTarget(props: MeasureBox): ReactElement {
+  const { index, number, extra, continued, x, y, width, height } = props;
   return (
     <View
       accessible
@@ -25,7 +25,7 @@ const MeasureTarget = memo(function MeasureTarget(props: MeasureBox & { number: 
       aria-label={editorText.measure(number)}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => moveCursor(startOfMeasure(index))}
-      testID={extra ? 'staff-extra-measure' : `measure-${index + 1}`}
+      testID={extra ? 'staff-extra-measure' : `measure-${index + 1}${continued ? '-continued' : ''}`}
       style={[styles.placed, { left: x, top: y, width, height }]}
     />
   );
@@ -33,10 +33,10 @@ const MeasureTarget = memo(function MeasureTarget(props: MeasureBox & { number: 
 
 const DrawnSystem = memo(function DrawnSystem({ system, top, colors }: DrawnSystemProps): ReactElement {
   return (
-    <View style={[styles.placed, { top, width: system.page.width, height: system.height }]}>
+    <View style={[styles.placed, { top, width: system.format.width, height: system.height }]}>
       <SystemPicture system={system} colors={colors} />
       {drawSystem(system).measures.map((box) => (
-        <MeasureTarget key={box.index} number={box.index + system.page.firstNumber} {...box} />
+        <MeasureTarget key={box.index} {...box} />
       ))}
     </View>
   );

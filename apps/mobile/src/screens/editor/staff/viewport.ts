@@ -1,7 +1,7 @@
 // The page's layout, and the part of it that is in view.
 import { cursorAfterTap, hasExtraMeasure } from '@shafu/notation/edit';
 import { hitTest, layoutScore, systemAtY, type Layout } from '@shafu/notation/engrave';
-import type { Score } from '@shafu/notation/model';
+import type { Position, Score } from '@shafu/notation/model';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { scrollAtOnce } from '../../../platform/scrolling';
@@ -20,8 +20,8 @@ export interface Viewport {
   scrolledTo: (offset: number) => void;
   /** Keeps the layout, for the next one to build on and for taps to be read against. */
   layOut: (score: Score, width: number) => Layout;
-  /** Scrolls, if it must, so that the measure shows in a view of this height. */
-  reveal: (measure: number, height: number) => void;
+  /** Scrolls, if it must, so that the position's line shows in a view of this height. */
+  reveal: (at: Position, height: number) => void;
   tap: (x: number, y: number) => void;
 }
 
@@ -37,9 +37,9 @@ export function createViewport(inset: number): Viewport {
     if (Math.abs(y - inset - (top.getState() ?? Infinity)) >= SCROLL_STEP) top.setState(y - inset);
   }
 
-  function reveal(measure: number, height: number): void {
+  function reveal(at: Position, height: number): void {
     if (!layout) return;
-    const { system, top: systemTop } = placeOf(layout, measure);
+    const { system, top: systemTop } = placeOf(layout, at);
     const start = systemTop + inset;
     const spare = height - system.height;
     const margin = Math.min(LEDGER_ROOM, spare / 2);

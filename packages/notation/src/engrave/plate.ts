@@ -1,7 +1,7 @@
 // What is being engraved: filled shapes and text, in staff spaces, with y pointing down from the middle line.
 import { glyphRow, type GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
-import { TEXT_ASCENT, TEXT_DESCENT, textWidth } from './text';
+import { TEXT_ASCENT, textDescent, textWidth } from './text';
 
 export type Ink = 'staff' | 'ink' | 'faint' | 'warning';
 
@@ -22,6 +22,9 @@ export type Role =
   | 'dot'
   | 'stem'
   | 'flag'
+  | 'slash'
+  | 'tremolo'
+  | 'glissando'
   | 'beam'
   | 'tie'
   | 'slur'
@@ -61,13 +64,15 @@ export interface TextRun {
   readonly y: number;
   readonly size: number;
   readonly weight: 400 | 600;
+  /** The font has no italics, so these are upright letters under `italicTransform`. */
+  readonly italic?: boolean;
   readonly anchor: 'start' | 'middle' | 'end';
   readonly ink: Ink;
 }
 
 const ANCHOR_SHARE = { start: 0, middle: 0.5, end: 1 } as const;
 
-export class Sheet {
+export class Plate {
   readonly shapes: Shape[] = [];
   readonly texts: TextRun[] = [];
   /** The room that everything so far takes up, for later marks to keep clear of. */
@@ -86,6 +91,14 @@ export class Sheet {
     const obstacle = { role, left, top, right, bottom };
     this.obstacles.push(obstacle);
     return obstacle;
+  }
+
+  /** Whatever `draw` makes takes up one box, which suits a row of dashes or a frame with its text. */
+  asOne(role: Role, draw: () => void): void {
+    const first = this.obstacles.length;
+    draw();
+    const parts = this.obstacles.splice(first);
+    if (parts.length > 0) this.obstacles.push({ role, ...boundsRound(parts) });
   }
 
   glyph(role: Role, name: GlyphName, x: number, y: number, scale = 1): void {
@@ -140,7 +153,13 @@ export class Sheet {
     const width = textWidth(run.text, run.size);
     const left = run.x - width * ANCHOR_SHARE[run.anchor];
     this.texts.push({ ...run, ink: this.ink });
-    this.occupy('mark', left, run.y - TEXT_ASCENT * run.size, left + width, run.y + TEXT_DESCENT * run.size);
+    this.occupy(
+      'mark',
+      left,
+      run.y - TEXT_ASCENT * run.size,
+      left + width,
+      run.y + textDescent(run.text) * run.size,
+    );
   }
 
   /** How far from the middle line things reach on one side between `left` and `right`, and at least `least`. */
@@ -151,6 +170,17 @@ export class Sheet {
     }
     return reach;
   }
+}
+
+export function boundsRound(parts: readonly Bounds[]): Bounds {
+  let { left, top, right, bottom } = parts[0]!;
+  for (const part of parts) {
+    left = Math.min(left, part.left);
+    top = Math.min(top, part.top);
+    right = Math.max(right, part.right);
+    bottom = Math.max(bottom, part.bottom);
+  }
+  return { left, top, right, bottom };
 }
 
 /** The distance of the edge that faces `side`, which is negative if it lies beyond the middle line. */

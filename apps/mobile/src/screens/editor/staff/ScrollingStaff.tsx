@@ -1,4 +1,4 @@
-// The scrolling page under its title. An edit redraws the music on it, and leaves the scroll view and gesture alone.
+// The scrolling staff under its title. An edit redraws the music on it, and leaves the scroll view and gesture alone.
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,13 +11,17 @@ import { createViewport, LEDGER_ROOM } from './viewport';
 const TITLE_HEIGHT = 32;
 const TAP_SLOP = 12;
 
-interface PageProps {
+interface ScrollingStaffProps {
   title: string;
   width: number;
   height: number;
 }
 
-export const Page = memo(function Page({ title, width, height }: PageProps): ReactElement {
+export const ScrollingStaff = memo(function ScrollingStaff({
+  title,
+  width,
+  height,
+}: ScrollingStaffProps): ReactElement {
   const [viewport] = useState(() => createViewport(TITLE_HEIGHT));
   const { attach, scrolledTo } = viewport;
   const tap = useMemo(
@@ -40,7 +44,7 @@ export const Page = memo(function Page({ title, width, height }: PageProps): Rea
       testID="staff"
       aria-label={editorText.staff}
       style={StyleSheet.absoluteFill}
-      contentContainerStyle={styles.page}
+      contentContainerStyle={styles.content}
     >
       <AppText
         variant="cardTitle"
@@ -62,6 +66,6 @@ export const Page = memo(function Page({ title, width, height }: PageProps): Rea
 });
 
 const styles = StyleSheet.create({
-  page: { paddingBottom: LEDGER_ROOM },
+  content: { paddingBottom: LEDGER_ROOM },
   title: { height: TITLE_HEIGHT, paddingTop: space.sm, paddingHorizontal: space.md },
 });

@@ -4,7 +4,7 @@ import {
   barlineAfter,
   diatonicAt,
   MIDDLE_LINE,
-  sameMeter,
+  statesSetting,
   writtenFifths,
   type Clef,
   type Measure,
@@ -13,7 +13,7 @@ import {
 } from '../model';
 import { CLEF_GLYPHS, digitGlyphs, glyphRow, type GlyphName } from './glyphs';
 import { GLYPHS } from './glyphs.generated';
-import { STAFF_EDGE, type Sheet } from './sheet';
+import { STAFF_EDGE, type Plate } from './plate';
 import { isExtra } from './system';
 
 type Part = { readonly x: number } & (
@@ -21,7 +21,7 @@ type Part = { readonly x: number } & (
 );
 
 /** A row of signs. Each adder leaves the gap that its sign needs in front. */
-export class Signs {
+export class StaffSigns {
   readonly parts: Part[] = [];
   width = 0;
 
@@ -37,11 +37,11 @@ export class Signs {
     return this;
   }
 
-  draw(sheet: Sheet, left: number): void {
+  draw(plate: Plate, left: number): void {
     for (const part of this.parts) {
       const x = left + part.x;
-      if ('glyph' in part) sheet.glyph('sign', part.glyph, x, part.y);
-      else sheet.rectangle('barline', x, -STAFF_EDGE - 0.06, x + part.thickness, STAFF_EDGE + 0.06);
+      if ('glyph' in part) plate.glyph('sign', part.glyph, x, part.y);
+      else plate.rectangle('barline', x, -STAFF_EDGE - 0.06, x + part.thickness, STAFF_EDGE + 0.06);
     }
   }
 }
@@ -52,8 +52,8 @@ const LINE_GAP = 0.4;
 const DOT_GAP = 0.25;
 const SIGN_GAP = 0.8;
 
-const NO_SIGNS = new Signs();
-const PLAIN_BARLINE = new Signs().addLine(0, THIN);
+export const NO_SIGNS = new StaffSigns();
+const PLAIN_BARLINE = new StaffSigns().addLine(0, THIN);
 
 /** The line that each clef's glyph names. */
 const CLEF_LINE: Record<Clef, number> = {
@@ -62,7 +62,7 @@ const CLEF_LINE: Record<Clef, number> = {
   alto: diatonicAt('C', 4),
   tenor: diatonicAt('C', 4),
 };
-const clefY = (clef: Clef): number => (MIDDLE_LINE[clef] - CLEF_LINE[clef]) / 2;
+export const clefY = (clef: Clef): number => (MIDDLE_LINE[clef] - CLEF_LINE[clef]) / 2;
 
 /** Staff steps above the middle line, in the order in which the signs are written. */
 const KEY_STEPS: Record<Clef, { sharps: readonly number[]; flats: readonly number[] }> = {
@@ -73,7 +73,7 @@ const KEY_STEPS: Record<Clef, { sharps: readonly number[]; flats: readonly numbe
 };
 
 /** Naturals first cancel whatever `before` had and `fifths` has not. */
-function addKey(signs: Signs, clef: Clef, fifths: number, before: number): void {
+function addKey(signs: StaffSigns, clef: Clef, fifths: number, before: number): void {
   const addRun = (key: number, from: number, glyph: GlyphName, gap: number): void => {
     const steps = KEY_STEPS[clef][key > 0 ? 'sharps' : 'flats'];
     for (let index = from; index < Math.abs(key); index++) {
@@ -84,7 +84,8 @@ function addKey(signs: Signs, clef: Clef, fifths: number, before: number): void 
   addRun(fifths, 0, fifths > 0 ? 'accidentalSharp' : 'accidentalFlat', 0.06);
 }
 
-function addMeter(signs: Signs, { num, den }: Meter): void {
+function addMeter(signs: StaffSigns, { num, den, symbol }: Meter): void {
+  if (symbol) return void signs.add(SIGN_GAP, symbol === 'cut' ? 'timeSigCutCommon' : 'timeSigCommon', 0);
   const rows = [num, den].map((number) => digitGlyphs('timeSig', number));
   const width = Math.max(...rows.map((row) => glyphRow(row).box.width));
   rows.forEach((row, lower) => {
@@ -95,25 +96,32 @@ function addMeter(signs: Signs, { num, den }: Meter): void {
   signs.width += SIGN_GAP + width;
 }
 
-function addRepeatStart(signs: Signs, gap: number): Signs {
+function addRepeatStart(signs: StaffSigns, gap: number): StaffSigns {
   return signs.addLine(gap, THICK).addLine(LINE_GAP, THIN).add(DOT_GAP, 'repeatDot', -0.5, 0.5);
 }
 
 const fifthsOf = (measure: Measure, transposition: Transposition): number =>
   writtenFifths(measure.settings.key, transposition);
 
-/** The new key and meter of `measure`, after the barline or as a courtesy at the end of a system. */
+/** The key and meter that `measure` states, after the barline or as a courtesy at the end of a system. */
 export function changeSigns(
   measure: Measure | undefined,
   previous: Measure,
   transposition: Transposition,
-): Signs {
-  if (!measure || measure.settings === previous.settings) return NO_SIGNS;
-  const signs = new Signs();
-  const fifths = fifthsOf(measure, transposition);
-  const before = fifthsOf(previous, transposition);
-  if (fifths !== before) addKey(signs, measure.settings.clef, fifths, before);
-  if (!sameMeter(measure.settings.meter, previous.settings.meter)) addMeter(signs, measure.settings.meter);
+): StaffSigns {
+  if (!measure?.stated) return NO_SIGNS;
+  const signs = new StaffSigns();
+  const { clef, meter } = measure.settings;
+  if (measure.stated.key)
+    addKey(signs, clef, fifthsOf(measure, transposition), fifthsOf(previous, transposition));
+  if (measure.stated.meter) addMeter(signs, meter);
+  return signs;
+}
+
+/** What every system starts with. */
+export function clefAndKey(measure: Measure, clef: Clef, transposition: Transposition): StaffSigns {
+  const signs = new StaffSigns().add(0.6, CLEF_GLYPHS[clef], clefY(clef));
+  addKey(signs, clef, fifthsOf(measure, transposition), 0);
   return signs;
 }
 
@@ -122,47 +130,45 @@ export function systemOpening(
   measure: Measure,
   previous: Measure | undefined,
   transposition: Transposition,
-): Signs {
+): StaffSigns {
   const { clef, meter } = measure.settings;
-  const signs = new Signs().add(0.6, CLEF_GLYPHS[clef], clefY(clef));
-  addKey(signs, clef, fifthsOf(measure, transposition), 0);
-  if (!previous || !sameMeter(meter, previous.settings.meter)) addMeter(signs, meter);
+  const signs = clefAndKey(measure, clef, transposition);
+  if (statesSetting('meter', measure, previous)) addMeter(signs, meter);
   return measure.repeatStart ? addRepeatStart(signs, SIGN_GAP) : signs;
 }
 
 /** What stands before the notes of any other measure. */
-export function measureOpening(measure: Measure, previous: Measure, transposition: Transposition): Signs {
+export function measureOpening(
+  measure: Measure,
+  previous: Measure,
+  transposition: Transposition,
+): StaffSigns {
   const changes = changeSigns(measure, previous, transposition);
   if (!measure.repeatStart) return changes;
   if (changes.width > 0) return addRepeatStart(changes, SIGN_GAP);
   // The thick line covers the barline before it, and two repeats share one.
-  return addRepeatStart(new Signs(), previous.repeatEnd ? -THICK : -THIN);
+  return addRepeatStart(new StaffSigns(), previous.repeatEnd ? -THICK : -THIN);
 }
 
-/** The next measure's clef, and the barline: double at a new key or a jump, and final after the last measure. */
-export function measureClosing(
-  measure: Measure,
-  next: Measure | undefined,
-  transposition: Transposition,
-): Signs {
-  const final = next ? isExtra(next) : !isExtra(measure);
-  const stops = barlineAfter(measure, next) === 'double';
-  if (!final && !stops && !measure.repeatEnd && (!next || next.settings === measure.settings))
-    return PLAIN_BARLINE;
-  const signs = new Signs();
-  const clef = next?.settings.clef;
-  if (clef && clef !== measure.settings.clef) {
+/** The clef that the next measure states, and the barline. A repeat that starts next on the line replaces it. */
+export function measureClosing(measure: Measure, next: Measure | undefined, endsLine = false): StaffSigns {
+  if (isExtra(measure)) return PLAIN_BARLINE;
+  const replaced = !endsLine && next?.repeatStart && !next.stated?.key && !next.stated?.meter;
+  const barline = replaced ? 'single' : barlineAfter(measure, next && !isExtra(next) ? next : undefined);
+  const clef = next?.stated?.clef && next.settings.clef;
+  if (barline === 'single' && !measure.repeatEnd && !clef) return PLAIN_BARLINE;
+  const signs = new StaffSigns();
+  if (clef) {
     signs.add(0, `${CLEF_GLYPHS[clef]}Change`, clefY(clef));
     signs.width += 0.5;
   }
   if (measure.repeatEnd) signs.add(0, 'repeatDot', -0.5, 0.5);
   signs.addLine(measure.repeatEnd ? DOT_GAP : 0, THIN);
-  if (final || measure.repeatEnd) return signs.addLine(LINE_GAP, THICK);
-  const newKey = next && fifthsOf(next, transposition) !== fifthsOf(measure, transposition);
-  return newKey || stops ? signs.addLine(LINE_GAP, THIN) : signs;
+  if (barline === 'final' || measure.repeatEnd) return signs.addLine(LINE_GAP, THICK);
+  return barline === 'double' ? signs.addLine(LINE_GAP, THIN) : signs;
 }
 
 /** The room that courtesy signs take, with the open staff after them. */
-export function courtesyWidth(courtesy: Signs): number {
+export function courtesyWidth(courtesy: StaffSigns): number {
   return courtesy.width > 0 ? courtesy.width + 0.5 : 0;
 }

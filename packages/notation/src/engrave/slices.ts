@@ -1,0 +1,62 @@
+// A measure that is too wide for any line goes on over several, so that its notes keep their size. It is cut
+// between beams and on a beat where it can be, into shares that are about equal.
+import { beatTicks, type Measure, type Transposition } from '../model';
+import { figuresOf, isGrace } from './figures';
+import { gapsOf, leadOf } from './gaps';
+import type { Slice } from './system';
+
+/** A place to cut, ahead of an item. */
+interface Cut {
+  /** From the measure's first ink, with the notes at their closest. */
+  readonly x: number;
+  /** What cutting here costs, in staff spaces of unevenness. */
+  readonly cost: number;
+}
+
+const THROUGH_A_BEAM = 100;
+const OFF_THE_BEAT = 6;
+/** A measure that lacks no more than this share of the line is drawn that much smaller, which no one sees. */
+const TOLERANCE = 1.03;
+
+const cutsByMeasure = new WeakMap<Measure, { transposition: Transposition; cuts: readonly Cut[] }>();
+
+/** One for each item, and one for the measure's end. */
+function cutsOf(measure: Measure, transposition: Transposition): readonly Cut[] {
+  const known = cutsByMeasure.get(measure);
+  if (known?.transposition === transposition) return known.cuts;
+  const figures = figuresOf(measure, undefined, transposition);
+  const gaps = gapsOf(figures);
+  const cuts: Cut[] = [];
+  let x = leadOf(figures[0]);
+  let underBeam = false;
+  figures.forEach((figure, index) => {
+    const offBeat = figure.onset % beatTicks(measure.settings.meter) !== 0;
+    cuts[figure.item] ??= {
+      x: x - leadOf(figure),
+      cost: (underBeam ? THROUGH_A_BEAM : 0) + (offBeat ? OFF_THE_BEAT : 0),
+    };
+    x += gaps[index]!.rod;
+    if (!isGrace(figure)) underBeam = figure.beamed && figure.note!.beams[0] !== 'end';
+  });
+  cuts.push({ x, cost: 0 });
+  cutsByMeasure.set(measure, { transposition, cuts });
+  return cuts;
+}
+
+/** `room` is what a line has for notes. A measure that fits, or cannot be cut, has no slices. */
+export function slicesOf(measure: Measure, transposition: Transposition, room: number): Slice[] | undefined {
+  const cuts = cutsOf(measure, transposition);
+  const last = cuts.length - 1;
+  if (cuts[last]!.x <= room * TOLERANCE || room <= 0) return undefined;
+  const slices: Slice[] = [];
+  for (let from = 0; from < last; from = slices.at(-1)!.end) {
+    const widthTo = (end: number): number => cuts[end]!.x - cuts[from]!.x;
+    const share = widthTo(last) / Math.ceil(widthTo(last) / room);
+    const costAt = (end: number): number => cuts[end]!.cost + Math.abs(widthTo(end) - share);
+    let best = from + 1;
+    for (let end = best + 1; end <= last && widthTo(end) <= room; end++)
+      if (costAt(end) < costAt(best)) best = end;
+    slices.push({ from, end: best });
+  }
+  return slices.length > 1 ? slices : undefined;
+}
