@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { barsInMidi, barsInMusicXml } from '../packages/notation/test/export/readers/metronome';
 import { notesOf, readMidi } from '../packages/notation/test/export/readers/midi';
+import { tempo } from '../packages/notation/test/support/shorthand';
 import { inEditor, openScore } from './support/editor';
 import { downloadFrom, exportAs, openExportSheet } from './support/exporting';
 import { launchWithFiles, savedText } from './support/files';
@@ -17,7 +18,10 @@ async function openFile(page, text) {
 test('acceptance check 9: a score at 90 bpm exports as a .mid file at 90 bpm, without clef data', async ({
   page,
 }) => {
-  await openScore(page, 'C3:2 E3:2 | G3:1', { title: 'Etude', marks: { 1: { tempoBpm: 90, clef: 'bass' } } });
+  await openScore(page, 'C3:2 E3:2 | G3:1', {
+    title: 'Etude',
+    marks: { 1: { tempo: tempo(90), clef: 'bass' } },
+  });
   await openExportSheet(page);
   await expect(page.getByTestId('export-sheet')).toContainText('MIDI には、音部記号やレイアウトは残りません');
   await expect(page.getByTestId('export-warning')).toHaveCount(0);

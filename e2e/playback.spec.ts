@@ -1,5 +1,6 @@
 import { listenTo } from './support/audio';
 import { leaveEditor, openScore, savedMusic } from './support/editor';
+import { tempo } from '../packages/notation/test/support/shorthand';
 import { expect, test } from './support/test';
 import { complaintsOf } from './support/watching';
 
@@ -27,7 +28,7 @@ test("acceptance check 5: a clarinet's written D plays as C", async ({ page }) =
 });
 
 test('repeats, ties and tempo changes are played in chunks that join without a gap', async ({ page }) => {
-  const marks = { 1: { tempoBpm: 240, repeatEnd: 2 }, 3: { tempoBpm: 120 } };
+  const marks = { 1: { tempo: tempo(240), repeatEnd: 2 }, 3: { tempo: tempo(120) } };
   const hand = await openScore(page, 'C4:2 E4:2 | G4:2 A4:2~ | A4:2 C5:2', { marks });
   await hand.tap('play');
   await expect
@@ -43,7 +44,7 @@ test('repeats, ties and tempo changes are played in chunks that join without a g
 });
 
 test('the staff follows the sounding note', async ({ page }) => {
-  const hand = await openScore(page, LONG, { marks: { 1: { tempoBpm: 300 } } });
+  const hand = await openScore(page, LONG, { marks: { 1: { tempo: tempo(300) } } });
   await expect(page.getByTestId('measure-14')).not.toBeInViewport();
   await hand.tap('play');
   await expect(page.getByTestId('measure-14')).toBeInViewport({ timeout: 60_000 });

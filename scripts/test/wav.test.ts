@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { writeWav } from '../../packages/notation/src/formats/wav';
 import { Refusal, spell } from '../../packages/notation/src/model';
 import { notesHeard } from '../../packages/notation/test/support/ear';
-import { scoreOf } from '../../packages/notation/test/support/shorthand';
+import { scoreOf, tempo } from '../../packages/notation/test/support/shorthand';
 import { loadSamples } from '../loadSamples';
 
 let samples;
@@ -35,7 +35,7 @@ test('each note starts on time through ties, tuplets, a tempo change and a repea
   const { notes, seconds } = hear(
     scoreOf('C4:4 C4:4 r:4 E4:4~ | E4:4 (3:4 F4 G4 A4) Bb4:4 | C5:2 | ', {
       instrumentId: 'clarinet-bb',
-      marks: { 3: { tempoBpm: 60, repeatStart: true, repeatEnd: 2 } },
+      marks: { 3: { tempo: tempo(60), repeatStart: true, repeatEnd: 2 } },
     }),
   );
   expect(notes.map(({ pitch }) => Math.round(pitch))).toEqual([60, 60, 64, 65, 67, 69, 70, 72, 72]);

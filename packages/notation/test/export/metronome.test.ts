@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import { writeMidi } from '../../src/formats/midi';
 import { writeMusicXml } from '../../src/formats/musicxml';
 import { writeMusil } from '../../src/formats/musil';
+import { EXPLICIT_FORMS, roadMap } from '../perform/roadMap';
 import { anyScore } from '../support/arbitraries';
-import { scoreOf } from '../support/shorthand';
+import { anySigns } from '../support/arbitraryMarks';
+import { scoreOf, tempo } from '../support/shorthand';
 import { barsInMidi, barsInMusicXml, barsInMusil } from './readers/metronome';
 import { GOOD_FILES, openFile } from './support';
 
@@ -16,7 +18,11 @@ function isIrregular({ meter, quarters }) {
 /** Checks that the three formats agree, and gives what they say. */
 function agreedBars(score) {
   const native = barsInMusil(writeMusil(score));
-  const expected = native.map((bar) => ({ ...bar, seconds: expect.closeTo(bar.seconds, 3) }));
+  const expected = native.map((bar) => ({
+    ...bar,
+    seconds: expect.closeTo(bar.seconds, 3),
+    tempo: expect.closeTo(bar.tempo, 1),
+  }));
   expect(barsInMusicXml(writeMusicXml(score))).toEqual(expected);
   expect(barsInMidi(writeMidi(score))).toEqual(
     expected.map((bar) => (isIrregular(bar) ? { ...bar, meter: expect.any(String) } : bar)),
@@ -42,6 +48,23 @@ test.each(GOOD_FILES)('all three formats give a metronome the same bars for %s',
   expect(agreedBars(openFile(name))).not.toHaveLength(0);
 });
 
+test.each(EXPLICIT_FORMS)('a metronome follows %s', (_, marks, order) => {
+  expect(
+    agreedBars(roadMap(marks))
+      .map(({ mark }) => mark)
+      .join(' '),
+  ).toBe(order);
+});
+
+test('a metronome gets quarters a minute from a tempo in any beat, printed or not', () => {
+  const marks = {
+    1: { tempo: tempo(55, '4.'), tempoHeading: 'Largo' },
+    2: { tempo: { ...tempo(108, '2.'), unprinted: true } },
+    3: { tempoHeading: 'Trio' },
+  };
+  expect(agreedBars(scoreOf('||', { marks })).map((bar) => bar.tempo)).toEqual([82.5, 324, 324]);
+});
+
 test('all three formats give a metronome the same bars for any score', () => {
   fc.assert(fc.property(anyScore, (score) => void agreedBars(score)));
 });
@@ -49,7 +72,7 @@ test('all three formats give a metronome the same bars for any score', () => {
 test('the formats agree however densely the repeats, endings and jumps stand', () => {
   const often = (...values) => fc.constantFrom(undefined, undefined, ...values);
   const anyMarks = fc.record({
-    navigation: often(undefined, 'segno', 'coda', 'coda', 'dc', 'ds', 'fine'),
+    signs: fc.option(anySigns, { nil: undefined, freq: 3 }),
     repeatStart: often(undefined, true),
     repeatEnd: often(undefined, undefined, 2, 3),
     ending: often(undefined, undefined, [1], [2], [1, 2], [3]),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { writeMidi } from '../../src/formats/midi';
 import { anyScore } from '../support/arbitraries';
-import { scoreOf } from '../support/shorthand';
+import { scoreOf, tempo } from '../support/shorthand';
 import { eventsOf, notesOf, readMidi } from './readers/midi';
 import { meter } from './support';
 
@@ -16,7 +16,7 @@ const signaturesIn = (...args) =>
 
 describe('the conductor track', () => {
   test('has the title, marker, tempo, concert key and meter at tick 0 of a format 1 file, and no clef', () => {
-    const marks = { 1: { tempoBpm: 90, key: { fifths: -2 }, rehearsalMark: 'サビ🎺' } };
+    const marks = { 1: { tempo: tempo(90), key: { fifths: -2 }, rehearsalMark: 'サビ🎺' } };
     const { header, tracks } = midiOf('C4:4 |', { title: '練習曲', instrumentId: 'clarinet-bb', marks });
     expect(header).toEqual({ format: 1, numTracks: 2, ticksPerBeat: 480 });
     expect(tracks[0]).toMatchObject([
@@ -34,7 +34,10 @@ describe('the conductor track', () => {
   });
 
   test('states tempo and meter again where a jump changes them', () => {
-    const marks = { 1: { navigation: 'fine' }, 2: { ...meter(3, 4), tempoBpm: 60, navigation: 'dc' } };
+    const marks = {
+      1: { signs: [{ kind: 'fine' }] },
+      2: { ...meter(3, 4), tempo: tempo(60), signs: [{ kind: 'dc' }] },
+    };
     const tempos = eventsOf(midiOf('|', { marks }).tracks[0], 'setTempo');
     expect(tempos.map(({ tick, microsecondsPerBeat }) => [tick, microsecondsPerBeat])).toEqual([
       [0, 500_000],
@@ -67,6 +70,17 @@ describe('the conductor track', () => {
     ],
   ])('%s', (_, marks, signatures) => {
     expect(signaturesIn('|', { marks: { 1: marks } })).toEqual(signatures);
+  });
+
+  test('counts a tempo in quarters, whatever its beat, and refuses one that MIDI cannot hold', () => {
+    const [{ microsecondsPerBeat }] = eventsOf(
+      midiOf('', { marks: { 1: { tempo: tempo(55, '4.') } } }).tracks[0],
+      'setTempo',
+    );
+    expect(6e7 / microsecondsPerBeat).toBeCloseTo(82.5, 3);
+    expect(() => midiOf('|', { marks: { 2: { tempo: tempo(20, '32'), number: 91 } } })).toThrow(
+      /91小節目のテンポ/,
+    );
   });
 
   test('lasts through a silence longer than one delta time can hold', () => {
@@ -105,11 +119,32 @@ describe('notes', () => {
     ]);
   });
 
+  test('a tie enters both endings', () => {
+    const marks = { 2: { ending: [1], repeatEnd: 2 }, 3: { ending: [2] } };
+    expect(notesIn('C4:1~ | C4:1 | C4:1', { marks, events: { 3: { tiedIn: true } } })).toEqual([
+      [60, 0, 3840],
+      [60, 3840, 7680],
+    ]);
+  });
+
+  test('a 2nd ending that starts a repeat is tied into only from before it', () => {
+    const marks = {
+      2: { ending: [1], repeatEnd: 2 },
+      3: { ending: [2], repeatStart: true },
+      4: { repeatEnd: 2 },
+    };
+    const notes = notesIn('C4:1~ | C4:1 | C4:1 | C4:1', { marks, events: { 3: { tiedIn: true } } });
+    expect(notes.map(([, start]) => start / 1920)).toEqual([0, 2, 4, 5, 6]);
+  });
+
   test('dynamics set the velocity: a level holds, a sforzando does not, and other text changes nothing', () => {
-    const score = scoreOf('C4:8 r:8 C4:8 C4:8 C4:8 C4:8 C4:8 C4:8 | C4:8 C4:8');
-    const dynamics = [undefined, 'pp', undefined, 'sfz', undefined, 'ff', 'constructor', 'fp'];
-    score.measures[0].items.forEach((item, index) => (item.dynamic = dynamics[index]));
-    score.measures[1].items[1].articulations = ['accent'];
+    const dynamics = ['', 'pp', '', 'sfz', '', 'ff', 'constructor', 'fp'];
+    const events = Object.fromEntries(
+      dynamics.map((text, index) => [index + 1, text && { marks: [{ kind: 'dynamic', text }] }]),
+    );
+    const score = scoreOf('C4:8 r:8 C4:8 C4:8 C4:8 C4:8 C4:8 C4:8 | C4:8 C4:8', {
+      events: { ...events, 10: { marks: [{ kind: 'accent' }] } },
+    });
     const velocities = eventsOf(readMidi(writeMidi(score)).tracks[1], 'noteOn').map(
       ({ velocity }) => velocity,
     );

@@ -7,14 +7,13 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { writeMidi } from '../../src/formats/midi';
 import { writeMusicXml } from '../../src/formats/musicxml';
 import { keyFromWritten, instrumentOf } from '../../src/model';
-import { scoreOf } from '../support/shorthand';
+import { roadMap } from '../perform/roadMap';
+import { scoreOf, start, stop, tempo } from '../support/shorthand';
 import { eventsOf, notesOf, readMidi } from './readers/midi';
 import { GOOD_FILES, meter, openFile } from './support';
 
 const hasMuseScore = spawnSync('which', ['musescore3']).status === 0;
 
-const SCALE = 'C4:1 | D4:1 | E4:1 | F4:1 | G4:1 | A4:1';
-const jump = (navigation) => ({ navigation });
 const TRANSPOSING = [
   'flute',
   'clarinet-bb',
@@ -55,34 +54,34 @@ const CASES = {
     },
   }),
   '6/8 and changes of meter and tempo': scoreOf('C4:8. D4:16 E4:8 F4:4. | R | G4:2 A4:4 | B4:8', {
-    marks: { 1: meter(6, 8), 3: { ...meter(3, 4), tempoBpm: 72 }, 4: meter(7, 8) },
+    marks: { 1: meter(6, 8), 3: { ...meter(3, 4), tempo: tempo(72) }, 4: meter(7, 8) },
   }),
-  endings: scoreOf(SCALE, {
-    marks: {
-      2: { repeatStart: true },
-      3: { ending: [1] },
-      4: { ending: [1], repeatEnd: 2 },
-      5: { ending: [2] },
+  'a tempo in dotted quarters, with a heading': scoreOf('C4:2.', {
+    marks: { 1: { ...meter(6, 8), tempo: tempo(56, '4.'), tempoHeading: 'Largo' } },
+  }),
+  'a tempo that is not printed': scoreOf('C4:1', {
+    marks: { 1: { tempo: { ...tempo(66), unprinted: true } } },
+  }),
+  'unequal tuplets': scoreOf('(3:4 C4*2 D4) (3:4 E4*1.5 F4*0.5 G4) (2:4. C4 D4) r:8'),
+  'an octave line and a clef inside a measure': scoreOf('C6:4 D6:4 C3:2', {
+    events: {
+      1: { spannerEnds: [start('octaveUp')] },
+      2: { spannerEnds: [stop('octaveUp')] },
+      3: { marks: [{ kind: 'clef', clef: 'bass' }] },
     },
   }),
-  'an ending for two passes': scoreOf(SCALE, {
-    marks: { 2: { ending: [1, 2], repeatEnd: 2 }, 3: { ending: [3] } },
-  }),
-  'three endings': scoreOf(SCALE, {
-    marks: { 2: { ending: [1], repeatEnd: 2 }, 3: { ending: [2], repeatEnd: 2 }, 4: { ending: [3] } },
-  }),
-  'repeats without start signs': scoreOf(SCALE, { marks: { 2: { repeatEnd: 2 }, 4: { repeatEnd: 3 } } }),
-  'D.S. al Coda': scoreOf(SCALE, {
-    marks: { 2: jump('segno'), 3: jump('coda'), 4: jump('ds'), 5: jump('coda') },
-  }),
-  'D.S. al Fine': scoreOf(SCALE, { marks: { 2: jump('segno'), 4: jump('fine'), 6: jump('ds') } }),
-  'D.C. al Coda with a repeat in the coda': scoreOf(SCALE, {
-    marks: { 2: jump('coda'), 3: jump('dc'), 4: { ...jump('coda'), repeatStart: true }, 5: { repeatEnd: 2 } },
-  }),
-  'D.C. al Fine after endings': scoreOf(SCALE, {
-    marks: { 2: { ending: [1], repeatEnd: 2 }, 3: { ending: [2] }, 4: jump('fine'), 6: jump('dc') },
-  }),
-  'a plain D.C.': scoreOf(SCALE, { marks: { 3: jump('dc') } }),
+  endings: roadMap(',{,[1],[1]},[2],'),
+  'an ending for two passes': roadMap(',[12]},[3],'),
+  'three endings': roadMap(',[1]},[2]},[3],'),
+  'a 2nd ending that starts the next repeat': roadMap(',[1]},[2]{,,}'),
+  'repeats without start signs': roadMap(',},,}3,'),
+  'D.S. al Coda': roadMap(',segno,toCoda,ds-coda,coda,'),
+  'a segno and To Coda in one measure': roadMap(',segno toCoda,ds-coda,coda'),
+  'D.S. al Fine': roadMap(',segno,,fine,,ds-fine'),
+  'D.C. al Coda with a repeat in the coda': roadMap(',toCoda,dc-coda,{coda,},'),
+  'D.C. al Fine after endings': roadMap(',[1]},[2],fine,,dc-fine'),
+  'al Coda and then al Fine': roadMap(',segno,fine,toCoda,dc-coda,coda,ds-fine'),
+  'a plain D.C.': roadMap(',,dc,'),
 };
 
 const onsetsIn = ({ tracks }) =>

@@ -1,18 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { DEFAULT_SETTINGS, NAVIGATION_MARKS, Refusal } from '../../src/model';
-import { jumpsWithoutTarget, playingOrder } from '../../src/perform';
+import { isJump, Refusal } from '../../src/model';
+import { impliedJumpEnds, playingOrder, signsLeadingNowhere } from '../../src/perform';
+import { anySigns } from '../support/arbitraryMarks';
+import { EXPLICIT_FORMS, roadMap } from './roadMap';
 
-/** Measures apart by commas: "{" and "}" (or "}3") are repeat signs, and "[12]" is an ending. */
-const measuresOf = (text) =>
-  text.split(',').map((marks) => ({
-    settings: DEFAULT_SETTINGS,
-    items: [],
-    repeatStart: marks.includes('{') || undefined,
-    repeatEnd: marks.includes('}') ? Number(/\}(\d*)/.exec(marks)[1] || 2) : undefined,
-    ending: /\[(\d+)\]/.exec(marks)?.[1].split('').map(Number),
-    navigation: /[a-z]+/.exec(marks)?.[0],
-  }));
+const measuresOf = (text) => roadMap(text).measures;
 
 describe('playing order', () => {
   test.each([
@@ -28,17 +21,18 @@ describe('playing order', () => {
     ['a first ending without a second', '{,[1]},', '1 2 1 3'],
     ['two passages with endings, back to back', '{,[1]},[2],{,[1]},[2]', '1 2 1 3 4 5 4 6'],
     ['an ending without a repeat is ignored', ',[1],[2],', '1 2 3 4'],
-    ['D.S. al Coda', ',segno,coda,ds,coda', '1 2 3 4 2 3 5'],
+    ['D.S. al Coda', ',segno,toCoda,ds,coda', '1 2 3 4 2 3 5'],
     ['D.C. al Fine', ',fine,,dc', '1 2 3 4 1 2'],
     ['Fine means nothing before a jump', 'fine,,', '1 2 3'],
     ['a D.C. is taken once', ',dc,', '1 2 1 2 3'],
     ['a jump comes after the repeat on its measure', 'fine,{,}dc', '1 2 3 2 3 1'],
     ['after a jump there are no repeats, and only last endings', '{,[1]},[2]fine,dc', '1 2 1 3 4 1 3'],
-    ['repeats count again in the coda', '{}coda,dc,{coda,}', '1 1 2 1 3 4 3 4'],
-    ['to Coda is not taken on a repeat', '{coda,},dc,coda', '1 2 1 2 3 1 4'],
+    ['repeats count again in the coda', '{}toCoda,dc,{coda,}', '1 1 2 1 3 4 3 4'],
+    ['to Coda is not taken on a repeat', '{toCoda,},dc,coda', '1 2 1 2 3 1 4'],
     ['a D.S. goes to the nearest segno before it', 'segno,segno,ds', '1 2 3 2 3'],
     ['a D.S. without a segno is ignored', ',ds,', '1 2 3'],
-    ['a lone coda mark is ignored', 'coda,dc,', '1 2 1 2 3'],
+    ['a To Coda without a coda is ignored', 'toCoda,dc,', '1 2 1 2 3'],
+    ...EXPLICIT_FORMS,
   ])('%s', (_, marks, order) => {
     expect(
       playingOrder(measuresOf(marks))
@@ -50,7 +44,7 @@ describe('playing order', () => {
   test('ends for any arrangement of marks, and leaves a measure only as a mark allows', () => {
     const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
     const anyMarks = fc.record({
-      navigation: maybe(fc.constantFrom(...NAVIGATION_MARKS)),
+      signs: maybe(anySigns),
       repeatStart: maybe(fc.constant(true)),
       repeatEnd: maybe(fc.integer({ min: 2, max: 16 })),
       ending: maybe(fc.subarray([1, 2, 3, 4], { minLength: 1 })),
@@ -58,13 +52,13 @@ describe('playing order', () => {
     fc.assert(
       fc.property(fc.array(anyMarks, { minLength: 1, maxLength: 30, size: 'max' }), (measures) => {
         const order = playingOrder(measures);
-        const jumps = measures.filter(({ navigation }) => navigation === 'dc' || navigation === 'ds').length;
+        const jumps = measures.filter(({ signs }) => signs?.some(isJump)).length;
         expect(order.length).toBeLessThanOrEqual(measures.length * 17 * (jumps + 1));
         const unexplained = order.slice(1).filter((next, step) => {
-          const { repeatEnd, navigation } = measures[order[step]];
-          if (next <= order[step]) return !repeatEnd && navigation !== 'dc' && navigation !== 'ds';
+          const { repeatEnd, signs } = measures[order[step]];
+          if (next <= order[step]) return !repeatEnd && !signs?.some(isJump);
           const skipped = measures.slice(order[step] + 1, next);
-          return !repeatEnd && !navigation && !skipped.every(({ ending }) => ending);
+          return !repeatEnd && !signs && !skipped.every(({ ending }) => ending);
         });
         expect(unexplained).toEqual([]);
       }),
@@ -79,12 +73,24 @@ describe('playing order', () => {
 });
 
 test.each([
-  [',segno,coda,ds,coda', []],
+  [',segno,toCoda,ds-coda,coda', []],
   [',dc', []],
-  [',ds', [1]],
-  ['ds,segno', [0]],
-  ['coda,dc', [0]],
-  ['coda,dc,coda,coda', [3]],
-])('jumps without a target are found in "%s"', (marks, indices) => {
-  expect(jumpsWithoutTarget(measuresOf(marks))).toEqual(indices);
+  [',ds', ['2 segno']],
+  ['ds,segno', ['1 segno']],
+  ['segno,ds2', ['2 segno']],
+  ['toCoda,dc', ['1 coda']],
+  ['toCoda2,dc,coda', ['1 coda']],
+  ['toCoda,dc-coda2,coda', ['2 toCoda']],
+  ['fine,segno,ds-fine', ['3 fine']],
+])('signs that lead nowhere are found in "%s"', (marks, lost) => {
+  expect(
+    signsLeadingNowhere(measuresOf(marks)).map(({ measure, lacks }) => `${measure + 1} ${lacks}`),
+  ).toEqual(lost);
+});
+
+test('a plain jump ends at the first Fine or To Coda that is played after it', () => {
+  expect([...impliedJumpEnds(measuresOf(',[1]fine},[2]toCoda,dc,coda segno,fine,ds'))]).toEqual([
+    [3, 'coda'],
+    [6, 'fine'],
+  ]);
 });

@@ -4,7 +4,7 @@ import { writeMidi } from '../../src/formats/midi';
 import { createMixer, pitfallsOf, renditionFrom, SAMPLE_PITCHES } from '../../src/perform';
 import { notesOf, readMidi } from '../export/readers/midi';
 import { anyScore } from '../support/arbitraries';
-import { scoreOf } from '../support/shorthand';
+import { scoreOf, tempo } from '../support/shorthand';
 
 const TOP = { measure: 0, item: 0 };
 const played = (score, cursor) =>
@@ -38,13 +38,12 @@ describe('playback starts', () => {
   });
 
   test('in a measure that the marks never reach', () => {
-    const marks = { 1: { navigation: 'fine' }, 2: { navigation: 'dc' } };
+    const marks = { 1: { signs: [{ kind: 'fine' }] }, 2: { signs: [{ kind: 'dc' }] } };
     expect(played(scoreOf('C4:1 | D4:1 | E4:1', { marks }), { measure: 2, item: 0 })).toBe('64@0');
   });
 
   test('at the dynamic that was set before the cursor', () => {
-    const quiet = scoreOf('C4:1 | D4:1');
-    quiet.measures[0].items[0].dynamic = 'pp';
+    const quiet = scoreOf('C4:1 | D4:1', { events: { 1: { marks: [{ kind: 'dynamic', text: 'pp' }] } } });
     expect(renditionFrom(quiet.measures, { measure: 1, item: 0 }).tones.next().value.velocity).toBe(33);
   });
 
@@ -85,7 +84,7 @@ test('the sound is the same however it is cut into chunks', () => {
   const wave = Int16Array.from({ length: 30_000 }, (_, frame) => 20_000 * Math.sin(frame / 7));
   const samples = Object.fromEntries(SAMPLE_PITCHES.map((pitch) => [pitch, wave]));
   const { measures } = scoreOf('C4:8 r:8 (7:4 C4 D4 E4 F4 G4 A4 B4) C6:2', {
-    marks: { 1: { tempoBpm: 283 } },
+    marks: { 1: { tempo: tempo(283) } },
   });
   const mixer = () => createMixer(renditionFrom(measures, TOP).tones, samples);
   const whole = Buffer.from(mixer()(20_000).buffer);
@@ -100,7 +99,11 @@ test('the sound is the same however it is cut into chunks', () => {
 });
 
 test('what would mislead a metronome is found, and a finished score has none', () => {
-  const marks = { 1: { navigation: 'ds', ending: [1] }, 2: { navigation: 'fine' }, 3: { navigation: 'dc' } };
+  const marks = {
+    1: { signs: [{ kind: 'ds' }], ending: [1] },
+    2: { signs: [{ kind: 'fine' }] },
+    3: { signs: [{ kind: 'dc' }] },
+  };
   expect(pitfallsOf(scoreOf('C4:4 | | C4:1 | R | |', { marks }).measures)).toEqual([
     { kind: 'short', measures: [0] },
     { kind: 'emptyAtEnd', measures: [4, 5] },

@@ -18,9 +18,9 @@ function routeSound(route: Route, { obeyed, passedOver }: Journey): string {
   return times ? `<sound ${leads} time-only="${times.join(', ')}"/>` : '';
 }
 
-/** A sign that leads nowhere is printed, but has no sound. */
+/** A sign that leads nowhere is printed, with an empty <sound> that tells it from other words. */
 export function signXml(sign: Sign, index: number, route: Route | undefined, journey: Journey): string {
   const { before, symbol, after } = signFace(sign);
   const sound = symbol ? `<sound ${symbol}="${symbol}${index + 1}"/>` : route && routeSound(route, journey);
-  return direction('above', [words(before), symbol && `<${symbol}/>`, words(after)], sound);
+  return direction('above', [words(before), symbol && `<${symbol}/>`, words(after)], sound || '<sound/>');
 }

@@ -3,6 +3,8 @@
 import { readMidi } from './midi';
 import { all, parseXml, sum, textIn } from './xml';
 
+const sameBracket = (bar, next) => `${bar.ending}` === `${next?.ending}` && !bar.times;
+
 /** Cuts the written bars into stretches: repeated ones, with their endings, and single plain bars. */
 function stretchesOf(bars) {
   const stretches = [];
@@ -10,10 +12,18 @@ function stretchesOf(bars) {
   bars.forEach((bar, index) => {
     if (bar.forward) stretches.push(...open.splice(0).map((plain) => [plain]));
     open.push(bar);
+    if (!open.some(({ times }) => times)) return;
     const next = bars[index + 1];
-    const sameBracket = `${bar.ending}` === `${next?.ending}` && !bar.times;
-    const endingsGoOn = bar.ending && next?.ending && !next.forward && (next.ending[0] > 1 || sameBracket);
-    if (open.some(({ times }) => times) && !endingsGoOn) stretches.push(open.splice(0));
+    const laterEnding = bar.ending && next?.ending?.[0] > 1;
+    if (bar.ending && next?.ending && !next.forward && (laterEnding || sameBracket(bar, next))) return;
+    stretches.push(open.splice(0));
+    if (!laterEnding) return;
+    // The last ending starts a new repeat, in which its bracket means nothing.
+    stretches.at(-1).lastEnding = Math.max(...next.ending);
+    for (let under = index + 1; !bars[under].always; under++) {
+      bars[under].always = true;
+      if (!sameBracket(bars[under], bars[under + 1])) break;
+    }
   });
   return [...stretches, ...open.map((plain) => [plain])];
 }
@@ -21,25 +31,29 @@ function stretchesOf(bars) {
 /** The bars of each pass through a stretch. */
 function passesOf(stretch) {
   if (!stretch.some(({ times }) => times)) return [stretch];
-  const highest = Math.max(...stretch.flatMap(({ ending }) => ending ?? 0));
+  const endingOf = ({ ending, always }) => (always ? undefined : ending);
+  const highest = Math.max(stretch.lastEnding ?? 0, ...stretch.flatMap((bar) => endingOf(bar) ?? 0));
   const passes = [];
   for (let pass = 1; ; pass++) {
-    const bars = stretch.filter(({ ending }) => !ending || ending.includes(pass));
-    const back = bars.findIndex(({ times, ending }) => times && (pass < times || (ending && pass < highest)));
+    const bars = stretch.filter((bar) => endingOf(bar)?.includes(pass) ?? true);
+    const back = bars.findIndex(
+      (bar) => bar.times && (pass < bar.times || (endingOf(bar) && pass < highest)),
+    );
     passes.push(back < 0 ? bars : bars.slice(0, back + 1));
     if (back < 0) return passes;
   }
 }
 
+/** A bar's `jump` is { to, repeats }. Its `exits` are { to, obeyed(jump, time, isLastTime) }, with no `to` for Fine. */
 function unfold(bars) {
   bars.forEach((bar, index) => (bar.index = index));
   const stretches = stretchesOf(bars).map(passesOf);
   const played = [];
   const taken = new Set();
 
-  function playFrom(start, returning) {
+  function playFrom(start, jump) {
     for (const passes of stretches) {
-      const chosen = returning ? passes.slice(-1) : passes;
+      const chosen = jump && !jump.repeats ? passes.slice(-1) : passes;
       const entered = passes.flat().some(({ index }) => index >= start);
       if (!entered) continue;
       for (const [pass, passBars] of chosen.entries()) {
@@ -47,11 +61,13 @@ function unfold(bars) {
         for (const bar of toPlay) {
           played.push(bar);
           if (pass < chosen.length - 1 && bar === passBars.at(-1)) break;
-          if (returning && bar.fine) return;
-          if (returning && bar.toCoda !== undefined) return playFrom(bar.toCoda, false);
-          if (bar.backTo !== undefined && !taken.has(bar)) {
+          const time = played.filter((other) => other === bar).length;
+          const isLastTime = !chosen.slice(pass + 1).some((later) => later.includes(bar));
+          const exit = jump && bar.exits.find(({ obeyed }) => obeyed(jump, time, isLastTime));
+          if (exit) return exit.to === undefined ? undefined : playFrom(exit.to);
+          if (bar.jump && !taken.has(bar)) {
             taken.add(bar);
-            return playFrom(bar.backTo, true);
+            return playFrom(bar.jump.to, bar.jump);
           }
         }
         // Coming in after this pass's repeat sign, there is nothing to go back from.
@@ -59,7 +75,7 @@ function unfold(bars) {
       }
     }
   }
-  playFrom(0, false);
+  playFrom(0);
 
   let elapsed = 0;
   return played.map(({ quarters, meter, tempo, mark }) => {
@@ -69,10 +85,27 @@ function unfold(bars) {
   });
 }
 
+/** Each measure's signs, from its <sign> elements or else from its attribute. */
+function signsOf(measures, version) {
+  let codaMarks = 0;
+  return measures.map((measure) => {
+    const navigation = measure.getAttribute('navigation');
+    const kind = navigation === 'coda' && ++codaMarks % 2 === 1 ? 'toCoda' : navigation;
+    const signs = (version >= 2 ? all(measure, 'sign') : []).map((sign) =>
+      Object.fromEntries(Array.from(sign.attributes).map(({ name, value }) => [name, value])),
+    );
+    return (signs.length > 0 ? signs : [{ kind }]).map((sign) => ({ number: '1', codaNumber: '1', ...sign }));
+  });
+}
+
 export function barsInMusil(text) {
-  const measures = all(all(parseXml(text), 'voice')[0], 'measure');
-  const signs = measures.map((measure) => measure.getAttribute('navigation'));
-  const codas = [...signs.keys()].filter((index) => signs[index] === 'coda');
+  const document = parseXml(text);
+  const measures = all(all(document, 'voice')[0], 'measure');
+  const signs = signsOf(measures, Number(document.documentElement.getAttribute('version')));
+  const barsWith = (kind, number) =>
+    [...signs.keys()].filter((index) =>
+      signs[index].some((sign) => sign.kind === kind && sign.number === number),
+    );
   let [num, den, tempo] = [4, 4, 120];
   return unfold(
     measures.map((measure, index) => {
@@ -82,7 +115,18 @@ export function barsInMusil(text) {
         number('timeSigDen') ?? den,
         number('tempoBpm') ?? tempo,
       ];
-      const segno = signs.lastIndexOf('segno', index);
+      const jump = signs[index].find(({ kind }) => kind === 'dc' || kind === 'ds');
+      const back =
+        jump?.kind === 'ds' ? barsWith('segno', jump.number).findLast((segno) => segno <= index) : 0;
+      const exits = signs[index].flatMap((sign) => {
+        if (sign.kind === 'fine')
+          return { obeyed: ({ until }, _, isLastTime) => isLastTime && until !== 'coda' };
+        const to = barsWith('coda', sign.number).find((coda) => coda > index);
+        const isMeant = ({ until, codaNumber }) => !until || (until === 'coda' && codaNumber === sign.number);
+        return sign.kind === 'toCoda' && to
+          ? { to, obeyed: (from, _, isLastTime) => isLastTime && isMeant(from) }
+          : [];
+      });
       return {
         quarters: number('actualTicks') / 480 || (4 * num) / den,
         meter: `${num}/${den}`,
@@ -91,9 +135,8 @@ export function barsInMusil(text) {
         forward: measure.getAttribute('repeatStart') === 'true',
         times: number('repeatEnd'),
         ending: measure.getAttribute('ending')?.split(',').map(Number),
-        fine: signs[index] === 'fine',
-        toCoda: codas.indexOf(index) % 2 === 0 ? codas[codas.indexOf(index) + 1] : undefined,
-        backTo: { dc: 0, ds: segno < 0 ? undefined : segno }[signs[index]],
+        exits,
+        jump: jump && back !== undefined ? { ...jump, to: back } : undefined,
       };
     }),
   );
@@ -101,22 +144,26 @@ export function barsInMusil(text) {
 
 export function barsInMusicXml(text) {
   const measures = all(all(parseXml(text), 'part')[0], 'measure');
-  const soundOf = (measure, name) =>
-    all(measure, 'sound')
-      .find((sound) => sound.hasAttribute(name))
-      ?.getAttribute(name);
-  const target = (sign, name) => name && measures.findIndex((measure) => soundOf(measure, sign) === name);
+  const soundsOf = (measure, ...names) =>
+    all(measure, 'sound').filter((sound) => names.some((name) => sound.hasAttribute(name)));
+  const target = (sign, name) =>
+    name
+      ? measures.findIndex((measure) =>
+          soundsOf(measure, sign).some((sound) => sound.getAttribute(sign) === name),
+        )
+      : undefined;
   let divisions, meter, tempo, bracket;
   return unfold(
     measures.map((measure) => {
       divisions = textIn(measure, 'divisions') ?? divisions;
       if (textIn(measure, 'beats')) meter = `${textIn(measure, 'beats')}/${textIn(measure, 'beat-type')}`;
-      tempo = Number(soundOf(measure, 'tempo') ?? tempo);
+      tempo = Number(soundsOf(measure, 'tempo')[0]?.getAttribute('tempo') ?? tempo);
       const repeat = (way) => all(measure, 'repeat').find((sign) => sign.getAttribute('direction') === way);
       const edges = all(measure, 'ending');
       const opened = edges.find((edge) => edge.getAttribute('type') === 'start');
       const ending = opened?.getAttribute('number').split(',').map(Number) ?? bracket;
       bracket = edges.some((edge) => edge !== opened) ? undefined : ending;
+      const [jump] = soundsOf(measure, 'dacapo', 'dalsegno');
       return {
         quarters: sum(all(measure, 'duration').map(({ textContent }) => Number(textContent))) / divisions,
         meter,
@@ -125,9 +172,14 @@ export function barsInMusicXml(text) {
         forward: Boolean(repeat('forward')),
         times: repeat('backward') && Number(repeat('backward').getAttribute('times') ?? 2),
         ending,
-        fine: Boolean(soundOf(measure, 'fine')),
-        toCoda: target('coda', soundOf(measure, 'tocoda')),
-        backTo: soundOf(measure, 'dacapo') ? 0 : target('segno', soundOf(measure, 'dalsegno')),
+        exits: soundsOf(measure, 'tocoda', 'fine').map((sound) => ({
+          to: target('coda', sound.getAttribute('tocoda')),
+          obeyed: (_, time) => sound.getAttribute('time-only')?.split(',').map(Number).includes(time) ?? true,
+        })),
+        jump: jump && {
+          to: target('segno', jump.getAttribute('dalsegno')) ?? 0,
+          repeats: textIn(jump, 'other-play') === 'yes',
+        },
       };
     }),
   );
@@ -144,7 +196,7 @@ export function barsInMidi(bytes) {
     microseconds = here('setTempo')?.microsecondsPerBeat ?? microseconds;
     const { numerator, denominator } = signature;
     const quarters = (4 * numerator) / denominator;
-    const tempo = Math.round(6e7 / microseconds);
+    const tempo = Math.round(6e9 / microseconds) / 100;
     bars.push({ seconds, quarters, meter: `${numerator}/${denominator}`, tempo, mark: here('marker')?.text });
     tick += quarters * header.ticksPerBeat;
     seconds += (quarters * microseconds) / 1e6;

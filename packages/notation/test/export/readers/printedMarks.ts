@@ -1,0 +1,122 @@
+// Everything that a MusicXML part prints besides its notes and rests. It knows nothing of the app's kinds of mark:
+// any element in a <direction-type>, in <notations> or on a <barline> counts, whatever its name.
+const elements = (node, name?) =>
+  Array.from(node?.childNodes ?? []).filter((one) => one.nodeType === 1 && (!name || one.tagName === name));
+const child = (node, name) => elements(node, name)[0];
+const text = (node) => node?.textContent.trim() ?? '';
+const attribute = (node, name) => node.getAttribute(name) ?? '';
+const isHidden = (node) => attribute(node, 'print-object') === 'no';
+const flat = (node) =>
+  elements(node)
+    .map((inner) => (elements(inner).length > 0 ? flat(inner) : text(inner) || inner.tagName))
+    .join(' ');
+const wordsOf = (node) =>
+  text(node)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => `word ${word}`);
+
+function dynamicsOf(node) {
+  return elements(node).flatMap((letters) => {
+    if (letters.tagName !== 'other-dynamics') return `dynamic ${letters.tagName}`;
+    return /^[pmfrszn]+$/.test(text(letters)) ? `dynamic ${text(letters)}` : wordsOf(letters);
+  });
+}
+
+/** What one element prints. Text is compared word by word, since programs cut it into elements differently. */
+function printOf(node) {
+  const { tagName: name } = node;
+  const type = attribute(node, 'type');
+  if (isHidden(node) || type === 'continue') return [];
+  if (name === 'words') return wordsOf(node);
+  if (name === 'dynamics') return dynamicsOf(node);
+  if (name === 'metronome') return [`metronome ${flat(node)}`];
+  if (name === 'octave-shift' && type !== 'stop') return [`${name} ${type} ${attribute(node, 'size') || 8}`];
+  if (name === 'ending') return [`ending ${attribute(node, 'number')} ${type === 'start' ? type : 'end'}`];
+  if (name === 'repeat') return [`repeat ${attribute(node, 'direction')}`];
+  if (name === 'tuplet' && attribute(node, 'show-number') === 'none') return [];
+  if (name === 'bar-style' && text(node) === 'regular') return [];
+  if (name === 'fermata') return [`fermata ${text(node).replace('normal', '')}`.trim()];
+  // The type of these says only which way they face.
+  const edge = ['strong-accent'].includes(name) ? '' : type;
+  return [[name, edge, elements(node).length > 0 ? '' : text(node)].filter(Boolean).join(' ')];
+}
+
+const HOLDERS = ['articulations', 'ornaments', 'technical'];
+
+function printsOnNote(note) {
+  const pitch = flat(child(note, 'pitch'));
+  const [grace, accidental] = [child(note, 'grace'), child(note, 'accidental')];
+  const bracketed =
+    accidental && ['parentheses', 'bracket'].some((name) => attribute(accidental, name) === 'yes');
+  const isSmall = child(note, 'cue') || (!grace && child(note, 'type')?.getAttribute('size') === 'cue');
+  const head = child(note, 'notehead');
+  return [
+    grace
+      ? [
+          `grace ${pitch} ${text(child(note, 'type'))} ${attribute(grace, 'slash') === 'yes' ? 'slashed' : ''}`,
+        ]
+      : [],
+    isSmall ? ['cue'] : [],
+    accidental ? [`accidental ${text(accidental)}${bracketed ? ' in brackets' : ''}`] : [],
+    head && text(head) !== 'normal' ? [`notehead ${text(head)}`] : [],
+    ...elements(note, 'notations')
+      .filter((notations) => !isHidden(notations))
+      .flatMap((notations) => elements(notations))
+      .flatMap((node) => (HOLDERS.includes(node.tagName) ? elements(node) : [node]))
+      .map(printOf),
+  ];
+}
+
+function printsInAttributes(attributes, inForce) {
+  const signs = {
+    clef: flat,
+    key: (key) => text(child(key, 'fifths')),
+    time: (time) => `${flat(time)} ${attribute(time, 'symbol').replace('normal', '')}`,
+  };
+  return elements(attributes).flatMap((node) => {
+    const sign = signs[node.tagName]?.(node);
+    if (sign === undefined || sign === inForce[node.tagName]) return [];
+    inForce[node.tagName] = sign;
+    return isHidden(node) ? [] : [[`${node.tagName} ${sign}`]];
+  });
+}
+
+/** Each mark as { measure, beat, tokens }. The measure counts from 0, and the beat is in quarters. */
+export function printedMarksOf(part) {
+  const marks = [];
+  const inForce = {};
+  let divisions = 1;
+  elements(part, 'measure').forEach((bar, measure) => {
+    let time = 0;
+    const add = (prints, beat = time) =>
+      marks.push(...prints.filter(({ length }) => length > 0).map((tokens) => ({ measure, beat, tokens })));
+    for (const node of elements(bar)) {
+      const quarters = (name) => Number(text(child(node, name))) / divisions;
+      if (node.tagName === 'attributes') {
+        divisions = Number(text(child(node, 'divisions'))) || divisions;
+        add(printsInAttributes(node, inForce));
+      } else if (node.tagName === 'direction') {
+        const printed = elements(node, 'direction-type').flatMap((type) => elements(type));
+        add(printed.map(printOf), time + quarters('offset'));
+      } else if (node.tagName === 'barline') {
+        const repeats = child(node, 'repeat');
+        add(
+          elements(node).flatMap((sign) => (repeats && sign.tagName === 'bar-style' ? [] : [printOf(sign)])),
+        );
+      } else if (node.tagName === 'harmony') add([[`harmony ${flat(node)}`]]);
+      else if (node.tagName === 'note' && !isHidden(node)) add(printsOnNote(node));
+      if (!child(node, 'chord')) time += (node.tagName === 'backup' ? -1 : 1) * quarters('duration');
+    }
+  });
+  return marks;
+}
+
+/** The marks of `source` that `copy` lacks in the place that `placeOf` names. Each token of the copy serves once. */
+export function marksMissing(source, copy, placeOf = ({ measure }) => measure) {
+  const stock = new Map();
+  const keysOf = (mark) => mark.tokens.map((token) => `${placeOf(mark)} ${token}`);
+  for (const key of copy.flatMap(keysOf)) stock.set(key, (stock.get(key) ?? 0) + 1);
+  const take = (key) => stock.set(key, (stock.get(key) ?? 0) - 1).get(key) >= 0;
+  return source.filter((mark) => !keysOf(mark).map(take).every(Boolean));
+}
