@@ -119,7 +119,7 @@ export function useMarksStatus(): string | undefined {
   return useMarksStore(({ grace, waiting, open }) => {
     if (grace) return graceText.armed(grace.side);
     if (waiting.length > 0) return marksText.waiting(waiting.map(pressName));
-    return open.length > 0 ? marksText.open(lineNames[open.at(-1)!.line]) : undefined;
+    return open.length > 0 ? marksText.open(lineNames[open.at(-1)!.line], open.length) : undefined;
   });
 }
 
