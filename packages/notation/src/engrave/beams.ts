@@ -3,7 +3,7 @@
 import { isGrace } from './figures';
 import type { Column } from './line';
 import { BEAM_PITCH, beamedStemLength, headY, stemLeft, stemSide, STEM_THICKNESS } from './noteSizes';
-import { STAFF_EDGE, type Plate } from './plate';
+import { outerEdge, STAFF_EDGE, type Obstacle, type Plate } from './plate';
 
 const THICKNESS = 0.5;
 const HOOK_LENGTH = 1.1;
@@ -24,7 +24,7 @@ function riseOf(heads: readonly number[], run: number): number {
 }
 
 /** Draws the beams over one group, and returns the y at which each stem ends. */
-function drawGroup(plate: Plate, group: readonly Column[]): number[] {
+function drawGroup(plate: Plate, group: readonly Column[], between: readonly Obstacle[]): number[] {
   const { size } = group[0]!.placed;
   const notes = group.map(({ placed }) => placed.note!);
   const side = stemSide(notes[0]!);
@@ -42,7 +42,14 @@ function drawGroup(plate: Plate, group: readonly Column[]): number[] {
     const length = beamedStemLength(levels, placed.strokes) * size + (size < 1 ? 0.15 : 0);
     return Math.max(heads[index]! + length, least);
   });
-  let start = upToQuarter(Math.max(...tips.map((tip, index) => tip - riseAt(stems[index]!))));
+  let start = Math.max(...tips.map((tip, index) => tip - riseAt(stems[index]!)));
+  // Grace notes and clefs between the stems are there already, and the beams pass beyond them.
+  for (const obstacle of between) {
+    if (obstacle.right <= stems[0]! || obstacle.left >= stems.at(-1)!) continue;
+    const lowest = Math.min(riseAt(obstacle.left), riseAt(obstacle.right));
+    start = Math.max(start, outerEdge(obstacle, side) + BEAM_PITCH * levels * size - lowest);
+  }
+  start = upToQuarter(start);
   while (size === 1 && (floatsInSpace(start) || floatsInSpace(start + rise))) start += 0.25;
   const centreAt = (x: number, level: number): number =>
     side * (start + riseAt(x) - (THICKNESS / 2 + level * BEAM_PITCH) * size);
@@ -70,24 +77,16 @@ function drawGroup(plate: Plate, group: readonly Column[]): number[] {
   return stems.map((x) => centreAt(x, 0));
 }
 
-function beamedGroups(columns: readonly Column[]): Column[][] {
+/** Draws the beams of a line's notes, or of its grace notes, and records the y at which each stem ends. */
+export function drawBeams(plate: Plate, columns: readonly Column[], beamYs: Map<Column, number>): void {
   const groups: Column[][] = [];
-  const open: { notes?: Column[]; graces?: Column[] } = {};
   for (const column of columns) {
     const state = column.placed.note?.beams[0];
-    if (!state) continue;
-    const voice = isGrace(column.placed) ? 'graces' : 'notes';
-    if (state === 'begin' || !open[voice]) groups.push((open[voice] = []));
-    open[voice].push(column);
+    if (state === 'begin' || (state && groups.length === 0)) groups.push([]);
+    if (state) groups.at(-1)!.push(column);
   }
-  return groups;
-}
-
-/** Draws every beam of a line, and returns the y at which each beamed note's stem ends. */
-export function drawBeams(plate: Plate, columns: readonly Column[]): Map<Column, number> {
-  const beamYs = new Map<Column, number>();
-  for (const group of beamedGroups(columns)) {
-    drawGroup(plate, group).forEach((y, member) => beamYs.set(group[member]!, y));
+  const between = plate.obstacles.filter(({ role }) => role !== 'tremolo');
+  for (const group of groups) {
+    drawGroup(plate, group, between).forEach((y, member) => beamYs.set(group[member]!, y));
   }
-  return beamYs;
 }

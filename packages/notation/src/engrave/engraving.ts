@@ -2,6 +2,7 @@
 import { isShort } from '../model';
 import { drawBeams } from './beams';
 import { spaceSystem } from './columns';
+import { isGrace } from './figures';
 import type { Column, Line, SpacedMeasure } from './line';
 import { drawMarks } from './marks';
 import { drawMeasureMarks, drawSystemNumber } from './measureMarks';
@@ -30,13 +31,15 @@ export function drawColumn(plate: Plate, { placed, x, right }: Column, beamY: nu
   else drawNoteOrRest(plate, x, placed, beamY);
 }
 
-function drawEvents(plate: Plate, columns: readonly Column[]): Map<Column, number> {
-  const beamYs = drawBeams(plate, columns);
-  for (const column of columns) {
-    const ink = column.placed.event.kind === 'slot' ? 'staff' : 'ink';
-    plate.inInk(ink, () => drawColumn(plate, column, beamYs.get(column)));
+function drawEvents(plate: Plate, columns: readonly Column[], beamYs: Map<Column, number>): void {
+  for (const graces of [true, false]) {
+    const own = columns.filter(({ placed }) => isGrace(placed) === graces);
+    if (own.length > 0) drawBeams(plate, own, beamYs);
+    for (const column of own) {
+      const ink = column.placed.event.kind === 'slot' ? 'staff' : 'ink';
+      plate.inInk(ink, () => drawColumn(plate, column, beamYs.get(column)));
+    }
   }
-  return beamYs;
 }
 
 function drawFrames(plate: Plate, bars: readonly SpacedMeasure[], system: System): void {
@@ -73,9 +76,9 @@ export function engraveWithin(system: System, height: number): Engraving {
     const columns = line.bars.flatMap((bar) => bar.columns);
     drawFrames(plate, line.bars, system);
     line.courtesy.draw(plate, line.bars.at(-1)!.right);
-    const beamYs = drawEvents(plate, columns);
+    const beamYs = new Map<Column, number>();
     drawSystemNumber(plate, line.bars[0]!, system.numbers[0]!);
-    drawMarks({ plate, system, bars: line.bars, columns, width });
+    drawMarks({ plate, system, bars: line.bars, columns, width }, () => drawEvents(plate, columns, beamYs));
     drawMeasureMarks(plate, line.bars, system, width);
 
     const above = plate.reach(ABOVE, -Infinity, Infinity) + END_MARGIN;

@@ -44,7 +44,7 @@ function figureOf(
     tuplet,
     size: grace !== undefined ? GRACE_SIZE : markOf(event, 'cue') ? CUE_SIZE : 1,
     beamed: !!note?.beams.length,
-    slash: event.kind === 'grace' && event.slash === true,
+    slash: event.kind === 'grace' && event.slash === true && (note!.beams[0] ?? 'begin') === 'begin',
     strokes: markOf(event, 'tremolo')?.strokes ?? 0,
   };
 }

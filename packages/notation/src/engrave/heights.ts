@@ -41,6 +41,15 @@ function spannersOver(open: readonly SpannerEnd[], ends: readonly SpannerEnd[]):
   return open;
 }
 
+/** A trill or octave line keeps one height, which is that of the farthest measure under it. */
+function levelUnderLines(guesses: readonly Guess[]): void {
+  for (const name of ['above', 'below'] as const) {
+    const under = guesses.filter(({ spanners }) => spanners.some((start) => spannerRoom(start)[name]));
+    const reach = Math.max(...under.map((guess) => guess[name]));
+    for (const guess of under) guess[name] = reach;
+  }
+}
+
 /** Raises the measures that have directions on one side by the rows that those will need. */
 function addDirections(guesses: readonly Guess[], side: Side, room: number): void {
   const name = side === ABOVE ? 'above' : 'below';
@@ -116,7 +125,7 @@ export function reachOf({ measures, previous, widths, opens }: LineContent, form
   const room = lineWidth(format);
   const scale = Math.min(1.7, (room - OPENING) / widths.reduce((sum, width) => sum + width));
   let x = OPENING;
-  let directed = false;
+  let [directed, lined] = [false, false];
   const guesses = measures.map((measure, offset): Guess => {
     const estimate = estimateOf(measure);
     const spanners = spannersOver(opens[offset]!, estimate.ends);
@@ -128,12 +137,14 @@ export function reachOf({ measures, previous, widths, opens }: LineContent, form
       over += above;
       under += below;
       directed ||= !!direction;
+lined ||= above + below > 0;
     }
     const { above, below } = estimate.reach(format.transposition, arcs);
     const left = x;
     x += widths[offset]! * scale;
     return { measure, left, right: x, scale, spanners, above: above + over, below: below + under };
   });
+  if (lined) levelUnderLines(guesses);
   if (directed) for (const side of [ABOVE, BELOW] as const) addDirections(guesses, side, room);
 
   let [above, below, underEndings] = [USUAL_REACH, USUAL_REACH, STEM_ROOM];

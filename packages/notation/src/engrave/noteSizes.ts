@@ -97,7 +97,7 @@ export function dotsOffset(look: Look): number {
 
 export function widthAfter(look: Look): number {
   const { note, value, size } = look;
-  const beside = hasUpFlag(look) ? FLAG_WIDTH : note ? overhang(note) : 0;
+  const beside = hasUpFlag(look) || look.slash ? FLAG_WIDTH : note ? overhang(note) : 0;
   const dots = value.dots && dotsOffset(look) + ((value.dots - 1) * DOT_PITCH + 0.4) * size;
   return Math.max(bodyWidth(look) + beside * size, dots);
 }

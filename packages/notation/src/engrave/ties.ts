@@ -11,10 +11,12 @@ const FROM_CENTRE = 0.3;
 const FROM_SIGN = 0.2;
 const LINE_CLEARANCE = 0.25;
 
+const heightAt = ({ placed }: Column, side: Side): number => side * headY(placed.note!) + 0.68 * placed.size;
+
 /** `obstructed` says that grace notes or a clef stand between the two notes, for the tie to go round. */
-function drawTie(plate: Plate, { placed }: Column, left: number, right: number, obstructed: boolean): void {
-  const side = headSide(placed.note!);
-  const height = side * headY(placed.note!) + 0.68 * placed.size;
+function drawTie(plate: Plate, column: Column, left: number, right: number, obstructed: boolean): void {
+  const side = headSide(column.placed.note!);
+const height = heightAt(column, side);
   if (obstructed)
     return drawArcOver(plate, 'tie', { side, left, right, leftHeight: height, rightHeight: height });
   let bow = clamp(0.16 * (right - left), 0.45, 0.9);
@@ -65,7 +67,12 @@ export function drawTies(plate: Plate, bars: readonly SpacedMeasure[]): void {
       const next = isMain(column) ? following.find(isMain) : following[0];
       const right = next ? arrivalAt(next, side) : bar.right - bar.closing.width - FROM_SIGN;
       const obstructed = next !== following[0] || (!!next && hasClef(next));
-      drawTie(plate, column, column.centre + fromCentre(column, side), right, obstructed);
+      const left = column.centre + fromCentre(column, side);
+      const arrival = next?.placed.note;
+      if (!arrival || arrival.step === note.step) return drawTie(plate, column, left, right, obstructed);
+      // A clef, an octave line or a new spelling has moved the second note, so the tie slopes to it.
+      const [leftHeight, rightHeight] = [heightAt(column, side), heightAt(next, side)];
+      drawArcOver(plate, 'tie', { side, left, right, leftHeight, rightHeight });
     });
   });
 }

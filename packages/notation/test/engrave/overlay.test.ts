@@ -16,7 +16,7 @@ describe('a touch', () => {
       fc.property(anyScore, (score) => {
         for (const system of systemsOf(score)) {
           const { bars, projection } = engravingOf(system);
-          const { ink, faint } = drawSystem(system).paths;
+          const { ink, staff } = drawSystem(system).paths;
           expect(system.height).toBeGreaterThanOrEqual(44);
           bars.forEach(({ columns }, offset) => {
             for (const { placed, centre } of columns) {
@@ -28,7 +28,7 @@ describe('a touch', () => {
               };
               const x = projection.x + centre * projection.space;
               expect(hitTest(system, x)).toEqual({ ...position, selected: true });
-              expect((ink + faint).includes(drawEvent(system, position).path)).toBe(true);
+              expect((ink + staff).includes(drawEvent(system, position).path)).toBe(true);
               expect(caretBox(system, position).x).toBeLessThan(x);
             }
           });

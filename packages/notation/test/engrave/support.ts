@@ -35,6 +35,7 @@ const JOINED = new Set([
   'ledger tremolo',
   'barline glissando',
   'arc glissando',
+'glissando glissando',
   'barline barline',
   'sign sign',
   'gap gap',

@@ -49,13 +49,14 @@ function placeText(
   return { left, right, ascent: label.ascent, descent: label.descent, outer, text, draw };
 }
 
-function piecesBetween({ left, right }: Extent, taken: readonly Extent[]): Extent[] {
+/** What is left of an extent between the things in its way, without any piece shorter than `least`. */
+export function piecesBetween({ left, right }: Extent, taken: readonly Extent[], least = LEAST_PIECE): Extent[] {
   const pieces: Extent[] = [];
   for (const other of [...taken].sort((a, b) => a.left - b.left)) {
     pieces.push({ left, right: Math.min(right, other.left - DIRECTION_GAP) });
     left = Math.max(left, other.right + DIRECTION_GAP);
   }
-  return [...pieces, { left, right }].filter((piece) => piece.right - piece.left >= LEAST_PIECE);
+  return [...pieces, { left, right }].filter((piece) => piece.right - piece.left >= least);
 }
 
 function lineOver(

@@ -1,4 +1,4 @@
-// Draws every mark and spanner of a line, layer by layer, with the ties and tuplet brackets among them.
+// Draws every mark and spanner of a line, layer by layer, with the notes, ties and tuplet brackets among them.
 import type { Marked } from '../../model';
 import { isGrace } from '../figures';
 import type { Column } from '../line';
@@ -35,7 +35,7 @@ function bracketsOf(columns: readonly Column[], segments: readonly Segment[]): B
   return brackets;
 }
 
-export function drawMarks(stage: Omit<Scene, 'texts' | 'lines'>): void {
+export function drawMarks(stage: Omit<Scene, 'texts' | 'lines'>, drawNotes: () => void): void {
   const { plate, system, bars, columns, width } = stage;
   const scene: Scene = { plate, system, bars, columns, width, texts: [], lines: [] };
   const segments = segmentsOf(system.carriedIn.open, bars, columns);
@@ -48,7 +48,10 @@ export function drawMarks(stage: Omit<Scene, 'texts' | 'lines'>): void {
     }
   };
   const afterLayer: Partial<Record<Layer, () => void>> = {
-    note: () => drawTies(plate, bars),
+    note() {
+ drawNotes();
+ drawTies(plate, bars);
+ },
     accent: () => drawBrackets(false),
     slur: () => drawBrackets(true),
     direction: () => drawDirections(scene),

@@ -6,6 +6,7 @@ import { baselineBeyond, glyphLabel, inRow } from '../labels';
 import type { Column } from '../line';
 import { headY } from '../noteSizes';
 import { ABOVE, clamp, STAFF_EDGE, type Side } from '../plate';
+import { piecesBetween } from './directionRows';
 import { drawDashes, LINE_THICKNESS } from './hairpins';
 import { figuresUnder } from './neighbours';
 import type { Scene, Segment } from './scene';
@@ -76,9 +77,12 @@ export function drawGlissando(scene: Scene, segment: Segment): void {
   const [left, leftY] = first ? [first.centre, startY] : [segment.left, halfway];
   const [right, rightY] = last ? [last.centre, stopY] : [segment.right, halfway];
   const yAt = (x: number): number => leftY + ((rightY - leftY) * (x - left)) / (right - left);
-  for (let index = segment.from ?? -1; index < (segment.to ?? columns.length); index++) {
+  const signs = plate.obstacles.filter(({ role }) => role === 'sign' || role === 'gap');
+for (let index = segment.from ?? -1; index < (segment.to ?? columns.length); index++) {
     const from = (columns[index]?.right ?? left) + HEAD_GAP;
     const to = (columns[index + 1]?.left ?? right) - HEAD_GAP;
-    if (to - from > 0.4) plate.band('glissando', from, yAt(from), to, yAt(to), 0.16);
+    for (const piece of piecesBetween({ left: from, right: to }, signs, 0.4)) {
+ plate.band('glissando', piece.left, yAt(piece.left), piece.right, yAt(piece.right), 0.16);
+}
   }
 }

@@ -33,6 +33,9 @@ type AnyMark = MarkEngraving<unknown>;
 const always = (room: Room) => (): Room => room;
 const depthOf = (name: GlyphName): number => GLYPHS[name].bottom - GLYPHS[name].top + SYMBOL_GAP;
 
+/** What a wide symbol adds to its note, so that the next note's can stand beside it. */
+const beyondHead = (name: GlyphName): number => Math.max(0, GLYPHS[name].right - HEAD_WIDTH - 0.2);
+
 const inSpace = (name: GlyphName): AnyMark => ({
   layer: 'articulation',
   room: always({ byHead: 0.8 }),
@@ -42,7 +45,7 @@ const inSpace = (name: GlyphName): AnyMark => ({
 /** Outside the staff, on the side of the head. */
 const byHead = (above: GlyphName, below = above): AnyMark => ({
   layer: 'articulation',
-  room: always({ byHead: depthOf(above) }),
+  room: always({ byHead: depthOf(above), after: beyondHead(above) }),
   draw(scene, column) {
     const side = sideOfHead(column);
     drawOutside(scene, glyphLabel([side === ABOVE ? above : below], column.placed.size), column.centre, side);
@@ -51,7 +54,7 @@ const byHead = (above: GlyphName, below = above): AnyMark => ({
 
 const overNote = (name: GlyphName, layer: Layer): AnyMark => ({
   layer,
-  room: always({ above: depthOf(name) }),
+  room: always({ above: depthOf(name), after: beyondHead(name) }),
   draw: (scene, { placed, centre }) => drawOutside(scene, glyphLabel([name], placed.size), centre, ABOVE),
 });
 
@@ -63,7 +66,7 @@ const ornament = (name: GlyphName): MarkEngraving<Auxiliaries & { readonly delay
     above:
       depthOf(name) +
       ORNAMENT_SIGN_DEPTH * (Number(semitonesAbove !== undefined) + Number(semitonesBelow !== undefined)),
-    after: delayed ? GLYPHS[name].right : GLYPHS[name].right - HEAD_WIDTH,
+    after: delayed ? GLYPHS[name].right : beyondHead(name),
   }),
   draw(scene, column, mark) {
     if (name === MARK_GLYPHS.trill && leadsTrillLine(column)) return;

@@ -5,7 +5,7 @@ import type { Column, SpacedMeasure } from '../line';
 import type { Plate, Side } from '../plate';
 import type { System } from '../system';
 
-/** Marks are drawn from the notes outwards, and each keeps clear of those before it. */
+/** The first has fixed places, and comes ahead of the notes. The rest go outwards, each clear of those before it. */
 export const LAYERS = [
   'note',
   'articulation',
