@@ -2,6 +2,7 @@
 import { Refusal, within, type Range } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import type { XmlElement } from '../xml';
+import type { Losses, LossKind } from './losses';
 
 export function child(parent: XmlElement | undefined, name: string): XmlElement | undefined {
   return parent?.children.find((element) => element.name === name);
@@ -32,7 +33,7 @@ export function childNumber(parent: XmlElement | undefined, name: string, range:
   return Number(text);
 }
 
-/** The first voice is on the first staff, so only that staff's clef, key and directions count. */
+/** The imported line is on the first staff, so only that staff's clef, key and directions count. */
 export function isFirstStaff(staff: string | undefined): boolean {
   return staff === undefined || Number(staff) === 1;
 }
@@ -41,6 +42,25 @@ export function clamp(value: number, { min, max }: Range): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function firstCharacters(text: string, count: number): string {
-  return [...text.slice(0, 2 * count)].slice(0, count).join('');
+/** Cuts a text to its limit, and notes the loss. */
+export function shortened(text: string, { max }: Range, losses: Losses, loss: LossKind = 'longText'): string {
+  const kept = [...text.slice(0, 2 * max)].slice(0, max).join('');
+  if (kept !== text) losses.add(loss);
+  return kept.trimEnd();
+}
+
+/** Full-width letters, digits and spaces as ordinary ones. The length stays the same. */
+export function halfWidth(text: string): string {
+  return text.replace(/[！-～\u3000]/g, (wide) => wide.normalize('NFKC'));
+}
+
+const MAX_RANGE = 100;
+
+/** The numbers of a list such as "1, 2" or "1.–3.", ascending. */
+export function numbersIn(list: string): number[] {
+  const numbers = [...list.matchAll(/(\d+)(?:\.? ?[-–~〜] ?(\d+))?/g)].flatMap(([, first, last = first]) => {
+    const length = clamp(Number(last) - Number(first) + 1, { min: 1, max: MAX_RANGE });
+    return Array.from({ length }, (_, index) => Number(first) + index);
+  });
+  return [...new Set(numbers)].sort((a, b) => a - b);
 }

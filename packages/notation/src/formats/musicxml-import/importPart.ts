@@ -1,64 +1,69 @@
-// Makes a new score of one part's first voice, a measure at a time.
-import {
-  carryForward,
-  LIMITS,
-  measureNumber,
-  repairSpanners,
-  Refusal,
-  type Measure,
-  type Score,
-} from '../../model';
+// Makes a new score of one line of one part, a measure at a time.
+import { carryForward, LIMITS, measureNumbers, Refusal, usualBarline, type Score } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
-import { musilStrings } from '../../strings/musil';
-import { inMeasure, parseOutlined, type Steps, type Writable } from '../xml';
-import { MarkAttacher } from './attachMarks';
-import { firstCharacters } from './elements';
-import type { MusicXmlFile, MusicXmlPart } from './file';
-import { lineOf, unrounded, type Line } from './line';
+import { xmlStrings } from '../../strings/xml';
+import { inMeasure, parseOutlined, type Steps } from '../xml';
+import { writtenOut } from './abbreviations';
+import { headingsOf } from './credits';
+import type { MusicXmlFile } from './file';
+import { dividedAtBarlines } from './innerBarlines';
+import { lineOf } from './line';
 import { listLosses, type Loss, type Losses } from './losses';
+import { placeDirections, type FoundEnd } from './marks/directions';
+import { addSpanners } from './marks/spanners';
+import { keepSpelling } from './marks/spelling';
+import { spotsOf, type Spot } from './marks/spots';
+import { addTies } from './marks/ties';
 import { matchInstrument } from './matchInstrument';
+import { numberMeasures } from './numbers';
 import { otherPartsReader } from './otherParts';
-import { readMeasure } from './readMeasure';
+import { newPartState, notationOf, type LineChoice } from './read/partState';
+import { readMeasure } from './read/readMeasure';
 import { itemsOf } from './rhythm';
-import { newPartState, type SourceMeasure, type SourceNote } from './sourceMeasure';
-import { keepForcedStems } from './stems';
-import { StructureReader } from './structure';
+import { addSigns } from './signs';
+import { labelNumber, type SourceMeasure } from './sourceMeasure';
+import { StructureReader, type Frame } from './structure';
+import { keepOneLine, planVoices } from './voices';
 
 export interface ImportedPart {
   /** Without id and dates, which the caller sets when it saves. */
   readonly score: Score;
   /** Everything that was changed or left out, most audible first. */
   readonly losses: readonly Loss[];
+  /** Two voices or chords share the staff, so the other line would give other notes. */
+  readonly hasTwoLines: boolean;
 }
 
-/** The share of the work that is done when each of the three passes starts, and at the end. */
-const PASSES = [0, 0.6, 0.9, 1] as const;
+/** The share of the work that is done when each pass starts, and at the end. */
+const PASSES = [0, 0.75, 0.8, 0.9, 1] as const;
 
 function* eachMeasure<From, To>(
-  pass: 0 | 1 | 2,
+  pass: 0 | 1 | 2 | 3,
   measures: readonly From[],
   work: (measure: From, index: number) => To,
 ): Steps<To[]> {
   const results: To[] = [];
   for (let index = 0; index < measures.length; index++) {
-    results.push(inMeasure(index, () => work(measures[index]!, index)));
-    yield PASSES[pass] + ((PASSES[pass + 1]! - PASSES[pass]) * (index + 1)) / measures.length;
+    results.push(work(measures[index]!, index));
+    yield PASSES[pass] + (PASSES[pass + 1]! - PASSES[pass]) * ((index + 1) / measures.length);
   }
   return results;
 }
 
-/** The voice with the lowest number, or else the one that comes first. */
-function firstVoice(measures: readonly SourceMeasure[]): string {
-  const voices = new Set(measures.flatMap(({ notes }) => notes.map(({ voice }) => voice)));
-  return [...voices].sort((a, b) => Number(a) - Number(b) || 0)[0] ?? '';
+/** A refusal names the measure by the file's own number. */
+function inSourceMeasure<Result>(label: SourceMeasure['label'], index: number, work: () => Result): Result {
+  return inMeasure((labelNumber({ label }) ?? index + 1) - 1, work);
 }
 
-function titleOf(file: MusicXmlFile, part: MusicXmlPart, fallback: string, losses: Losses): string {
-  const piece = file.title ?? (fallback || musilStrings.untitled);
-  const whole = file.parts.length > 1 ? importStrings.titleWithPart(piece, part.name) : piece;
-  const title = firstCharacters(whole, LIMITS.titleLength.max);
-  if (title !== whole) losses.add('title');
-  return title;
+/** A barline is stored only where the app would draw another by itself. */
+function keepUnusualBarlines(frames: readonly Frame[], isOwnExport: boolean): void {
+  frames.forEach((frame, index) => {
+    const next = frames[index + 1];
+    const isRepeatSign = frame.repeatEnd !== undefined || (next?.repeatStart && !frame.barline);
+    const printed = frame.barline ?? (next || isOwnExport ? 'single' : 'final');
+    if (!isRepeatSign && printed !== usualBarline(frame, next)) frame.barline = printed;
+    else if (frame.barline) delete frame.barline;
+  });
 }
 
 /** `partIndex` counts from 0. `fallbackTitle`, such as the file's name, serves when the file has no title. */
@@ -66,56 +71,71 @@ export function* importPart(
   file: MusicXmlFile,
   partIndex: number,
   fallbackTitle: string,
+  line: LineChoice = 'upper',
 ): Steps<ImportedPart> {
   const part = file.parts[partIndex];
   if (!part) throw new Refusal(importStrings.noSuchPart(file.parts.length));
-  const state = newPartState();
-  const sources = yield* eachMeasure(0, part.measures, (outline, index) =>
-    readMeasure(parseOutlined(file.text, outline), state, index === part.measures.length - 1),
+  const state = newPartState(file, part, line);
+  const addFromOtherParts = otherPartsReader(file, part);
+  const read = yield* eachMeasure(0, part.measures, (outline, index) => {
+    const element = inMeasure(index, () => parseOutlined(file.text, outline));
+    const measure = inSourceMeasure(element.attributes.number, index, () => readMeasure(element, state));
+    addFromOtherParts(measure, index);
+    return measure;
+  });
+
+  const whole = writtenOut(read);
+  const voices = planVoices(whole, line);
+  const sources = whole.flatMap((measure) => {
+    keepOneLine(measure, voices);
+    return dividedAtBarlines(measure);
+  });
+  if (sources.length > LIMITS.measures.max) throw new Refusal(xmlStrings.tooManyMeasures);
+
+  const overall: Losses = new Set();
+  const instrument = matchInstrument(part, state.firstNotation ?? notationOf(state), overall);
+  const structure = new StructureReader(instrument.defaultClef, file.isOwnExport);
+  const { frames } = structure;
+  const lines = yield* eachMeasure(1, sources, (source, index) => {
+    const sounds = inSourceMeasure(source.label, index, () => lineOf(source));
+    structure.add(source, sounds);
+    return sounds;
+  });
+  numberMeasures(frames, sources);
+  addSigns(frames, sources, file.isOwnExport);
+  keepUnusualBarlines(frames, file.isOwnExport);
+
+  let issued = 0;
+  const newId = (): string => `e${++issued}`;
+  const ends = new Map<Spot, FoundEnd[]>();
+  const spotsByMeasure = yield* eachMeasure(2, sources, (source, index) => {
+    const writing = { losses: source.losses, newId, pieces: [] };
+    frames[index]!.items = itemsOf(lines[index]!, writing);
+    const spots = spotsOf(writing, index);
+    placeDirections(source, lines[index]!, spots, (spot, end) =>
+      ends.set(spot, [...(ends.get(spot) ?? []), end]),
+    );
+    return spots;
+  });
+  const spots = spotsByMeasure.flat();
+  addTies(spots, frames);
+  addSpanners(spots, ends);
+  carryForward(frames);
+  yield* eachMeasure(3, frames, (frame, index) =>
+    keepSpelling(frame, frames[index - 1], spotsByMeasure[index]!, instrument),
   );
 
-  const overall: Losses = new Set(file.hasCredits ? ['credits'] : []);
-  const instrument = matchInstrument(part, state.firstTransposition ?? state.transposition, overall);
-  const voice = firstVoice(sources);
-  const structure = new StructureReader(instrument.defaultClef);
-  const readOthers = otherPartsReader(file, part);
-  const marks = new MarkAttacher();
-  const drafts = yield* eachMeasure(1, sources, (source, index): { line: Line; frame: Writable<Measure> } => {
-    const meterTicks = structure.meterTicksOf(source);
-    const isShort = source.extent < (meterTicks ?? 0) - source.ticksPerDivision / 2;
-    const others = readOthers(index, isShort);
-    const elsewhere = others.reduce(
-      (most, other) => Math.max(most, unrounded(other.extent, other.ticksPerDivision)),
-      0,
-    );
-    const line = lineOf(source, voice, meterTicks, isShort ? Math.min(elsewhere, meterTicks!) : 0);
-    marks.add(line.sounds, source);
-    const frame = structure.frameOf(
-      source,
-      others.map((other) => other.structure),
-      line.ticks,
-    );
-    return { line, frame };
-  });
-  marks.end();
-
-  const sourceOf = new Map<string, SourceNote | undefined>();
-  const idFor = (source?: SourceNote): string => {
-    const id = `e${sourceOf.size + 1}`;
-    sourceOf.set(id, source);
-    return id;
-  };
-  const measures = yield* eachMeasure(2, drafts, ({ line, frame }, index): Measure => {
-    const { losses } = sources[index]!;
-    frame.items = itemsOf(line, { losses, idFor });
-    keepForcedStems(frame, drafts[index - 1]?.frame, { instrument, sourceOf }, losses);
-    return frame;
-  });
-
-  const score = { title: titleOf(file, part, fallbackTitle, overall), instrumentId: instrument.id, measures };
-  const byMeasure = sources.map(({ losses }) => losses);
-  // A note that was too short to keep may have held the end of a tie or slur.
-  repairSpanners(measures);
-  carryForward(measures);
-  return { score, losses: listLosses(overall, byMeasure, measureNumber(measures, 0)) };
+  const { hasTwoLines } = voices;
+  const headings = headingsOf(
+    file,
+    part,
+    { fallbackTitle, instrument, isLower: hasTwoLines && line === 'lower' },
+    overall,
+  );
+  const losses = listLosses(
+    overall,
+    sources.map((source) => source.losses),
+    measureNumbers(frames),
+  );
+  return { score: { ...headings, instrumentId: instrument.id, measures: frames }, losses, hasTwoLines };
 }

@@ -1,18 +1,13 @@
-// One voice of a measure as an unbroken line of notes and rests with exact times.
-import { GRID_TICKS, LIMITS, Refusal, type Note, type Rest } from '../../model';
+// A measure's chosen notes as an unbroken line of notes and rests with exact times.
+import { GRID_TICKS, LIMITS, Refusal } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
-import type { Writable } from '../xml';
 import { EPSILON, isSameTime, type SourceMeasure, type SourceNote } from './sourceMeasure';
-
-/** What a note or rest carries, before it is written as one or more values. */
-export type Marks = Writable<Omit<Note, 'kind' | 'id' | 'pitch'> & Omit<Rest, 'kind' | 'id'>>;
 
 export interface Sound {
   readonly onset: number;
   readonly end: number;
   /** Absent for a gap. */
   readonly source?: SourceNote;
-  readonly marks: Marks;
 }
 
 /** Programs that round durations put the whole error on a tuplet's last member, so it can be several divisions. */
@@ -38,32 +33,19 @@ function place(
   for (const source of notes) {
     const follows = isSameTime(source.onset, statedEnd);
     const onset = follows ? end : Math.max(end, unrounded(source.onset, division));
-    if (onset > end + EPSILON) sounds.push({ onset: end, end: onset, marks: {} });
+    if (onset > end + EPSILON) sounds.push({ onset: end, end: onset });
     statedEnd = source.onset + source.duration;
     end = onset + lengthOf(source);
-    sounds.push({ onset, end, source, marks: {} });
+    sounds.push({ onset, end, source });
   }
   return sounds;
-}
-
-function notesOfVoice({ notes, losses }: SourceMeasure, voice: string): SourceNote[] {
-  let end = 0;
-  return [...notes]
-    .sort((a, b) => a.onset - b.onset)
-    .filter((note) => {
-      const belongs = note.voice === voice && note.onset > end - EPSILON;
-      if (belongs) end = note.onset + note.duration;
-      else if (note.pitch) losses.add('otherVoices');
-      return belongs;
-    });
 }
 
 const endOf = (sounds: readonly Sound[]): number => sounds.at(-1)?.end ?? 0;
 
 /** Written values win over durations, unless they plainly disagree and only the durations fill the measure. */
-function exactSounds(measure: SourceMeasure, voice: string, meterTicks: number | undefined): Sound[] {
-  const division = measure.ticksPerDivision;
-  const notes = notesOfVoice(measure, voice);
+function exactSounds(measure: SourceMeasure): Sound[] {
+  const { notes, meterTicks, ticksPerDivision: division } = measure;
   const byWritten = place(
     notes,
     division,
@@ -87,14 +69,10 @@ export interface Line {
   readonly ticks: number;
 }
 
-/** The measure lasts as long as its longest voice, and `atLeast` as long as other parts show it to be. */
-export function lineOf(
-  measure: SourceMeasure,
-  voice: string,
-  meterTicks: number | undefined,
-  atLeast: number,
-): Line {
-  const all = exactSounds(measure, voice, meterTicks);
+/** The measure lasts as long as its longest voice, and at least as long as other parts show it to be. */
+export function lineOf(measure: SourceMeasure): Line {
+  const { meterTicks, extentElsewhere, directions, shared } = measure;
+  const all = exactSounds(measure);
   const sounds = all.filter(({ onset, end }) => end > onset + EPSILON);
   if (sounds.length < all.length) measure.losses.add('tooShort');
 
@@ -103,13 +81,22 @@ export function lineOf(
     (ticks) => ticks && Math.abs(ticks - measure.extent) <= slackOf(measure),
   );
   const own = Math.max(end, near ?? measure.extent);
-  const longest = Math.max(own, atLeast) || (meterTicks ?? 0);
+  const longest = Math.max(own, extentElsewhere) || (meterTicks ?? 0);
   if (own > 0 && longest > own + EPSILON) measure.losses.add('padded');
   const ticks = Math.ceil((longest - EPSILON) / GRID_TICKS) * GRID_TICKS;
   if (ticks > LIMITS.actualTicks.max) throw new Refusal(importStrings.measureTooLong);
   if (ticks > longest + EPSILON) measure.losses.add('rhythmRounded');
   if (meterTicks && longest > meterTicks + EPSILON) measure.losses.add('overfull');
-  if (end < ticks - EPSILON && measure.extent > 0) sounds.push({ onset: end, end: ticks, marks: {} });
+  const isEmpty = measure.extent === 0 && directions.length + shared.directions.length === 0;
+  if (end < ticks - EPSILON && !isEmpty) sounds.push({ onset: end, end: ticks });
   for (const { source } of sounds) source?.losses.forEach((kind) => measure.losses.add(kind));
   return { sounds, ticks };
+}
+
+/** The moment that the file means by one of its own rounded times. */
+export function exactTime({ sounds, ticks }: Line, stated: number): number {
+  const sound = sounds.findLast(({ source }) => source && source.onset < stated + EPSILON);
+  if (!sound) return Math.min(stated, ticks);
+  const { onset, duration } = sound.source!;
+  return Math.min(ticks, isSameTime(stated, onset + duration) ? sound.end : sound.onset + stated - onset);
 }

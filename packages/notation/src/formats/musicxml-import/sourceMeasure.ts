@@ -1,5 +1,18 @@
 // One measure of one part, as the file has it: every voice, with times in ticks from the barline.
-import type { Clef, Key, Meter, MarkKind, SignKind, Pitch, StemDirection, Transposition } from '../../model';
+import type {
+  Barline,
+  Clef,
+  Jump,
+  Key,
+  Mark,
+  Meter,
+  NoteValue,
+  Opening,
+  Pitch,
+  SignKind,
+  SpannerKind,
+  StemDirection,
+} from '../../model';
 import type { Losses } from './losses';
 
 /** Times inside tuplets are fractions of a tick, and are equal when they are this close. */
@@ -9,44 +22,61 @@ export function isSameTime(a: number, b: number): boolean {
   return Math.abs(a - b) < EPSILON;
 }
 
-export interface SlurEnd {
-  readonly type: 'start' | 'stop';
-  readonly number: string;
+export const byOnset = (a: At, b: At): number => a.onset - b.onset || 0;
+
+/** The closing barline is at `Infinity`. */
+export interface At {
+  readonly onset: number;
 }
 
-export interface SourceNote {
+/** Starts the `pair` of a line that comes from another part. */
+export const BORROWED = 'borrowed ';
+
+export interface SourceEnd {
+  /** The two ends of a spanner have the same. */
+  readonly pair: string;
+  /** Absent on a stop. */
+  readonly starts?: SpannerKind;
+  readonly placement?: 'above';
+}
+
+export interface SourceNote extends At {
   readonly voice: string;
-  /** By the file's durations, which are often rounded. */
-  readonly onset: number;
+  readonly isOnFirstStaff: boolean;
+  /** By the file's durations, which are often rounded. So is the onset. */
   readonly duration: number;
   /** By the note's type, dots and tuplet ratio. */
   readonly written: number | undefined;
   readonly ratio: { readonly actual: number; readonly normal: number } | undefined;
   /** Concert. Absent for a rest. */
   readonly pitch: Pitch | undefined;
+  readonly role: 'played' | 'cue' | 'hidden';
   readonly isMeasureRest: boolean;
+  readonly grace:
+    { readonly value: NoteValue; readonly slash: boolean; readonly trails: boolean } | undefined;
   readonly stem: StemDirection | undefined;
   /** Whether a beam joins it to the next note. */
   readonly beamedOn: boolean;
   readonly losses: Losses;
+  showsAccidental: boolean;
   tie: boolean;
-  fermata: boolean;
-  articulations: MarkKind[];
-  slurs: SlurEnd[];
+  tiedIn: boolean;
+  marks: Mark[];
+  ends: SourceEnd[];
   /** Tuplet brackets opened, less those closed. */
   brackets: number;
+  gracesBefore?: readonly SourceNote[];
+  gracesAfter?: readonly SourceNote[];
 }
 
-/** What the app keeps at a measure's start, while a file can put it anywhere. */
-export interface StartMarks {
-  readonly meter: StatedMeter;
-  readonly key: Key;
-  readonly clef: Clef;
-  readonly tempoBpm: number;
-  readonly rehearsalMark: string;
-  readonly startSign: 'segno' | 'coda';
-  readonly repeatStart: true;
-  readonly ending: readonly number[];
+/** A mark or a spanner's end that the file places by time, and not on a note. */
+export interface Direction extends At {
+  readonly mark?: Mark;
+  readonly end?: SourceEnd;
+  /** The onset is where it was dragged to on the page, which is only near the moment that is meant. */
+  readonly isRough?: boolean;
+  /** Set where the file puts it on a grace note. */
+  grace?: SourceNote;
 }
 
 export interface StatedMeter {
@@ -56,50 +86,109 @@ export interface StatedMeter {
   readonly ticks: number | undefined;
 }
 
-export interface Change {
-  readonly onset: number;
-  readonly marks: Partial<StartMarks>;
+/** A metronome mark, a tempo for playback, or both. */
+export interface SourceTempo {
+  readonly isPrinted: boolean;
+  readonly beat?: NoteValue;
+  readonly tiedBeat?: NoteValue;
+  readonly formerBeat?: NoteValue;
+  /** What follows the equals sign, such as "c. 120". */
+  readonly number?: string;
+  /** Quarters a minute. */
+  readonly played?: number;
+}
+
+/** What the app keeps at a measure's start, while a file can put it anywhere. */
+export interface StartMarks {
+  readonly meter: StatedMeter;
+  readonly key: Key;
+  readonly clef: Clef;
+  readonly tempo: SourceTempo;
+  readonly tempoHeading: string;
+  readonly rehearsalMark: string;
+  readonly repeatStart: true;
+  readonly ending: readonly number[];
+}
+
+export interface EndMarks {
+  readonly repeatEnd: { readonly times: number; readonly afterJump: boolean };
+  readonly endingStops: true;
+  readonly barline: Barline;
+  readonly barlineFermata: true;
+}
+
+/** Each holds one mark. */
+export interface Change<Marks = StartMarks> extends At {
+  readonly marks: Partial<Marks>;
+}
+
+/** What a sign's words and symbols say. */
+export interface SignReading extends Pick<Jump, 'number' | 'until' | 'codaNumber'> {
+  readonly kind: SignKind;
+  readonly repeats?: boolean;
+}
+
+export interface SourceSign extends At, SignReading {
+  /** Absent if only playback has the sign. */
+  readonly text?: string;
+  /** What playback pairs it by. Absent if it is only printed. */
+  readonly id?: string;
+  /** The times through its measure on which it is obeyed. */
+  readonly times?: readonly number[];
+  readonly isOnBarline?: boolean;
 }
 
 /** What holds for every part, though files often state it in the top one only. */
-export interface Structure {
-  readonly changes: Change[];
-  readonly endSigns: SignKind[];
+export interface Shared {
+  changes: Change[];
+  closings: Change<EndMarks>[];
+  signs: SourceSign[];
+  directions: Direction[];
   readonly losses: Losses;
-  repeatEnd?: number;
-  endingStops?: true;
-}
-
-export interface Dynamic {
-  readonly text: string;
-  readonly onset: number;
-  /** How far from `onset` it is printed. Finale places a dynamic on a later note this way. */
-  readonly offset: number;
 }
 
 export interface SourceMeasure {
-  readonly notes: SourceNote[];
-  readonly dynamics: Dynamic[];
+  /** As the file numbers it: "12", "12a", "X1". */
+  readonly label: string | undefined;
+  readonly isImplicit: boolean;
+  notes: SourceNote[];
+  readonly directions: Direction[];
   /** Of meter, key and clef. */
   readonly changes: Change[];
-  readonly structure: Structure;
+  readonly shared: Shared;
   readonly losses: Losses;
   /** Where its longest voice ends. */
   extent: number;
+  /** How long the other parts show it to be, where this one is short. */
+  extentElsewhere: number;
+  /** How long the time signature makes it. Absent in free time. */
+  meterTicks: number | undefined;
   /** The largest error that rounding a duration can cause. */
   ticksPerDivision: number;
+  breakBefore?: Opening['breakBefore'];
+  /** From here on, a sign repeats this many measures. 0 ends that. */
+  repeatsMeasures?: number;
+  /** A rest of this many measures starts here. */
+  restMeasures?: number;
 }
 
-/** What carries on from measure to measure while a part is read. */
-export interface PartState {
-  ticksPerDivision: number | undefined;
-  writtenFifths: number;
-  transposition: Transposition;
-  /** The transposition of the first pitched note. */
-  firstTransposition?: Transposition;
+export function blankMeasure(label: string | undefined, isImplicit: boolean): SourceMeasure {
+  return {
+    label,
+    isImplicit,
+    notes: [],
+    directions: [],
+    changes: [],
+    shared: { changes: [], closings: [], signs: [], directions: [], losses: new Set() },
+    losses: new Set(),
+    extent: 0,
+    extentElsewhere: 0,
+    meterTicks: undefined,
+    ticksPerDivision: 0,
+  };
 }
 
-export function newPartState(): PartState {
-  const transposition = { transposeSemitones: 0, transposeSteps: 0 };
-  return { ticksPerDivision: undefined, writtenFifths: 0, transposition };
+/** The number that a label starts with. */
+export function labelNumber({ label = '' }: Pick<SourceMeasure, 'label'>): number | undefined {
+  return /^\d{1,5}(?!\d)/.test(label) ? parseInt(label, 10) : undefined;
 }

@@ -1,4 +1,4 @@
-// A measure's settings, repeats and jumps. What the file puts inside a measure moves to the nearer barline.
+// A measure's settings, repeats and barlines. What the app keeps only at a barline moves to the nearer one.
 import {
   DEFAULT_SETTINGS,
   meterTicks,
@@ -9,111 +9,150 @@ import {
   type Settings,
 } from '../../model';
 import type { Writable } from '../xml';
+import type { Line } from './line';
 import type { Losses, LossKind } from './losses';
-import { EPSILON, type Change, type SourceMeasure, type StartMarks, type Structure } from './sourceMeasure';
+import { byOnset, EPSILON, type Change, type SourceMeasure, type StartMarks } from './sourceMeasure';
+import { joinTempos, tempoOf } from './tempos';
+
+/** A measure that is still being filled in. */
+export type Frame = Writable<Measure>;
 
 type Marks = Partial<StartMarks>;
 
-/** What is reported when two different marks of one kind reach the same barline. */
-const CLASH: Partial<Record<keyof StartMarks, LossKind>> = {
-  tempoBpm: 'tempo',
+const MOVED: Record<keyof StartMarks, LossKind> = {
+  meter: 'settingMoved',
+  key: 'settingMoved',
+  clef: 'settingMoved',
+  tempo: 'tempoMoved',
+  tempoHeading: 'tempoMoved',
   rehearsalMark: 'rehearsalMark',
-  startSign: 'jump',
+  repeatStart: 'repeatMoved',
+  ending: 'repeatMoved',
 };
 
-function merge(marks: Marks, { marks: added }: Change, losses: Losses): Marks {
-  for (const name of Object.keys(added) as (keyof StartMarks)[]) {
-    if (CLASH[name] && name in marks && marks[name] !== added[name]) losses.add(CLASH[name]);
-  }
+function merge(marks: Marks, added: Marks, losses: Losses): Marks {
+  if (marks.rehearsalMark && added.rehearsalMark && marks.rehearsalMark !== added.rehearsalMark)
+    losses.add('rehearsalMark');
+  if (marks.tempo && added.tempo)
+    return { ...marks, ...added, tempo: joinTempos(marks.tempo, added.tempo, losses) };
   return { ...marks, ...added };
 }
 
-/** Each kind of mark comes from the imported part, or else from the first other part that has it. */
-function combine(own: Structure, others: readonly Structure[]): Structure {
-  return others.reduce((known, other) => {
-    const kinds = new Set(known.changes.flatMap(({ marks }) => Object.keys(marks)));
-    const added = other.changes.filter(({ marks }) => !kinds.has(Object.keys(marks)[0]!));
-    return {
-      ...other,
-      ...known,
-      changes: known.changes.concat(added),
-      endSigns: known.endSigns.length > 0 ? known.endSigns : other.endSigns,
-      losses: new Set([...known.losses, ...other.losses]),
-    };
-  }, own);
-}
-
-/** Takes the measures in order: `meterTicksOf` for each, and then `frameOf`. */
+/** Takes the measures in order. */
 export class StructureReader {
+  readonly frames: Frame[] = [];
   private settings: Settings;
-  private statedTicks: number | undefined = meterTicks(DEFAULT_SETTINGS.meter);
   private ending: readonly number[] | undefined;
   private carried: Marks = {};
+  private statedBefore: Marks = {};
 
-  constructor(firstClef: Clef) {
-    this.settings = { ...DEFAULT_SETTINGS, clef: firstClef };
+  constructor(
+    firstClef: Clef,
+    private readonly isOwnExport: boolean,
+  ) {
+    this.settings = {
+      ...DEFAULT_SETTINGS,
+      clef: firstClef,
+      tempo: { ...DEFAULT_SETTINGS.tempo, unprinted: true },
+    };
   }
 
-  /** A measure without its notes. `ticks` is its length. */
-  frameOf(source: SourceMeasure, others: readonly Structure[], ticks: number): Writable<Measure> {
-    const { losses } = source;
-    const structure = combine(source.structure, others);
-    structure.losses.forEach((kind) => losses.add(kind));
-    const marks = this.marksAtStart([...source.changes, ...structure.changes], ticks, losses);
-    const before = this.settings;
-    const frame: Writable<Measure> = { settings: this.settingsWith(marks), items: [] };
-    for (const name of SETTING_NAMES) {
-      if (!sameSetting(name, before, frame.settings)) frame.stated = { ...frame.stated, [name]: true };
+  /** Adds a measure without its notes. A clef inside it joins the source's directions. */
+  add(source: SourceMeasure, line: Line): Frame {
+    const { losses, shared } = source;
+    shared.losses.forEach((kind) => losses.add(kind));
+    const previous = this.frames.at(-1);
+    if (previous) this.close(previous, source, line, true);
+
+    const isInnerClef = ({ onset, marks }: Change): boolean =>
+      marks.clef !== undefined &&
+      onset > EPSILON &&
+      source.notes.some((note) => note.onset > onset - EPSILON);
+    const marks = this.marksAtStart(
+      [...source.changes.filter((change) => !isInnerClef(change)), ...shared.changes],
+      line.ticks,
+      losses,
+    );
+    const frame = this.frameWith(marks, source);
+    for (const {
+      onset,
+      marks: { clef },
+    } of source.changes.filter(isInnerClef).sort(byOnset)) {
+      if (clef !== this.settings.clef || this.isOwnExport)
+        source.directions.push({ onset, mark: { kind: 'clef', clef: clef! } });
+      this.settings = { ...this.settings, clef: clef! };
     }
 
-    const signs = new Set([marks.startSign ?? [], structure.endSigns].flat());
-    const [navigation] = signs;
-    if (signs.size > 1 || (marks.startSign && structure.endSigns.length > 0)) losses.add('jump');
-    this.ending = marks.ending ?? this.ending;
+    // A last ending that nothing closes ends, at the latest, where the next repeat starts.
+    const endsOpenEnding = marks.repeatStart && !this.isOwnExport;
+    this.ending = marks.ending ?? (endsOpenEnding ? undefined : this.ending);
+    if (marks.tempoHeading) frame.tempoHeading = marks.tempoHeading;
     if (marks.rehearsalMark) frame.rehearsalMark = marks.rehearsalMark;
-    if (navigation) frame.signs = [{ kind: navigation }];
-    if (ticks > 0 && ticks !== meterTicks(frame.settings.meter)) frame.actualTicks = ticks;
     if (marks.repeatStart) frame.repeatStart = true;
-    if (structure.repeatEnd) frame.repeatEnd = structure.repeatEnd;
     if (this.ending) frame.ending = this.ending;
-    if (structure.endingStops || structure.repeatEnd) this.ending = undefined;
+    if (line.ticks > 0 && line.ticks !== meterTicks(frame.settings.meter)) frame.actualTicks = line.ticks;
+    // Another program's breaks suit its own page, and those of a score do not suit a part.
+    if (this.isOwnExport && source.breakBefore) frame.breakBefore = source.breakBefore;
+    this.close(frame, source, line, false);
+    this.frames.push(frame);
     return frame;
   }
 
-  /** How long the file's time signature makes the measure. Undefined in free time. */
-  meterTicksOf({ changes }: SourceMeasure): number | undefined {
-    const stated = changes.findLast(({ onset, marks }) => marks.meter && onset < EPSILON)?.marks.meter;
-    const meter = stated ?? this.carried.meter;
-    if (meter) this.statedTicks = meter.ticks;
-    return this.statedTicks;
+  /** What stands on a measure's left barline closes the one before. */
+  private close(frame: Frame, { shared, losses }: SourceMeasure, { ticks }: Line, isLeft: boolean): void {
+    for (const { onset, marks } of shared.closings) {
+      if (onset < EPSILON !== isLeft) continue;
+      if (!isLeft && onset < ticks - EPSILON) losses.add(marks.barline ? 'barline' : 'repeatMoved');
+      if (marks.repeatEnd) frame.repeatEnd = marks.repeatEnd.times;
+      if (marks.barline) frame.barline = marks.barline;
+      if (marks.barlineFermata) frame.barlineFermata = true;
+      if (marks.repeatEnd || marks.endingStops) this.ending = undefined;
+    }
   }
 
   private marksAtStart(changes: Change[], ticks: number, losses: Losses): Marks {
     let here: Marks = {};
     let next: Marks = {};
-    for (const change of changes.sort((a, b) => a.onset - b.onset || 0)) {
-      const { onset, marks } = change;
+    for (const { onset, marks } of changes.sort(byOnset)) {
+      const name = Object.keys(marks)[0] as keyof StartMarks;
       const isInside = onset > EPSILON && onset < ticks - EPSILON;
-      if (isInside) losses.add(marks.clef ? 'clefMoved' : 'markMoved');
-      if (onset < EPSILON || (onset < ticks / 2 && !marks.meter)) here = merge(here, change, losses);
-      else next = merge(next, change, losses);
+      if (isInside) losses.add(MOVED[name]);
+      const movesBack =
+        isInside &&
+        !here[name] &&
+        (name === 'rehearsalMark' || (name !== 'meter' && name !== 'clef' && onset < ticks / 2));
+      if (onset <= EPSILON || movesBack) here = merge(here, marks, losses);
+      else next = merge(next, marks, losses);
     }
-    const marks = merge(this.carried, { onset: 0, marks: here }, losses);
+    const marks = merge(this.carried, here, losses);
     this.carried = next;
     return marks;
   }
 
-  /** Measures without a change share one object. */
-  private settingsWith({ meter, key, tempoBpm, clef }: Marks): Settings {
+  /** Measures without a change share one object of settings. */
+  private frameWith(marks: Marks, { losses, breakBefore }: SourceMeasure): Frame {
     const before = this.settings;
+    const meter = marks.meter?.shown ?? before.meter;
+    const tempo = marks.tempo && tempoOf(marks.tempo, before.tempo, meter, losses);
     const after: Settings = {
-      meter: meter?.shown ?? before.meter,
-      key: key ?? before.key,
-      tempo: tempoBpm ? { ...before.tempo, perMinute: tempoBpm } : before.tempo,
-      clef: clef ?? before.clef,
+      meter,
+      key: marks.key ?? before.key,
+      tempo: tempo ?? before.tempo,
+      clef: marks.clef ?? before.clef,
     };
-    const names = Object.keys(after) as (keyof Settings)[];
-    if (!names.every((name) => sameSetting(name, before, after))) this.settings = after;
-    return this.settings;
+    const frame: Frame = { settings: before, items: [] };
+    for (const name of SETTING_NAMES) {
+      // Some programs repeat the settings on every line or measure, which is no statement of the page's.
+      const isRestated =
+        name === 'tempo'
+          ? tempo && (this.isOwnExport || !tempo.unprinted)
+          : marks[name] &&
+            (this.isOwnExport || (name === 'meter' && !breakBefore && !this.statedBefore.meter));
+      const differs = !sameSetting(name, before, after);
+      if (differs) frame.settings = this.settings = after;
+      if (differs || isRestated) frame.stated = { ...frame.stated, [name]: true };
+    }
+    this.statedBefore = marks;
+    return frame;
   }
 }

@@ -38,6 +38,7 @@ const OPTIONS: X2jOptions = {
   ignorePiTags: true,
   cdataPropName: CDATA,
   parseTagValue: false,
+  trimValues: false,
   processEntities: false,
   jPath: false,
   maxNestedTags: MAX_XML_DEPTH,
@@ -45,8 +46,10 @@ const OPTIONS: X2jOptions = {
     /[&\t\n]/.test(value) ? unescapeXml(value.replace(/[\t\n]/g, ' ')) : undefined,
 };
 
-const quickParser = new XMLParser(OPTIONS);
-const exactParser = new XMLParser({ ...OPTIONS, trimValues: false });
+const parser = new XMLParser(OPTIONS);
+
+/** The library spends most of its time on attributes and indentation, and most of both is only layout. */
+const LAYOUT = /(>)[ \t\r]*\n\s*(?=<)|(<note)(?: default-[xy]="[^"]*")+/g;
 
 const TROUBLE = /<\?|__proto__|constructor|prototype/;
 const MARKUP = /<!--[^]*?-->|<!\[CDATA\[[^]*?]]>|<\?[^]*?\?>|<(?:[^"'>]+|"[^"]*"|'[^']*')*>/g;
@@ -78,27 +81,27 @@ function toElement(node: ParsedNode): XmlElement {
   return { name, attributes, children, text };
 }
 
-function parse(parser: XMLParser, text: string, start: number, end: number): XmlElement {
+function parse(source: string): XmlElement {
   try {
-    return toElement(parser.parse(madeParsable(text.slice(start, end)))[0]);
+    return toElement(parser.parse(madeParsable(source))[0]);
   } catch {
     throw new Refusal(xmlStrings.unreadable);
   }
 }
 
-/** Text and values come trimmed. */
+/** Without the indentation between tags, and without the notes' positions on the page. */
 export function parseOutlined(text: string, { start, end }: Outline): XmlElement {
-  return parse(quickParser, text, start, end);
+  return parse(text.slice(start, end).replace(LAYOUT, '$1$2'));
 }
 
 /** White space is kept. */
 export function parseOutlinedExactly(text: string, { start, end }: Outline): XmlElement {
-  return parse(exactParser, text, start, end);
+  return parse(text.slice(start, end));
 }
 
 /** Reads the start tag alone, however large the element is. */
 export function attributesOf(text: string, { start, contentStart }: Outline): Attributes {
-  return parse(exactParser, text, start, contentStart).attributes;
+  return parse(text.slice(start, contentStart)).attributes;
 }
 
 const UP_TO_PLAIN_ID = /^<\w+ id="([\w-]*)"/;

@@ -11,11 +11,13 @@ import {
   type Clef,
   type Range,
   type Transposition,
-} from '../../model';
-import type { XmlElement } from '../xml';
-import { badValue, child, childNumber, children, childText, isFirstStaff, textOf } from './elements';
-import type { Losses } from './losses';
-import type { PartState, SourceMeasure, StatedMeter } from './sourceMeasure';
+} from '../../../model';
+import type { XmlElement } from '../../xml';
+import { badValue, child, childNumber, children, childText, isFirstStaff, textOf } from '../elements';
+import { omission, type Losses } from '../losses';
+import { EPSILON, type SourceMeasure, type StatedMeter } from '../sourceMeasure';
+import { notationOf, type PartState } from './partState';
+import { textMark } from './printedText';
 
 const DIVISIONS: Range = { min: 0.001, max: Number.MAX_SAFE_INTEGER };
 const SEMITONES: Range = { min: -60, max: 60 };
@@ -30,7 +32,7 @@ function readTransposition(element: XmlElement, losses: Losses): Transposition {
   const diatonic = Math.round(childNumber(element, 'diatonic', SEMITONES) ?? usual);
   const steps = Math.abs(diatonic - usual) > 1 ? usual : diatonic;
   if (semitones !== chromatic) losses.add('microtone');
-  if (child(element, 'double')) losses.add('otherMark');
+  if (child(element, 'double')) losses.add(omission('double'));
   return { transposeSemitones: 0 - semitones - 12 * octaves, transposeSteps: 0 - steps - 7 * octaves };
 }
 
@@ -45,6 +47,8 @@ function positiveInteger(name: string, text: string | undefined): number {
   if (!text || !/^ ?0*[1-9]\d{0,3} ?$/.test(text)) throw badValue(name, text);
   return Number(text);
 }
+
+const SYMBOL_BEATS = { common: 4, cut: 2 };
 
 /** 3+2/8, or 3/8 + 2/4, becomes one fraction of the same length. */
 function readMeter(time: XmlElement, losses: Losses): StatedMeter {
@@ -61,7 +65,10 @@ function readMeter(time: XmlElement, losses: Losses): StatedMeter {
     .map((den) => ({ num: ((ticks ?? 0) * den) / WHOLE_TICKS, den }))
     .findLast(({ num }) => Number.isInteger(num) && within(num, LIMITS.meterNum));
   if (terms.length !== 1 || shown?.den !== finest) losses.add('meter');
-  else if ((time.attributes.symbol ?? 'normal') !== 'normal') losses.add('meterSymbol');
+  const { symbol = 'normal' } = time.attributes;
+  const isSymbol = (symbol === 'common' || symbol === 'cut') && shown?.den === SYMBOL_BEATS[symbol];
+  if (isSymbol && shown.num === shown.den) return { shown: { ...shown, symbol }, ticks };
+  if (symbol !== 'normal') losses.add('meterSymbol');
   return { shown, ticks };
 }
 
@@ -72,16 +79,29 @@ function readClef(element: XmlElement, losses: Losses): Clef {
   const line = Number(childText(element, 'line'));
   const clef = sign === 'F' ? 'bass' : sign === 'C' ? (line > 3 ? 'tenor' : 'alto') : 'treble';
   const isUsual = (clef !== 'treble' || sign === 'G') && (!line || line === USUAL_LINES[clef]);
-  if (!isUsual || Number(childText(element, 'clef-octave-change'))) losses.add('clef');
+  if (!isUsual) losses.add('clef');
   return clef;
 }
 
-function noteStaffStyles(element: XmlElement, losses: Losses): void {
-  for (const style of children(element, 'measure-style')) {
-    losses.add(child(style, 'multiple-rest') ? 'multiRest' : 'otherMark');
-  }
-  if ((childText(child(element, 'staff-details'), 'staff-lines') ?? '5') !== '5') losses.add('otherMark');
-  if (child(element, 'directive')) losses.add('words');
+const clefOctaves = (clef: XmlElement): number =>
+  Math.round(childNumber(clef, 'clef-octave-change', OCTAVES) ?? 0);
+
+function readMeasureStyle(style: XmlElement, measure: SourceMeasure): void {
+  const count = Math.max(1, Math.round(Number(textOf(style))) || 1);
+  const isStop = style.attributes.type === 'stop';
+  if (style.name === 'multiple-rest') measure.restMeasures = count;
+  else if (style.name === 'measure-repeat')
+    measure.repeatsMeasures = isStop ? (measure.repeatsMeasures ?? 0) : count;
+  else if (!isStop) measure.losses.add('slashes');
+}
+
+function readForPart(element: XmlElement, state: PartState, losses: Losses): void {
+  const [transpose, clef] = [child(element, 'part-transpose'), child(element, 'part-clef')];
+  if (!transpose) return;
+  state.forPart = {
+    transposition: readTransposition(transpose, losses),
+    clef: clef && readClef(clef, losses),
+  };
 }
 
 export function readAttributes(
@@ -91,22 +111,38 @@ export function readAttributes(
   state: PartState,
 ): void {
   const { changes, losses } = measure;
-  const [transpose, key, time, clef] = ['transpose', 'key', 'time', 'clef'].map((name) =>
-    children(element, name).find(({ attributes }) => isFirstStaff(attributes.number)),
+  const ofFirstStaff = element.children.filter(({ attributes }) => isFirstStaff(attributes.number));
+  const [forPart, transpose, key, time, clef] = ['for-part', 'transpose', 'key', 'time', 'clef'].map((name) =>
+    ofFirstStaff.find((part) => part.name === name),
   );
   const divisions = childNumber(element, 'divisions', DIVISIONS);
   if (divisions) state.ticksPerDivision = QUARTER_TICKS / divisions;
-  if (transpose) {
-    const transposition = readTransposition(transpose, losses);
-    const isChange = transposition.transposeSemitones !== state.transposition.transposeSemitones;
-    if (isChange && state.firstTransposition) losses.add('transpositionChange');
-    state.transposition = transposition;
+  const semitonesBefore = notationOf(state).transposition.transposeSemitones;
+  if (forPart) readForPart(forPart, state, losses);
+  if (transpose) state.transposition = readTransposition(transpose, losses);
+  if (state.firstNotation && notationOf(state).transposition.transposeSemitones !== semitonesBefore) {
+    losses.add('transpositionChange');
   }
   if (key) state.writtenFifths = readFifths(key, losses);
   if (key || transpose) {
     changes.push({ onset, marks: { key: keyFromWritten(state.writtenFifths, state.transposition) } });
   }
-  if (time) changes.push({ onset, marks: { meter: readMeter(time, losses) } });
-  if (clef) changes.push({ onset, marks: { clef: readClef(clef, losses) } });
-  noteStaffStyles(element, losses);
+  if (time) {
+    const meter = readMeter(time, losses);
+    changes.push({ onset, marks: { meter } });
+    state.meterTicks = meter.ticks;
+    if (onset < EPSILON) measure.meterTicks = meter.ticks;
+  }
+  if (clef) {
+    changes.push({ onset, marks: { clef: state.forPart?.clef ?? readClef(clef, losses) } });
+    state.clefOctaves = state.forPart?.clef ? 0 : clefOctaves(clef);
+    if (state.firstNotation && state.firstNotation.clefOctaves !== state.clefOctaves)
+      losses.add('octaveClef');
+  }
+  for (const part of ofFirstStaff) {
+    const directive = part.name === 'directive' && textOf(part);
+    if (directive) measure.directions.push({ onset, mark: textMark(directive, 'above', losses) });
+    if (part.name === 'measure-style') part.children.forEach((style) => readMeasureStyle(style, measure));
+    if ((childText(part, 'staff-lines') ?? '5') !== '5') losses.add('staffLines');
+  }
 }

@@ -1,0 +1,26 @@
+// Gives measures the numbers that the source prints, storing only where counting would give another.
+import { labelNumber, type SourceMeasure } from './sourceMeasure';
+import type { Frame } from './structure';
+
+export function numberMeasures(frames: readonly Frame[], sources: readonly SourceMeasure[]): void {
+  const counted = sources.filter(({ isImplicit }) => !isImplicit);
+  const areAllAlike = counted.length > 1 && counted.every(({ label }) => label === counted[0]!.label);
+  const numbers = sources.map((source) => (areAllAlike ? undefined : labelNumber(source)));
+  let previous = 0;
+  frames.forEach((frame, index) => {
+    const { label = '', isImplicit, losses } = sources[index]!;
+    const stated = numbers[index];
+    const isPickup = index === 0 && frame.actualTicks !== undefined;
+    const isUncounted =
+      stated === undefined
+        ? isImplicit || label.startsWith('X')
+        : stated === previous || (isImplicit && stated === numbers[index + 1]);
+    if (!/^(?:\d{0,5}|X\d*)$/.test(label) && !isImplicit) losses.add('measureNumber');
+    if (isUncounted) {
+      if (!isPickup) frame.uncounted = true;
+      return;
+    }
+    previous += Number(!isPickup);
+    if (stated !== undefined && stated !== previous) frame.number = previous = stated;
+  });
+}

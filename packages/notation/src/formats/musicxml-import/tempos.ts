@@ -1,0 +1,86 @@
+// A tempo as the page prints it. One that only playback has stays unprinted.
+import {
+  LIMITS,
+  PLAIN_VALUES,
+  QUARTER_TICKS,
+  quartersPerMinute,
+  usualBeat,
+  valueOfTicks,
+  valueTicks,
+  within,
+  type Meter,
+  type NoteValue,
+  type Tempo,
+} from '../../model';
+import { clamp, halfWidth, shortened } from './elements';
+import type { Losses } from './losses';
+import type { SourceTempo } from './sourceMeasure';
+
+const QUARTER: NoteValue = { base: 'quarter', dots: 0 };
+/** Programs store tempos as fractions such as 79.9998. */
+const NOISE = 0.01;
+
+const withoutNoise = (number: number): number =>
+  Math.abs(Math.round(number) - number) < NOISE ? Math.round(number) : number;
+
+function inBeats(quarters: number, beats: Omit<Tempo, 'perMinute'>): Tempo {
+  return { ...beats, perMinute: withoutNoise(quarters / quartersPerMinute({ ...beats, perMinute: 1 })) };
+}
+
+/** Counted in quarters if their number is in range, and otherwise in the nearest value whose number is. */
+function counted(quarters: number, losses: Losses): Tempo {
+  const distance = (value: NoteValue): number => Math.abs(Math.log2(valueTicks(value) / QUARTER_TICKS));
+  const tempos = [...PLAIN_VALUES]
+    .sort((a, b) => distance(a) - distance(b))
+    .map((beat) => inBeats(quarters, { beat }));
+  const fitting = tempos.find(({ perMinute }) => within(perMinute, LIMITS.tempo));
+  if (!fitting) losses.add('tempoLimited');
+  return fitting ?? { beat: QUARTER, perMinute: clamp(quarters, LIMITS.tempo) };
+}
+
+function numbered(
+  { beat, tiedBeat, number = '', played }: SourceTempo,
+  meter: Meter,
+  losses: Losses,
+): Tempo | undefined {
+  const plain = halfWidth(number).replace(',', '.');
+  const stated = Number(/\d+(\.\d+)?/.exec(plain)?.[0]);
+  const sounded = played && valueOfTicks(Math.round((played / stated) * QUARTER_TICKS));
+  const beats = { beat: beat ?? (sounded || usualBeat(meter)), ...(tiedBeat && { tiedBeat }) };
+  if (Number(plain) !== stated) {
+    const wording = shortened(number, LIMITS.headingLength, losses);
+    return played
+      ? inBeats(played, { ...beats, wording })
+      : stated > 0
+        ? { ...beats, wording, perMinute: stated }
+        : undefined;
+  }
+  const tempo = { ...beats, perMinute: stated };
+  if (played && Math.abs(played - quartersPerMinute(tempo)) > 1) losses.add('tempoDisagrees');
+  return stated > 0 ? tempo : undefined;
+}
+
+export function tempoOf(source: SourceTempo, before: Tempo, meter: Meter, losses: Losses): Tempo | undefined {
+  const { isPrinted, beat, tiedBeat, formerBeat, number, played } = source;
+  let tempo: Tempo | undefined;
+  if (beat && formerBeat) {
+    const beats = { beat, formerBeat, ...(tiedBeat && { tiedBeat }) };
+    const perMinute = (quartersPerMinute(before) * QUARTER_TICKS) / valueTicks(formerBeat);
+    tempo = played ? inBeats(played, beats) : { ...beats, perMinute };
+  } else if (number) tempo = numbered(source, meter, losses);
+  if (isPrinted && !tempo) losses.add('tempoUnread');
+  if (!tempo) return played ? { ...counted(played, losses), unprinted: true } : undefined;
+
+  if (!within(tempo.perMinute, LIMITS.tempo)) {
+    if (isPrinted) losses.add('tempoBeat');
+    tempo = counted(quartersPerMinute(tempo), losses);
+  }
+  return isPrinted ? tempo : { ...tempo, unprinted: true };
+}
+
+/** Two that stand at one barline: the printed one wins, and else the later. */
+export function joinTempos(first: SourceTempo, second: SourceTempo, losses: Losses): SourceTempo {
+  const [lost, kept] = first.isPrinted && !second.isPrinted ? [second, first] : [first, second];
+  if (lost.isPrinted && lost.number !== kept.number) losses.add('tempo');
+  return { ...kept, played: kept.played ?? (lost.isPrinted ? undefined : lost.played) };
+}
