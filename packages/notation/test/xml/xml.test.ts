@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { validateXML } from 'xmllint-wasm';
 import { describe, expect, it } from 'vitest';
-import { decodeXml, escapeXml, finish, outlineXml, parseSpanExactly } from '../../src/formats/xml';
+import { decodeXml, escapeXml, finish, outlineXml, parseOutlinedExactly } from '../../src/formats/xml';
 import { storableText } from '../../src/model';
 import { refusalOf } from '../musil/support';
 
 const outline = (text, wanted = []) => finish(outlineXml(text, wanted));
-const parse = (text) => parseSpanExactly(text, outline(text));
+const parse = (text) => parseOutlinedExactly(text, outline(text));
 
 const WELL_FORMED = [
   '<a/>',

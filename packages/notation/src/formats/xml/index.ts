@@ -14,5 +14,3 @@ export {
 } from './parse';
 export { finish, type Steps } from './steps';
 export type { Writable } from './writable';
-export { childOutlines as childSpans, type Outline as Span } from './outline';
-export { parseOutlined as parseSpan, parseOutlinedExactly as parseSpanExactly } from './parse';

@@ -84,6 +84,8 @@ function takeSign(
   const whole = text ? readSignWords(text) : undefined;
   const reading = whole ?? (symbol ? readSignWords(symbol) : undefined);
   const printed = { ...reading, text: (whole || ownsText ? text : symbol) || undefined };
+  if (children(child(sound, 'play'), 'other-play').some(({ attributes }) => attributes.type === 'repeats'))
+    printed.repeats = true;
   if (sounded) shared.signs.push(joinSigns(sounded, printed), ...more);
   else if (reading) shared.signs.push({ ...reading, ...printed, onset });
   else return text;

@@ -68,7 +68,7 @@ function isNamedBy({ until, codaNumber }: PlacedSign, exit: PlacedSign): boolean
 }
 
 /** Gives a jump an end where the first Fine or To Coda that it meets is not its own. */
-export function settleJumpEnds(signs: readonly PlacedSign[]): void {
+export function settleJumpEnds(signs: readonly PlacedSign[], isSettled: (jump: PlacedSign) => boolean): void {
   const exits = signs.filter(({ kind, target }) => kind === 'fine' || (kind === 'toCoda' && target));
   const allJumps = signs.filter(jumps);
   const passes = new Map(exits.map((exit) => [exit, 1]));
@@ -86,11 +86,14 @@ export function settleJumpEnds(signs: readonly PlacedSign[]): void {
     );
     const leadsOn = ({ target }: PlacedSign): boolean =>
       target ? target.measure > jump.measure && !reached.has(target) : later.length === 0;
-    const [exit] = preferring(due, leadsOn);
+    const [exit] = preferring(
+      preferring(due, ({ id }) => id !== undefined),
+      leadsOn,
+    );
     reached.add(exit?.target);
     for (const met of ahead) if (met.measure <= (exit ?? jump).measure) passes.set(met, passes.get(met)! + 1);
 
-    if (exit === ahead[0] && !jump.until) return;
+    if (isSettled(jump) || (exit === ahead[0] && !jump.until)) return;
     if (exit) jump.until = exit.target ? 'coda' : 'fine';
     else jump.until ??= ahead[0]!.target ? 'fine' : 'coda';
     if (exit && (jump.codaNumber ?? 1) !== numberOf(exit)) jump.codaNumber = exit.number;
