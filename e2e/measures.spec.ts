@@ -32,14 +32,15 @@ test('acceptance 8: a clef change at measure 6 is at measure 8 after inserting 2
   await expect(page.getByTestId('measure-clef')).toHaveValue('bass');
 });
 
-for (const mark of ['segno', 'coda', 'dc', 'ds', 'fine']) {
+for (const mark of ['segno', 'toCoda', 'dc', 'ds', 'fine']) {
+  const saved = mark === 'toCoda' ? 'coda' : mark;
   test(`${mark} stays with its measure through insertion, deletion, undo, saving and reopening`, async ({
     page,
   }) => {
     await launchIntoScore(page, { measures: plain(5) });
     await editMeasure(page, 4, { 'measure-navigation': mark });
     await editMeasure(page, 1, { 'measure-count': 2 }, 'insert-after');
-    expect(stated(await saveAndReadMeasures(page), 'navigation')).toEqual({ 6: mark });
+    expect(stated(await saveAndReadMeasures(page), 'navigation')).toEqual({ 6: saved });
 
     await openOnlyScore(page);
     await editMeasure(page, 2, { 'measure-range-end': 4 }, 'delete-measures');
@@ -47,7 +48,7 @@ for (const mark of ['segno', 'coda', 'dc', 'ds', 'fine']) {
     await editMeasure(page, 1, {}, 'delete-measures');
     await toastHasLanded(page);
     await page.getByTestId('undo').tap();
-    expect(stated(await saveAndReadMeasures(page), 'navigation')).toEqual({ 3: mark });
+    expect(stated(await saveAndReadMeasures(page), 'navigation')).toEqual({ 3: saved });
   });
 }
 

@@ -37,10 +37,15 @@ export async function fillIn(page, values) {
   }
 }
 
-/** Opens Measure Settings on the measure at this 1-based position, fills it in and presses a button. */
-export async function editMeasure(page, position, values, button = 'measure-apply') {
+/** `position` counts from 1. */
+export async function openMeasureSheet(page, position) {
   await page.getByTestId(`measure-${position}`).tap();
   await page.getByTestId('measure-settings').tap();
+}
+
+/** Opens Measure Settings on the measure at this 1-based position, fills it in and presses a button. */
+export async function editMeasure(page, position, values, button = 'measure-apply') {
+  await openMeasureSheet(page, position);
   await fillIn(page, values);
   await page.getByTestId(button).tap();
   if (button.startsWith('insert')) await toastHasLanded(page);

@@ -8,6 +8,7 @@ import {
   tiesOnward,
   within,
   type Grace,
+  type Marked,
   type Measure,
   type Note,
   type Patch,
@@ -17,7 +18,7 @@ import {
 import { STRUCTURE_TEXT } from '../../strings/structure';
 import { noteJumpingTo } from '../tiedIn';
 
-export type Repitched = Patch<Pitched> & Pick<Pitched, 'pitch'>;
+export type Repitched = Patch<Pitched & Marked> & Pick<Pitched, 'pitch'>;
 export type NoteReader = (note: Note | Grace) => Repitched;
 
 /** A note that is tied from `source` takes only a spelling from its own reading. */
@@ -46,7 +47,7 @@ export function repitch(measures: Measure[], readerFor: (measure: number) => Not
       }
       if (carrier.kind === 'note' ? tiesOnward(carrier) : carrier.tie) openTies.set(old.midi, pitch);
       else openTies.delete(old.midi);
-      return patched<Pitched>(carrier, { ...changes, pitch }) as typeof carrier;
+      return patched<Pitched & Marked>(carrier, { ...changes, pitch }) as typeof carrier;
     });
   }
 }

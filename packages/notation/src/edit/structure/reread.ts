@@ -5,6 +5,7 @@ import {
   keyAlter,
   markOf,
   MIDDLE_LINE,
+  patched,
   pitchAt,
   placedCarriers,
   registerReader,
@@ -14,10 +15,15 @@ import {
   toConcert,
   toWritten,
   writtenFifths,
+  type Auxiliaries,
+  type Grace,
   type Instrument,
+  type Mark,
   type Measure,
+  type Note,
+  type Pitch,
 } from '../../model';
-import { repitch, type NoteReader } from './repitch';
+import { repitch, type NoteReader, type Repitched } from './repitch';
 
 export interface Reading {
   readonly instrument: Instrument;
@@ -29,6 +35,43 @@ export interface Reading {
 function middleLines(measure: Measure): Map<string, number> {
   const { next } = registerReader(measure);
   return new Map(placedCarriers(measure).map(({ carrier }) => [carrier.id, MIDDLE_LINE[next(carrier).clef]]));
+}
+
+/** An ornament's accidentals are stored as intervals, which change when the signs stay and the note moves. */
+function keepingSigns(mark: Mark, from: Pitch, to: Pitch): Mark {
+  const { semitonesAbove: above, semitonesBelow: below } = mark as Auxiliaries;
+  const toNeighbour = (pitch: Pitch, side: number): number =>
+    pitchAt(diatonicOf(pitch) + side, 0).midi - pitch.midi;
+  const widening = (side: number): number => side * (toNeighbour(to, side) - toNeighbour(from, side));
+  return patched(mark as Auxiliaries, {
+    semitonesAbove: above === undefined ? undefined : above + widening(1),
+    semitonesBelow: below === undefined ? undefined : below + widening(-1),
+  }) as Mark;
+}
+
+interface Rereading {
+  readonly oldFifths: number;
+  readonly fifths: number;
+  readonly clefSteps: number;
+}
+
+/** At written pitch. A note that took its accidental from the old key takes the new one's; any other keeps its own. */
+function following(
+  note: Note | Grace,
+  written: Pitch,
+  { oldFifths, fifths, clefSteps }: Rereading,
+): Repitched {
+  const diatonic = diatonicOf(written) + clefSteps;
+  const inKey = keyAlter(fifths, diatonic);
+  const isPrinted = markOf(note, 'courtesy') !== undefined;
+  const follows =
+    written.alter === keyAlter(oldFifths, diatonicOf(written)) && !note.ownAccidental && !isPrinted;
+  const pitch = pitchAt(diatonic, follows ? inKey : written.alter);
+  return {
+    pitch,
+    ...(note.marks && { marks: note.marks.map((mark) => keepingSigns(mark, written, pitch)) }),
+    ...(!follows && !isPrinted && { ownAccidental: written.alter === inKey || undefined }),
+  };
 }
 
 function readerOf(before: Measure, after: Measure, reading: Reading): NoteReader | undefined {
@@ -47,17 +90,12 @@ function readerOf(before: Measure, after: Measure, reading: Reading): NoteReader
   return (note) => {
     const clefSteps = lines.get(note.id)! - oldLines.get(note.id)!;
     if (clefSteps === 0 && (respelling !== 0 || oldFifths === fifths)) return keepingSound(note);
-    const written = toWritten(note.pitch, oldKey, instrument);
-    const diatonic = diatonicOf(written) + clefSteps;
-    const [wasKeys, alterOfKey] = [
-      written.alter === keyAlter(oldFifths, diatonicOf(written)),
-      keyAlter(fifths, diatonic),
-    ];
-    const isPrinted = markOf(note, 'courtesy') !== undefined;
-    const follows = wasKeys && !note.ownAccidental && !isPrinted;
-    const pitch = toConcert(pitchAt(diatonic, follows ? alterOfKey : written.alter), key, instrument);
-    if (follows || isPrinted) return { pitch };
-    return { pitch, ownAccidental: written.alter === alterOfKey || undefined };
+    const changes = following(note, toWritten(note.pitch, oldKey, instrument), {
+      oldFifths,
+      fifths,
+      clefSteps,
+    });
+    return { ...changes, pitch: toConcert(changes.pitch, key, instrument) };
   };
 }
 

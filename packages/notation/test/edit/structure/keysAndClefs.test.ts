@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { changeInstrument, correctInstrument, selectedWrittenPitch } from '../../../src/edit';
-import { clefAtEnd } from '../../../src/model';
+import { clefAtEnd, ornamentSigns } from '../../../src/model';
 import { editing, eventOf, eventsOf, select, settingOf, shown } from '../../support/editing';
 import { grace, pitchText } from '../../support/shorthand';
 import { changesAt, saved, set } from './support';
@@ -68,6 +68,12 @@ describe('a change of key or clef', () => {
       'D3:2 A3:2 | A3:1',
       'E3',
     ]);
+  });
+
+  test('with 「音符も合わせる」, a trill keeps the sharp that is printed over it', () => {
+    const state = editing('E4:1', { events: { 1: { marks: [{ kind: 'trill', semitonesAbove: 2 }] } } });
+    const { pitch, marks } = eventOf(set(state, 0, { writtenFifths: -2, notesFollow: true }), 0, 0);
+    expect([pitchText(pitch), ornamentSigns(pitch, marks[0]).above]).toEqual(['Eb4', 1]);
   });
 
   test('a note tied into a 2nd ending follows the note that it is tied from', () => {
