@@ -1,19 +1,8 @@
 // Adding and removing measures that hold nothing, in an edit's own copy, so that marks stay with their music.
-import {
-  emptyMeasures,
-  isJump,
-  patched,
-  sameEnding,
-  SETTING_NAMES,
-  SIGN_EDGES,
-  signList,
-  type Closing,
-  type Measure,
-  type Opening,
-  type Sign,
-} from '../model';
+import { emptyMeasures, isJump, patched, sameEnding, signList, type Measure, type Sign } from '../model';
 import { joinExtras } from './movingItem';
 import { checkMeasureCount } from './state';
+import { closingOf, openingOf, signsOn, type Edge } from './structure/barlineMarks';
 
 /** Between two endings, the side of the repeat sign decides which one a new measure belongs to. */
 function endingBetween(before: Measure | undefined, after: Measure | undefined): Measure['ending'] {
@@ -35,31 +24,29 @@ export function insertOverflowMeasure(measures: Measure[], index: number): void 
   measures[index] = { ...measures[index]!, appended: true };
 }
 
-const EDGE_FIELDS = {
-  start: ['tempoHeading', 'rehearsalMark', 'repeatStart', 'number', 'breakBefore'],
-  end: ['repeatEnd', 'barline', 'barlineFermata'],
-} as const satisfies { start: (keyof Opening)[]; end: (keyof Closing)[] };
+/** Two measures' changes of setting add up, where two of any other mark would clash. */
+const MERGED: readonly (keyof Measure)[] = ['stated', 'shelvedClefs'];
 
 const clashes = (a: Sign, b: Sign): boolean => a.kind === b.kind || (isJump(a) && isJump(b));
 
 /** `heir` with what stands on that edge of `blank`, unless it has such a mark of its own. */
-function inheriting(heir: Measure, blank: Measure, edge: 'start' | 'end'): Measure | undefined {
-  for (const field of EDGE_FIELDS[edge]) {
-    if (blank[field] === undefined || blank[field] === heir[field]) continue;
+function inheriting(heir: Measure, blank: Measure, edge: Edge): Measure | undefined {
+  const marks = edge === 'start' ? openingOf(blank) : closingOf(blank);
+  for (const field of Object.keys(marks) as (keyof Measure)[]) {
+    if (blank[field] === undefined || blank[field] === heir[field] || MERGED.includes(field)) continue;
     if (heir[field] !== undefined) return undefined;
     heir = { ...heir, [field]: blank[field] };
   }
   const own = heir.signs ?? [];
-  const signs = blank.signs?.filter(({ kind }) => SIGN_EDGES[kind] === edge) ?? [];
+  const signs = signsOn(edge, blank.signs);
   if (signs.some((sign) => own.some((other) => clashes(sign, other)))) return undefined;
   return signs.length > 0 ? { ...heir, signs: signList([...own, ...signs]) } : heir;
 }
 
 function withChangesOf(blank: Measure, next: Measure): Measure {
-  const passed = SETTING_NAMES.filter((name) => blank.stated?.[name]);
   return patched(next, {
     extras: joinExtras(blank.extras, next.extras),
-    stated: passed.length > 0 ? { ...blank.stated, ...next.stated } : next.stated,
+    stated: blank.stated ? { ...blank.stated, ...next.stated } : next.stated,
     shelvedClefs: blank.shelvedClefs ? { ...blank.shelvedClefs, ...next.shelvedClefs } : next.shelvedClefs,
   });
 }

@@ -90,7 +90,7 @@ export function turnIntoRest(state: EditState): EditResult {
   repairTies(measures, pieces[0]!.measure, pieces.at(-1)!.measure);
   const result = resultOf(state.score, measures, state.cursor);
   const value = selectedValue(result)!;
-  return pieces.length === 1 && isWhole(value) ? setLength(result, value) : result;
+  return isWhole(value) ? setLength(result, value) : result;
 }
 
 function toggleGraceTie(state: EditState, grace: Grace): EditResult {

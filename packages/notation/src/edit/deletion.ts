@@ -10,7 +10,7 @@ import { repairTies } from './ties';
 import { removeTuplet } from './tuplets';
 import { vacate } from './vacate';
 
-/** Removes the selected event, or else the one before the caret. A tuplet member leaves its slot. */
+/** Removes the selected event, or else the one before the caret. A tuplet member leaves a slot in its group. */
 export function deleteEvent(state: EditState): EditResult {
   const { score, cursor } = state;
   if (cursor.grace !== undefined) return removeGrace(state, cursor);
@@ -28,10 +28,9 @@ export function deleteEvent(state: EditState): EditResult {
   vacate(measures, first, last);
   const tuplet = tupletAt(measures, target);
   if (tuplet) {
-    const { tuplet: emptied, slot } = withoutMember(tuplet, target.member!);
-    spliceItems(measures, target, 1, emptied);
+    spliceItems(measures, target, 1, withoutMember(tuplet, target.member!));
     repairTies(measures, target.measure, target.measure);
-    return resultOf(score, measures, caretAt({ ...target, member: slot }));
+    return resultOf(score, measures, caretAt(target));
   }
   for (const at of pieces.reverse()) spliceItems(measures, at, 1);
   return flowedResult(score, measures, { from: first.measure, through: last.measure }, () => caretAt(first));

@@ -19,7 +19,7 @@ import { EDIT_TEXT } from '../strings/edit';
 import { caretAfter, caretAt, entryPoint, measureAt, startOfMeasure, tupletAt } from './cursor';
 import { adjacentEvent, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
-import { enterMeasureRests, isWhole, restFillsMeasure } from './measureRests';
+import { enterMeasureRests, restFillsMeasure } from './measureRests';
 import {
   cursorAfterEntry,
   inPlaceOfRest,
@@ -94,16 +94,14 @@ export function enterNote(
   return enterEvent(state, { event: newNote(concert), value, memberValue });
 }
 
-/** A whole rest that opens a measure is a measure of rest in any meter, and so is one that does not fit. */
 export function enterRest(state: EditState, value: NoteValue, memberValue?: NoteValue): EditResult {
   const at = entryPoint(state);
   const measure = measureAt(state.score.measures, at.measure);
-  const fills = at.member === undefined && restFillsMeasure(measure, at.item, value);
-  if (selectedMeasureRest(state)) {
-    // In a measure longer than a whole rest, this is how to get an ordinary one at its start.
-    if (fills) return resultOf(state.score, state.score.measures, startOfMeasure(at.measure + 1));
-  } else if (fills || (at.member === undefined && at.item === 0 && isWhole(value))) {
-    return enterMeasureRests({ score: state.score, cursor: caretAt(at) }, 1);
+  if (at.member === undefined && restFillsMeasure(measure, at.item, value)) {
+    if (!selectedMeasureRest(state)) return enterMeasureRests({ score: state.score, cursor: caretAt(at) }, 1);
+    // Writing over it is how a measure that is longer than a whole rest comes to open with an ordinary one.
+    const staysAsItIs = measureTicks(measure) <= valueTicks(value);
+    if (staysAsItIs) return resultOf(state.score, state.score.measures, startOfMeasure(at.measure + 1));
   }
   return enterEvent(state, { event: { kind: 'rest', id: newEventId() }, value, memberValue });
 }

@@ -4,7 +4,6 @@ import {
   filledTicks,
   isSplit,
   patched,
-  sameElements,
   type Item,
   type Measure,
   type Member,
@@ -115,19 +114,6 @@ export type EventPatch = Patch<Omit<Note, 'kind'> & { kind: 'note' | 'rest'; spl
 
 export function patchEvent(measures: Measure[], at: Position, changes: EventPatch): void {
   putEvent(measures, at, patched(eventAt(measures, at)!, changes as Patch<ScoreEvent>));
-}
-
-/** Rewrites a measure's events in order. Whatever `change` returns as it came is shared with the original. */
-export function mapEvents(
-  measure: Measure,
-  change: <Event extends ScoreEvent>(event: Event) => Event,
-): Measure {
-  const items = measure.items.map((item) => {
-    if (item.kind !== 'tuplet') return change(item);
-    const members = item.members.map(change);
-    return sameElements(members, item.members) ? item : { ...item, members };
-  });
-  return sameElements(items, measure.items) ? measure : { ...measure, items };
 }
 
 export function isMeasureOfRest(measure: Measure | undefined): boolean {

@@ -9,16 +9,9 @@ export * from './length';
 export * from './marks';
 export { enterMeasureRests } from './measureRests';
 export * from './pad';
-export { acceptLength, canAcceptLength, canCloseGap, closeGap, isInMarkedShortMeasure } from './shortMeasure';
+export { acceptLength, canAcceptLength, canCloseGap, closeGap } from './shortMeasure';
 export type { Edit, EditResult, EditState } from './state';
 export * from './stepping';
 export * from './structure';
-export {
-  continueTuplets,
-  enterTuplet,
-  removeUntouchedTuplet,
-  TUPLET_COUNTS,
-  tupletCountsFor,
-  tupletObstacle,
-} from './tuplets';
+export { enterTuplet, removeUntouchedTuplet, tupletCountsFor, tupletObstacle } from './tuplets';
 export * from './wholeMeasures';

@@ -29,7 +29,7 @@ import { repairTies } from './ties';
 const timedAt = (measures: readonly Measure[], at: Position): TimedNote | TimedRest =>
   eventAt(measures, at) as TimedNote | TimedRest;
 
-/** The length of what is selected, with all its pieces. A measure of rest has none: the keys are for what replaces it. */
+/** The length of what is selected, with all its pieces. A measure of rest has none. */
 export function selectedValue(state: EditState): NoteValue | undefined {
   const { measures } = state.score;
   const carrier = selectedCarrier(state);

@@ -19,10 +19,9 @@ import { repairTies } from './ties';
 
 export const isWhole = (value: NoteValue): boolean => sameValue(value, { base: 'whole', dots: 0 });
 
-/** A whole rest is a measure of rest, unless it is too short for the measure or ends one that has begun. */
+/** A whole rest that opens a measure is a measure of rest in any meter, and so is one that does not fit. */
 export function restFillsMeasure(measure: Measure, item: number, value: NoteValue): boolean {
-  const spare = measureTicks(measure) - onsetOf(measure, item) - WHOLE_TICKS;
-  return isWhole(value) && (spare < 0 || (spare === 0 && item === 0));
+  return isWhole(value) && (item === 0 || onsetOf(measure, item) + WHOLE_TICKS > measureTicks(measure));
 }
 
 export const newMeasureRest = (): MeasureRest => ({ kind: 'measureRest', id: newEventId() });

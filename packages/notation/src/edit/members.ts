@@ -93,27 +93,26 @@ export function withNewMember(tuplet: Tuplet, index: number, event: Note | Rest,
   return withMembers(tuplet, members);
 }
 
+/** Time that is freed goes behind the members that follow, as a measure's gap is at its end. */
+function giveRoom(members: Member[], from: number, units: number): void {
+  const slot = members.findIndex((member, index) => index >= from && isSlot(member));
+  members.splice(slot < 0 ? members.length : slot, 0, { kind: 'slot', units });
+}
+
 export function withMemberValue(tuplet: Tuplet, index: number, value: NoteValue): Tuplet {
   const members = tuplet.members.slice();
   const units = valueTicks(value) / unitTicks(tuplet);
   const growth = units - unitsOf(members[index]!);
   members[index] = withUnits(members[index]!, units);
   if (growth > 0) takeRoom(members, index, growth);
-  else members.splice(index + 1, 0, { kind: 'slot', units: -growth });
+  else giveRoom(members, index, -growth);
   return withMembers(tuplet, members);
 }
 
-/** The group with a member emptied, and the slot in which that member began. */
-export function withoutMember(tuplet: Tuplet, index: number): { tuplet: Tuplet; slot: number } {
+export function withoutMember(tuplet: Tuplet, index: number): Tuplet {
   const members = tuplet.members.slice();
-  members[index] = withUnits({ kind: 'slot' }, unitsOf(members[index]!));
-  const emptied = withMembers(tuplet, members);
-  const unitsBefore = (group: Tuplet, end: number): number =>
-    tupletCount({ members: group.members.slice(0, end) });
-  const slot = emptied.members.findLastIndex(
-    (_, at) => unitsBefore(emptied, at) <= unitsBefore(tuplet, index),
-  );
-  return { tuplet: emptied, slot };
+  giveRoom(members, index, unitsOf(members.splice(index, 1)[0]!));
+  return withMembers(tuplet, members);
 }
 
 export const memberIndex = ({ members }: Tuplet, id: string): number =>

@@ -135,5 +135,3 @@ export function packMeasures(
   for (let index = from; index <= outcome.last; index++) measures[index] = atHome(measures[index]!);
   return outcome;
 }
-
-export { packMeasures as pour };

@@ -22,17 +22,11 @@ import { atHome, packMeasures, rehomeFrom } from './reflow';
 import { type EditResult, type EditState } from './state';
 import { repairTies } from './ties';
 
-export { holdsEvents };
-
 /** The last measure of the continuous music that starts at `first`: full measures and one closing short one. */
-export function endOfRun(measures: readonly Measure[], first: number, limit = measures.length): number {
+function endOfRun(measures: readonly Measure[], first: number): number {
   let last = first;
-  while (last + 1 < limit && isFull(measures[last]!) && holdsEvents(measures[last + 1])) last++;
+  while (isFull(measures[last]!) && holdsEvents(measures[last + 1])) last++;
   return last;
-}
-
-export function isInMarkedShortMeasure({ score: { measures }, cursor }: EditState): boolean {
-  return hasGap(measures, cursor.measure) && isShort(measures[cursor.measure]!);
 }
 
 const isEmpty = (measure: Measure | undefined): boolean => measure?.items.length === 0;

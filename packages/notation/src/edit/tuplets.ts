@@ -27,11 +27,9 @@ import { cursorAfterEntry, inPlaceOfRest, openedAt, selectedMeasureRest } from '
 import type { EditResult, EditState } from './state';
 import { repairTies } from './ties';
 
-export const TUPLET_COUNTS = [3, 5, 6, 7] as const;
-
 /** A dotted value already divides into 3 and 6, and takes duplets and quadruplets instead. */
 export function tupletCountsFor({ dots }: NoteValue): readonly number[] {
-  return [TUPLET_COUNTS, [2, 4, 5, 7], []][dots]!;
+  return [[3, 5, 6, 7], [2, 4, 5, 7], []][dots]!;
 }
 
 /** Why a group of this length cannot start at the cursor, if it cannot. */
@@ -115,11 +113,4 @@ export function removeUntouchedTuplet(state: EditState): EditResult {
   return isUntouched(tupletAt(state.score.measures, state.cursor))
     ? removeTuplet(state, state.cursor)
     : state;
-}
-
-/** For a run of tuplets: opens the next group once the caret has left the last. */
-export function continueTuplets(result: EditResult, count: number, value: NoteValue): EditResult {
-  if (result.cursor.member !== undefined || result.cursor.selected) return result;
-  if (tupletObstacle(result, value)) return { ...result, notice: EDIT_TEXT.tupletRunEnded };
-  return enterTuplet(result, count, value);
 }
