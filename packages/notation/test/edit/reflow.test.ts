@@ -5,9 +5,10 @@ import {
   closeGap,
   deleteEvent,
   insertMeasures,
-  isInMarkedShortMeasure,
+  gapNear,
   setLength,
-  settle,
+  normalizeScore,
+  shortMeasures,
 } from '../../src/edit';
 import { caret, editing, eventOf, markOf, select, shown, type } from '../support/editing';
 import { scoreOf, textOf, value } from '../support/shorthand';
@@ -49,18 +50,12 @@ describe('a push', () => {
   });
 
   test('keeps the attack marks on the first piece and the release marks on the last', () => {
-    const state = editing('C4:2 D4:2');
-    const marks = {
-      dynamic: 'f',
-      articulations: ['accent'],
-      fermata: true,
-      extras: { attributes: ' x="1"', after: '<b/>' },
-    };
-    Object.assign(eventOf(state, 0, 1), marks);
+    const marks = [{ kind: 'accent' }, { kind: 'fermata' }, { kind: 'dynamic', text: 'f' }];
+    const extras = { attributes: ' x="1"', after: '<b/>' };
+    const state = editing('C4:2 D4:2', { events: { 2: { marks, extras } } });
     const pushed = resize(state, 0, 0, '2.');
-    expect(eventOf(pushed, 0, 1)).toMatchObject({ dynamic: 'f', extras: marks.extras });
-    expect(eventOf(pushed, 1, 0)).toMatchObject({ fermata: true });
-    expect(eventOf(pushed, 1, 0).dynamic).toBeUndefined();
+    expect(eventOf(pushed, 0, 1)).toMatchObject({ marks: [marks[0], marks[2]], extras });
+    expect(eventOf(pushed, 1, 0).marks).toEqual([marks[1]]);
     expect(resize(pushed, 0, 0, '2').score).toEqual(state.score);
   });
 
@@ -100,14 +95,40 @@ describe('homes', () => {
 describe('a short measure', () => {
   const state = caret(editing('C4:2. | D4:2 E4:2 | F4:2 | G4:1 | | A4:4'), 0);
 
-  test('is marked only when music comes after it', () => {
-    expect([0, 1, 2, 4, 5].map((measure) => isInMarkedShortMeasure(caret(state, measure)))).toEqual([
-      true,
-      false,
-      true,
-      false,
-      false,
+  test('is a gap only when music comes after it, and so is a blank measure', () => {
+    expect(shortMeasures(state.score)).toEqual([0, 2, 4]);
+    expect(shortMeasures(scoreOf('C4:1 | | | D4:1 | |'))).toEqual([1]);
+    expect([0, 1, 2].map((measure) => gapNear(select(state, measure, 0)))).toEqual([0, undefined, 2]);
+  });
+
+  test('is named by the edit that left it, also outside the measure of the cursor', () => {
+    const shortened = resize(editing('C4:2. D4:4+ | D4:4 E4:2. | F4:1'), 0, 1, '4');
+    expect([shortened.cursor.measure, shortened.gap]).toEqual([0, 1]);
+    expect(shown(closeGap(shortened, shortened.gap))).toBe('C4:2. D4:4 | E4:2. F4:4+ | F4:2.');
+  });
+
+  test('closes with one press when the edit left it on both sides of a barline', () => {
+    const shortened = resize(editing('C4:2 D4:2+ | D4:4 E4:4 F4:2 | G4:2 A4:4'), 0, 1, '4');
+    expect(shown(closeGap(shortened, shortened.gap))).toBe('C4:2 D4:4 E4:4 | F4:2 G4:2 | A4:4');
+  });
+
+  test('that is blank goes, and the marks on its barlines stay with their music', () => {
+    const marks = { 2: { rehearsalMark: 'A', repeatEnd: 2, clef: 'bass' } };
+    const closed = closeGap(caret(editing('C4:1 | | D4:1', { marks }), 1));
+    expect(closed.score.measures).toMatchObject([
+      { repeatEnd: 2 },
+      { rehearsalMark: 'A', settings: { clef: 'bass' } },
     ]);
+  });
+
+  test('is not closed at the cost of a mark', () => {
+    const marks = { 2: { rehearsalMark: 'A' }, 3: { rehearsalMark: 'B' } };
+    expect(() => closeGap(caret(editing('C4:1 | | D4:1', { marks }), 1))).toThrow('2小節目');
+  });
+
+  test('that is an empty pickup is filled', () => {
+    const pickup = editing('| C4:4 D4:2. | D4:4', { marks: { 1: { actualTicks: 480 } } });
+    expect(shown(closeGap(caret(pickup, 0)))).toBe('C4:4 | D4:2. D4:4 |');
   });
 
   test('closing up pulls music as far as the next short measure', () => {
@@ -117,12 +138,11 @@ describe('a short measure', () => {
   test('closing up stops at an empty measure, and the new places are homes', () => {
     const closed = closeGap(caret(state, 2));
     expect(shown(closed)).toBe('C4:2. | D4:2 E4:2 | F4:2 G4:2+ | G4:2 | | A4:4');
-    expect(canCloseGap(caret(closed, 3))).toBe(false);
     expect(shown(deleteEvent(select(closed, 2, 0)))).toContain('| G4:2+ | G4:2 |');
   });
 
   test('closing up never parts a tied note', () => {
-    expect(shown(closeGap(caret(editing('C4:2 | D4:4+ | D4:4 E4:2.'), 0)))).toBe('C4:2 D4:2 | E4:2. |');
+    expect(shown(closeGap(caret(editing('C4:2 | D4:4+ | D4:4 E4:2.'), 0)))).toBe('C4:2 D4:2 | E4:2.');
   });
 
   test('closing up is not offered when the next group is longer than the gap', () => {
@@ -135,6 +155,6 @@ describe('a short measure', () => {
   });
 });
 
-test('settling a file re-flows overfull measures and drops ties that lead nowhere', () => {
-  expect(textOf(settle(scoreOf('C4:2. D4:2~ | E4:1~')))).toBe('C4:2. D4:4+ | D4:4 E4:2.+ | E4:4');
+test('normalizing a file re-flows overfull measures and drops ties that lead nowhere', () => {
+  expect(textOf(normalizeScore(scoreOf('C4:2. D4:2~ | E4:1~')))).toBe('C4:2. D4:4+ | D4:4 E4:2.+ | E4:4');
 });

@@ -44,3 +44,9 @@ export function wholeEvents(score) {
   }
   return whole;
 }
+
+const UNSAVED = ['drift', 'appended', 'replacedRest'];
+
+/** Without what entry and re-flow remember only until the score is closed. */
+export const asSaved = (measures) =>
+  JSON.parse(JSON.stringify(measures, (key, held) => (UNSAVED.includes(key) ? undefined : held)));

@@ -1,7 +1,7 @@
 // Random edits of every kind, each at a random cursor, for property tests.
 import fc from 'fast-check';
 import * as edit from '../../src/edit';
-import { CLEFS, Refusal } from '../../src/model';
+import { CLEFS, placedCarriers, placedEvents, Refusal } from '../../src/model';
 import { anyInstrumentId, anyMeter, anyPitch, anyValue } from './arbitraries';
 
 const small = fc.integer({ min: 1, max: 3 });
@@ -14,7 +14,7 @@ export const anyNoteEdit = fc.oneof(
   { weight: 3, arbitrary: kind('deleteEvent') },
   kind('enterRest', anyValue),
   kind('enterTiedNote', anyValue),
-  kind('enterTuplet', fc.constantFrom(3, 5, 6, 7), anyValue),
+  kind('enterTuplet', fc.integer({ min: 2, max: 7 }), anyValue),
   kind('closeGap'),
 );
 
@@ -23,7 +23,6 @@ export const anyEdit = fc.oneof(
   kind('setPitch', anyPitch),
   kind('turnIntoRest'),
   kind('toggleTie'),
-  kind('toggleFermata'),
   kind('acceptLength'),
   kind('repeatPreviousMeasure'),
   kind('enterMeasureRests', small),
@@ -46,11 +45,13 @@ export const anyEdit = fc.oneof(
   ),
 );
 
-/** The state with its cursor at one of the places that the arrows reach. */
+/** The state with a note or rest selected, or with the caret before one, in a slot or at the end of a measure. */
 export function placed(score, place) {
-  const stops = [edit.startOfMeasure(0)];
-  for (let next; (next = edit.steppedCursor({ score, cursor: stops.at(-1) }, 1)) !== stops.at(-1);)
-    stops.push(next);
+  const stops = score.measures.flatMap((own, measure) => [
+    ...placedEvents(own).map(({ item, member }) => edit.caretAt({ measure, item, member })),
+    ...placedCarriers(own).map((carrier) => edit.selecting({ measure, ...carrier.place })),
+    edit.caretAt({ measure, item: own.items.length }),
+  ]);
   return { score, cursor: stops[place % stops.length] };
 }
 
