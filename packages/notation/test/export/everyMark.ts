@@ -83,9 +83,9 @@ export const MARKED_MEASURES = [
     [
       '0: dynamic p',
       '0: wedge crescendo',
+      '2: wedge diminuendo',
       '2: dynamic f',
       '2: wedge stop',
-      '2: wedge diminuendo',
       '4: wedge stop',
     ],
   ],

@@ -35,7 +35,8 @@ function ornament(name: string, signs: Auxiliaries, written: Pitch | undefined):
       ? ''
       : `<accidental-mark placement="${side}">${accidentalName(alter)}</accidental-mark>`,
   );
-  return { in: 'ornaments', xml: `<${name}/>${marks.join('')}` };
+  // Without white space after a mordent, MuseScore 3 loses the rest of the part.
+  return { in: 'ornaments', xml: `<${name}/> ${marks.join('')}` };
 }
 
 const NAMED_DYNAMIC = /^(p{1,6}|f{1,6}|m[pf]|sf(p|pp|z|fz|zp)?|fp|rfz?|fz|n|pf)$/;

@@ -34,11 +34,11 @@ function pitchXml({ written }: NotatedNote): string {
   return `<pitch><step>${written.step}</step>${alter}<octave>${octaveOf(written)}</octave></pitch>`;
 }
 
+/** MuseScore brackets every sign that is called cautionary, so a plain courtesy sign is written like any other. */
 function accidentalXml({ accidental, cautionary, bracketed }: NotatedNote): string {
   if (accidental === undefined) return '';
-  // Some programs bracket every cautionary sign that does not say otherwise.
-  const brackets = bracketed || cautionary ? ` parentheses="${bracketed ? 'yes' : 'no'}"` : '';
-  return `<accidental${cautionary ? ' cautionary="yes"' : ''}${brackets}>${accidentalName(accidental)}</accidental>`;
+  const attributes = bracketed ? `${cautionary ? ' cautionary="yes"' : ''} parentheses="yes"` : '';
+  return `<accidental${attributes}>${accidentalName(accidental)}</accidental>`;
 }
 
 function stemAndBeams({ stem, beams }: NotatedNote, value: NoteValue): string {
@@ -71,8 +71,13 @@ export function writeNote(
   part: PartContext,
 ): void {
   const { event, note, value } = notated;
-  const { before, inside, after } = markingsOf(event as Marked, note?.written, part);
   const isGrace = 'grace' in notated;
+  const { before, inside, after } = markingsOf(
+    event as Marked,
+    isGrace ? 0 : notated.ticks,
+    note?.written,
+    part,
+  );
   const isCue = markOf(event, 'cue') !== undefined;
   const fillsMeasure = event.kind === 'measureRest';
 
