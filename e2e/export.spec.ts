@@ -84,3 +84,24 @@ test('Share saves the latest edit, and sends the native file', async ({ page }) 
   expect(bytes.toString()).toContain('<rest');
   expect(bytes.toString()).toBe(await savedText(page));
 });
+
+for (const [width, height] of [
+  [320, 568],
+  [568, 320],
+  [844, 390],
+]) {
+  test(`at ${width}×${height}, every warning is in view with the button`, async ({ page }) => {
+    const file = sample('good-two-parts-crlf')
+      .replace("<note spellingStep='G'", '<chord/>$&')
+      .replace('</voice>', '<measure navigation="ds" ending="1"/></voice>');
+    await page.setViewportSize({ width, height });
+    await openFile(page, file);
+    await openExportSheet(page);
+    await page.getByTestId('export-midi').tap();
+    const warnings = page.getByTestId('export-warning');
+    await expect(warnings).toHaveText([/パート2/, /空の小節/, /行き先のない/, /カッコ/]);
+    for (const shown of [...(await warnings.all()), page.getByTestId('export-run')])
+      await expect(shown).toBeInViewport({ ratio: 1 });
+    expect((await exportAs(page, 'musicxml')).name).toMatch(/\.musicxml$/);
+  });
+}

@@ -1,6 +1,7 @@
 // Writing the open score in a chosen format, and handing it to another app.
+import { ensembleOf } from '@shafu/notation/formats/ensemble';
 import { writeMidi } from '@shafu/notation/formats/midi';
-import { writeMusicXml } from '@shafu/notation/formats/musicxml';
+import { musicXmlEnsembleOf, writeMusicXml } from '@shafu/notation/formats/musicxml';
 import { writeMusil } from '@shafu/notation/formats/musil';
 import type { Score } from '@shafu/notation/model';
 import { create } from 'zustand';
@@ -21,6 +22,8 @@ interface Writer {
   readonly extension: string;
   readonly mimeType: string;
   write(score: Score): string | Uint8Array | Promise<string | Uint8Array>;
+  /** A sentence for each part that the file will lack. */
+  leftOut?(score: Score): readonly string[];
 }
 
 /** The library's own file, byte for byte. Work that could not be saved is written from memory. */
@@ -36,8 +39,14 @@ const WRITERS: Record<ExportFormat, Writer> = {
     extension: '.musicxml',
     mimeType: 'application/vnd.recordare.musicxml+xml',
     write: writeMusicXml,
+    leftOut: (score) => musicXmlEnsembleOf(score).leftOut,
   },
-  midi: { extension: '.mid', mimeType: 'audio/midi', write: writeMidi },
+  midi: {
+    extension: '.mid',
+    mimeType: 'audio/midi',
+    write: writeMidi,
+    leftOut: (score) => ensembleOf(score).leftOut,
+  },
 };
 
 interface ExportState {
@@ -53,8 +62,13 @@ export function chooseExportFormat(format: ExportFormat): void {
   useExportStore.setState({ format });
 }
 
-export function exportFileName(title: string, format: ExportFormat): string {
-  return safeFileName(title, WRITERS[format].extension);
+export function partsLeftOut(score: Score, format: ExportFormat): readonly string[] {
+  return WRITERS[format].leftOut?.(score) ?? [];
+}
+
+/** The parts of one piece share its title, so the part's name follows it. */
+export function exportFileName({ title, partName }: Score, format: ExportFormat): string {
+  return safeFileName(partName ? `${title} ${partName}` : title, WRITERS[format].extension);
 }
 
 /** Resolves to whether the file was handed over. A failure is shown. */
@@ -68,7 +82,7 @@ export async function exportCurrentScore(format: ExportFormat): Promise<boolean>
     const { score } = useEditorStore.getState();
     if (!score) return false;
     const { mimeType, write } = WRITERS[format];
-    await shareFile({ name: exportFileName(score.title, format), mimeType, content: await write(score) });
+    await shareFile({ name: exportFileName(score, format), mimeType, content: await write(score) });
     return true;
   } catch (error) {
     showFailure(exportText.failed, error, exportText.failedDetail);

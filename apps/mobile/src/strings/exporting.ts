@@ -17,26 +17,33 @@ export function measureList(numbers: readonly number[]): string {
   return `${named.join('、')}小節目${ranges.length > RANGES_NAMED ? `など、計${numbers.length}小節` : ''}`;
 }
 
-const pitfalls: Record<Pitfall['kind'], { title: string; effect: string }> = {
+/** The first `count` sentences, and how many more there are. */
+export function firstOfMany(sentences: readonly string[], count: number): string {
+  const more = sentences.length - count;
+  return sentences.slice(0, count).join('\n') + (more > 0 ? `（ほか${more}件）` : '');
+}
+
+const pitfalls: Record<Pitfall['kind'], { title: string; advice: string }> = {
   short: {
     title: '拍が足りない小節があります',
-    effect: '足りない分は休みとして数えます。弱起なら、小節の設定で長さを指定してください。',
+    advice: '足りない分は休みとして数えます。弱起なら、小節の設定で長さを指定してください。',
   },
   emptyAtEnd: {
     title: '曲の終わりに空の小節があります',
-    effect: 'メトロノームはこの小節も数えます。不要なら、小節の設定で削除してください。',
+    advice: 'メトロノームはこの小節も数えます。不要なら、小節の設定で削除してください。',
   },
   neverPlayed: {
     title: '演奏されない小節があります',
-    effect: 'くり返しや Fine、Coda の位置を確かめてください。',
+    advice: 'くり返しや Fine、Coda の位置を確かめてください。',
   },
   jumpWithoutTarget: {
     title: '行き先のない記号があります',
-    effect: 'このままでは無視されます。D.S. には手前にセーニョが、コーダには対になるコーダが必要です。',
+    advice:
+      'このままでは無視されます。D.S. には同じ番号のセーニョが、To Coda にはコーダが、al Fine には Fine が、al Coda には To Coda が必要です。',
   },
   endingWithoutRepeat: {
     title: 'リピート記号のないカッコがあります',
-    effect: 'カッコは無視して演奏しますが、ほかのアプリでは飛ばされることがあります。',
+    advice: 'カッコは無視して演奏しますが、ほかのアプリでは飛ばされることがあります。',
   },
 };
 
@@ -54,6 +61,8 @@ export const exportText = {
   leftOut: '書き出せないパートがあります',
   leftOutRemedy: '写譜パッド形式なら、すべてのパートが残ります。',
   pitfalls,
+  inBrief: (title: string, subject: string): string => (subject ? `${title}：${subject}` : title),
+  advice: '注意の内容',
   cannotFollow: '演奏順を決められません',
   run: '書き出す',
   failed: '書き出せませんでした',

@@ -1,8 +1,7 @@
 // The Export sheet: choose a format, see what to check first, and share the file.
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Button, Row, Section, Sheet } from '../../components/common';
-import { ShareIcon } from '../../components/icons';
+import { useMemo, type ReactElement } from 'react';
+import { Row, Section, Sheet } from '../../components/common';
 import { useEditorStore } from '../../stores/editor';
 import {
   chooseExportFormat,
@@ -13,12 +12,14 @@ import {
 } from '../../stores/exporting';
 import { goBack } from '../../stores/routing';
 import { exportText } from '../../strings/exporting';
-import { ExportWarnings } from './ExportWarnings';
+import { ExportFooter } from './ExportFooter';
+import { warningsOf } from './warnings';
 
 export function ExportScreen(): ReactElement | null {
   const navigation = useNavigation();
   const score = useEditorStore((state) => state.score);
   const { format, busy } = useExportStore();
+  const warnings = useMemo(() => (score ? warningsOf(score, format) : []), [score, format]);
   if (!score) return null;
 
   async function run(): Promise<void> {
@@ -30,9 +31,7 @@ export function ExportScreen(): ReactElement | null {
     <Sheet
       title={exportText.title}
       testID="export-sheet"
-      footer={
-        <Button label={exportText.run} icon={ShareIcon} busy={busy} onPress={run} testID="export-run" />
-      }
+      footer={<ExportFooter warnings={warnings} busy={busy} onExport={run} />}
     >
       <Section title={exportText.format} footer={exportText.formatNote}>
         {EXPORT_FORMATS.map((option) => (
@@ -45,9 +44,15 @@ export function ExportScreen(): ReactElement | null {
           />
         ))}
       </Section>
-      <ExportWarnings score={score} keepsEveryPart={format === 'musil'} />
+      {warnings.length > 0 && (
+        <Section title={exportText.advice}>
+          {warnings.map(({ title, subject, advice }) => (
+            <Row key={title} title={title} subtitle={subject} note={advice} testID="export-advice" />
+          ))}
+        </Section>
+      )}
       <Section title={exportText.fileName}>
-        <Row title={exportFileName(score.title, format)} />
+        <Row title={exportFileName(score, format)} />
       </Section>
     </Sheet>
   );

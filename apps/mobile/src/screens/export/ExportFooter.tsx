@@ -1,0 +1,61 @@
+// The Export button, with every warning in brief beside it, so that none can be scrolled out of view.
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Button } from '../../components/common';
+import { ShareIcon, TriangleAlertIcon } from '../../components/icons';
+import { exportText } from '../../strings/exporting';
+import { iconSize, radius, space, useColors } from '../../theme';
+import type { Warning } from './warnings';
+
+interface ExportFooterProps {
+  warnings: readonly Warning[];
+  busy: boolean;
+  onExport: () => void;
+}
+
+/** More warnings than this get one line each on a low screen. */
+const ROOMY_COUNT = 2;
+
+export function ExportFooter({ warnings, busy, onExport }: ExportFooterProps): ReactElement {
+  const colors = useColors();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height && warnings.length > 0;
+  return (
+    <View style={[styles.footer, isSideBySide && styles.sideBySide]}>
+      {warnings.length > 0 && (
+        <View style={[styles.notice, isSideBySide && styles.fill, { backgroundColor: colors.warningFaint }]}>
+          <TriangleAlertIcon size={iconSize.row} color={colors.warning} />
+          <View style={styles.list}>
+            {warnings.map(({ title, subject }) => (
+              <AppText
+                key={title}
+                variant="secondary"
+                numberOfLines={warnings.length <= ROOMY_COUNT ? 3 : isSideBySide ? 1 : 2}
+                maxFontSizeMultiplier={1.3}
+                testID="export-warning"
+              >
+                {exportText.inBrief(title, subject)}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      )}
+      <Button label={exportText.run} icon={ShareIcon} busy={busy} onPress={onExport} testID="export-run" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: space.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  fill: { flex: 1 },
+  list: { flex: 1, gap: space.xs },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+});
