@@ -132,8 +132,10 @@ const config: ExpoConfig = {
     ],
     // Built with Xcode 27, an app without scenes is stopped at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withKeptData',
     './plugins/withOfflineRelease',
     './plugins/withOpenInPlace',
+    './plugins/withSingleDelivery',
   ],
 };
 

@@ -43,16 +43,28 @@ describe('the generated Info.plist', () => {
   });
 });
 
-describe('the generated iOS project', () => {
-  const root = mkdtempSync(join(tmpdir(), 'shafu-ios-'));
-  afterAll(() => rmSync(root, { recursive: true }));
-
-  test('starts from a scene, as Xcode 27 requires, and takes the right to read a file opened in place', () => {
+describe('the generated projects', () => {
+  const root = mkdtempSync(join(tmpdir(), 'shafu-projects-'));
+  beforeAll(() => {
     for (const name of ['app.config.ts', 'package.json', 'plugins', 'assets']) {
       cpSync(join(__dirname, '..', name), join(root, name), { recursive: true });
     }
     symlinkSync(join(__dirname, '../../../node_modules'), join(root, 'node_modules'));
-    execFileSync('node', [expo, 'prebuild', root, '--platform', 'ios', '--no-install'], { stdio: 'pipe' });
+    execFileSync('node', [expo, 'prebuild', root, '--no-install'], { stdio: 'pipe' });
+  });
+  afterAll(() => rmSync(root, { recursive: true }));
+
+  test('Android drops an intent that comes back from Recents or a restore, before any library reads it', () => {
+    const activity = readFileSync(
+      join(root, 'android/app/src/main/java/app/shafupad/MainActivity.kt'),
+      'utf8',
+    );
+    expect(activity).toMatch(
+      /LAUNCHED_FROM_HISTORY.*\s+if .*savedInstanceState != null\) intent = [^}]*super\.onCreate/,
+    );
+  });
+
+  test('iOS starts from a scene, as Xcode 27 requires, and takes the right to read a file opened in place', () => {
     const generated = (name) => readFileSync(join(root, 'ios/app', name), 'utf8');
 
     expect(generated('Info.plist')).toContain('EXExpoAppSceneDelegate');
@@ -93,6 +105,10 @@ describe('the generated Android manifest', () => {
     rmSync(root, { recursive: true });
     expect(config.plugins).toContain('./plugins/withOfflineRelease');
     expect(release).toContain('android:name="android.permission.INTERNET" tools:node="remove"');
+  });
+
+  test('has the system offer to keep the scores on uninstalling', () => {
+    expect(application.$['android:hasFragileUserData']).toBe('true');
   });
 
   test('has no cloud backup and no service, and rotates', () => {

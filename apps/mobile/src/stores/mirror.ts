@@ -3,24 +3,29 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { scoreStore } from '../platform/storage';
 import {
+  declineMirror,
+  isMirrorDeclined,
   mirrorFolderName,
   pickMirrorFolder,
-  takeMirrorOffer,
   updateMirror,
 } from '../platform/storage/mirror';
+import { common } from '../strings/common';
 import { storageText } from '../strings/storage';
-import { confirm, showToast } from './dialogs';
-import { coalesced } from './turns';
+import { choose, showToast } from './dialogs';
+import { coalesced, showFailure } from './fileTasks';
 
 interface MirrorState {
   /** iOS shows the library in Files by itself, and a browser has no such folder. */
   readonly applies: boolean;
   readonly folderName: string | null;
+  /** The user has neither picked a folder nor declined for good, so uninstalling would take every score. */
+  readonly undecided: boolean;
 }
 
 export const useMirrorStore = create<MirrorState>(() => ({
   applies: Platform.OS === 'android',
   folderName: null,
+  undecided: false,
 }));
 
 let failing = false;
@@ -30,7 +35,7 @@ export const refreshMirror = coalesced(async () => {
   if (!useMirrorStore.getState().applies) return;
   try {
     const folderName = await mirrorFolderName();
-    useMirrorStore.setState({ folderName });
+    useMirrorStore.setState({ folderName, undecided: !folderName && !(await isMirrorDeclined()) });
     if (folderName) await updateMirror(await scoreStore.list());
     failing = false;
   } catch {
@@ -43,18 +48,21 @@ export async function chooseMirrorFolder(): Promise<void> {
   failing = false;
   try {
     if (await pickMirrorFolder()) await refreshMirror();
-  } catch {
-    showToast('error', storageText.cannotMirror, storageText.checkSpace);
+  } catch (error) {
+    showFailure(storageText.cannotMirror, error);
   }
 }
 
-export async function offerMirrorOnce(): Promise<void> {
-  if (!useMirrorStore.getState().applies || !(await takeMirrorOffer().catch(() => false))) return;
-  const accepted = await confirm({
+export async function offerMirror(): Promise<void> {
+  const chosen = await choose({
     title: storageText.mirrorOffer,
-    message: storageText.mirrorOfferDetail,
-    confirmLabel: storageText.mirrorChoose,
-    cancelLabel: storageText.mirrorLater,
+    options: [
+      { id: 'pick', label: storageText.mirrorChoose },
+      { id: 'decline', label: storageText.mirrorDecline },
+    ],
   });
-  if (accepted) await chooseMirrorFolder();
+  if (chosen === 'pick') await chooseMirrorFolder();
+  if (chosen !== 'decline') return;
+  await declineMirror().catch((error: unknown) => showFailure(common.settingsNotSaved, error));
+  await refreshMirror();
 }

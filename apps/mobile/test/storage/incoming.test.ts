@@ -25,7 +25,6 @@ describe.each([
   }
   beforeEach(() => {
     phone = new Phone(os, { 'A.musil': musil('A') });
-    phone.preferences.set('mirror-offered', 'true');
   });
 
   test('check 12: on a cold launch it opens only after the editor has loaded', async () => {
@@ -175,18 +174,3 @@ describe.each(PHONES)('Import on %s', (os) => {
     for (const text of Object.values(phone.library)) expect(text.slice(-otherParts.length)).toBe(otherParts);
   });
 });
-
-test.each(['VIEW', 'SEND'])(
-  'on Android, a file that starts a new activity by %s opens, and only once',
-  async (action) => {
-    const phone = new Phone('android');
-    phone.preferences.set('mirror-offered', 'true');
-    const app = await phone.launch({ initialUrl: phone.offer(musil('A'), action) });
-    const url = phone.offer(musil('B'), action);
-    await phone.startActivity(url);
-    expect(app.score.title).toBe('B');
-    await app.leaveEditor();
-    await phone.startActivity(url);
-    expect([app.screen, Object.keys(phone.library)]).toEqual(['Library', ['A.musil', 'B.musil']]);
-  },
-);

@@ -135,20 +135,37 @@ describe("Android's visible folder", () => {
     app = await phone.launch();
   });
 
-  test('is offered once, after the first save, and never on iOS', async () => {
+  const isOffered = () => app.useMirrorStore.getState().undecided;
+  async function answerOffer(answer) {
+    void app.offerMirror();
+    app.dialog.answer(answer);
+    await pass();
+  }
+
+  test('stays on offer, with no question, until it is declined for good', async () => {
     await edit('A.musil', 'one');
-    await app.answer(false);
-    await edit('A.musil', 'two');
-    expect(app.dialog).toBeUndefined();
+    expect([app.dialog, isOffered()]).toEqual([undefined, true]);
+    await answerOffer(null);
+    app = await phone.launch();
+    expect(isOffered()).toBe(true);
+    await answerOffer('decline');
+    expect(isOffered()).toBe(false);
+    app = await phone.launch();
+    expect(isOffered()).toBe(false);
+  });
+
+  test('is offered to those who put it off in release 1, and never on iOS', async () => {
+    phone.preferences.set('mirror-offered', 'true');
+    app = await phone.launch();
+    expect(isOffered()).toBe(true);
     app = await new Phone('ios', { 'A.musil': musil('A') }).launch();
-    await edit('A.musil', 'one');
-    expect([app.dialog, app.useMirrorStore.getState().applies]).toEqual([undefined, false]);
+    expect(app.useMirrorStore.getState()).toMatchObject({ applies: false, undecided: false });
   });
 
   test('gets every score once picked, and follows saves, renames and deletions', async () => {
     await edit('A.musil', 'a longer');
-    await app.answer(true);
-    expect(app.useMirrorStore.getState().folderName).toBe('Scores');
+    await answerOffer('pick');
+    expect([app.useMirrorStore.getState().folderName, isOffered()]).toEqual(['Scores', false]);
     expect(mirrored()).toEqual({ 'A.musil': 'a longer', 'B.musil': 'old' });
     app = await phone.launch();
     await edit('A.musil', 'x');
@@ -186,6 +203,6 @@ describe("Android's visible folder", () => {
   test('stays unset when the picker is cancelled', async () => {
     phone.disk.folderToPick = null;
     await app.chooseMirrorFolder();
-    expect([app.useMirrorStore.getState().folderName, app.toasts]).toEqual([null, []]);
+    expect([app.useMirrorStore.getState().folderName, app.toasts, isOffered()]).toEqual([null, [], true]);
   });
 });

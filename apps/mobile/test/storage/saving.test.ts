@@ -8,7 +8,6 @@ describe.each(PHONES)('on %s', (os) => {
   let phone, app;
   beforeEach(async () => {
     phone = new Phone(os, { 'A.musil': musil('A'), 'B.musil': musil('B') });
-    phone.preferences.set('mirror-offered', 'true');
     app = await phone.launch();
     await app.openScoreFile('A.musil');
   });
@@ -145,22 +144,15 @@ describe.each(PHONES)('on %s', (os) => {
       expect(marksIn(phone.library)).toEqual({ 'A.musil': 'new', 'B.musil': 'old' });
     });
 
-    test.each([
-      ['emptied', () => ''],
-      ['cut in its header', (text) => text.slice(0, 30)],
-      ['cut in its music', (text) => text.slice(0, -40)],
-      ['of a later version', (text) => text.replace('"version":1', '"version":2')],
-    ])('never hides the good file when it is %s', async (_, damage) => {
-      await editAndCrash();
-      const [path] = phone.draftPaths;
-      const damaged = damage(phone.disk.files.get(path).bytes.toString());
-      for (const open of [() => app.openScoreFile('A.musil'), () => app.resumeDraft()]) {
-        phone.disk.put(path, damaged);
-        app = await phone.launch();
-        await (app.session.draft ? open() : app.openScoreFile('A.musil'));
-        expect([app.score.title, app.shownMark]).toEqual(['A', 'old']);
-        expect(phone.library).toEqual({ 'A.musil': musil('A'), 'B.musil': musil('B') });
-      }
+    test('brings back the length and the lock, also when they changed after the last note', async () => {
+      const entry = () => app.load('stores/editor/entry');
+      app.mark('new');
+      await pass(2000);
+      entry().changeEntry({ base: '16th', lockedAccidental: -1 });
+      await pass(2000);
+      app = await phone.launch();
+      await app.resumeDraft();
+      expect(entry().useEntryStore.getState()).toMatchObject({ base: '16th', lockedAccidental: -1 });
     });
   });
 

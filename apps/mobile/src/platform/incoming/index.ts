@@ -1,17 +1,26 @@
 // Files that reach the phone app from other apps and from the system's picker.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
+import { isScoreName } from '../storage/fileNames';
 import type { IncomingFile } from './contract';
 
 const FILE_SCHEME = Platform.OS === 'android' ? 'content://' : 'file://';
 
-/** iOS copies some shared files into the app's Inbox, and reports that path with or without `/private`. */
+/** iOS reports the app's own paths with or without `/private`. */
+const plain = (uri: string): string => uri.replace('file:///private/', 'file:///');
+
+/** iOS copies some shared files into the app's Inbox. */
 function isInInbox(uri: string): boolean {
-  const plain = (path: string): string => path.replace('file:///private/', 'file:///');
   return plain(uri).startsWith(plain(new Directory(Paths.document, 'Inbox').uri));
+}
+
+function nameInLibrary(uri: string): string | undefined {
+  const name = nameIn(uri);
+  const folder = plain(uri).replace(/[^/]*$/, '');
+  return isScoreName(name) && folder === plain(Paths.document.uri) ? name : undefined;
 }
 
 function deleteCopy(uri: string): void {
@@ -29,7 +38,7 @@ function fileAt(uri: string, name: string, release: () => void): IncomingFile {
 /** A `content://` URI often ends in a number, which is no name. */
 function nameIn(uri: string): string {
   try {
-    return /[^/:]+\.\w+$/.exec(decodeURIComponent(uri))?.[0] ?? '';
+    return /[^/:]+\.\w+$/.exec(decodeURIComponent(uri))?.[0].normalize('NFC') ?? '';
   } catch {
     return '';
   }
@@ -50,28 +59,28 @@ export function listenForFiles(receive: (file: IncomingFile) => void): void {
     for (const uri of [url, ...takeSentUris()]) {
       if (!uri?.startsWith(FILE_SCHEME) || inHand.has(uri)) continue;
       inHand.add(uri);
-      receive(
-        fileAt(uri, nameIn(uri), () => {
-          inHand.delete(uri);
-          if (isInInbox(uri)) deleteCopy(uri);
-        }),
-      );
+      const file = fileAt(uri, nameIn(uri), () => {
+        inHand.delete(uri);
+        if (isInInbox(uri)) deleteCopy(uri);
+      });
+      receive({ ...file, nameInLibrary: nameInLibrary(uri) });
     }
   };
-  addEventListener('url', ({ url }) => announce(url));
 
-  let launchUrl: string | null = null;
-  const announceLaunch = async (): Promise<void> => {
-    const url = await getInitialURL().catch(() => launchUrl);
-    const isNew = url !== launchUrl;
-    launchUrl = url;
-    announce(isNew ? url : null);
-  };
-  void announceLaunch();
-  // Android may start a new activity in the running app. Its file then comes as an initial URL, with no event.
-  if (Platform.OS === 'android') {
-    AppState.addEventListener('change', (state) => void (state === 'active' && announceLaunch()));
+  if (Platform.OS === 'ios') {
+    addEventListener('url', ({ url }) => announce(url));
+    void getInitialURL().then(announce, () => {});
+    return;
   }
+  // A file that starts an activity comes with no event, and `getInitialURL` gives the same answer for as long as
+  // that activity lives. expo-linking notes every intent's URL, so clearing the note takes each delivery once.
+  const take = (url: string | null): void => {
+    if (url === getLinkingURL()) clearInitialURL();
+    announce(url);
+  };
+  addEventListener('url', ({ url }) => take(url));
+  AppState.addEventListener('change', (state) => void (state === 'active' && take(getLinkingURL())));
+  take(getLinkingURL());
 }
 
 export async function pickFile(): Promise<IncomingFile | null> {

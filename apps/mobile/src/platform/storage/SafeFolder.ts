@@ -1,5 +1,6 @@
 // A folder on the phone whose files are replaced whole or not at all. expo-file-system's own write is neither.
 import { Directory, File } from 'expo-file-system';
+import { writeWhole } from '../writeWhole';
 
 export class SafeFolder {
   private readonly previousVersions: Directory;
@@ -31,7 +32,7 @@ export class SafeFolder {
     // A move changes the `File` that it is called on, so each step names its files afresh.
     this.needsRecovery = true;
     try {
-      this.unfinished().write(content);
+      writeWhole(this.unfinished(), content);
       if (replacing) new File(this.folder, name).moveSync(new File(this.previousVersions, name));
       this.unfinished().moveSync(new File(this.folder, name));
     } finally {

@@ -9,21 +9,42 @@ import type { Work } from './scoreFiles';
 
 export interface Draft extends Work {
   readonly id: string;
-  readonly cursor: Cursor;
+  readonly cursor?: Cursor;
+  /** The editor's keys, as it gave them. */
+  readonly entry?: unknown;
   readonly savedAt: string;
 }
 
+/** What is left of a draft that is damaged, or from a later version. */
+export interface UnreadableDraft {
+  readonly id: string;
+  readonly file?: undefined;
+  readonly title?: string;
+  readonly text: string;
+}
+
+/** Raise it only for a record that earlier releases would misread. Every lower version is still read. */
 const FORMAT_VERSION = 1;
 const ID_PREFIX = 'draft-';
 const POINTER_KEY = 'draft-pointer';
 
 const index = z.int().nonnegative();
 const headerSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.int().max(FORMAT_VERSION),
   file: z.object({ name: z.string(), hash: z.string() }),
   title: z.string(),
   unsaved: z.boolean(),
-  cursor: z.object({ measure: index, item: index, member: index.optional(), selected: z.boolean() }),
+  cursor: z
+    .object({
+      measure: index,
+      item: index,
+      member: index.optional(),
+      grace: z.int().optional(),
+      selected: z.boolean(),
+    })
+    .optional()
+    .catch(undefined),
+  entry: z.unknown().optional(),
   savedAt: z.string(),
 });
 
@@ -57,28 +78,37 @@ export async function removeDraft(id: string): Promise<void> {
   await privateStore.remove(id).catch(() => {});
 }
 
-/** A record that is damaged, or from a later version, is left alone. */
-async function readDraft(id: string): Promise<Draft | null> {
+function parseHeader(line: string): unknown {
   try {
-    const record = (await privateStore.read(id)) ?? '';
-    const headerEnd = record.indexOf('\n');
-    const { version: _, ...header } = headerSchema.parse(JSON.parse(record.slice(0, headerEnd)));
-    return { ...header, id, text: record.slice(headerEnd + 1) };
+    return JSON.parse(line);
   } catch {
-    return null;
+    return undefined;
   }
 }
 
+async function readDraft(id: string): Promise<Draft | UnreadableDraft | null> {
+  const record = await privateStore.read(id).catch(() => null);
+  if (!record) return null;
+  const textStart = record.indexOf('\n') + 1;
+  const header = parseHeader(record.slice(0, textStart));
+  const text = record.slice(record.startsWith('<', textStart) ? textStart : 0);
+  const { data } = headerSchema.safeParse(header);
+  if (!data) return { id, text, ...headerSchema.pick({ title: true }).safeParse(header).data };
+  const { version: _, ...fields } = data;
+  return { ...fields, id, text };
+}
+
 /** The drafts that no editor has open, the one last worked on first. */
-export async function abandonedDrafts(openId: string | undefined): Promise<Draft[]> {
+export async function abandonedDrafts(openId: string | undefined): Promise<(Draft | UnreadableDraft)[]> {
   const stored = (await privateStore.keys()).filter((key) => key.startsWith(ID_PREFIX));
   const inUse = [openId, ...(await claimedDrafts())];
   const pointer = await AsyncStorage.getItem(POINTER_KEY).catch(() => null);
   const ids = [...new Set([...inMemory.keys(), ...stored])].filter((id) => !inUse.includes(id));
   const drafts = await Promise.all(ids.map((id) => inMemory.get(id) ?? readDraft(id)));
+  const timeOf = (draft: Draft | UnreadableDraft): string => (draft.file ? draft.savedAt : '');
   return drafts
     .filter((draft) => draft !== null)
     .sort(
-      (a, b) => Number(b.id === pointer) - Number(a.id === pointer) || b.savedAt.localeCompare(a.savedAt),
+      (a, b) => Number(b.id === pointer) - Number(a.id === pointer) || timeOf(b).localeCompare(timeOf(a)),
     );
 }

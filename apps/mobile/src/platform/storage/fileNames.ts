@@ -1,5 +1,5 @@
 // File names made from titles: safe on every platform, and never one that is taken.
-import { storableText } from '@shafu/notation/model';
+import { storableText, type Score } from '@shafu/notation/model';
 
 export const SCORE_EXTENSION = '.musil';
 
@@ -9,22 +9,31 @@ const UNSAFE = /[\\/:*?"<>|[\]^{}`#%\t\n\r\u007F-\u009F\u202A-\u202E\u2066-\u206
 const MAX_STEM_BYTES = 200;
 const UNTITLED = '無題';
 
-function shortened(text: string): string {
+/** iOS stores names decomposed, which is longer. */
+const byteLength = (text: string): number => new TextEncoder().encode(text.normalize('NFD')).length;
+
+function shortened(text: string, maxBytes: number): string {
   let kept = '';
   let bytes = 0;
   for (const character of text) {
-    // iOS stores names decomposed, which is longer.
-    bytes += new TextEncoder().encode(character.normalize('NFD')).length;
-    if (bytes > MAX_STEM_BYTES) break;
+    bytes += byteLength(character);
+    if (bytes > maxBytes) break;
     kept += character;
   }
   return kept;
 }
 
+/** What a score's files are named after. A long title gives way to the part's name, which tells the parts apart. */
+export function fileTitleOf({ title, partName }: Pick<Score, 'title' | 'partName'>): string {
+  if (!partName) return title;
+  const part = `（${shortened(partName, MAX_STEM_BYTES / 2)}）`;
+  return shortened(title, MAX_STEM_BYTES - byteLength(part)) + part;
+}
+
 /** `extension` includes its dot. */
 export function safeFileName(title: string, extension: string): string {
   const cleaned = storableText(title).normalize('NFC').replace(UNSAFE, '_');
-  const stem = shortened(cleaned.replace(/^[.\s]+/, '')).replace(/[.\s]+$/, '');
+  const stem = shortened(cleaned.replace(/^[.\s]+/, ''), MAX_STEM_BYTES).replace(/[.\s]+$/, '');
   return (stem || UNTITLED) + extension;
 }
 

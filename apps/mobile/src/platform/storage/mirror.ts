@@ -14,16 +14,16 @@ interface Copy {
 }
 
 const FOLDER_KEY = 'mirror-folder';
-const OFFERED_KEY = 'mirror-offered';
+const DECLINED_KEY = 'mirror-declined';
 /** Copies are recorded by folder, so picking an earlier folder again finds its copies. */
 const copyKey = (folder: string, name: string): string => `mirror-copy\n${folder}\n${name}`;
 
-/** True once only, and never after a folder was picked. */
-export async function takeMirrorOffer(): Promise<boolean> {
-  const answers = await AsyncStorage.multiGet([OFFERED_KEY, FOLDER_KEY]);
-  if (answers.some(([, value]) => value)) return false;
-  await AsyncStorage.setItem(OFFERED_KEY, 'true');
-  return true;
+export async function isMirrorDeclined(): Promise<boolean> {
+  return (await AsyncStorage.getItem(DECLINED_KEY)) !== null;
+}
+
+export function declineMirror(): Promise<void> {
+  return AsyncStorage.setItem(DECLINED_KEY, 'true');
 }
 
 export async function mirrorFolderName(): Promise<string | null> {

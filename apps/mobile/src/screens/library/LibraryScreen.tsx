@@ -1,22 +1,20 @@
 // The start screen: the scores on this device, newest first.
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  Banner,
   Button,
   column,
-  EmptyState,
   Header,
   IconButton,
   Menu,
+  NothingHere,
   SearchField,
   type MenuItem,
 } from '../../components/common';
 import {
   DownloadIcon,
   FilePlusIcon,
-  HistoryIcon,
   MusicIcon,
   PlusIcon,
   SearchIcon,
@@ -24,13 +22,13 @@ import {
 } from '../../components/icons';
 import { useToday } from '../../hooks/useToday';
 import { importFromPicker } from '../../stores/importing';
-import { useLibraryStore } from '../../stores/library';
+import { searchLibrary, useLibraryStore } from '../../stores/library';
 import { goTo } from '../../stores/routing';
-import { resumeDraft, useSessionStore } from '../../stores/session';
 import { common } from '../../strings/common';
 import { library as words } from '../../strings/library';
 import { space, useColors } from '../../theme';
-import { timelineOf } from './timeline';
+import { Notices } from './Notices';
+import { timelineOf, twinsAmong, type TimelineItem } from './timeline';
 import { TimelineRow } from './TimelineRow';
 
 const startScore = (): void => goTo('NewScore');
@@ -58,22 +56,27 @@ function NothingListed({ searching }: { searching: boolean }): ReactElement {
   if (loading)
     return <ActivityIndicator aria-label={words.loading} color={colors.secondary} style={styles.fill} />;
   if (searching)
-    return <EmptyState icon={SearchIcon} title={words.noMatchTitle} message={words.noMatchMessage} />;
+    return <NothingHere icon={SearchIcon} title={words.noMatchTitle} message={words.noMatchMessage} />;
   return (
-    <EmptyState icon={MusicIcon} title={words.emptyTitle} message={words.emptyMessage}>
+    <NothingHere icon={MusicIcon} title={words.emptyTitle} message={words.emptyMessage}>
       <Button label={words.create} icon={PlusIcon} onPress={startScore} testID="empty-new" />
       <Button label={words.import} kind="plain" onPress={importFromPicker} testID="empty-import" />
-    </EmptyState>
+    </NothingHere>
   );
 }
 
 export function LibraryScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const entries = useLibraryStore((state) => state.entries);
-  const draft = useSessionStore((state) => state.draft);
-  const [query, setQuery] = useState('');
+  const query = useLibraryStore((state) => state.query);
   const today = useToday();
-  const items = useMemo(() => timelineOf(entries, query, today), [entries, query, today]);
+  const twins = useMemo(() => twinsAmong(entries), [entries]);
+  const items = useMemo(() => timelineOf(entries, twins, query, today), [entries, twins, query, today]);
+
+  // A score that has just come to the top should be in sight.
+  const list = useRef<FlatList<TimelineItem>>(null);
+  const newest = entries[0]?.name;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
@@ -93,10 +96,11 @@ export function LibraryScreen(): ReactElement {
       />
       {entries.length > 0 && (
         <View style={[column, styles.above]}>
-          <SearchField label={words.search} value={query} onChange={setQuery} testID="library-search" />
+          <SearchField label={words.search} value={query} onChange={searchLibrary} testID="library-search" />
         </View>
       )}
       <FlatList
+        ref={list}
         data={items}
         renderItem={({ item }) => <TimelineRow item={item} />}
         initialNumToRender={12}
@@ -105,19 +109,7 @@ export function LibraryScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={[column, styles.list, { paddingBottom: insets.bottom + space.md }]}
-        ListHeaderComponent={
-          draft && (
-            <View style={styles.above}>
-              <Banner
-                icon={HistoryIcon}
-                title={words.resume}
-                message={draft.title}
-                onPress={resumeDraft}
-                testID="resume-draft"
-              />
-            </View>
-          )
-        }
+        ListHeaderComponent={Notices}
         ListEmptyComponent={<NothingListed searching={entries.length > 0} />}
       />
     </SafeAreaView>

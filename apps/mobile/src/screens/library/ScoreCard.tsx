@@ -6,17 +6,15 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { AppText, Chip, IconButton, Touchable } from '../../components/common';
 import { EllipsisIcon, TrashIcon } from '../../components/icons';
-import type { LibraryEntry } from '../../stores/library';
 import { openScoreFile } from '../../stores/session';
 import { library as words } from '../../strings/library';
 import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { confirmAndDelete, offerActions } from './scoreActions';
+import { cardTitle, partNameOf, rowName, type ScoreRow } from './timeline';
 
-interface ScoreCardProps {
-  entry: LibraryEntry;
-}
-
-export const ScoreCard = memo(function ScoreCard({ entry }: ScoreCardProps): ReactElement {
+export const ScoreCard = memo(function ScoreCard(row: ScoreRow): ReactElement {
+  const { entry, hasTwin } = row;
+  const partName = partNameOf(entry);
   const colors = useColors();
   const swipeable = useRef<Swipeable>(null);
   // A mouse that has dragged the card still clicks it on release.
@@ -38,26 +36,31 @@ export const ScoreCard = memo(function ScoreCard({ entry }: ScoreCardProps): Rea
         </View>
       )}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
-      onSwipeableWillOpen={() => confirmAndDelete(entry).then(() => swipeable.current?.close())}
+      onSwipeableWillOpen={() => confirmAndDelete(row).then(() => swipeable.current?.close())}
     >
       <Touchable
         testID="library-row"
-        aria-label={[entry.title, chip, length, modified.format(words.spokenTimeFormat)]
+        aria-label={[rowName(row), chip, length, modified.format(words.spokenTimeFormat)]
           .filter(Boolean)
           .join('、')}
         onPressIn={() => (swiped.current = false)}
         onPress={() => swiped.current || openScoreFile(entry.name)}
-        onLongPress={() => swiped.current || offerActions(entry)}
+        onLongPress={() => swiped.current || offerActions(row)}
         style={styles.card}
       >
-        <AppText
-          variant="cardTitle"
-          color={entry.readable ? 'text' : 'secondary'}
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {entry.title}
+        <AppText variant="cardTitle" color={entry.readable ? 'text' : 'secondary'} style={styles.title}>
+          {cardTitle(entry)}
         </AppText>
+        {partName ? (
+          <AppText numberOfLines={2} style={styles.title} testID="library-row-part">
+            {partName}
+          </AppText>
+        ) : null}
+        {hasTwin && (
+          <AppText variant="caption" color="secondary" testID="library-row-file">
+            {entry.name}
+          </AppText>
+        )}
         <View style={styles.facts}>
           <Chip label={chip} tone={entry.readable ? 'tint' : 'warning'} />
           <AppText variant="secondary" color="secondary">
@@ -73,8 +76,8 @@ export const ScoreCard = memo(function ScoreCard({ entry }: ScoreCardProps): Rea
           icon={EllipsisIcon}
           size={iconSize.row}
           color="secondary"
-          label={words.actionsOf(entry.title)}
-          onPress={() => offerActions(entry)}
+          label={words.actionsOf(rowName(row))}
+          onPress={() => offerActions(row)}
           testID="library-row-menu"
         />
       </View>

@@ -28,7 +28,7 @@ export function TimelineRow({ item }: TimelineRowProps): ReactElement {
           {item.day}
         </AppText>
       ) : (
-        <ScoreCard entry={item.entry} />
+        <ScoreCard entry={item.entry} hasTwin={item.hasTwin} />
       )}
     </View>
   );

@@ -1,11 +1,12 @@
 // What can be done to a score in the Library, with the questions that each action asks first.
 import { askText, choose, confirm } from '../../stores/dialogs';
 import { titleSchema } from '../../stores/fieldRules';
-import { deleteScore, duplicateScore, renameScore, type LibraryEntry } from '../../stores/library';
+import { deleteScore, duplicateScore, renameScore } from '../../stores/library';
 import { library as words } from '../../strings/library';
 import { fields } from '../../strings/music';
+import { rowName, type ScoreRow } from './timeline';
 
-async function rename({ name, title }: LibraryEntry): Promise<void> {
+async function rename({ entry: { name, title } }: ScoreRow): Promise<void> {
   const typed = await askText({
     title: words.rename,
     label: fields.title,
@@ -16,23 +17,23 @@ async function rename({ name, title }: LibraryEntry): Promise<void> {
   if (typed !== null) await renameScore(name, typed);
 }
 
-export async function confirmAndDelete({ name, title }: LibraryEntry): Promise<void> {
+export async function confirmAndDelete(row: ScoreRow): Promise<void> {
   const question = {
-    title: words.deleteTitle(title),
+    title: words.deleteTitle(rowName(row)),
     message: words.deleteMessage,
     confirmLabel: words.delete,
   };
-  if (await confirm({ ...question, destructive: true })) await deleteScore(name);
+  if (await confirm({ ...question, destructive: true })) await deleteScore(row.entry.name);
 }
 
 const ACTIONS = [
   { id: 'rename', label: words.rename, run: rename },
-  { id: 'duplicate', label: words.duplicate, run: ({ name }: LibraryEntry) => duplicateScore(name) },
+  { id: 'duplicate', label: words.duplicate, run: ({ entry }: ScoreRow) => duplicateScore(entry.name) },
   { id: 'delete', label: words.delete, run: confirmAndDelete, destructive: true },
 ];
 
-export async function offerActions(entry: LibraryEntry): Promise<void> {
-  const options = ACTIONS.filter(({ id }) => entry.readable || id === 'delete');
-  const chosen = await choose({ title: entry.title, options });
-  await options.find(({ id }) => id === chosen)?.run(entry);
+export async function offerActions(row: ScoreRow): Promise<void> {
+  const options = ACTIONS.filter(({ id }) => row.entry.readable || id === 'delete');
+  const chosen = await choose({ title: rowName(row), options });
+  await options.find(({ id }) => id === chosen)?.run(row);
 }

@@ -1,4 +1,5 @@
 // A row of the Library, and the index that keeps the rows between launches.
+import { shownTitle } from '@shafu/notation/formats/musil';
 import { z } from 'zod';
 
 const listed = {
@@ -6,13 +7,19 @@ const listed = {
   name: z.string(),
   stamp: z.string(),
   /** For an unreadable file, its name without the extension. */
-  title: z.string(),
-  /** An ISO time in UTC. */
+  title: z.string().transform(shownTitle),
+  /** When it was last edited or brought in, as an ISO time in UTC. */
   modifiedAt: z.string(),
 };
 
 const entrySchema = z.discriminatedUnion('readable', [
-  z.object({ ...listed, readable: z.literal(true), instrumentId: z.string(), measureCount: z.number() }),
+  z.object({
+    ...listed,
+    readable: z.literal(true),
+    partName: z.string().optional(),
+    instrumentId: z.string(),
+    measureCount: z.number(),
+  }),
   z.object({ ...listed, readable: z.literal(false) }),
 ]);
 

@@ -1,3 +1,3 @@
 export { deleteScore, duplicateScore, renameScore } from './actions';
 export type { LibraryEntry } from './entries';
-export { useLibraryStore } from './listing';
+export { searchLibrary, useLibraryStore } from './listing';

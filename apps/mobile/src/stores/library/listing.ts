@@ -8,7 +8,7 @@ import { stampOf, type StoredFile } from '../../platform/storage/contract';
 import { SCORE_EXTENSION } from '../../platform/storage/fileNames';
 import { storageText } from '../../strings/storage';
 import { refreshMirror } from '../mirror';
-import { coalesced, showFailure } from '../turns';
+import { coalesced, showFailure } from '../fileTasks';
 import { decodeIndex, encodeIndex, INDEX_KEY, type LibraryEntry } from './entries';
 
 interface LibraryState {
@@ -16,9 +16,17 @@ interface LibraryState {
   readonly entries: readonly LibraryEntry[];
   /** True until there are rows to show, or the library is known to be empty. */
   readonly loading: boolean;
+  readonly query: string;
 }
 
-export const useLibraryStore = create<LibraryState>(() => ({ entries: [], loading: true }));
+export const useLibraryStore = create<LibraryState>(() => ({ entries: [], loading: true, query: '' }));
+
+export function searchLibrary(query: string): void {
+  useLibraryStore.setState({ query });
+}
+
+/** When each file was brought in, until the index has it. A file from outside states an older date of its own. */
+const arrivals = new Map<string, string>();
 
 const FIRST_SCREEN_ROWS = 12;
 
@@ -30,17 +38,15 @@ async function summarize(file: StoredFile): Promise<LibraryEntry> {
     modifiedAt: dayjs(file.modifiedAt).toISOString(),
   };
   try {
-    const { title, instrumentId, measureCount, modifiedAt } = summarizeMusil(
-      await scoreStore.read(file.name),
-    );
+    const { modifiedAt, ...summary } = summarizeMusil(await scoreStore.read(file.name));
     const stated = dayjs(modifiedAt ?? null);
+    // A date in the future would keep its row above everything new.
+    const isCredible = stated.isValid() && !stated.isAfter(dayjs());
     return {
       ...listed,
-      title: title || listed.title,
-      modifiedAt: stated.isValid() ? stated.toISOString() : listed.modifiedAt,
+      ...summary,
+      modifiedAt: isCredible ? stated.toISOString() : listed.modifiedAt,
       readable: true,
-      instrumentId,
-      measureCount,
     };
   } catch {
     return { ...listed, readable: false };
@@ -59,19 +65,23 @@ async function readFolder(): Promise<void> {
     if (indexed.length > 0) show(indexed);
   }
   const shown = new Map(useLibraryStore.getState().entries.map((entry) => [entry.name, entry]));
+  const arrived = new Map(arrivals);
   const entries: LibraryEntry[] = [];
   const changed: StoredFile[] = [];
   for (const file of await scoreStore.list()) {
     const entry = shown.get(file.name);
     // An unreadable file is tried again: the fault may have been the device's.
-    if (entry?.readable && entry.stamp === stampOf(file)) entries.push(entry);
+    if (entry?.readable && entry.stamp === stampOf(file) && !arrived.has(file.name)) entries.push(entry);
     else changed.push(file);
   }
   if (changed.length === 0 && entries.length === shown.size && shown.size > 0) return;
 
   changed.sort((a, b) => b.modifiedAt - a.modifiedAt);
   await inSlices(changed, async (file) => {
-    entries.push(await summarize(file));
+    const entry = await summarize(file);
+    const arrivedAt = arrived.get(file.name) ?? '';
+    entries.push(arrivedAt > entry.modifiedAt ? { ...entry, modifiedAt: arrivedAt } : entry);
+    if (arrivals.get(file.name) === arrivedAt) arrivals.delete(file.name);
     if (shown.size === 0 && entries.length === FIRST_SCREEN_ROWS) show(entries);
   });
   show(entries);
@@ -88,3 +98,10 @@ export const refreshLibrary = coalesced(async () => {
   }
   void refreshMirror();
 });
+
+/** Puts a score that was just made, named or brought in at the top, where no search hides it. */
+export function revealInLibrary(name: string): void {
+  arrivals.set(name, dayjs().toISOString());
+  searchLibrary('');
+  void refreshLibrary();
+}

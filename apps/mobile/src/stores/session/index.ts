@@ -1,5 +1,7 @@
 export { editorReady } from './editorPresence';
-export { leaveEditor, openNewScore, openScoreFile, renameOpenScore, resumeDraft } from './opening';
+export { leaveEditor } from './leaving';
+export { openNewScore, openScoreFile, renameOpenScore, resumeDraft } from './opening';
+export { deleteUnreadableDraft, shareUnreadableDraft } from './recovery';
 export { flushDraft, saveOpenScore } from './saving';
 export { startApp } from './startup';
-export { useSessionStore } from './state';
+export { useSessionStore, useUnreadableDraftStore } from './state';

@@ -1,52 +1,59 @@
-// Putting scores into the editor and taking them out, never at the cost of what was there.
+// Putting scores into the editor, never at the cost of what was there.
 import { startOfMeasure } from '@shafu/notation/edit';
-import { writeMusil } from '@shafu/notation/formats/musil';
+import { readMusil, writeMusil } from '@shafu/notation/formats/musil';
 import { storableText, type Cursor, type Score } from '@shafu/notation/model';
 import { newDraftId, removeDraft } from '../../platform/storage/drafts';
+import { fileTitleOf } from '../../platform/storage/fileNames';
 import { claimDraft } from '../../platform/storage/instances';
 import { addScoreFile, utf8, type FileVersion } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
-import { confirm } from '../dialogs';
 import { loadIntoEditor, retitle, unloadEditor, useEditorStore } from '../editor';
-import { refreshLibrary } from '../library/listing';
-import { offerMirrorOnce } from '../mirror';
+import { restoreEntry } from '../editor/kept';
+import { refreshLibrary, revealInLibrary } from '../library/listing';
+import { dismissRefusedFiles, showRefusedFiles } from '../refusedFiles';
 import { goTo } from '../routing';
-import { attempt, inTurn, showFailure } from '../turns';
+import { attempt, explanationOf, inOrder, showFailure } from '../fileTasks';
+import { cancelQuestions } from '../typedInput';
 import { editorGone } from './editorPresence';
-import {
-  fileOfDraft,
-  leftoverDrafts,
-  refreshResumableDraft,
-  saveDraftIntoFile,
-  scoreOfDraft,
-} from './recovery';
-import { flushDraft, saveOpenScore, saveSession } from './saving';
+import { fileOfDraft, leftoverDrafts, refreshResumableDraft, saveDraftIntoFile } from './recovery';
+import { flushDraft, saveOpenScore, saveSession, showSaveFailure } from './saving';
 import { asNew, identityOf, readScoreFile } from './scores';
-import { current, useSessionStore } from './state';
+import { openSession, setOpenSession, useSessionStore } from './state';
 
 interface Opening {
   readonly score: Score;
   readonly file: FileVersion;
   /** Where copying left off, unless given. */
   readonly cursor?: Cursor;
-  readonly resumed?: { readonly id: string; readonly unsaved: boolean };
+  readonly resumed?: { readonly id: string; readonly unsaved: boolean; readonly entry: unknown };
 }
 
 /** Ends the open session at once, before anything is awaited. */
 async function endSession(draft: 'keep' | 'remove'): Promise<void> {
-  const { session } = current;
-  current.session = null;
+  const session = openSession();
+  setOpenSession(null);
   useSessionStore.setState({ fileName: null, unsaved: false, saveFailed: false });
   if (draft === 'remove' && session) await removeDraft(session.draftId);
   await session?.releaseDraft();
 }
 
 /** Saves until no edit has slipped in meanwhile, then hands the editor to `next` in the same breath. */
-async function replaceSession(next: () => void): Promise<void> {
+export async function replaceSession(next: () => void): Promise<void> {
   while (useSessionStore.getState().unsaved) await saveSession();
   const ended = endSession('remove');
   next();
   await ended;
+}
+
+/** Closes the editor's score without saving it. Its draft stays, for the resume banner. */
+export async function setSessionAside(): Promise<void> {
+  await inOrder(async () => {
+    await flushDraft();
+    await endSession('keep');
+    unloadEditor();
+  });
+  editorGone();
+  await refreshResumableDraft();
 }
 
 async function beginSession({ score, file, cursor, resumed }: Opening): Promise<void> {
@@ -56,21 +63,24 @@ async function beginSession({ score, file, cursor, resumed }: Opening): Promise<
   try {
     await replaceSession(() => {
       loadIntoEditor(score, cursor);
-      current.session = {
+      if (resumed) restoreEntry(resumed.entry);
+      setOpenSession({
         draftId,
         releaseDraft,
         identity: identityOf(score),
         file,
-        fileTitle: score.title,
+        fileTitle: fileTitleOf(score),
         savedScore: unsaved ? null : score,
         editedAt: resumed ? Date.parse(score.modifiedAt ?? '') || Date.now() : null,
-      };
+      });
       useSessionStore.setState({ fileName: file.name, unsaved });
     });
   } catch (error) {
     await releaseDraft();
     throw error;
   }
+  cancelQuestions();
+  dismissRefusedFiles();
   goTo('Editor');
 }
 
@@ -84,17 +94,20 @@ export async function secureWork(): Promise<boolean> {
     }
     return true;
   } catch (error) {
-    showFailure(storageText.workNotSaved, error, storageText.otherFileWaits);
+    showSaveFailure(storageText.workNotSaved, error, storageText.otherFileWaits);
     return false;
   }
 }
 
-async function open(failureTitle: string, prepare: () => Promise<Opening | false>): Promise<boolean> {
-  const opened = await attempt(failureTitle, async () => {
+async function open(
+  report: (error: unknown) => void,
+  prepare: () => Promise<Opening | false>,
+): Promise<boolean> {
+  const opened = await attempt(async () => {
     const opening = await prepare();
     if (opening) await beginSession(opening);
     return opening !== false;
-  });
+  }, report);
   // The row that was tapped may be out of date.
   if (!opened) void refreshLibrary();
   await refreshResumableDraft();
@@ -102,79 +115,34 @@ async function open(failureTitle: string, prepare: () => Promise<Opening | false
 }
 
 export function openScoreFile(name: string): Promise<boolean> {
-  return open(storageText.cannotOpen, async () => (await secureWork()) && readScoreFile(name));
+  const report = (error: unknown): void => showRefusedFiles([{ name, cause: explanationOf(error) }]);
+  return open(report, async () => (await secureWork()) && readScoreFile(name));
 }
 
 export function openNewScore(blank: Score): Promise<boolean> {
-  return open(storageText.cannotCreate, async () => {
+  const report = (error: unknown): void => showFailure(storageText.cannotCreate, error);
+  return open(report, async () => {
     if (!(await secureWork())) return false;
     const score = asNew(blank);
-    const file = await addScoreFile(score.title, utf8(writeMusil(score)));
-    void refreshLibrary();
+    const file = await addScoreFile(fileTitleOf(score), utf8(writeMusil(score)));
+    revealInLibrary(file.name);
     return { score, file, cursor: startOfMeasure(0) };
   });
 }
 
 /** Writes nothing, so it works on a full disk. */
 export function resumeDraft(): Promise<boolean> {
-  return open(storageText.cannotResume, async () => {
+  const report = (error: unknown): void => showFailure(storageText.cannotResume, error);
+  return open(report, async () => {
     const [draft] = await leftoverDrafts();
     if (!draft) return false;
-    const score = await scoreOfDraft(draft);
-    if (!score) return readScoreFile(draft.file.name);
+    const score = readMusil(draft.text);
     const { file, unsaved } = (await fileOfDraft(draft)) ?? { file: draft.file, unsaved: true };
-    return { score, file, cursor: draft.cursor, resumed: { id: draft.id, unsaved } };
+    return { score, file, cursor: draft.cursor, resumed: { id: draft.id, unsaved, entry: draft.entry } };
   });
 }
 
 export async function renameOpenScore(title: string): Promise<boolean> {
   if (title !== useEditorStore.getState().score?.title) retitle(storableText(title));
   return saveOpenScore();
-}
-
-async function leaveUnsaved(): Promise<boolean> {
-  const drafted = await flushDraft();
-  const leave = await confirm({
-    title: storageText.cannotSave,
-    message: drafted ? storageText.leaveWithDraft : storageText.leaveWithoutDraft,
-    confirmLabel: storageText.leave,
-    cancelLabel: storageText.stay,
-    destructive: !drafted,
-  });
-  if (leave) await setSessionAside();
-  return leave;
-}
-
-/** Closes the editor's score without saving it. Its draft stays, for the resume banner. */
-export async function setSessionAside(): Promise<void> {
-  await inTurn(async () => {
-    await flushDraft();
-    await endSession('keep');
-    unloadEditor();
-  });
-  editorGone();
-  await refreshResumableDraft();
-}
-
-async function saveAndLeave(): Promise<boolean> {
-  try {
-    await inTurn(async () => {
-      await saveSession();
-      await replaceSession(unloadEditor);
-    });
-  } catch {
-    return leaveUnsaved();
-  }
-  editorGone();
-  void offerMirrorOnce();
-  return true;
-}
-
-let leaving = false;
-
-/** Saves and closes the editor's score. False means stay: the user chose to, or an earlier call is still leaving. */
-export async function leaveEditor(): Promise<boolean> {
-  if (leaving) return false;
-  leaving = true;
-  return saveAndLeave().finally(() => (leaving = false));
 }

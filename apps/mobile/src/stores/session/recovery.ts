@@ -1,31 +1,64 @@
 // Drafts that outlived their editor: after a crash, or after leaving with a failed save.
 import { readMusil } from '@shafu/notation/formats/musil';
-import { Refusal, type Score } from '@shafu/notation/model';
-import { abandonedDrafts, removeDraft, type Draft } from '../../platform/storage/drafts';
+import { shareFile } from '../../platform/sharing';
+import {
+  abandonedDrafts,
+  removeDraft,
+  type Draft,
+  type UnreadableDraft,
+} from '../../platform/storage/drafts';
+import { safeFileName, SCORE_EXTENSION } from '../../platform/storage/fileNames';
 import { findIdentical, isUnchanged, utf8, type FileVersion } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
-import { showToast } from '../dialogs';
-import { coalesced } from '../turns';
+import { coalesced, showFailure } from '../fileTasks';
 import { storeWork } from './scores';
-import { current, useSessionStore } from './state';
+import { openSession, useSessionStore, useUnreadableDraftStore } from './state';
 
-export const leftoverDrafts = (): Promise<Draft[]> => abandonedDrafts(current.session?.draftId);
+/** By draft: whether the text that was last tried opens. */
+const tried = new Map<string, { readonly savedAt: string; readonly opens: boolean }>();
+
+function opens(text: string): boolean {
+  try {
+    readMusil(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isReadable(draft: Draft | UnreadableDraft): draft is Draft {
+  if (!draft.file) return false;
+  const { id, savedAt, text } = draft;
+  if (tried.get(id)?.savedAt !== savedAt) tried.set(id, { savedAt, opens: opens(text) });
+  return tried.get(id)!.opens;
+}
+
+/** Those that open. Any other stays as it is, and neither replaces nor blocks a good file. */
+export async function leftoverDrafts(): Promise<Draft[]> {
+  return (await abandonedDrafts(openSession()?.draftId)).filter(isReadable);
+}
 
 export const refreshResumableDraft = coalesced(async () => {
-  const [draft] = await leftoverDrafts().catch(() => []);
+  const drafts = await abandonedDrafts(openSession()?.draftId).catch(() => []);
+  const [draft] = drafts.filter(isReadable);
+  const unreadable = drafts
+    .filter((other) => !isReadable(other))
+    .map(({ id, title, text }) => ({ id, title, text }));
+  useUnreadableDraftStore.setState({ drafts: unreadable });
   useSessionStore.setState({ draft: draft ? { title: draft.title, savedAt: draft.savedAt } : null });
 });
 
-/** A damaged draft is reported and removed, so that it never replaces or blocks a good file. */
-export async function scoreOfDraft(draft: Draft): Promise<Score | null> {
-  try {
-    return readMusil(draft.text);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    showToast('warning', storageText.draftDamaged, storageText.draftDamagedDetail);
-    await removeDraft(draft.id);
-    return null;
-  }
+/** The draft stays: the system does not say whether anything was sent. */
+export async function shareUnreadableDraft({ title, text }: UnreadableDraft): Promise<void> {
+  const name = safeFileName(storageText.draftFileTitle(title), SCORE_EXTENSION);
+  await shareFile({ name, mimeType: 'application/octet-stream', content: text }).catch((error: unknown) =>
+    showFailure(storageText.cannotShare, error),
+  );
+}
+
+export async function deleteUnreadableDraft({ id }: UnreadableDraft): Promise<void> {
+  await removeDraft(id);
+  await refreshResumableDraft();
 }
 
 /** The file that a draft belongs to as things now stand, or null if that has changed or gone. */
@@ -42,7 +75,6 @@ export async function draftsOfFile(name: string): Promise<Draft[]> {
 }
 
 export async function saveDraftIntoFile(draft: Draft): Promise<void> {
-  if (!(await scoreOfDraft(draft))) return;
   await storeWork(draft);
   await removeDraft(draft.id);
 }

@@ -1,39 +1,63 @@
 // Autosave, and writing the open score to its file.
 import { writeMusil } from '@shafu/notation/formats/musil';
-import type { Measure, Score } from '@shafu/notation/model';
+import { Refusal, type Measure, type Score } from '@shafu/notation/model';
 import dayjs from 'dayjs';
 import debounce from 'lodash.debounce';
 import { breathe, inSlices } from '../../platform/slices';
 import { removeDraft, writeDraft, type Draft } from '../../platform/storage/drafts';
+import { fileTitleOf } from '../../platform/storage/fileNames';
 import { nameAfterTitle } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
+import { showToast } from '../dialogs';
 import { useEditorStore } from '../editor';
-import { refreshLibrary } from '../library/listing';
-import { attempt, inTurn, showFailure } from '../turns';
+import { keptEntry, keptState, onKeptEntryChange } from '../editor/kept';
+import { refreshLibrary, revealInLibrary } from '../library/listing';
+import { attempt, explanationOf, inOrder } from '../fileTasks';
 import { asEdited, storeWork } from './scores';
-import { current, useSessionStore, type Session } from './state';
+import { openSession, useSessionStore, type Session } from './state';
 
 const AUTOSAVE_MS = 2000;
 
+/** The fault is in the score and not in the device, so not even a draft can be made of it. */
+export class UnwritableScore extends Refusal {}
+
+function textOf(score: Score): string {
+  try {
+    return writeMusil(score);
+  } catch (error) {
+    throw new UnwritableScore(error instanceof Refusal ? error.message : storageText.unexpected);
+  }
+}
+
+/** `advice` is for a failure of the device. */
+export function showSaveFailure(title: string, error: unknown, advice: string): void {
+  const recovery = error instanceof UnwritableScore ? storageText.undoToSave : '';
+  showToast('error', title, explanationOf(error, advice) + recovery);
+}
+
+const showCannotSave = (error: unknown): void =>
+  showSaveFailure(storageText.cannotSave, error, storageText.willRetry);
+
 /** The editor as it stands, or null if there is nothing to keep. */
 function snapshot(session: Session | null): Draft | null {
-  const { score, cursor } = useEditorStore.getState();
-  if (!score || !session || session.editedAt === null) return null;
+  const kept = keptState();
+  if (!kept || !session || session.editedAt === null) return null;
   return {
     id: session.draftId,
     file: session.file,
-    title: score.title,
-    text: writeMusil(asEdited({ ...score, ...session.identity }, session.editedAt)),
-    unsaved: score !== session.savedScore,
-    cursor,
+    title: fileTitleOf(kept.score),
+    text: textOf(asEdited({ ...kept.score, ...session.identity }, session.editedAt)),
+    unsaved: useEditorStore.getState().score !== session.savedScore,
+    cursor: kept.cursor,
+    entry: keptEntry(),
     savedAt: dayjs().toISOString(),
   };
 }
 
-/** Writes the draft now. It waits for no turn, because the app may be about to stop. */
+/** Writes the draft now. It waits for no other task, because the app may be about to stop. */
 export async function flushDraft(): Promise<boolean> {
   try {
-    const draft = snapshot(current.session);
+    const draft = snapshot(openSession());
     if (draft) await writeDraft(draft);
     return true;
   } catch {
@@ -41,9 +65,9 @@ export async function flushDraft(): Promise<boolean> {
   }
 }
 
-/** Writes the open score to its file, or throws. The caller holds the turn. */
+/** Writes the open score to its file, or throws. Call it within `inOrder`. */
 export async function saveSession(): Promise<void> {
-  const { session } = current;
+  const session = openSession();
   const { score } = useEditorStore.getState();
   if (!session || !score) return;
   try {
@@ -57,9 +81,11 @@ export async function saveSession(): Promise<void> {
     throw error;
   }
   session.savedScore = score;
-  if (score.title !== session.fileTitle) {
-    session.file = { ...session.file, name: await nameAfterTitle(session.file.name, score.title) };
-    session.fileTitle = score.title;
+  const fileTitle = fileTitleOf(score);
+  if (fileTitle !== session.fileTitle) {
+    session.file = { ...session.file, name: await nameAfterTitle(session.file.name, fileTitle) };
+    session.fileTitle = fileTitle;
+    revealInLibrary(session.file.name);
   }
   // A draft that cannot be brought up to date would later be taken for another version.
   if (!(await flushDraft())) await removeDraft(session.draftId);
@@ -69,7 +95,7 @@ export async function saveSession(): Promise<void> {
 }
 
 export function saveOpenScore(): Promise<boolean> {
-  return attempt(storageText.cannotSave, () => saveSession().then(() => true), storageText.willRetry);
+  return attempt(() => saveSession().then(() => true), showCannotSave);
 }
 
 const MEASURES_AT_ONCE = 40;
@@ -95,8 +121,8 @@ async function autosave(): Promise<void> {
   const { saveFailed } = useSessionStore.getState();
   if (!saveFailed && (await flushDraft())) return;
   // The file is the other safe place. While saving keeps failing, the editor shows it without a toast each time.
-  await inTurn(saveSession).catch((error: unknown) => {
-    if (!saveFailed) showFailure(storageText.cannotSave, error, storageText.willRetry);
+  await inOrder(saveSession).catch((error: unknown) => {
+    if (!saveFailed) showCannotSave(error);
   });
 }
 
@@ -104,8 +130,11 @@ const autosaveSoon = debounce(autosave, AUTOSAVE_MS, { maxWait: AUTOSAVE_MS });
 
 /** All that an edit costs here is a few comparisons and a timer. */
 export function watchEdits(): void {
+  onKeptEntryChange(() => {
+    if (openSession()?.editedAt) void autosaveSoon();
+  });
   useEditorStore.subscribe(({ score, cursor }, before) => {
-    const { session } = current;
+    const session = openSession();
     if (!session) return;
     if (score !== before.score) {
       session.editedAt = Date.now();

@@ -8,6 +8,7 @@ import { contentHash, newUuid } from '../../platform/storage/identity';
 import { saveWork, type FileVersion, type Work } from '../../platform/storage/scoreFiles';
 import { storageText } from '../../strings/storage';
 import { showToast } from '../dialogs';
+import { revealInLibrary } from '../library/listing';
 
 export type Identity = Required<Pick<Score, 'id' | 'createdAt'>>;
 
@@ -33,6 +34,8 @@ export async function readScoreFile(name: string): Promise<{ score: Score; file:
 /** Saves work, and tells the user if it had to go under a new name. */
 export async function storeWork(work: Work): Promise<FileVersion> {
   const { file, copied } = await saveWork(work);
-  if (copied) showToast('warning', storageText.savedAsCopy, storageText.savedAsCopyDetail(file.name));
+  if (!copied) return file;
+  revealInLibrary(file.name);
+  showToast('warning', storageText.savedAsCopy, storageText.savedAsCopyDetail(file.name));
   return file;
 }

@@ -1,6 +1,7 @@
 // The score that is open in the editor, and how it stands to its file.
 import type { Score } from '@shafu/notation/model';
 import { create } from 'zustand';
+import type { UnreadableDraft } from '../../platform/storage/drafts';
 import type { FileVersion } from '../../platform/storage/scoreFiles';
 import type { Identity } from './scores';
 
@@ -20,6 +21,11 @@ export const useSessionStore = create<SessionState>(() => ({
   draft: null,
 }));
 
+/** Drafts that do not open. They are kept until the user deletes them. */
+export const useUnreadableDraftStore = create<{ readonly drafts: readonly UnreadableDraft[] }>(() => ({
+  drafts: [],
+}));
+
 export interface Session {
   readonly draftId: string;
   readonly releaseDraft: () => Promise<void>;
@@ -35,4 +41,10 @@ export interface Session {
 }
 
 /** Changes with every edit, so it stays out of the store that screens watch. */
-export const current: { session: Session | null } = { session: null };
+let session: Session | null = null;
+
+export const openSession = (): Session | null => session;
+
+export function setOpenSession(next: Session | null): void {
+  session = next;
+}

@@ -17,6 +17,8 @@ export class Disk {
   folders = new Set();
   /** Called before each change with its kind. Throwing cuts the change off; a write then leaves half its bytes. */
   beforeChange = (_kind, _path) => {};
+  /** The most that one more write can store. */
+  freeBytes = 2 ** 35;
   reads = [];
   folderToPick = PICKED_FOLDER;
   private clock = 1_800_000_000_000;
@@ -101,6 +103,12 @@ export class Disk {
         }
         if (!folders.has(parentOf(path))) fail(`No such folder for ${path}`);
         if (Buffer.byteLength(nameOf(path)) > 255) fail('File name too long');
+        if (bytes.length > disk.freeBytes) {
+          disk.put(path, bytes.subarray(0, disk.freeBytes));
+          // Android hands bytes to one `FileChannel.write`, and ignores how many it took.
+          if (disk.os === 'android' && typeof content !== 'string' && disk.freeBytes > 0) return;
+          fail('No space left on device');
+        }
         disk.put(path, bytes.subarray(0, bytes.length >> 1));
         change('write', path);
         disk.put(path, bytes);
@@ -159,6 +167,9 @@ export class Disk {
       FileSystemDownloadTask: class {},
       documentDirectory: `${uriOf(this.documents)}/`,
       cacheDirectory: `${uriOf(this.cache)}/`,
+      get availableDiskSpace() {
+        return disk.freeBytes;
+      },
       async pickDirectoryAsync() {
         if (!disk.folderToPick) fail('The file picker was cancelled by the user');
         folders.add(disk.folderToPick);

@@ -2,6 +2,7 @@
 import './withoutNodeBuffer';
 import { createHash, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import appConfig from '../../../app.config';
 import { Disk, uriOf } from './disk';
 
 export const PHONES = ['ios', 'android'];
@@ -39,7 +40,11 @@ export class Phone {
   preferences = new Map();
   /** What the document picker returns next. */
   picked = null;
+  /** What the share sheet was given, as `{ name, bytes }`. */
+  sharedOut = [];
   private run = null;
+  /** On Android, the intent that started the app's task. Recents starts the activity with it again. */
+  private taskIntent = { url: null, sent: [] };
   private sent = [];
   private shares = 0;
 
@@ -64,12 +69,14 @@ export class Phone {
   }
 
   fillDisk() {
+    this.disk.freeBytes = 0;
     this.disk.beforeChange = (kind) => {
       if (kind === 'write' || kind === 'create') throw new Error('No space left on device');
     };
   }
 
   mendDisk() {
+    this.disk.freeBytes = 2 ** 35;
     this.disk.beforeChange = () => {};
   }
 
@@ -86,8 +93,7 @@ export class Phone {
   }
 
   /** Another app offers a file, and the URL that the system gives for it is returned. Android has two ways. */
-  offer(content, action = 'VIEW') {
-    const number = ++this.shares;
+  offer(content, action = 'VIEW', number = ++this.shares) {
     if (this.os === 'ios') {
       const path = `${this.disk.documents}/Inbox/共有 ${number}.musil`;
       this.disk.put(path, content);
@@ -102,6 +108,7 @@ export class Phone {
   }
 
   async openUrl(url) {
+    this.run.linkingUrl = url;
     for (const listener of this.run.urlListeners) listener({ url });
     await pass();
   }
@@ -109,8 +116,22 @@ export class Phone {
   /** Android has destroyed the activity but not the process, and starts another. */
   async startActivity(url) {
     await this.setAppState('background');
-    this.run.initialUrl = url;
+    this.createActivity(this.run, url);
     await this.setAppState('active');
+  }
+
+  /** React Native reads the activity's intent whenever it is asked. expo-linking notes each new one, until cleared. */
+  private createActivity(run, url) {
+    this.taskIntent = { url, sent: this.sent };
+    run.initialUrl = url;
+    run.linkingUrl = url ?? run.linkingUrl;
+  }
+
+  /** The URL that an activity started from Recents gets. The app's plugin, which is Kotlin, is taken on trust. */
+  urlFromRecents() {
+    if (appConfig.plugins.includes('./plugins/withSingleDelivery')) return null;
+    this.sent = this.taskIntent.sent;
+    return this.taskIntent.url;
   }
 
   choose(name, content) {
@@ -123,13 +144,14 @@ export class Phone {
   start(initialUrl = null) {
     this.kill();
     const run = {
-      initialUrl,
+      linkingUrl: null,
       appState: { currentState: 'active' },
       appStateListeners: [],
       urlListeners: [],
       screens: ['Library'],
     };
     this.run = run;
+    this.createActivity(run, initialUrl);
     const checkAlive = () => {
       if (this.run !== run) throw new Error('This process was killed');
     };
@@ -145,6 +167,8 @@ export class Phone {
     }));
     jest.doMock('expo-linking', () => ({
       getInitialURL: async () => run.initialUrl,
+      getLinkingURL: () => run.linkingUrl,
+      clearInitialURL: () => (run.linkingUrl = null),
       addEventListener: (_, listener) => run.urlListeners.push(listener),
     }));
     jest.doMock('expo-sharing', () => ({
@@ -153,6 +177,11 @@ export class Phone {
         return this.sent;
       },
       clearSharedPayloads: () => (this.sent = []),
+      shareAsync: async (uri) => {
+        const path = decodeURIComponent(new URL(uri).pathname).normalize('NFC');
+        const name = path.split('/').at(-1);
+        this.sharedOut.push({ name, bytes: this.disk.contentsOf(path.slice(0, -name.length - 1))[name] });
+      },
     }));
     jest.doMock('expo-document-picker', () => ({
       getDocumentAsync: async () => ({ canceled: !this.picked, assets: this.picked && [this.picked] }),
@@ -184,7 +213,7 @@ export class Phone {
 
   async launch(options?) {
     const { load, run } = this.boot(options);
-    const app = userOf(load, run);
+    const app = Object.assign(userOf(load, run), { load });
     await app.startApp();
     await pass();
     return app;
@@ -199,7 +228,9 @@ function userOf(load, run) {
       load(`stores/${store}`),
     ),
   );
-  app.useDialogStore.subscribe(({ toast }, before) => toast !== before.toast && app.toasts.push(toast));
+  app.useDialogStore.subscribe(
+    ({ toast }, before) => toast && toast !== before.toast && app.toasts.push(toast),
+  );
   const { leaveEditor } = app;
   Object.assign(app, {
     /** Marks the first measure, so that a version can be told by its text. */
@@ -226,6 +257,7 @@ function userOf(load, run) {
     shownMark: () => app.score.measures[0].rehearsalMark,
     session: () => app.useSessionStore.getState(),
     rows: () => app.useLibraryStore.getState().entries,
+    toast: () => app.useDialogStore.getState().toast,
     dialog: () => app.useDialogStore.getState().dialogs[0],
   };
   for (const [name, get] of Object.entries(views)) Object.defineProperty(app, name, { get });

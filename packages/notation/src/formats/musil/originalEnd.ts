@@ -1,6 +1,5 @@
 // Where the edited voice ended before it was edited. What other voices hold beyond that is exported last.
-import { LIMITS, within, type Measure } from '../../model';
-import { badValue } from '../../model/checkMeasure';
+import { badValue, LIMITS, within, type Measure } from '../../model';
 import type { Attributes } from '../xml';
 import { integer } from './values';
 

@@ -1,5 +1,5 @@
 // The parts and voices that the app keeps but never edits, read for the exporters.
-import { settle } from '../../edit';
+import { normalizeScore } from '../../edit';
 import {
   filledTicks,
   instrumentOf,
@@ -51,7 +51,7 @@ function readMusic(text: string, voice: Outline, instrumentId: string, version: 
     if (measures.length === 0) return { reason: musilStrings.noMeasures };
     const faulty = measures.findIndex((measure) => !isOneLine(measure));
     if (faulty >= 0) return { reason: xmlStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };
-    return { measures: settle({ title: '', instrumentId, measures }).measures };
+    return { measures: normalizeScore({ title: '', instrumentId, measures }).measures };
   } catch (error) {
     if (error instanceof Refusal) return { reason: error.message };
     throw error;

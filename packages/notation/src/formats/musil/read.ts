@@ -1,5 +1,5 @@
 // Opens a native file.
-import { settle } from '../../edit';
+import { normalizeScore } from '../../edit';
 import type { Score } from '../../model';
 import { attributesOf, childOutlines } from '../xml';
 import { readOriginalEnd } from './originalEnd';
@@ -24,7 +24,7 @@ export function readMusil(fileText: string): Score {
   });
   const originalEnd = hasOtherVoices ? readOriginalEnd(attributesOf(text, voice), measures) : 0;
   const sourceExtras: SourceExtras = { ...source, originalEnd };
-  return settle({ ...header, measures, sourceExtras });
+  return normalizeScore({ ...header, measures, sourceExtras });
 }
 
 /** What a library row shows. The notes are not read, so a file that passes here may still be refused. */

@@ -1,6 +1,5 @@
 // The measures of one voice, as the file states them.
-import { DEFAULT_SETTINGS, instrumentOf, type Measure, type Settings } from '../../model';
-import { checkMeasure } from '../../model/checkMeasure';
+import { checkMeasure, DEFAULT_SETTINGS, instrumentOf, type Measure, type Settings } from '../../model';
 import {
   childOutlines,
   elementReader,

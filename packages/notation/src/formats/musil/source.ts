@@ -56,12 +56,17 @@ function readVersion({ version = '1' }: Attributes): Version {
   return number;
 }
 
+/** A title with nothing to see in it is no title. */
+export function shownTitle(title: string): string {
+  return /^[\s\u200B-\u200D\u2060]*$/.test(title) ? musilStrings.untitled : title;
+}
+
 function readTitle(text: string, outline: Outline | undefined): string {
   if (!outline) return musilStrings.untitled;
   const title = parseOutlinedExactly(text, outline).text;
   // The writer escapes line ends, so bare ones come from a program that indents the title.
   const indented = /[\r\n]/.test(text.slice(outline.contentStart, outline.contentEnd));
-  return (indented ? title.trim() : title) || musilStrings.untitled;
+  return shownTitle(indented ? title.trim() : title);
 }
 
 /** Checks everything about a file except the music in it. */

@@ -1,5 +1,6 @@
 // Attribute values as numbers, choices and flags. Whatever is not one is refused by name.
 import {
+  badValue,
   DURATION_BASES,
   Refusal,
   STEPS,
@@ -8,7 +9,6 @@ import {
   type NoteValue,
   type Pitch,
 } from '../../model';
-import { badValue } from '../../model/checkMeasure';
 import { musilStrings, type CheckedAttribute } from '../../strings/musil';
 import type { Attributes } from '../xml';
 

@@ -1,6 +1,5 @@
 // The edited voice's measures as text. A measure is written once, and its text reused until it is edited.
-import { type Measure } from '../../model';
-import { checkMeasure } from '../../model/checkMeasure';
+import { checkMeasure, type Measure } from '../../model';
 import { inMeasure } from '../xml';
 import { writeMeasureDetails } from './details';
 import type { Version } from './elements';
