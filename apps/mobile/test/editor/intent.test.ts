@@ -101,7 +101,7 @@ describe('keys that are armed for a new note', () => {
     open('E5:4');
     select(0);
     pressRest();
-    arm();
+    pressAccidental(1);
     undo();
     note();
     expect(music()).toBe('E5:4');

@@ -1,5 +1,5 @@
 // A short tinted label. With `onPress` it is a button, with a thumb's height around it.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { AppText } from './AppText';
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   /** A second, smaller line. */
-  detail?: string;
+  detail?: ReactNode;
   tone?: 'tint' | 'warning';
   onPress?: () => void;
   /** A button for a crowded line. Its target is as tall as any. */
@@ -38,18 +38,7 @@ export function Chip(props: ChipProps): ReactElement {
       >
         {label}
       </AppText>
-      {detail ? (
-        <AppText
-          variant="caption"
-          color={`${tone}Text`}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          allowFontScaling={false}
-          centered
-        >
-          {detail}
-        </AppText>
-      ) : null}
+      {detail}
     </View>
   );
   if (!onPress) return chip;

@@ -42,7 +42,7 @@ export function EditorScreen(): ReactElement {
             <View style={styles.fill}>
               <Staff />
               {marksPlace === 'strip' && marks}
-              <StatusLine />
+              <StatusLine narrow={layout.cramped} />
             </View>
           </View>
         </View>

@@ -1,8 +1,7 @@
 // The Editor's toolbar: back, undo and redo, the instrument, measure settings and the song menu.
-import { instrumentOf, isKnownInstrument } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Menu, type MenuItem } from '../../components/common';
+import { IconButton, Menu, type MenuItem } from '../../components/common';
 import {
   ChevronLeftIcon,
   CircleQuestionMarkIcon,
@@ -23,6 +22,7 @@ import { renameOpenScore } from '../../stores/session';
 import { editorText } from '../../strings/editor';
 import { fields } from '../../strings/music';
 import { space } from '../../theme';
+import { InstrumentChip } from './InstrumentChip';
 
 async function rename(): Promise<void> {
   const initial = useEditorStore.getState().score?.title ?? '';
@@ -81,24 +81,6 @@ function HistoryButtons(): ReactElement {
       <IconButton icon={Undo2Icon} label={editorText.undo} onPress={undo} disabled={!canUndo} testID="undo" />
       <IconButton icon={Redo2Icon} label={editorText.redo} onPress={redo} disabled={!canRedo} testID="redo" />
     </>
-  );
-}
-
-function InstrumentChip(): ReactElement {
-  const id = useEditorStore(({ score }) => score?.instrumentId);
-  const partName = useEditorStore(({ score }) => score?.partName);
-  const instrument = id === undefined || isKnownInstrument(id) ? instrumentOf(id ?? '') : undefined;
-  return (
-    <Chip
-      label={instrument?.shortNameJa ?? editorText.unknownInstrumentName}
-      detail={partName}
-      accessibilityLabel={editorText.instrument(
-        instrument?.nameJa ?? editorText.unknownInstrumentName,
-        partName,
-      )}
-      onPress={() => goTo('Instrument')}
-      testID="instrument"
-    />
   );
 }
 

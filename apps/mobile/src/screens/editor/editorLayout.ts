@@ -18,6 +18,8 @@ const HOME_ZONE = 48;
 export interface EditorLayout {
   /** The staff lies between pad and panel, as on a phone in landscape. */
   readonly sideBySide: boolean;
+  /** Side by side on a small phone, which leaves the staff little width. */
+  readonly cramped: boolean;
   readonly controlsHeight: number;
   readonly panelWidth: number;
   readonly pad: { readonly width: number; readonly marginLeft: number; readonly marginBottom: number };
@@ -29,14 +31,16 @@ const clamp = (value: number, least: number, most: number): number => Math.min(M
 export function editorLayout(window: { width: number; height: number }, insets: EdgeInsets): EditorLayout {
   const width = window.width - insets.left - insets.right;
   const sideBySide = window.width > window.height && window.height < 600;
+  const cramped = sideBySide && width < 640;
   const panelWidth = sideBySide ? LEAST_PANEL.width : clamp(width * 0.63, LEAST_PANEL.width, WIDEST_PANEL);
   const besidePanel = width - panelWidth - space.sm - space.xs;
   const marginLeft = clamp(BACK_ZONE - insets.left, space.xs, besidePanel - PAD.leastWidth);
   const marginBottom = insets.bottom > 0 ? Math.max(0, HOME_ZONE - insets.bottom - space.xs) : 0;
-  const padWidth = Math.min(besidePanel - marginLeft, sideBySide ? (width < 640 ? 80 : 100) : PAD.mostWidth);
+  const padWidth = Math.min(besidePanel - marginLeft, sideBySide ? (cramped ? 80 : 100) : PAD.mostWidth);
   const between = besidePanel - marginLeft - padWidth - space.sm;
   return {
     sideBySide,
+    cramped,
     controlsHeight: clamp(window.height * 0.4, LEAST_PANEL.height, PAD.fullHeight),
     panelWidth,
     pad: { width: padWidth, marginLeft, marginBottom },

@@ -37,18 +37,23 @@ function SaveState(): ReactElement {
   );
 }
 
-export function StatusLine(): ReactElement {
+interface StatusLineProps {
+  /** There is no room for the save state. A failed save is still told by the message. */
+  narrow: boolean;
+}
+
+export function StatusLine({ narrow }: StatusLineProps): ReactElement {
   const gap = useEditorStore(offeredGap);
   const dropped = useSuggestionStore((suggestion) => suggestion.dropped?.written);
   return (
-    <View style={styles.lines}>
+    <View style={[styles.lines, narrow && styles.narrow]}>
       <View style={styles.line}>
         <MeasureChip />
         <Message gap={gap} accidentalDropped={dropped !== undefined} />
+        {!narrow && gap === undefined && !dropped && <SaveState />}
       </View>
       {dropped && <AccidentalOffer written={dropped} />}
       {gap !== undefined && <GapOffer gap={gap} />}
-      {gap === undefined && !dropped && <SaveState />}
       <Readout />
     </View>
   );
@@ -64,6 +69,7 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     paddingHorizontal: space.sm,
   },
+  narrow: { paddingHorizontal: 0 },
   line: {
     flexGrow: 1,
     flexBasis: 170,
