@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readMusil, summarizeMusil, writeMusil } from '../../src/formats/musil';
 import { decodeXml } from '../../src/formats/xml';
-import { textOf } from '../support/shorthand';
+import { tempo, textOf } from '../support/shorthand';
 import { C5, fileWith, music, refusalOf, sample, sampleNames } from './support';
 
 const open = (bytes) => readMusil(decodeXml(bytes));
@@ -26,12 +26,16 @@ describe('opening a native file', () => {
     expect(textOf(score)).toBe(
       'F4:4 | Bb4:4. C5:8 (3:4 D5 Eb5 E5) F5:4~ | F5:2 (7:4 G5 F5 Eb5 D5 C5 Bb4 A4) r:4 | G4:4. | F#3:2 G3:4 |',
     );
-    const last = { meter: { num: 3, den: 4 }, key: { fifths: 1 }, tempoBpm: 120, clef: 'bass' };
+    const last = { meter: { num: 3, den: 4 }, key: { fifths: 1 }, tempo: tempo(120), clef: 'bass' };
     expect(score.measures).toMatchObject([
-      { actualTicks: 480, settings: { tempoBpm: 90, key: { fifths: -2 } }, items: [{ dynamic: 'mf' }] },
-      { rehearsalMark: 'A', navigation: 'segno', settings: { tempoBpm: 90 } },
-      { navigation: 'coda' },
-      { rehearsalMark: 'サビ', navigation: 'ds', items: [{ stemDir: 'down' }] },
+      {
+        actualTicks: 480,
+        settings: { tempo: tempo(90), key: { fifths: -2 } },
+        items: [{ marks: [{ kind: 'dynamic', text: 'mf' }] }],
+      },
+      { rehearsalMark: 'A', signs: [{ kind: 'segno' }], settings: { tempo: tempo(90) } },
+      { signs: [{ kind: 'toCoda' }] },
+      { rehearsalMark: 'サビ', signs: [{ kind: 'ds', until: 'coda' }], items: [{ stemDir: 'down' }] },
       { settings: last },
       { settings: last },
     ]);
@@ -101,7 +105,7 @@ describe('refusing a native file', () => {
     expect(Object.fromEntries(causes)).toEqual({
       'bad-empty.musil': 'ファイルが空です。',
       'bad-meter.musil': '4小節目：拍子の分母（timeSigDen）に「7」は使えません。',
-      'bad-newer-version.musil': '新しいバージョン（2）の形式です。アプリを更新してください。',
+      'bad-newer-version.musil': '新しいバージョン（3）の形式です。アプリを更新してください。',
       'bad-other-root.musil': '楽譜のファイルではありません（内容は<playlist>です）。',
       'bad-truncated.musil': 'ファイルが途中で切れています。',
     });

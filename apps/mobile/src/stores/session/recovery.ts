@@ -39,11 +39,9 @@ export async function leftoverDrafts(): Promise<Draft[]> {
 }
 
 export const refreshResumableDraft = coalesced(async () => {
-  const drafts = await abandonedDrafts(openSession()?.draftId).catch(() => []);
+  const drafts: (Draft | UnreadableDraft)[] = await abandonedDrafts(openSession()?.draftId).catch(() => []);
   const [draft] = drafts.filter(isReadable);
-  const unreadable = drafts
-    .filter((other) => !isReadable(other))
-    .map(({ id, title, text }) => ({ id, title, text }));
+  const unreadable = drafts.filter((other) => !isReadable(other));
   useUnreadableDraftStore.setState({ drafts: unreadable });
   useSessionStore.setState({ draft: draft ? { title: draft.title, savedAt: draft.savedAt } : null });
 });
