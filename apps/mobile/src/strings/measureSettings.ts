@@ -34,7 +34,7 @@ export const measureSettings = {
   rangeFrom: (first: number): string => `${first} 〜`,
   rangeEnd: '範囲の最後の小節番号',
   rangeUnit: '小節目',
-  rangeFooter: '範囲を広げると、変えた設定はその範囲だけにかかります。',
+  rangeFooter: '広げると、変えた設定がその範囲だけにかかります。',
 
   fromHere: (first: number): string => `${place(first)}から`,
   onlyIn: (measures: string): string => `${measures}だけ`,
@@ -42,7 +42,7 @@ export const measureSettings = {
   onlyInFooter: '範囲の後ろは、元の設定に戻ります。',
   stated: 'ここで指定',
   inherited: '前のまま',
-  restate: (name: SettingName): string => `前と同じ${SETTING_WORDS[name]}をここでも指定`,
+  restate: (name: SettingName): string => `同じ${SETTING_WORDS[name]}をここでも指定`,
   restateDetail: 'オンなら、前の小節を変えても、ここからは変わりません',
   noClefChange: (clef: string): string => `変更なし（${clef}）`,
   inheritedTempo: (tempo: string): string => `空欄なら、前と同じ ${tempo}`,

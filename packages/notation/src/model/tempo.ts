@@ -12,6 +12,8 @@ export interface Tempo {
   readonly unprinted?: true;
   /** Printed in place of the number, as in "c. 120" or "120–132". */
   readonly wording?: string;
+  /** The marking is printed in brackets. */
+  readonly brackets?: 'round' | 'square';
   /** Makes it a metric modulation, printed as `formerBeat` = `beat` with no number. */
   readonly formerBeat?: NoteValue;
 }
@@ -25,6 +27,7 @@ export function sameTempo(a: Tempo, b: Tempo): boolean {
     a.perMinute === b.perMinute &&
     a.unprinted === b.unprinted &&
     a.wording === b.wording &&
+    a.brackets === b.brackets &&
     sameValue(a.beat, b.beat) &&
     sameValue(a.tiedBeat, b.tiedBeat) &&
     sameValue(a.formerBeat, b.formerBeat)
@@ -48,7 +51,7 @@ export function printedBeats(...needed: NoteValue[]): NoteValue[] {
 
 /** A tempo typed over another. What only an imported page gives it stays for as long as that is still true. */
 export function retypedTempo(old: Tempo | undefined, typed: Tempo): Tempo {
-  if (!old || !sameValue(old.beat, typed.beat)) return typed;
+  if (!old || !sameValue(old.beat, typed.beat)) return patched(typed, { brackets: old?.brackets });
   const { perMinute, unprinted } = typed;
   return patched(old, { perMinute, unprinted, ...(perMinute !== old.perMinute && { wording: undefined }) });
 }

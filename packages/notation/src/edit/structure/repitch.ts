@@ -1,5 +1,6 @@
 // Rewrites the stored pitches of a score, and keeps tied notes together.
 import {
+  firstEventOf,
   LIMITS,
   mapCarriers,
   measureNumber,
@@ -30,8 +31,12 @@ function heldPitch(own: Pitch, read: Pitch, source: Pitch): Pitch {
 export function repitch(measures: Measure[], readerFor: (measure: number) => NoteReader | undefined): void {
   /** By the pitch that a tie held: the one that it holds now. */
   const openTies = new Map<number, Pitch>();
+  let next = readerFor(0);
   for (let index = 0; index < measures.length; index++) {
-    const read = readerFor(index);
+    const read = next;
+    next = index + 1 < measures.length ? readerFor(index + 1) : undefined;
+    const opener = firstEventOf(measures[index]!.items[0]);
+    if (!read && !next && openTies.size === 0 && !(opener?.kind === 'note' && opener.tiedIn)) continue;
     measures[index] = mapCarriers(measures[index]!, (carrier, place) => {
       if (carrier.kind !== 'note' && carrier.kind !== 'grace') return carrier;
       const old = carrier.pitch;

@@ -4,7 +4,7 @@ import {
   enharmonicSteps,
   keyAlter,
   markOf,
-  MIDDLE_LINE,
+  middleLineOf,
   patched,
   pitchAt,
   placedCarriers,
@@ -18,6 +18,7 @@ import {
   type Auxiliaries,
   type Grace,
   type Instrument,
+  type Key,
   type Mark,
   type Measure,
   type Note,
@@ -34,7 +35,7 @@ export interface Reading {
 /** By id: the written step on the middle line, at each note of the measure. */
 function middleLines(measure: Measure): Map<string, number> {
   const { next } = registerReader(measure);
-  return new Map(placedCarriers(measure).map(({ carrier }) => [carrier.id, MIDDLE_LINE[next(carrier).clef]]));
+  return new Map(placedCarriers(measure).map(({ carrier }) => [carrier.id, middleLineOf(next(carrier))]));
 }
 
 /** An ornament's accidentals are stored as intervals, which change when the signs stay and the note moves. */
@@ -50,34 +51,37 @@ function keepingSigns(mark: Mark, from: Pitch, to: Pitch): Mark {
 }
 
 interface Rereading {
-  readonly oldFifths: number;
-  readonly fifths: number;
+  readonly oldKey: Key;
+  readonly key: Key;
+  readonly instrument: Instrument;
   readonly clefSteps: number;
 }
 
-/** At written pitch. A note that took its accidental from the old key takes the new one's; any other keeps its own. */
-function following(
-  note: Note | Grace,
-  written: Pitch,
-  { oldFifths, fifths, clefSteps }: Rereading,
-): Repitched {
-  const diatonic = diatonicOf(written) + clefSteps;
-  const inKey = keyAlter(fifths, diatonic);
+/** A note that took its accidental from the old key takes the new one's; any other keeps its own. */
+function following(note: Note | Grace, { oldKey, key, instrument, clefSteps }: Rereading): Repitched {
+  const isIn = (own: Key, pitch: Pitch): boolean =>
+    pitch.alter === keyAlter(writtenFifths(own, instrument), diatonicOf(pitch));
+  const old = toWritten(note.pitch, oldKey, instrument);
+  const diatonic = diatonicOf(old) + clefSteps;
   const isPrinted = markOf(note, 'courtesy') !== undefined;
-  const follows =
-    written.alter === keyAlter(oldFifths, diatonicOf(written)) && !note.ownAccidental && !isPrinted;
-  const pitch = pitchAt(diatonic, follows ? inKey : written.alter);
+  const follows = isIn(oldKey, old) && !note.ownAccidental && !isPrinted;
+  const alter = follows ? keyAlter(writtenFifths(key, instrument), diatonic) : old.alter;
+  const pitch = toConcert(pitchAt(diatonic, alter), key, instrument);
+  const written = toWritten(pitch, key, instrument);
   return {
     pitch,
-    ...(note.marks && { marks: note.marks.map((mark) => keepingSigns(mark, written, pitch)) }),
-    ...(!follows && !isPrinted && { ownAccidental: written.alter === inKey || undefined }),
+    ...(note.marks && { marks: note.marks.map((mark) => keepingSigns(mark, old, written)) }),
+    ...(!follows && !isPrinted && { ownAccidental: isIn(key, written) || undefined }),
   };
 }
 
 function readerOf(before: Measure, after: Measure, reading: Reading): NoteReader | undefined {
   const { instrument, notesFollow } = reading;
   const [oldKey, key] = [before.settings.key, after.settings.key];
-  const sameClefs = before.settings.clef === after.settings.clef && before.items === after.items;
+  const sameClefs =
+    before.settings.clef === after.settings.clef &&
+    before.openOctaves === after.openOctaves &&
+    before.items === after.items;
   if (sameKey(oldKey, key) && (sameClefs || !notesFollow)) return undefined;
   const [oldFifths, fifths] = [writtenFifths(oldKey, instrument), writtenFifths(key, instrument)];
   // The enharmonic key is the same key, so there is nothing for the notes to follow: they are respelled.
@@ -86,16 +90,11 @@ function readerOf(before: Measure, after: Measure, reading: Reading): NoteReader
   const keepingSound: NoteReader = ({ pitch }) => ({ pitch: spell(pitch.midi, diatonicOf(pitch) + steps) });
   if (!notesFollow) return keepingSound;
 
-  const [oldLines, lines] = [middleLines(before), middleLines(after)];
+  const [oldLines, lines] = sameClefs ? [] : [middleLines(before), middleLines(after)];
   return (note) => {
-    const clefSteps = lines.get(note.id)! - oldLines.get(note.id)!;
+    const clefSteps = lines && oldLines ? lines.get(note.id)! - oldLines.get(note.id)! : 0;
     if (clefSteps === 0 && (respelling !== 0 || oldFifths === fifths)) return keepingSound(note);
-    const changes = following(note, toWritten(note.pitch, oldKey, instrument), {
-      oldFifths,
-      fifths,
-      clefSteps,
-    });
-    return { ...changes, pitch: toConcert(changes.pitch, key, instrument) };
+    return following(note, { oldKey, key, instrument, clefSteps });
   };
 }
 
