@@ -63,7 +63,7 @@ const ATTRIBUTE_NAMES = {
   semitonesBelow: '装飾記号の臨時記号',
   delayed: 'ターンの位置',
   strokes: 'トレモロの線の数',
-  brackets: '臨時記号のかっこ',
+  brackets: 'かっこ',
   edge: '線の始まりと終わり',
   lane: '線の番号',
 };

@@ -62,6 +62,7 @@ export const anyTempo = fc.oneof(
   ...[
     { tiedBeat: EIGHTH },
     { unprinted: true },
+    { brackets: 'round' },
     { perMinute: 72.5 },
     { perMinute: 120, wording: 'c. 120' },
     { formerBeat: EIGHTH },

@@ -1,6 +1,6 @@
 // Unknown content inside the edited voice, cut from the source text to travel with its measure or event.
 import type { Extras } from '../../model';
-import type { ExactElement } from '../xml';
+import type { Attributes, ExactElement } from '../xml';
 import { addedElements, FOREIGN, type Version } from './elements';
 import { startTagAt, withoutAttributes } from './tags';
 
@@ -26,6 +26,8 @@ export interface Reading {
   readonly inventId: () => string;
   /** The elements of version 2 that hold nothing unknown. The text of any other is kept as foreign content. */
   readonly readWhole: Set<ExactElement>;
+  /** For the attributes that tags share, the element on which all of them are known. */
+  readonly allKnownOn: Map<Attributes, string>;
 }
 
 const isSpace = (code: number): boolean => code <= 0x20;
@@ -52,6 +54,16 @@ export function foreignText(reading: Reading, parent: ExactElement, start: numbe
   return kept + between(text, start, end);
 }
 
+function foreignAttributes({ text, allKnownOn }: Reading, { name, attributes, start }: ExactElement): string {
+  if (allKnownOn.get(attributes) === name) return '';
+  const known = KNOWN_ATTRIBUTES[name as KnownElement];
+  for (const key in attributes) {
+    if (!known.has(key)) return withoutAttributes(startTagAt(text, start).attributes, known);
+  }
+  allKnownOn.set(attributes, name);
+  return '';
+}
+
 /** Call once the element has been read. `after` is the unknown content that follows it. */
 export function readExtras(
   reading: Reading,
@@ -59,13 +71,7 @@ export function readExtras(
   firstEvent: ExactElement | undefined,
   after: string,
 ): Extras | undefined {
-  const known = KNOWN_ATTRIBUTES[element.name as KnownElement];
-  let attributes = '';
-  for (const name in element.attributes) {
-    if (known.has(name)) continue;
-    attributes = withoutAttributes(startTagAt(reading.text, element.start).attributes, known);
-    break;
-  }
+  const attributes = foreignAttributes(reading, element);
   const inside = foreignText(reading, element, element.contentStart, firstEvent?.start ?? element.contentEnd);
   if (!attributes && !inside && !after) return undefined;
   return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };

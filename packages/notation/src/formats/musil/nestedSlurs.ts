@@ -26,8 +26,20 @@ function spareStarts(anchors: readonly Anchor[]): Set<Anchor> {
   return spare;
 }
 
+function startsInsideAnother(measures: readonly Measure[]): boolean {
+  let isOpen = false;
+  for (const measure of measures) {
+    for (const { end } of spannerEndsIn(measure)) {
+      if (isOpen && end.edge === 'start') return true;
+      isOpen = end.edge === 'start';
+    }
+  }
+  return false;
+}
+
 /** Gives each inner slur a lane of its own. */
 export function nestSlurs(measures: Measure[]): void {
+  if (!startsInsideAnother(measures)) return;
   const anchors = measures.flatMap((measure, index) =>
     spannerEndsIn(measure).map(({ end, place }): Anchor => ({ end, at: { measure: index, ...place } })),
   );

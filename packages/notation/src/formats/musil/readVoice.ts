@@ -54,6 +54,7 @@ export function readVoice(text: string, voice: Outline, options: VoiceOptions): 
     inventId: idInventor(text),
     notesRead: new Map(),
     readWhole: new Set(),
+    allKnownOn: new Map(),
   };
   const readElement = elementReader(text);
   const signReader = new SignReader();
@@ -80,7 +81,6 @@ export function readVoice(text: string, voice: Outline, options: VoiceOptions): 
       if (extras) measure.extras = extras;
       checkMeasure(measure);
       inherited = version === 1 ? settings : settingsAtEnd(measure);
-      reading.readWhole.clear();
       return measure;
     }),
   );

@@ -37,6 +37,7 @@ const TEMPO_FIELDS: Fields<FlatTempo> = {
   perMinute: needed(decimal),
   unprinted: present,
   wording: text,
+  brackets: oneOf(['round', 'square']),
   formerBeat: oneOf(DURATION_BASES),
   formerDots: dotCount,
 };

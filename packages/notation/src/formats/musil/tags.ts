@@ -37,8 +37,14 @@ export function attribute(name: string, value: string | number | boolean | undef
   return ` ${name}="${typeof value === 'string' ? escapeXml(value) : value}"`;
 }
 
+/** Also drops the repeats of a name, which arise when an edit joins two measures or notes. */
 export function withoutAttributes(attributes: string, names: ReadonlySet<string>): string {
-  return attributes.replace(ATTRIBUTE, (whole, _, name: string) => (names.has(name) ? '' : whole));
+  const kept = new Set<string>();
+  return attributes.replace(ATTRIBUTE, (whole, _, name: string) => {
+    if (names.has(name) || kept.has(name)) return '';
+    kept.add(name);
+    return whole;
+  });
 }
 
 /** Changes the value in place, adds the attribute at the end, or removes it when `value` is undefined. */
