@@ -5,14 +5,17 @@ import { validCursor } from './cursor';
 import { firstGap } from './gaps';
 import { reflow, type ReflowRequest } from './reflow';
 import { changedRange, withMeasures, type EditResult } from './state';
-import { repairTiesIn } from './tiedIn';
+import { repairTiesIn, takesPartInJump } from './tiedIn';
 import { repairTies } from './ties';
 
 export function resultOf(score: Score, edited: readonly Measure[], cursor: Cursor): EditResult {
   const measures = edited.slice();
   const [first, last] = changedRange(score.measures, measures);
   carryForward(measures, first, last);
-  repairTiesIn(measures, first, last);
+  // Only a change beside an ending or at a sign can reach a tie that is farther on.
+  const old = score.measures.slice(first, last + 2 + score.measures.length - measures.length);
+  const reachesFar = old.some(takesPartInJump) || measures.slice(first, last + 2).some(takesPartInJump);
+  repairTiesIn(measures, first, reachesFar ? measures.length : last);
   const result = withMeasures(score, measures);
   return { score: result, cursor: validCursor(result, cursor) };
 }

@@ -1,10 +1,10 @@
 // Ties into a later ending or a coda, from the note that is played before it and stands elsewhere on the page.
 import {
-  firstEventOf,
   lastEventOf,
   mapCarriers,
   patched,
   sameEnding,
+  type Item,
   type Measure,
   type Note,
   type Position,
@@ -42,12 +42,16 @@ export function canTieIn(measures: Measures, at: Position, { pitch }: Note): boo
 
 const isTiedIn = (event: object | undefined): boolean => (event as Note | undefined)?.tiedIn === true;
 
-/** After a change to the measures `first` to `last`, drops each such tie that no longer fits. */
+const holdsTieIn = (item: Item): boolean =>
+  item.kind === 'tuplet' ? item.members.some(isTiedIn) : isTiedIn(item);
+
+export const takesPartInJump = ({ ending, signs }: Measure): boolean => (ending ?? signs) !== undefined;
+
+/** Drops each such tie in the measures `first` to `last` that no longer fits. */
 export function repairTiesIn(measures: Measure[], first: number, last: number): void {
-  for (let index = first; index < measures.length; index++) {
+  for (let index = first; index <= Math.min(last, measures.length - 1); index++) {
     const measure = measures[index]!;
-    const opensJump = measure.ending ?? measure.signs;
-    if (index > last + 1 && !(opensJump && isTiedIn(firstEventOf(measure.items[0])))) continue;
+    if (!measure.items.some(holdsTieIn)) continue;
     measures[index] = mapCarriers(measure, (carrier, place) =>
       isTiedIn(carrier) && !canTieIn(measures, { measure: index, ...place }, carrier as Note)
         ? (patched(carrier as Note, { tiedIn: undefined }) as typeof carrier)
