@@ -1,6 +1,14 @@
 // What a copyist presses for the marks and grace notes of a note that has just been entered.
 import { momentsIn, nextCarrier } from '../../packages/notation/src/edit';
-import { carrierAt, markOf, partnerOf, placedEvents } from '../../packages/notation/src/model';
+import {
+  carrierAt,
+  changeEnds,
+  markOf,
+  partnerOf,
+  placedEvents,
+  removeAnchor,
+  spannersOf,
+} from '../../packages/notation/src/model';
 
 /** The keys of the board at 390 points, and the two on the panel. */
 const ONE_TAP = new Set(
@@ -17,8 +25,21 @@ const key = (id) => (ONE_TAP.has(id) ? { tap: `mark-${id}` } : inSheet([`more-${
 const changing = (kind, fields) =>
   fields.length > 0 ? [inSheet([`change-${kind}`, true], ...fields, ['detail-done', true])] : [];
 
+/** A hairpin that stops on a note's onset ends with the note before. */
+function withStopsAtNoteEnds(printed) {
+  const measures = printed.slice();
+  for (const { stop } of spannersOf(printed).filter((line) => line.stop.end.offset === 0)) {
+    const { offset: _, ...end } = stop.end;
+    const before = nextCarrier(measures, stop.at, -1, ({ kind }) => kind !== 'grace');
+    removeAnchor(measures, stop);
+    changeEnds(measures, before, (ends) => [...ends, end]);
+  }
+  return measures;
+}
+
 /** `signsOf(mark, at)` gives an ornament's printed accidentals. */
-export function marksPlanner(measures, signsOf) {
+export function marksPlanner(printed, signsOf) {
+  const measures = withStopsAtNoteEnds(printed);
   const carrier = (at) => carrierAt(measures, at);
   const ticksOf = (at) =>
     placedEvents(measures[at.measure]).find(({ item, member }) => item === at.item && member === at.member)

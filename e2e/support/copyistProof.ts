@@ -41,12 +41,9 @@ function inDirection(direction) {
  * a note from directions, whose offsets an engraver nudges.
  */
 export function printedMarks(xml, part, measures) {
-  const bars = all(all(new DOMParser().parseFromString(xml, 'text/xml'), 'part')[part], 'measure').slice(
-    0,
-    measures,
-  );
+  const bars = all(all(new DOMParser().parseFromString(xml, 'text/xml'), 'part')[part], 'measure');
   const marks = [];
-  let [time, divisions] = [0, 1];
+  let [time, divisions, end] = [0, 1, 0];
   bars.forEach((bar, index) => {
     for (const element of children(bar)) {
       const add = (names, at, isOnNote) =>
@@ -59,8 +56,12 @@ export function printedMarks(xml, part, measures) {
       if (element.tagName === 'note') add(onNote(element), time, true);
       time += ((element.tagName === 'backup' ? -1 : 1) * Number(text(element, 'duration') ?? 0)) / divisions;
     }
+    if (index < measures) end = time;
   });
-  return marks;
+  // A hairpin that runs up to the last barline stops just after it.
+  return marks.filter(
+    ({ name, measure, time: at }) => measure <= measures || (name === 'wedge stop' && at <= end),
+  );
 }
 
 /** The marks that only one side has. A direction may lie up to `slack` quarter notes from its place. */

@@ -77,7 +77,6 @@ export const marksText = {
   more: 'ほかの記号と、この音の記号の一覧',
   moreCaption: 'ほか',
   courtesyCaption: '親切',
-  staccatoCaption: 'stacc.',
   anotherSlur: 'スラーを重ねる',
   strokes: (count: number): string => `${count}本`,
   open: (name: string, count: number): string =>

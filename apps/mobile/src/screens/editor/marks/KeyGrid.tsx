@@ -8,7 +8,7 @@ export type BoardPlace = 'strip' | 'column';
 
 interface KeyGridProps {
   place: BoardPlace;
-  /** How many keys must be shown, whatever the room. */
+  /** How many keys are wanted. A strip takes a second row for them. */
   least: number;
   /** The keys for a room that holds `room` of them. */
   keysFor: (room: number) => ReactElement[];
@@ -19,6 +19,8 @@ interface KeyGridProps {
 const LEAST_GAP = 1;
 /** The narrowest phone takes a row of this many at that gap. */
 const TIGHT_ROW = 7;
+/** More would hide the staff of a small phone in landscape. */
+const MOST_ROWS = 2;
 const fitting = (length: number, gap: number): number =>
   Math.max(1, Math.floor((length + gap) / (TOUCH_TARGET + gap)));
 
@@ -28,8 +30,8 @@ export function KeyGrid({ place, least, keysFor, testID }: KeyGridProps): ReactE
   const [size, setSize] = useState({ width: isStrip ? window.width : 0, height: 0 });
   const width = size.width - (isStrip ? 2 * LEAST_GAP : 0);
   const across = Math.max(fitting(width, space.xs), Math.min(TIGHT_ROW, fitting(width, LEAST_GAP)));
-  const down = isStrip ? Math.ceil(least / across) : fitting(size.height, space.xs);
-  const keys = size.width > 0 ? keysFor(Math.max(least, across * down)) : [];
+  const down = isStrip ? Math.min(MOST_ROWS, Math.ceil(least / across)) : fitting(size.height, space.xs);
+  const keys = size.width > 0 ? keysFor(across * down) : [];
   const lines = isStrip ? down : Math.min(across, Math.ceil(keys.length / down));
   const perLine = Math.ceil(keys.length / lines);
   const spare = Math.min(space.xs, (width - perLine * TOUCH_TARGET) / (perLine + 1));

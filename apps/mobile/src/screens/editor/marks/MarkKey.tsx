@@ -48,5 +48,5 @@ export function SlurKey(): ReactElement {
 }
 
 export function StaccatoKey(): ReactElement {
-  return <MarkKey id="staccato" caption={marksText.staccatoCaption} />;
+  return <MarkKey id="staccato" />;
 }

@@ -63,10 +63,16 @@ const OWN_KEYS: Partial<Record<string, ReactElement>> = {
   courtesy: <MarkKey key="courtesy" id="courtesy" caption={marksText.courtesyCaption} />,
 };
 
+/** A row too short for all the levels drops the rarest of them, and not sf. */
+function secondHalf(count: number): string[] {
+  const dropped = ['mp', 'pp', 'mf'].slice(0, Math.max(0, LEAST_KEYS / 2 - count));
+  return SECOND_HALF.filter((id) => !dropped.includes(id)).slice(0, count);
+}
+
 /** An open line or a lock from the sheet needs a key to end it, and borrows those of the rarest marks. */
 function keyIds(room: number, needed: readonly string[]): string[] {
   const half = Math.min(Math.floor(room / 2), SECOND_HALF.length);
-  const [first, second] = [FIRST_HALF.slice(0, half - DOORS.length), SECOND_HALF.slice(0, half)];
+  const [first, second] = [FIRST_HALF.slice(0, half - DOORS.length), secondHalf(half)];
   const guests = [...new Set(needed)].filter((id) => ![...ON_PANEL, ...first, ...second].includes(id));
   const yielding = first.filter((id) => !needed.includes(id)).reverse();
   return [...first.map((id) => guests[yielding.indexOf(id)] ?? id), ...DOORS, ...second];

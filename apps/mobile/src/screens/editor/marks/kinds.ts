@@ -68,9 +68,9 @@ export const MARK_ENTRIES: { readonly [Kind in MarkKind]: KindEntry<Kind> } = {
     ),
     details: ['strokes'],
   },
-  fermata: { group: 'articulations' },
-  breath: { group: 'articulations' },
-  caesura: { group: 'articulations' },
+  fermata: { group: 'others' },
+  breath: { group: 'others' },
+  caesura: { group: 'others' },
   courtesy: {
     group: 'others',
     variants: { courtesy: { kind: 'courtesy' }, 'courtesy-brackets': { kind: 'courtesy', brackets: true } },

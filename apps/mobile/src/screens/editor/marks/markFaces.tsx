@@ -7,14 +7,13 @@ import {
   tremoloGlyph,
 } from '@shafu/notation/engrave';
 import type { Mark, MarkKind, SpannerKind } from '@shafu/notation/model';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fonts } from '../../../theme';
 import { curveFace, glyphFace, type Face } from '../panel/faces';
 
 /** A staff space in points, where the usual one would leave the symbol too small or too large for a key. */
 const SIZES: Partial<Record<MarkKind, number>> = {
-  staccato: 18,
   cue: 5,
   fermata: 10,
   trill: 10,
@@ -46,6 +45,19 @@ function strokeFace(path: string, dashes?: string): Face {
   };
 }
 
+/** On its own, a staccato looks like the dot key and an accent like a hairpin. */
+function overNoteFace(symbol: Face): Face {
+  const head = glyphFace('noteheadBlack', 7);
+  return function OverNoteFace(color) {
+    return (
+      <View style={styles.overNote}>
+        {symbol(color)}
+        {head(color)}
+      </View>
+    );
+  };
+}
+
 export function markFace(mark: Mark): Face {
   switch (mark.kind) {
     case 'dynamic': {
@@ -65,6 +77,14 @@ export function markFace(mark: Mark): Face {
           ? ['accidentalParensLeft', 'accidentalNatural', 'accidentalParensRight']
           : 'accidentalNatural',
       );
+    case 'staccato':
+    case 'staccatissimo':
+    case 'spiccato':
+    case 'portato':
+    case 'accent':
+    case 'tenuto':
+    case 'marcato':
+      return overNoteFace(glyphFace(MARK_GLYPHS[mark.kind], 13));
     default:
       return glyphFace(MARK_GLYPHS[mark.kind], SIZES[mark.kind] ?? 13);
   }
@@ -82,5 +102,6 @@ export function lineFace(kind: SpannerKind): Face {
 }
 
 const styles = StyleSheet.create({
+  overNote: { alignItems: 'center', gap: 3 },
   text: { fontFamily: fonts.regular, fontSize: 13, includeFontPadding: false },
 });
