@@ -80,7 +80,7 @@ export const marksText = {
   anotherSlur: 'スラーを重ねる',
   strokes: (count: number): string => `${count}本`,
   open: (name: string, count: number): string =>
-    `${name}の終わりの音で、もう一度タップします。${count > 1 ? `（あと${count}本）` : ''}`,
+    `${name}：終わりの音でもう1回${count > 1 ? `（あと${count}本）` : ''}`,
   waiting: (names: readonly string[]): string => `次に入れる音に、${names.join('と')}をつけます。`,
 
   title: '記号',

@@ -7,7 +7,6 @@ export const MARKS_TEXT = {
   graceStem: '装飾音符の符尾の向きは変えられません。',
   endBeforeStart: '終わりは、始まりより後にしてください。',
   noNoteBeyond: 'その先には、線をつなぐ音がありません。',
-  outOfRange: '音符の位置を保つと、入力できる音域を超えてしまいます。',
   soundChanged: '音符の位置はそのままで、鳴る高さを変えました。',
   sameClef: 'ここは、すでにその音部記号です。',
   noGraces: '先に、パッドで装飾音符を入れてください。',

@@ -1,6 +1,6 @@
 // The keys of marks. Each acts on the selected or last-entered note, or on the held one when it is entered.
 import { applyPress, isPressed, waitsForNote, type Press } from '@shafu/notation/edit';
-import { excludes, spannerRule, type Mark } from '@shafu/notation/model';
+import { excludes, spannerRule, type Mark, type Score } from '@shafu/notation/model';
 import { updateSettings, useSettingsStore } from '../settings';
 import { checkpoint, editState, useEditState } from './document';
 import { isHeld, useHoldStore } from './entry';
@@ -53,7 +53,8 @@ export function toggleLock(mark: Mark): true {
   return true;
 }
 
-let takeBackFirstTap: (() => void) | undefined;
+/** The score that the last tap left, and the way back from it. */
+let firstTap: { score: Score | undefined; takeBack: () => void } | undefined;
 
 /**
  * One tap acts at once, and a second turns it into a lock. Like an accidental's, the lock is for new notes:
@@ -61,21 +62,21 @@ let takeBackFirstTap: (() => void) | undefined;
  */
 export function pressLockable(mark: Mark, isSecondTap: boolean): void {
   const { locked, waiting } = useMarksStore.getState();
-  const takeBack = takeBackFirstTap;
-  takeBackFirstTap = undefined;
+  const first = firstTap;
+  firstTap = undefined;
   if (locked.some(({ kind }) => kind === mark.kind)) return void toggleLock(mark);
-  if (isSecondTap && takeBack) {
-    if (!editState()?.cursor.selected) takeBack();
+  // Two quick taps with a note entered between them are two marks.
+  if (isSecondTap && first && first.score === editState()?.score) {
+    if (!editState()?.cursor.selected) first.takeBack();
     return void toggleLock(mark);
   }
   const restore = checkpoint();
   pressMarks({ mark });
-  const after = editState()?.score;
-  takeBackFirstTap = () => {
-    if (editState()?.score !== after) return;
+  const takeBack = (): void => {
     restore();
     useMarksStore.setState({ waiting });
   };
+  firstTap = { score: editState()?.score, takeBack };
 }
 
 export function useIsLocked(press: Press): boolean {
