@@ -45,7 +45,7 @@ function inheriting(heir: Measure, blank: Measure, edge: Edge): Measure | undefi
 
 function withChangesOf(blank: Measure, next: Measure): Measure {
   return patched(next, {
-    extras: joinExtras(blank.extras, next.extras),
+    extras: joinExtras(next.extras, blank.extras),
     stated: blank.stated ? { ...blank.stated, ...next.stated } : next.stated,
     shelvedClefs: blank.shelvedClefs ? { ...blank.shelvedClefs, ...next.shelvedClefs } : next.shelvedClefs,
   });

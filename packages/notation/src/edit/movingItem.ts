@@ -58,7 +58,7 @@ export function ticksAllowedIn({ homes }: MovingItem, measure: number): number {
 
 export function joinExtras(head: Extras | undefined, tail: Extras | undefined): Extras | undefined {
   if (!head || !tail) return head ?? tail;
-  const attributes = head.attributes ?? tail.attributes;
+  const attributes = (head.attributes ?? '') + (tail.attributes ?? '');
   const inside = (head.inside ?? '') + (tail.inside ?? '');
   const after = (head.after ?? '') + (tail.after ?? '');
   return { ...(attributes && { attributes }), ...(inside && { inside }), ...(after && { after }) };
