@@ -1,9 +1,9 @@
 // Pairs, retreats and repairs every spanner. Its ends stay on events, so whatever is cached by measure holds.
-import { changeCarrier, placedCarriers, samePlace, type PlaceInMeasure } from './carriers';
+import { changeCarrier, mapCarriers, placedCarriers, samePlace, type PlaceInMeasure } from './carriers';
 import { nonEmpty } from './marks';
 import { patched } from './patch';
 import { comparePositions, type Position } from './position';
-import type { Carrier, Measure } from './score';
+import type { Carrier, Item, Measure } from './score';
 import { spannerRule, type SpannerEnd, type SpannerKind } from './spannerKinds';
 
 export interface PlacedEnd {
@@ -27,19 +27,29 @@ export function sameSpanner(a: SpannerEnd, b: SpannerEnd): boolean {
 
 const endsByItems = new WeakMap<Measure['items'], readonly PlacedEnd[]>();
 
-/** In the order that they happen. */
-export function spannerEndsIn(measure: Measure): readonly PlacedEnd[] {
-  let ends = endsByItems.get(measure.items);
-  if (!ends) {
-    ends = placedCarriers(measure).flatMap(
-      ({ carrier, place }) => carrier.spannerEnds?.map((end) => ({ end, place })) ?? [],
-    );
-    endsByItems.set(measure.items, ends);
-  }
+const NO_ENDS: readonly PlacedEnd[] = [];
+
+const mayHoldEnds = (item: Item): boolean =>
+  'spannerEnds' in item || 'members' in item || 'gracesBefore' in item || 'gracesAfter' in item;
+
+function collectEnds(measure: Measure): readonly PlacedEnd[] {
+  if (!measure.items.some(mayHoldEnds)) return NO_ENDS;
+  const ends: PlacedEnd[] = [];
+  mapCarriers(measure, (carrier, place) => {
+    carrier.spannerEnds?.forEach((end) => ends.push({ end, place }));
+    return carrier;
+  });
   return ends;
 }
 
-export function anchorsIn(measures: readonly Measure[], measure: number): Anchor[] {
+/** In the order that they happen. */
+export function spannerEndsIn(measure: Measure): readonly PlacedEnd[] {
+  let ends = endsByItems.get(measure.items);
+  if (!ends) endsByItems.set(measure.items, (ends = collectEnds(measure)));
+  return ends;
+}
+
+function anchorsIn(measures: readonly Measure[], measure: number): Anchor[] {
   return spannerEndsIn(measures[measure]!).map(({ end, place }) => ({ end, at: { measure, ...place } }));
 }
 

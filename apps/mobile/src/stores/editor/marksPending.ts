@@ -5,6 +5,7 @@ import {
   gracesOf,
   isNewAttack,
   markTarget,
+  sameCursor,
   writtenPitchAt,
   type Edit,
   type EditState,
@@ -123,11 +124,13 @@ export function useMarksStatus(): string | undefined {
   });
 }
 
-// A line goes with its first note, and grace entry ends when the cursor leaves its note.
+// A line goes with its first note. Waiting marks and grace entry belong to the cursor's place, and end when it moves.
 useEditorStore.subscribe(({ score, cursor, loads }, before) => {
   if (!score || loads !== before.loads) return useMarksStore.setState(INITIAL);
-  const { open, grace } = useMarksStore.getState();
+  const { open, grace, waiting } = useMarksStore.getState();
   const state = { score, cursor };
+  const moved = score === before.score && !sameCursor(cursor, before.cursor);
+  if (moved && waiting.length > 0) useMarksStore.setState({ waiting: [] });
   const kept = score === before.score ? open : open.filter(({ from }) => carrierWithId(state, from));
   if (kept.length < open.length) useMarksStore.setState({ open: kept });
   if (!grace) return;

@@ -1,11 +1,11 @@
 // Finding the spanners that lie over a note or a passage.
 import {
-  anchorsIn,
   comparePositions,
   partnerOf,
   sameSpanner,
   spannerEndsIn,
   type Measure,
+  type PlacedEnd,
   type Position,
   type Spanner,
   type SpannerEnd,
@@ -14,6 +14,28 @@ import {
 import { carrierPieces, withItsGraces } from './target';
 
 type Measures = readonly Measure[];
+
+/** Removes the start that `stop` pairs with, and tells whether it was there. */
+function takeStart(starts: SpannerEnd[], stop: SpannerEnd): boolean {
+  const index = starts.findIndex((start) => sameSpanner(start, stop));
+  if (index >= 0) starts.splice(index, 1);
+  return index >= 0;
+}
+
+const crossingByItems = new WeakMap<Measure['items'], readonly PlacedEnd[]>();
+
+/** The ends whose partners are in other measures. Most measures have none, which keeps a long search quick. */
+function crossingEnds(measure: Measure): readonly PlacedEnd[] {
+  let crossing = crossingByItems.get(measure.items);
+  if (!crossing) {
+    crossing = spannerEndsIn(measure).filter(({ end }, index, all) => {
+      const others = end.edge === 'start' ? all.slice(index + 1) : all.slice(0, index);
+      return !others.some((other) => sameSpanner(other.end, end));
+    });
+    crossingByItems.set(measure.items, crossing);
+  }
+  return crossing;
+}
 
 /**
  * Those that touch anything from `first` to `last`, innermost first. They are found by their stops, so the end of
@@ -26,17 +48,15 @@ export function spannersAcross(
   reach = Infinity,
 ): Spanner[] {
   const found: Spanner[] = [];
-  let later: SpannerEnd[] = [];
+  const later: SpannerEnd[] = [];
   for (let measure = first.measure; measures[measure] && measure <= last.measure + reach; measure++) {
-    if (spannerEndsIn(measures[measure]!).length === 0) continue;
-    for (const anchor of anchorsIn(measures, measure)) {
-      const { end, at } = anchor;
+    const isBeyond = measure > last.measure;
+    for (const { end, place } of (isBeyond ? crossingEnds : spannerEndsIn)(measures[measure]!)) {
       if (end.edge === 'start') {
-        if (comparePositions(at, last) > 0) later.push(end);
-      } else if (later.some((start) => sameSpanner(start, end))) {
-        later = later.filter((start) => !sameSpanner(start, end));
-      } else if (comparePositions(at, first) >= 0) {
-        found.push({ start: partnerOf(measures, anchor)!, stop: anchor });
+        if (isBeyond || comparePositions({ measure, ...place }, last) > 0) later.push(end);
+      } else if (!takeStart(later, end)) {
+        const stop = { end, at: { measure, ...place } };
+        if (comparePositions(stop.at, first) >= 0) found.push({ start: partnerOf(measures, stop)!, stop });
       }
     }
   }
