@@ -1,4 +1,4 @@
-// Converts a score between formats with the app's own readers and writers: convert IN OUT [--part N].
+// Converts a score between formats with the app's own readers and writers: convert IN OUT [--part N] [--line L].
 import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { parse, resolve } from 'node:path';
@@ -8,7 +8,14 @@ import { ensembleOf } from '@shafu/notation/formats/ensemble';
 import { writeMidi } from '@shafu/notation/formats/midi';
 import { readMusil, writeMusil } from '@shafu/notation/formats/musil';
 import { writeMusicXml } from '@shafu/notation/formats/musicxml';
-import { describeLoss, finish, importPart, openMusicXml } from '@shafu/notation/formats/musicxml-import';
+import {
+  describeLoss,
+  finish,
+  importPart,
+  LINES,
+  openMusicXml,
+  type LineChoice,
+} from '@shafu/notation/formats/musicxml-import';
 import { writeSvg } from '@shafu/notation/formats/svg';
 import { writeWav } from '@shafu/notation/formats/wav';
 import { isKnownInstrument, Refusal, type Score } from '@shafu/notation/model';
@@ -27,6 +34,7 @@ interface Request {
   readonly output: Output;
   /** Counts from 1. */
   readonly part: number | undefined;
+  readonly line: LineChoice | undefined;
 }
 
 interface Opened {
@@ -51,41 +59,45 @@ const OUTPUTS = new Map<string, Output>([
   ['.wav', { write: async (score) => writeWav(score, await loadSamples()), leftOut: otherParts }],
 ]);
 
-function parseCommandLine(): { paths: string[]; part?: string } {
+function parseCommandLine(): { paths: string[]; part?: string; line?: string } {
   try {
     const { positionals, values } = parseArgs({
       allowPositionals: true,
-      options: { part: { type: 'string' } },
+      options: { part: { type: 'string' }, line: { type: 'string' } },
     });
-    return { paths: positionals, part: values.part };
+    return { paths: positionals, ...values };
   } catch {
     throw new Refusal(CONVERT_TEXT.usage);
   }
 }
 
 function readRequest(): Request {
-  const { paths, part } = parseCommandLine();
+  const { paths, part, line: lineName } = parseCommandLine();
   // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
   const [input, target, extra] = paths.map((path) => resolve(process.env.INIT_CWD ?? '', path));
   if (!input || !target || extra) throw new Refusal(CONVERT_TEXT.usage);
   if (part !== undefined && !/^[1-9]\d*$/.test(part)) throw new Refusal(CONVERT_TEXT.badPart(part));
+  const line = LINES.find((known) => known === lineName);
+  if (lineName !== undefined && !line) throw new Refusal(CONVERT_TEXT.badLine(lineName));
   if (input === target) throw new Refusal(CONVERT_TEXT.sameFile);
   const output = OUTPUTS.get(parse(target).ext.toLowerCase());
   if (!output) throw new Refusal(CONVERT_TEXT.unknownOutput([...OUTPUTS.keys()]));
-  return { input, target, output, part: part === undefined ? undefined : Number(part) };
+  return { input, target, output, line, part: part === undefined ? undefined : Number(part) };
 }
 
-function openScore(bytes: Uint8Array, { input, part }: Request): Opened {
+function openScore(bytes: Uint8Array, { input, part, line }: Request): Opened {
   const { format, text } = detectFile(bytes);
   if (format === 'musil') {
     const score = readMusil(text);
     if ((part ?? 1) > 1) throw new Refusal(CONVERT_TEXT.nativeHasOnePart);
+    if (line === 'lower') throw new Refusal(CONVERT_TEXT.nativeHasOneLine);
     const known = isKnownInstrument(score.instrumentId);
     return { score, notices: known ? [] : [CONVERT_TEXT.unknownInstrument(score.instrumentId)] };
   }
   const file = finish(openMusicXml(text));
-  const { score, losses } = finish(importPart(file, (part ?? 1) - 1, parse(input).name));
+  const { score, losses, hasTwoLines } = finish(importPart(file, (part ?? 1) - 1, parse(input).name, line));
   const notices = losses.map((loss) => describeLoss(loss));
+  if (!line && hasTwoLines) notices.unshift(CONVERT_TEXT.upperOfLines);
   if (!part && file.parts.length > 1)
     notices.unshift(CONVERT_TEXT.firstOfParts(file.parts.map(({ name }) => name)));
   return { score, notices };

@@ -8,11 +8,15 @@ const FILE_ERRORS: Record<string, string> = {
 
 export const CONVERT_TEXT = {
   usage: [
-    '使い方: npm run -s convert -- 入力 出力 [--part 番号]',
+    '使い方: npm run -s convert -- 入力 出力 [--part 番号] [--line upper|lower]',
     '  入力: .musil .musicxml .xml .mxl',
     '  出力: .musil .musicxml .mid .svg .wav',
   ].join('\n'),
   badPart: (part: string): string => `--part には1以上の整数を指定してください（「${part}」は使えません）。`,
+  badLine: (line: string): string =>
+    `--line には upper か lower を指定してください（「${line}」は使えません）。`,
+  upperOfLines: '同じ譜表の上の声部を変換しました。下の声部は --line lower で選べます。',
+  nativeHasOneLine: '.musilファイルでは、--line で下の声部を選べません。',
   sameFile: '入力と同じファイルには書き出せません。',
   unknownOutput: (extensions: readonly string[]): string =>
     `出力の拡張子は ${extensions.join('、')} のどれかにしてください。`,

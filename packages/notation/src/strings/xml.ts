@@ -2,7 +2,8 @@
 export const xmlStrings = {
   empty: 'ファイルが空です。',
   notXml: 'XML形式のファイルではありません。',
-  undecodable: '文字コードを読み取れません。UTF-8で保存し直してください。',
+  undecodable: (encoding: string): string =>
+    `文字コードが${encoding}のはずのファイルに、${encoding}として読めない文字があります。UTF-8で保存し直してください。`,
   tooLarge: (megabytes: number): string => `ファイルが大きすぎます（上限は${megabytes} MBです）。`,
   tooDeep: (levels: number): string => `XMLの入れ子が深すぎます（上限は${levels}階層です）。`,
   tooManyMeasures: '小節が多すぎます（上限は10,000小節です）。',
@@ -18,6 +19,15 @@ export const xmlStrings = {
   wrongEndTag: (name: string): string => `<${name}>が閉じられていません`,
   outsideRoot: '楽譜の外に余分な内容があります',
   misplacedDeclaration: 'XML宣言はファイルの先頭にしか置けません',
+};
+
+/** What a file is instead of a score, and what to do about it. */
+export const FOREIGN_FILE_TEXT = {
+  pdf: 'PDFは読み込めません。楽譜ソフトや楽譜の読み取りアプリで、MusicXMLに書き出してください。',
+  picture: '画像は読み込めません。楽譜の読み取りアプリで、MusicXMLに書き出してください。',
+  midi: 'MIDIファイルは読み込めません。楽譜ソフトで開いて、MusicXMLに書き出してください。',
+  recording: '音声や動画は読み込めません。読み込めるのは、MusicXMLと.musilのファイルです。',
+  otherProgram: 'ほかの楽譜ソフト専用の形式です。そのソフトで、MusicXMLに書き出してください。',
 };
 
 const QUOTED_LENGTH = 24;

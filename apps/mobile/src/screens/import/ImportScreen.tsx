@@ -14,7 +14,7 @@ import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
 
 export function ImportScreen(): ReactElement {
-  const { stage, partNames } = useImportStore();
+  const { stage, fileName, partNames } = useImportStore();
   useEffect(() => endImport, []);
 
   const create =
@@ -44,9 +44,14 @@ export function ImportScreen(): ReactElement {
           ))}
         </Section>
       )}
-      {stage.kind === 'report' && <ImportReport imported={stage.imported} />}
+      {stage.kind === 'report' && <ImportReport imported={stage.imported} line={stage.choice.line} />}
       {stage.kind === 'refused' && (
-        <Banner tone="warning" title={storageText.cannotOpen} message={stage.cause} testID="import-refused" />
+        <Banner
+          tone="warning"
+          title={storageText.cannotOpen}
+          message={importText.refusal(fileName, stage.cause)}
+          testID="import-refused"
+        />
       )}
       {finishedPart && partNames.length > 1 && (
         <Section>

@@ -3,6 +3,7 @@ import {
   importPart,
   openMusicXml,
   type ImportedPart,
+  type LineChoice,
   type MusicXmlFile,
   type Steps,
 } from '@shafu/notation/formats/musicxml-import';
@@ -13,18 +14,29 @@ import { importText } from '../../strings/importing';
 import { goTo } from '../routing';
 import { openNewScore } from '../session/opening';
 
+interface ImportChoice {
+  readonly part: number;
+  readonly line: LineChoice;
+}
+
 export type ImportStage =
   | { readonly kind: 'working'; readonly percent: number }
   | { readonly kind: 'choosing' }
-  | { readonly kind: 'report'; readonly imported: ImportedPart; readonly creating: boolean }
+  | {
+      readonly kind: 'report';
+      readonly choice: ImportChoice;
+      readonly imported: ImportedPart;
+      readonly creating: boolean;
+    }
   | { readonly kind: 'refused'; readonly cause: string };
 
 interface ImportState {
+  readonly fileName: string;
   readonly partNames: readonly string[];
   readonly stage: ImportStage;
 }
 
-const STARTING: ImportState = { partNames: [], stage: { kind: 'working', percent: 0 } };
+const STARTING: ImportState = { fileName: '', partNames: [], stage: { kind: 'working', percent: 0 } };
 
 export const useImportStore = create<ImportState>(() => STARTING);
 
@@ -63,10 +75,20 @@ async function work<Result>(steps: Steps<Result>): Promise<Result | undefined> {
   return job === ownJob ? result : undefined;
 }
 
-export async function chooseImportPart(index: number): Promise<void> {
-  if (!job?.file || useImportStore.getState().stage.kind !== 'choosing') return;
-  const imported = await work(importPart(job.file, index, job.fallbackTitle));
-  if (imported) enter({ kind: 'report', imported, creating: false });
+async function showReport(choice: ImportChoice): Promise<void> {
+  if (!job?.file) return;
+  const imported = await work(importPart(job.file, choice.part, job.fallbackTitle, choice.line));
+  if (imported) enter({ kind: 'report', choice, imported, creating: false });
+}
+
+export async function chooseImportPart(part: number): Promise<void> {
+  if (useImportStore.getState().stage.kind === 'choosing') await showReport({ part, line: 'upper' });
+}
+
+export async function chooseImportLine(line: LineChoice): Promise<void> {
+  const { stage } = useImportStore.getState();
+  if (stage.kind === 'report' && !stage.creating && line !== stage.choice.line)
+    await showReport({ ...stage.choice, line });
 }
 
 export function showImportParts(): void {
@@ -78,7 +100,7 @@ export async function importMusicXml(text: string, fileName: string): Promise<vo
   const closed = new Promise<void>((finish) => {
     job = { fallbackTitle: fileName.replace(/\.\w+$/, ''), finish };
   });
-  useImportStore.setState(STARTING);
+  useImportStore.setState({ ...STARTING, fileName });
   goTo('Import');
   const file = await work(openMusicXml(text));
   if (file && job) {

@@ -1,5 +1,8 @@
 // Which kind of file some bytes are, by their content: a shared file often has no usable name.
+import { Refusal } from '../../model';
+import { FOREIGN_FILE_TEXT } from '../../strings/xml';
 import { decodeXml } from '../xml';
+import { foreignKindOf } from './foreignKinds';
 import { unzipScore } from './unzipScore';
 
 export interface DetectedFile {
@@ -19,8 +22,12 @@ function rootName(text: string): string | undefined {
   return undefined;
 }
 
-/** Throws a Refusal for a file that is too large, a broken archive, or bytes that are not text. */
+/** Throws a Refusal for a file that is too large, a broken archive, or no score at all, such as a PDF. */
 export function detectFile(bytes: Uint8Array): DetectedFile {
+  const foreign = foreignKindOf(bytes);
+  if (foreign) throw new Refusal(FOREIGN_FILE_TEXT[foreign]);
   const text = decodeXml(isZip(bytes) ? unzipScore(bytes) : bytes);
-  return { format: rootName(text)?.startsWith('score-') ? 'musicxml' : 'musil', text };
+  const root = rootName(text);
+  if (root === 'museScore') throw new Refusal(FOREIGN_FILE_TEXT.otherProgram);
+  return { format: root?.startsWith('score-') ? 'musicxml' : 'musil', text };
 }

@@ -2,6 +2,7 @@
 import { unzipSync } from 'fflate';
 import { Refusal } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
+import { FOREIGN_FILE_TEXT } from '../../strings/xml';
 import { attributesOf, checkXmlSize, decodeXml, finish, outlineXml } from '../xml';
 
 const CONTAINER = 'META-INF/container.xml';
@@ -33,7 +34,11 @@ function statedPath(archive: Uint8Array): string | undefined {
 
 const looksLikeScore = (name: string): boolean => /^(?!META-INF\/|__MACOSX\/).*\.(music)?xml$/i.test(name);
 
+/** MuseScore's, Finale's and Dorico's own files are archives too. */
+const isOfAnotherProgram = (name: string): boolean => /\.mscx$|^score\.(?:dat|dtn)$/.test(name);
+
 export function unzipScore(archive: Uint8Array): Uint8Array {
+  if (unzipOne(archive, isOfAnotherProgram)) throw new Refusal(FOREIGN_FILE_TEXT.otherProgram);
   const path = statedPath(archive);
   // Japanese names are often zipped in Shift_JIS, and then no entry matches the stated path.
   const score = unzipOne(archive, (name) => name === path) ?? unzipOne(archive, looksLikeScore);

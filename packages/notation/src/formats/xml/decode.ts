@@ -15,11 +15,19 @@ export function declaredAsUtf8(text: string): string {
 /** The result, written as UTF-8, is a correct file; for UTF-8 input it is the same bytes, BOM included. */
 export function decodeXml(bytes: Uint8Array): string {
   checkXmlSize(bytes.length);
+  const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
+  // Zeros fill binary files, and the only text that has them is UTF-16.
+  let cause =
+    bytes.includes(0) && !encoding.startsWith('UTF-16')
+      ? xmlStrings.notXml
+      : xmlStrings.undecodable(encoding);
   try {
-    const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
     const decoder = new TextDecoder(encoding, { fatal: true, ignoreBOM: encoding === 'UTF-8' });
-    return declaredAsUtf8(decoder.decode(bytes));
+    const text = decoder.decode(bytes, { stream: true });
+    // All that can be wrong now is a last character that the file ends inside.
+    cause = xmlStrings.cutOff;
+    return declaredAsUtf8(text + decoder.decode());
   } catch {
-    throw new Refusal(xmlStrings.undecodable);
+    throw new Refusal(cause);
   }
 }
