@@ -12,7 +12,7 @@ import type { Writable } from '../xml';
 import type { Line } from './line';
 import type { Losses, LossKind } from './losses';
 import { byOnset, EPSILON, type Change, type SourceMeasure, type StartMarks } from './sourceMeasure';
-import { joinTempos, tempoOf } from './tempos';
+import { joinTempos, spellOutInnerTempos, tempoOf } from './tempos';
 
 /** A measure that is still being filled in. */
 export type Frame = Writable<Measure>;
@@ -60,6 +60,7 @@ export class StructureReader {
   /** Adds a measure without its notes. A clef inside it joins the source's directions. */
   add(source: SourceMeasure, line: Line): Frame {
     const { losses, shared } = source;
+    spellOutInnerTempos(source);
     shared.losses.forEach((kind) => losses.add(kind));
     const previous = this.frames.at(-1);
     if (previous) this.close(previous, source, line, true);
@@ -124,7 +125,12 @@ export class StructureReader {
       if (onset <= EPSILON || movesBack) here = merge(here, marks, losses);
       else next = merge(next, marks, losses);
     }
-    const marks = merge(this.carried, here, losses);
+    // A tempo that is stated here ends one that came too late in the measure before.
+    const marks = merge(
+      here.tempo && !this.carried.tempo?.isPrinted ? { ...this.carried, tempo: undefined } : this.carried,
+      here,
+      losses,
+    );
     this.carried = next;
     return marks;
   }

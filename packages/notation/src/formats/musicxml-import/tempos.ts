@@ -1,5 +1,6 @@
 // A tempo as the page prints it. One that only playback has stays unprinted.
 import {
+  DURATION_BASES,
   LIMITS,
   PLAIN_VALUES,
   QUARTER_TICKS,
@@ -14,7 +15,8 @@ import {
 } from '../../model';
 import { clamp, halfWidth, shortened } from './elements';
 import type { Losses } from './losses';
-import type { SourceTempo } from './sourceMeasure';
+import { NOTE_SYMBOLS, textMark } from './read/printedText';
+import type { SourceMeasure, SourceTempo } from './sourceMeasure';
 
 const QUARTER: NoteValue = { base: 'quarter', dots: 0 };
 /** Programs store tempos as fractions such as 79.9998. */
@@ -76,6 +78,22 @@ export function tempoOf(source: SourceTempo, before: Tempo, meter: Meter, losses
     tempo = counted(quartersPerMinute(tempo), losses);
   }
   return isPrinted ? tempo : { ...tempo, unprinted: true };
+}
+
+/** A measure prints one tempo. Any more inside it become words in their place, and are only played. */
+export function spellOutInnerTempos({ shared, extent }: SourceMeasure): void {
+  if (shared.changes.filter(({ marks }) => marks.tempo?.isPrinted).length < 2) return;
+  shared.changes = shared.changes.map((change) => {
+    const {
+      onset,
+      marks: { tempo },
+    } = change;
+    const symbol = tempo?.beat && !tempo.tiedBeat && NOTE_SYMBOLS[DURATION_BASES.indexOf(tempo.beat.base)];
+    if (!symbol || !tempo.isPrinted || !tempo.number || onset === 0 || onset >= extent) return change;
+    const text = `${symbol}${'.'.repeat(tempo.beat!.dots)} = ${tempo.number}`;
+    shared.directions.push({ onset, mark: textMark(text, 'above', shared.losses) });
+    return { onset, marks: { tempo: { ...tempo, isPrinted: false } } };
+  });
 }
 
 /** Two that stand at one barline: the printed one wins, and else the later. */

@@ -97,15 +97,22 @@ function anchored({ kind, start, stop }: Pair, spots: readonly Spot[]): Pair | u
   };
 }
 
-/** Each note of a chord may have its own slur, and each voice its own hairpin. */
-function withoutTwins(pairs: readonly Pair[]): Pair[] {
+/** Each note of a chord may have its own slur, and each voice its own hairpin. One line needs one. */
+function withoutTwins(pairs: readonly Pair[], spots: readonly Spot[]): Pair[] {
+  const isReduced = ({ losses }: Spot): boolean =>
+    losses.has('chordTop') || losses.has('chordBottom') || losses.has('otherVoices');
   const keyOf = ({ kind, start, stop }: Pair): string =>
-    [kind, start.spot, start.offset, stop.spot, stop.offset].join();
+    isReduced(spots[start.spot]!)
+      ? [kind, start.spot, start.offset, stop.spot, stop.offset].join()
+      : String(start.turn);
   return [...new Map(pairs.map((pair) => [keyOf(pair), pair])).values()];
 }
 
 export function addSpanners(spots: readonly Spot[], found: ReadonlyMap<Spot, FoundEnd[]>): void {
-  const pairs = withoutTwins(pairEnds(spots, found).flatMap((pair) => anchored(pair, spots) ?? []));
+  const pairs = withoutTwins(
+    pairEnds(spots, found).flatMap((pair) => anchored(pair, spots) ?? []),
+    spots,
+  );
   const ends = pairs
     .flatMap((pair) => [pair.start, pair.stop].map((anchor) => ({ pair, anchor })))
     .sort((a, b) => a.anchor.spot - b.anchor.spot || a.anchor.turn - b.anchor.turn);

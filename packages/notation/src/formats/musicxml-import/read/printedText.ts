@@ -94,13 +94,23 @@ export const TEXT_ELEMENTS: ReadonlySet<string> = new Set(
 
 export const oneLine = (text: string): string => text.replace(/[ \t\r\n\u00A0]+/g, ' ').trim();
 
+/** The small O of "1ᴼ" would read as a digit if it ran on at full size. */
+const isRaised = (part: XmlElement, previous: XmlElement | undefined): boolean =>
+  /\d$/.test(previous?.text ?? '') && /^[Oo]\b/.test(part.text);
+
 /** Each group is one <direction-type>, whose pieces of text run on without a space. */
 export function printedText(
   groups: readonly (readonly XmlElement[])[],
   isVerbatim: boolean,
   losses: Losses,
 ): string {
-  const texts = groups.map((parts) => parts.map((part) => textOfPart(part, isVerbatim, losses)).join(''));
+  const texts = groups.map((parts) =>
+    parts
+      .map(
+        (part, index) => (isRaised(part, parts[index - 1]) ? ' ' : '') + textOfPart(part, isVerbatim, losses),
+      )
+      .join(''),
+  );
   return oneLine(texts.join(' ')).replaceAll(LETTERS + LETTERS, '');
 }
 

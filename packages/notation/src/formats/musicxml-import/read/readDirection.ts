@@ -101,6 +101,17 @@ function readRehearsalMark(element: XmlElement, onset: number, { changes, losses
     });
 }
 
+/** A measure has one heading. Of several, the last that sets a tempo is it, and the others stay words. */
+function addHeading(text: string, setsTempo: boolean, { changes, directions, losses }: Shared): void {
+  const index = changes.findIndex(({ marks }) => marks.tempoHeading);
+  const heading = { onset: 0, marks: { tempoHeading: text } };
+  if (index < 0) return void changes.push(heading);
+  const other = changes[index]!.marks.tempoHeading!;
+  if (other === text) return;
+  if (setsTempo) changes[index] = heading;
+  directions.push({ onset: 0, mark: textMark(setsTempo ? other : text, 'above', losses) });
+}
+
 function readLine(part: XmlElement, placement: Placement, losses: Losses): Direction['end'] {
   const end = readEnd(part);
   if (end?.starts && part.name === 'bracket') losses.add('bracketLine');
@@ -168,9 +179,8 @@ export function readDirection(
     moment === 0 &&
     !hasLine &&
     placement === 'above' &&
-    characterCount(text) <= LIMITS.headingLength.max &&
-    !shared.changes.some(({ marks }) => marks.tempoHeading);
-  if (text && isHeading) shared.changes.push({ onset: 0, marks: { tempoHeading: text } });
+    characterCount(text) <= LIMITS.headingLength.max;
+  if (text && isHeading) addHeading(text, hasTempo || TEMPO_NAME.test(text), shared);
   else if (text) add({ mark: (isDynamic ? dynamicMark : textMark)(text, placement, losses) });
   for (const part of parts) {
     const {
