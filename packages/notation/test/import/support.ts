@@ -1,7 +1,10 @@
 // Small MusicXML files from short text, at 24 divisions a quarter.
+import { readdirSync, readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
+import { detectFile } from '../../src/formats/detect';
 import { finish, importPart, openMusicXml } from '../../src/formats/musicxml-import';
 import { octaveOf, valueTicks } from '../../src/model';
+import { hasSharedData, sharedPath } from '../support/sharedData';
 import { pitch, value } from '../support/shorthand';
 
 const TICKS_PER_DIVISION = 20;
@@ -58,9 +61,21 @@ export function mxlOf(text, path = 'score.xml') {
 }
 
 /** The score, and what the user is told as { kind: measures }. */
-export function importText(text, partIndex = 0) {
-  const { score, losses } = finish(importPart(finish(openMusicXml(text)), partIndex, 'ファイル名'));
-  return { score, told: Object.fromEntries(losses.map(({ kind, measures }) => [kind, measures])) };
+export function importText(text, partIndex = 0, line = 'upper') {
+  const { score, losses, hasTwoLines } = finish(
+    importPart(finish(openMusicXml(text)), partIndex, 'ファイル名', line),
+  );
+  return {
+    score,
+    ...(hasTwoLines && { hasTwoLines }),
+    told: Object.fromEntries(losses.map(({ kind, measures }) => [kind, measures])),
+  };
 }
 
 export const importMeasures = (...measures) => importText(partsFile({ Flute: measures }));
+
+export const sharedScoresIn = (folder) =>
+  hasSharedData ? readdirSync(sharedPath(folder)).filter((name) => /xml$|mxl$/.test(name)) : [];
+export const openShared = (folder, name) =>
+  finish(openMusicXml(detectFile(readFileSync(sharedPath(folder, name))).text));
+export const importOne = (file, index) => finish(importPart(file, index, ''));
