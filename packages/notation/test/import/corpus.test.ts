@@ -31,7 +31,7 @@ function untoldDifferences(folder, name) {
     const playsAsExported = playingOrder(score.measures).join() === copy.order.join();
     return [
       ...differencesOf(source, index, copy),
-      playsAsExported ? [] : { what: 'the order played', named: [] },
+      playsAsExported ? [] : { what: 'the order played', named: ['repeat'] },
     ]
       .flat()
       .filter((difference) => !isTold(difference))

@@ -8,8 +8,18 @@ const OTHER_TEMPO = ['tempo', 'tempoMoved', 'tempoDisagrees'];
 
 /** By the first word of a printed mark. An element that the app has no mark for is named as itself. */
 const LOSSES_OF_A_MARK = {
-  accidental: ['microtone', 'key', 'unlistedTransposition', 'transpositionChange', 'outOfRange'],
-  'accidental-mark': [],
+  accidental: [
+    'rareAccidental',
+    'accidentalDisagrees',
+    'microtone',
+    'key',
+    'unlistedTransposition',
+    'transpositionChange',
+    'outOfRange',
+  ],
+  fermata: ['fermataShape'],
+  glissando: ['slide'],
+  slide: ['slide'],
   'bar-style': ['barline'],
   bracket: ['bracketLine'],
   clef: ['clef', 'octaveClef', 'octaveClefAsInstrument', 'settingMoved'],
@@ -81,20 +91,41 @@ function tempoDifferences(source, copy) {
   });
 }
 
+/** Other spellings of the same print. MuseScore leaks its formatting tags, and types a dynamic as its glyph. */
+const plainToken = (token) =>
+  token
+    .replace(/^(breath-mark) comma|^(tremolo) single/, '$1$2')
+    .replace('word \uE520', 'dynamic p')
+    .replace(/<\/?b>|<font|size=".*\/>/g, '');
+
 function markDifferences(source, copy) {
-  const [printed, kept] = [source, copy].map(({ element }) => printedMarksOf(element));
-  return marksMissing(printed, kept).map(({ measure, tokens }) => {
-    const [name] = tokens[0].split(' ');
-    const named = [
-      `<${name}>`,
-      ...(LOSSES_OF_A_MARK[name] ?? []),
-      ...OTHER_LINES,
-      'rivalMarks',
-      'markOnRest',
-    ];
-    // The two ends of a tie or slur can be in different measures, and the report names one.
-    return { measure, what: tokens.join(), named, reach: / stop$/.test(tokens[0]) ? 8 : 0 };
-  });
+  const [printed, kept] = [source, copy].map(({ element }) =>
+    printedMarksOf(element).map((mark) => ({ ...mark, tokens: mark.tokens.map(plainToken) })),
+  );
+  const wordsIn = (measure) =>
+    kept
+      .filter((mark) => mark.measure === measure)
+      .flatMap(({ tokens }) => tokens)
+      .join('')
+      .replaceAll('word ', '');
+  // Programs cut one word into several elements.
+  const runsOn = ({ measure, tokens }) =>
+    tokens.every((token) => token.startsWith('word ') && wordsIn(measure).includes(token.slice(5)));
+  return marksMissing(printed, kept)
+    .filter((mark) => !runsOn(mark))
+    .map(({ measure, tokens }) => {
+      const [name] = tokens[0].split(' ');
+      const named = [
+        `<${name}>`,
+        ...(LOSSES_OF_A_MARK[name] ?? []),
+        ...OTHER_LINES,
+        'rivalMarks',
+        'twinMarks',
+        'markOnRest',
+      ];
+      // The two ends of a tie or slur can be in different measures, and the report names one. So can a clef and its return.
+      return { measure, what: tokens.join(), named, reach: / stop$|^clef/.test(tokens[0]) ? 8 : 0 };
+    });
 }
 
 /** Each as { measure, what, named, reach }: a loss of a `named` kind, up to `reach` measures before, tells of it. */
@@ -103,7 +134,7 @@ export function differencesOf(source, partIndex, copy) {
   if (part.labels.length !== own.labels.length) {
     const pitches = ({ notes }) =>
       notes
-        .flat()
+        .flatMap((all) => all.filter((note, index) => note.onset !== all[index - 1]?.onset))
         .map(({ midi }) => midi)
         .join();
     return [{ what: 'the measures', named: pitches(part) === pitches(own) ? ['measureDivided'] : [] }];

@@ -1,7 +1,17 @@
 // A MusicXML file's notes, numbers, tempos and playing order, by the standard alone. It shares no code with the app.
-import { all, parseXml, textIn } from '../export/readers/xml';
+import { parseXml } from '../export/readers/xml';
 
 const SEMITONES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };
+/** The DOM's own search keeps a live list, which takes ten times as long. */
+function all(node, name, found = []) {
+  for (let inner = node.firstChild; inner; inner = inner.nextSibling) {
+    if (inner.tagName === name) found.push(inner);
+    else all(inner, name, found);
+  }
+  return found;
+}
+
+const textIn = (node, name) => all(node, name)[0]?.textContent;
 const has = (node, name) => all(node, name).length > 0;
 const numberIn = (node, name) => Number(textIn(node, name) ?? 0);
 const values = (nodes, name) => nodes.flatMap((node) => node.getAttribute(name) || []);
@@ -68,11 +78,12 @@ function orderOf(bars) {
   let [from, pass, hasJumped] = [0, 1, false];
   for (let index = 0; index < bars.length; index++) {
     const bar = bars[index];
-    const leavesEndings = !bar.passes && bars[index - 1]?.passes && index !== from;
-    if ((bar.opens && index !== from) || leavesEndings) [from, pass] = [index, bar.passes ? pass : 1];
+    const isReturn = index === from && pass > 1 && (bar.opens || !bar.passes);
     const endsInRepeat = () =>
       bars.slice(index).find((other) => other.passes !== bar.passes || other.times)?.passes === bar.passes;
-    if (bar.passes && (hasJumped ? endsInRepeat() : !bar.passes.includes(pass))) continue;
+    if (bar.passes && !isReturn && (hasJumped ? endsInRepeat() : !bar.passes.includes(pass))) continue;
+    const leavesEndings = !bar.passes && bars[index - 1]?.passes && !bars[from]?.passes;
+    if (!isReturn && (bar.opens || leavesEndings)) [from, pass] = [index, 1];
     order.push(index);
     if (bar.times && !hasJumped && (bar.passes || pass < bar.times)) {
       [index, pass] = [from - 1, pass + 1];

@@ -79,3 +79,12 @@ export const sharedScoresIn = (folder) =>
 export const openShared = (folder, name) =>
   finish(openMusicXml(detectFile(readFileSync(sharedPath(folder, name))).text));
 export const importOne = (file, index) => finish(importPart(file, index, ''));
+
+/** Numbers the measures of a one-part file. A label in brackets is that of an implicit measure. */
+export function numbered(text, labels) {
+  const left = labels.map((label) => `number="${label}"`.replace(/"\((.*)\)"/, '"$1" implicit="yes"'));
+  return text.replaceAll('<measure>', () => `<measure ${left.shift()}>`);
+}
+
+export const barline = (location, inner) => `<barline location="${location}">${inner}</barline>`;
+export const words = (text, sound) => direction(`<words>${text}</words>`, sound);

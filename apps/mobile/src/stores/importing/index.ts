@@ -2,7 +2,7 @@
 import { pickFile } from '../../platform/incoming';
 import { storageText } from '../../strings/storage';
 import { receiveFile } from '../incoming';
-import { showFailure } from '../turns';
+import { showFailure } from '../fileTasks';
 
 export * from './musicXml';
 

@@ -104,6 +104,7 @@ export class StructureReader {
     for (const { onset, marks } of shared.closings) {
       if (onset < EPSILON !== isLeft) continue;
       if (!isLeft && onset < ticks - EPSILON) losses.add(marks.barline ? 'barline' : 'repeatMoved');
+      if (marks.endingStops && !frame.ending) losses.add('repeat');
       if (marks.repeatEnd) frame.repeatEnd = marks.repeatEnd.times;
       if (marks.barline) frame.barline = marks.barline;
       if (marks.barlineFermata) frame.barlineFermata = true;

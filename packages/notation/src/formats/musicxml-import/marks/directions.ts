@@ -36,7 +36,7 @@ const isSameMark = (a: Mark, b: Mark): boolean => JSON.stringify(a) === JSON.str
 function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   const placed = offset > 0 ? { ...mark, offset } : mark;
   const marks = spot.event.marks ?? [];
-  if (marks.some((other) => isSameMark(other, placed))) return;
+  if (marks.some((other) => isSameMark(other, placed))) return void spot.losses.add('twinMarks');
   if (!marks.some((other) => excludes(other, placed))) return addMarks(spot.event, [placed]);
   // Two dynamics at one moment, as in "sf p", are read one after the other.
   const later = offsetOf(placed) + Math.min(SIXTEENTH, Math.floor((spot.end - spot.onset - offset) / 2));

@@ -36,7 +36,8 @@ export function addTies(spots: readonly Spot[], measures: readonly Measure[]): v
       event.tiedIn = true;
       const from = loose.findLastIndex((start) => midiOf(start) === midiOf(spot));
       if (from >= 0) loose.splice(from, 1);
-    }
+    } else if (source?.tiedIn && spot.isFirst && !continues && !spots[index - 1]?.source?.tie)
+      loose.push(spot);
     previous = spot;
   });
   if (previous?.source?.tie) loose.push(previous);

@@ -115,6 +115,7 @@ export function readAttributes(
   const [forPart, transpose, key, time, clef] = ['for-part', 'transpose', 'key', 'time', 'clef'].map((name) =>
     ofFirstStaff.find((part) => part.name === name),
   );
+  if (ofFirstStaff.length < element.children.length) losses.add('otherStaff');
   const divisions = childNumber(element, 'divisions', DIVISIONS);
   if (divisions) state.ticksPerDivision = QUARTER_TICKS / divisions;
   const semitonesBefore = notationOf(state).transposition.transposeSemitones;

@@ -37,7 +37,7 @@ export function addMark(note: SourceNote, mark: Mark): void {
   const rival = note.marks.find((other) => excludes(other, mark));
   if (!note.pitch && !markRule(mark.kind).onRest) note.losses.add('markOnRest');
   else if (!rival) note.marks.push(mark);
-  else if (rival.kind !== mark.kind) note.losses.add('rivalMarks');
+  else note.losses.add(rival.kind === mark.kind ? 'twinMarks' : 'rivalMarks');
 }
 
 function readTremolo(element: XmlElement, note: SourceNote): void {
@@ -73,6 +73,8 @@ function readPrinted(element: XmlElement, note: SourceNote, written: Pitch | und
   const { name, attributes } = element;
   const kind = MARK_OF_ELEMENT.get(name);
   const text = PRINTED_AS_TEXT.has(name) && textOf(element);
+  if (name === 'fermata' && (textOf(element) ?? 'normal') !== 'normal') note.losses.add('fermataShape');
+  if (name === 'slide' || (name === 'glissando' && textOf(element))) note.losses.add('slide');
   if (GROUPS.has(name)) for (const inner of element.children) readPrinted(inner, note, written);
   else if (attributes['print-object'] === 'no') return;
   else if (kind === 'tremolo') readTremolo(element, note);
@@ -88,7 +90,10 @@ function readPrinted(element: XmlElement, note: SourceNote, written: Pitch | und
 const isBracketed = ({ attributes }: XmlElement): boolean =>
   attributes.parentheses === 'yes' || attributes.bracket === 'yes';
 
-function readAccidental(element: XmlElement, note: SourceNote): void {
+function readAccidental(element: XmlElement, note: SourceNote, written: Pitch | undefined): void {
+  const alter = ALTERS.get(textOf(element));
+  if (alter === undefined || textOf(element) === 'sharp-sharp') note.losses.add('rareAccidental');
+  else if (written && alter !== written.alter) note.losses.add('accidentalDisagrees');
   const { cautionary, editorial } = element.attributes;
   note.showsAccidental = true;
   if (isBracketed(element)) addMark(note, { kind: 'courtesy', brackets: true });
@@ -100,7 +105,7 @@ export function readMarks(element: XmlElement, note: SourceNote, written: Pitch 
   for (const part of element.children) {
     const { name } = part;
     if (name === 'tie') readTie(part, note);
-    else if (name === 'accidental') readAccidental(part, note);
+    else if (name === 'accidental') readAccidental(part, note, written);
     else if (name === 'lyric') note.losses.add(omission(name));
     else if (name === 'notehead' && (textOf(part) !== 'normal' || isBracketed(part)))
       note.losses.add('notehead');

@@ -163,6 +163,8 @@ export function outerNote(chord: SourceNote, added: SourceNote, line: LineChoice
     brackets: chord.brackets || added.brackets,
     losses: new Set([...chord.losses, ...added.losses]).add(line === 'upper' ? 'chordTop' : 'chordBottom'),
   };
-  for (const mark of inner.marks) if (!OF_ONE_NOTEHEAD.includes(mark.kind)) addMark(note, mark);
+  for (const mark of inner.marks)
+    if (!OF_ONE_NOTEHEAD.includes(mark.kind) && !note.marks.some(({ kind }) => kind === mark.kind))
+      addMark(note, mark);
   return note;
 }

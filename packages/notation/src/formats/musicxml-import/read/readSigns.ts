@@ -17,7 +17,8 @@ const SOUND_ATTRIBUTES: Record<SignKind, string> = {
 const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v'];
 const NUMERAL = /(?:coda|segno|s\b\.?|\u{1D10B}|\u{1D10C}) ?\(?(\d|iv|v|i{1,3})\b/u;
 const CODA_WORD = `(?:(?:double )?coda|${CODA}|コーダ)`;
-const WHEN = '(?:(?:on |after )?d\\.? ?[cs]\\.?(?: time)?|(?:last|\\d\\w*) time(?: only)?|\\dx)[,:]? ';
+const WHEN =
+  '(?:(?:on|after) d\\.? ?[cs]\\.?|d\\.? ?[cs]\\.? time|(?:last|\\d\\w*) time(?: only)?|\\dx)[,:]? ';
 const TO_CODA = new RegExp(
   `^\\(?(?:${WHEN})?(?:${CODA} ?)?(?:(?:go |jump |skip )?to(?: the)?|al(?:la)?|[aà] la|zur|vers la) ?${CODA_WORD}` +
     `|^${CODA_WORD} ?\\d? ?へ`,
