@@ -68,7 +68,7 @@ export const LOSS_TEXT = {
     tupletRewritten: '連符の書き方が変わります（リズムは同じです）',
     valueRewritten: '1つの音符で書けない長さは、タイでつなぎます',
     tempoBeat: 'テンポは別の音符を単位にして表します（速さは同じです）',
-    tempoBrackets: 'メトロノーム記号を囲む括弧は省きます',
+
     octaveClefAsInstrument: '音部記号の8は、楽器の移調として扱います',
     markAsWords: '運指番号などは、文字として取り込みます',
     bracketLine: '範囲を示す実線やカギ線は破線になります',

@@ -43,7 +43,7 @@ const LOSSES_OF_A_MARK = {
   tuplet: ['tupletRewritten', 'twoNoteTremolo', 'rhythmRounded'],
   'wavy-line': ['looseLine'],
   wedge: ['looseLine'],
-  word: ['tempoBrackets', 'longText', '<symbol>'],
+  word: ['tempoMoved', 'longText', '<symbol>'],
 };
 
 /** Rounded durations put a note a little off its place. */

@@ -54,9 +54,16 @@ describe('repeats', () => {
   ])('plays %s', (_, measures, order) => expect(played(...measures)).toBe(order));
 
   it('divides a measure at a repeat that starts inside it, and counts it once', () => {
-    const result = importMeasures(
-      note('C5:2.') + barline('middle', '<repeat direction="forward"/>') + note('D5:4'),
-      W + back(),
+    const result = importText(
+      numbered(
+        partsFile({
+          Flute: [
+            note('C5:2.') + barline('middle', '<repeat direction="forward"/>') + note('D5:4'),
+            W + back(),
+          ],
+        }),
+        [1, 2],
+      ),
     );
     expect([textOf(result.score), orderOf(result)]).toEqual(['C5:2. | D5:4 | C5:1', '1 2 3 2 3']);
     expect([measureNumbers(result.score.measures), result.told]).toEqual([

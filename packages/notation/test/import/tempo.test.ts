@@ -66,6 +66,17 @@ describe('a tempo', () => {
     expect([quartersPerMinute(second), second.formerBeat]).toEqual([quarters, expect.anything()]);
   });
 
+  it('keeps the brackets round it', () => {
+    const editorial = `<words>Aria. [</words><metronome>${unit('quarter')}${perMinute(84)}</metronome><words>]</words>`;
+    const { score } = importMeasures(words('Allegro (♩ = 120)') + W, direction(editorial) + W);
+    expect(
+      score.measures.map(({ tempoHeading, settings }) => [tempoHeading, settings.tempo.brackets]),
+    ).toEqual([
+      ['Allegro', 'round'],
+      ['Aria.', 'square'],
+    ]);
+  });
+
   it('keeps its speed above 300 quarters', () => {
     const result = importMeasures(
       metronome(unit('half', 1) + perMinute(108)) + W,

@@ -12,6 +12,7 @@ import type {
   SignKind,
   SpannerKind,
   StemDirection,
+  Tempo,
 } from '../../model';
 import type { Losses } from './losses';
 
@@ -92,6 +93,7 @@ export interface SourceTempo {
   readonly beat?: NoteValue;
   readonly tiedBeat?: NoteValue;
   readonly formerBeat?: NoteValue;
+  readonly brackets?: Tempo['brackets'];
   /** What follows the equals sign, such as "c. 120". */
   readonly number?: string;
   /** Quarters a minute. */

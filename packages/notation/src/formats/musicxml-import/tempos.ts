@@ -2,6 +2,7 @@
 import {
   DURATION_BASES,
   LIMITS,
+  patched,
   PLAIN_VALUES,
   QUARTER_TICKS,
   quartersPerMinute,
@@ -21,6 +22,7 @@ import type { SourceMeasure, SourceTempo } from './sourceMeasure';
 const QUARTER: NoteValue = { base: 'quarter', dots: 0 };
 /** Programs store tempos as fractions such as 79.9998. */
 const NOISE = 0.01;
+const BRACKETS = { round: '()', square: '[]' };
 
 const withoutNoise = (number: number): number =>
   Math.abs(Math.round(number) - number) < NOISE ? Math.round(number) : number;
@@ -77,7 +79,7 @@ export function tempoOf(source: SourceTempo, before: Tempo, meter: Meter, losses
     if (isPrinted) losses.add('tempoBeat');
     tempo = counted(quartersPerMinute(tempo), losses);
   }
-  return isPrinted ? tempo : { ...tempo, unprinted: true };
+  return patched(tempo, isPrinted ? { brackets: source.brackets } : { unprinted: true });
 }
 
 /** A measure prints one tempo. Any more inside it become words in their place, and are only played. */
@@ -90,7 +92,8 @@ export function spellOutInnerTempos({ shared, extent }: SourceMeasure): void {
     } = change;
     const symbol = tempo?.beat && !tempo.tiedBeat && NOTE_SYMBOLS[DURATION_BASES.indexOf(tempo.beat.base)];
     if (!symbol || !tempo.isPrinted || !tempo.number || onset === 0 || onset >= extent) return change;
-    const text = `${symbol}${'.'.repeat(tempo.beat!.dots)} = ${tempo.number}`;
+    const [opening, closing] = tempo.brackets ? BRACKETS[tempo.brackets] : ['', ''];
+    const text = `${opening}${symbol}${'.'.repeat(tempo.beat!.dots)} = ${tempo.number}${closing}`;
     shared.directions.push({ onset, mark: textMark(text, 'above', shared.losses) });
     return { onset, marks: { tempo: { ...tempo, isPrinted: false } } };
   });

@@ -30,7 +30,8 @@ export function keepSpelling(
   spots: readonly Spot[],
   instrument: Instrument,
 ): void {
-  if (!spots.some(({ source }) => source?.stem ?? source?.showsAccidental)) return;
+  if (!spots.some(({ source }) => source && (source.stem || source.showsAccidental || source.beamedOn)))
+    return;
   const { losses } = spots[0]!;
   const fifths = writtenFifths(measure.settings.key, instrument);
   const spotOf = new Map(spots.map((spot) => [spot.event as object, spot]));

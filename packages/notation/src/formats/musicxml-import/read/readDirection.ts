@@ -65,9 +65,13 @@ function takeTempo(
   const tempo = typed?.tempo ?? readMetronome(metronome!);
   const rest = typed?.rest ?? text;
   if (!tempo) losses.add('tempoUnread');
-  else if (BRACKETED_METRONOME.test(rest) || metronome?.attributes.parentheses === 'yes')
-    losses.add('tempoBrackets');
-  return [tempo, oneLine(rest.replace(BRACKETED_METRONOME, '').replaceAll(METRONOME, ''))];
+  const opening = BRACKETED_METRONOME.exec(rest)?.[0][0];
+  const isRound = opening ? opening !== '[' : metronome?.attributes.parentheses === 'yes';
+  const brackets = isRound ? 'round' : opening ? 'square' : undefined;
+  return [
+    tempo && { ...tempo, brackets },
+    oneLine(rest.replace(BRACKETED_METRONOME, '').replaceAll(METRONOME, '')),
+  ];
 }
 
 /** Returns the text that is left beside the sign. `isWording` says that any text is the sign's own. */
