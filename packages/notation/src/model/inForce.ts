@@ -4,14 +4,20 @@ import type { Clef } from './clef';
 import { markOf } from './marks';
 import { sameSetting, SETTING_NAMES } from './measure';
 import { patched } from './patch';
-import type { Measure, Settings } from './score';
+import type { Item, Measure, Settings } from './score';
 import { spannerRule } from './spannerKinds';
 import { spannerEndsIn } from './spanners';
 
 const lastClefByItems = new WeakMap<Measure['items'], Clef | undefined>();
 
+const mayHoldClef = (item: Item): boolean =>
+  item.kind === 'tuplet' ||
+  markOf(item, 'clef') !== undefined ||
+  (item.kind === 'note' && (item.gracesBefore ?? item.gracesAfter) !== undefined);
+
 export function clefAtEnd(measure: Measure): Clef {
   const { items, settings } = measure;
+  if (!items.some(mayHoldClef)) return settings.clef;
   if (!lastClefByItems.has(items)) {
     const changed = placedCarriers(measure).findLast(({ carrier }) => markOf(carrier, 'clef'));
     lastClefByItems.set(items, changed && markOf(changed.carrier, 'clef')!.clef);

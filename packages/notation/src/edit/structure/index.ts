@@ -3,5 +3,5 @@ export { signsAround } from './barlineMarks';
 export { changeInstrument, correctInstrument } from './instrument';
 export { deleteMeasures, insertMeasures, marksDroppedWith } from './measures';
 export { setMeasure, type MeasureChanges } from './measureSettings';
-export { createScore, normalizeScore, normalizeScore as settle, type NewScore } from './score';
+export { createScore, normalizeScore, type NewScore } from './score';
 export { inheritedSettings } from './statements';
