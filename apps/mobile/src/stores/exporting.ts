@@ -7,13 +7,13 @@ import type { Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { shareFile } from '../platform/sharing';
 import { scoreStore } from '../platform/storage';
-import { safeFileName, SCORE_EXTENSION } from '../platform/storage/fileNames';
+import { fileTitleOf, safeFileName, SCORE_EXTENSION } from '../platform/storage/fileNames';
 import { exportText } from '../strings/exporting';
 import { useEditorStore } from './editor';
 import { stopPlayback } from './playback';
 import { saveOpenScore, useSessionStore } from './session';
 import { asEdited } from './session/scores';
-import { showFailure } from './turns';
+import { showFailure } from './fileTasks';
 
 export const EXPORT_FORMATS = ['musil', 'musicxml', 'midi'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
@@ -66,9 +66,8 @@ export function partsLeftOut(score: Score, format: ExportFormat): readonly strin
   return WRITERS[format].leftOut?.(score) ?? [];
 }
 
-/** The parts of one piece share its title, so the part's name follows it. */
-export function exportFileName({ title, partName }: Score, format: ExportFormat): string {
-  return safeFileName(partName ? `${title} ${partName}` : title, WRITERS[format].extension);
+export function exportFileName(score: Score, format: ExportFormat): string {
+  return safeFileName(fileTitleOf(score), WRITERS[format].extension);
 }
 
 /** Resolves to whether the file was handed over. A failure is shown. */
@@ -85,7 +84,7 @@ export async function exportCurrentScore(format: ExportFormat): Promise<boolean>
     await shareFile({ name: exportFileName(score, format), mimeType, content: await write(score) });
     return true;
   } catch (error) {
-    showFailure(exportText.failed, error, exportText.failedDetail);
+    showFailure(exportText.failed, error);
     return false;
   } finally {
     useExportStore.setState({ busy: false });

@@ -66,5 +66,4 @@ export const exportText = {
   cannotFollow: '演奏順を決められません',
   run: '書き出す',
   failed: '書き出せませんでした',
-  failedDetail: '端末の空き容量を確認して、もう一度お試しください。',
 };

@@ -4,7 +4,6 @@ import { Speaker } from './speaker';
 
 export async function launchWithSound(os, files = {}) {
   const phone = new Phone(os, files);
-  phone.preferences.set('mirror-offered', 'true');
   const { load } = phone.boot();
   const speaker = new Speaker(os, phone.disk);
   speaker.install();

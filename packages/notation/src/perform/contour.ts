@@ -80,8 +80,9 @@ export function contourOf(timeline: readonly PlayedMeasure[]): Contour {
 }
 
 /** The index of the first entry that comes after `tick`. */
-export function indexAfter(levels: readonly Level[], tick: number): number {
-  let [low, high] = [0, levels.length];
+function indexAfter(levels: readonly Level[], tick: number): number {
+  let low = 0;
+  let high = levels.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (levels[middle]!.tick > tick) high = middle;
@@ -92,8 +93,26 @@ export function indexAfter(levels: readonly Level[], tick: number): number {
 
 export function levelAt({ corners }: Contour, tick: number): number {
   const after = indexAfter(corners, tick);
-  const [from, to] = [corners[after - 1]!, corners[after]];
+  const from = corners[after - 1]!;
+  const to = corners[after];
   return to
     ? from.level + ((to.level - from.level) * (tick - from.tick)) / (to.tick - from.tick)
     : from.level;
+}
+
+/** 0 if nothing is struck there. */
+export function strikeAt({ strikes }: Contour, tick: number): number {
+  const strike = strikes[indexAfter(strikes, tick - TICK_ERROR)];
+  return strike && strike.tick < tick + TICK_ERROR ? strike.level : 0;
+}
+
+export function between(levels: readonly Level[], from: number, to: number): readonly Level[] {
+  return levels.slice(indexAfter(levels, from), indexAfter(levels, to));
+}
+
+export function isSteady({ corners, strikes }: Contour, from: number, to: number): boolean {
+  const after = indexAfter(corners, from);
+  const next = corners[after];
+  if (next && (next.tick <= to || next.level !== corners[after - 1]!.level)) return false;
+  return (strikes[indexAfter(strikes, from)]?.tick ?? Infinity) > to;
 }

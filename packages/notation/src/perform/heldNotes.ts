@@ -11,7 +11,7 @@ import {
   sameSpanner,
   tiesOnward,
   valueTicks,
-  type Alter,
+  type PlacedEvent,
   type Grace,
   type Note,
   type NoteValue,
@@ -23,6 +23,7 @@ import { momentIn, type Period, type PlayedMeasure } from './timeline';
 
 export interface HeldNote extends Period {
   readonly midi: number;
+  /** The neighbours for its ornament. */
   readonly above: number;
   readonly below: number;
   readonly value: NoteValue;
@@ -73,26 +74,32 @@ function linesInto(timeline: readonly PlayedMeasure[], step: number): readonly S
     .filter(({ kind }) => SPANNER_EFFECTS[kind].ornament);
 }
 
-/** The semitones to the next staff step, unless the accidentals make that no neighbour. */
-function intervalTo(note: Note, direction: 1 | -1, fifths: number, altered: Map<number, Alter>): number {
+/** One or two semitones to the next staff step, as the key and the measure's earlier notes have it. */
+function intervalTo(note: Note, direction: 1 | -1, fifths: number, placed: readonly PlacedEvent[]): number {
   const diatonic = diatonicOf(note.pitch) + direction;
-  const { midi } = pitchAt(diatonic, altered.get(diatonic) ?? keyAlter(fifths, diatonic));
+  const earlier = placed
+    .slice(
+      0,
+      placed.findIndex(({ event }) => event === note),
+    )
+    .findLast(({ event }) => event.kind === 'note' && diatonicOf(event.pitch) === diatonic)?.event as
+    Note | undefined;
+  const { midi } = earlier?.pitch ?? pitchAt(diatonic, keyAlter(fifths, diatonic));
   return Math.max(1, Math.min(2, direction * (midi - note.pitch.midi)));
 }
 
 export function* heldNotesOf(timeline: readonly PlayedMeasure[], firstStep: number): Generator<HeldNote> {
   let pending: HeldNote | undefined;
   let lines = linesInto(timeline, firstStep);
-  const altered = new Map<number, Alter>();
 
   for (let step = firstStep; step < timeline.length; step++) {
     const [played, previous] = [timeline[step]!, timeline[step - 1]];
     const { fifths } = played.measure.settings.key;
     let tied = isTiedInto(played, previous);
     if (played.leaps !== previous?.leaps) lines = NONE;
-    altered.clear();
 
-    for (const { event, onset, ticks, value } of placedEvents(played.measure)) {
+    const placed = placedEvents(played.measure);
+    for (const { event, onset, ticks, value } of placed) {
       const isTied = tied;
       tied = tiesOnward(event);
       if (event.kind !== 'note') continue;
@@ -101,7 +108,6 @@ export function* heldNotesOf(timeline: readonly PlayedMeasure[], firstStep: numb
       lines = (event.gracesBefore ?? NONE).reduce(linesAfter, lines);
       const line = lines[0] ?? spannerEnds.find(({ kind }) => SPANNER_EFFECTS[kind].ornament);
       lines = (event.gracesAfter ?? NONE).reduce(linesAfter, linesAfter(lines, event));
-      altered.set(diatonicOf(pitch), pitch.alter);
       if (effect.silent) {
         tied = false;
         if (pending) yield pending;
@@ -109,17 +115,18 @@ export function* heldNotesOf(timeline: readonly PlayedMeasure[], firstStep: numb
         continue;
       }
 
+      const ornament = effect.ornament ?? (line && SPANNER_EFFECTS[line.kind].ornament);
       const note: HeldNote = {
         midi: pitch.midi,
-        above: pitch.midi + intervalTo(event, 1, fifths, altered),
-        below: pitch.midi - intervalTo(event, -1, fifths, altered),
+        above: pitch.midi + (ornament ? intervalTo(event, 1, fifths, placed) : 0),
+        below: pitch.midi - (ornament ? intervalTo(event, -1, fifths, placed) : 0),
         start: momentIn(played, onset),
         end: momentIn(played, onset + ticks),
         value,
         writtenTicks: valueTicks(value),
         accented: effect.accented ?? false,
         held: effect.held ?? 1,
-        ornament: effect.ornament ?? (line && SPANNER_EFFECTS[line.kind].ornament),
+        ornament,
         gracesBefore: sounding(event.gracesBefore),
         gracesAfter: sounding(event.gracesAfter),
         slides: spannerEnds.some(({ kind, edge }) => edge === 'start' && SPANNER_EFFECTS[kind].slides),

@@ -1,6 +1,6 @@
 // The sounds of a timeline, one after another. They are produced as they are read.
 import { LIMITS, QUARTER_TICKS } from '../model';
-import { contourOf, indexAfter, levelAt, type Contour } from './contour';
+import { between, contourOf, isSteady, levelAt, strikeAt, type Contour } from './contour';
 import { LOUDNESS_STEP, MAX_VELOCITY } from './dynamics';
 import { heldNotesOf, type HeldNote } from './heldNotes';
 import { graceStrokes, leadingStrokes, shareOf, slide, type Stroke } from './ornaments';
@@ -52,29 +52,28 @@ function strokesOf(note: HeldNote, next: HeldNote | undefined): Stroke[] {
 }
 
 function attackOf(contour: Contour, tick: number, accented: boolean): number {
-  const strike = contour.strikes[indexAfter(contour.strikes, tick - TICK_ERROR)];
-  const struck = strike && strike.tick < tick + TICK_ERROR ? strike.level : 0;
+  const struck = strikeAt(contour, tick);
   return Math.max(struck, levelAt(contour, tick + TICK_ERROR) + (accented || struck ? LOUDNESS_STEP : 0));
 }
 
 function swellOf(contour: Contour, period: Period, velocity: number): SwellPoint[] | undefined {
-  const [from, to] = [period.start.tick + TICK_ERROR, period.end.tick - TICK_ERROR];
-  const [corners, strikes] = [contour.corners, contour.strikes].map((levels) =>
-    levels.slice(indexAfter(levels, from), indexAfter(levels, to)),
-  );
+  const from = period.start.tick + TICK_ERROR;
+  const to = period.end.tick - TICK_ERROR;
+  if (isSteady(contour, from, to)) return undefined;
+  const corners = between(contour.corners, from, to);
+  const strikes = between(contour.strikes, from, to);
   const opening = levelAt(contour, from);
-  if (corners!.length + strikes!.length === 0 && opening === levelAt(contour, to)) return undefined;
 
   // What an accent adds fades over the note.
   const at = (tick: number): SwellPoint => {
     const share = (tick - from) / (to - from);
     const level = levelAt(contour, tick) + (velocity - opening) * (1 - share);
-    const strike = strikes!.findLast((own) => own.tick <= tick);
+    const strike = strikes.findLast((own) => own.tick <= tick);
     const fading = strike ? Math.max(0, 1 - (tick - strike.tick) / STRIKE_TICKS) : 0;
     return [share, asVelocity(level + fading * Math.max(LOUDNESS_STEP, (strike?.level ?? 0) - level))];
   };
-  const turns = [...corners!, ...strikes!].flatMap(({ tick }) => [tick - TICK_ERROR / 2, tick]);
-  const inside = [...new Set([...turns, ...strikes!.map(({ tick }) => tick + STRIKE_TICKS)])];
+  const turns = [...corners, ...strikes].flatMap(({ tick }) => [tick - TICK_ERROR / 2, tick]);
+  const inside = [...new Set([...turns, ...strikes.map(({ tick }) => tick + STRIKE_TICKS)])];
   const points = [from, ...inside.filter((tick) => tick > from && tick < to).sort((a, b) => a - b), to].map(
     at,
   );
@@ -83,14 +82,16 @@ function swellOf(contour: Contour, period: Period, velocity: number): SwellPoint
   return change >= AUDIBLE_CHANGE[isLong ? 'long' : 'short'] ? points : undefined;
 }
 
-function* tonesOfNote(note: HeldNote, next: HeldNote | undefined, contour: Contour): Generator<Tone> {
+function tonesOfNote(note: HeldNote, next: HeldNote | undefined, contour: Contour): Tone[] {
   const strokes = strokesOf(note, next);
   // The accent belongs to the note itself, after any grace notes, which keep to the dynamic.
   const principal =
     note.ornament || strokes.length === 1 ? 0 : strokes.findLastIndex(([midi]) => midi === note.midi);
-  let [start, passed] = [note.start, 0];
-  for (const [index, [pitch, share]] of strokes.entries()) {
-    const end = momentWithin(note, index === strokes.length - 1 ? 1 : (passed += share));
+  let end = note.start;
+  let passed = 0;
+  return strokes.map(([pitch, share], index) => {
+    const start = end;
+    end = momentWithin(note, index === strokes.length - 1 ? 1 : (passed += share));
     const isPrincipal = index === principal;
     const velocity = asVelocity(
       isPrincipal
@@ -99,9 +100,8 @@ function* tonesOfNote(note: HeldNote, next: HeldNote | undefined, contour: Conto
     );
     const midi = Math.max(LIMITS.storedMidi.min, Math.min(LIMITS.storedMidi.max, pitch));
     const held = isPrincipal && !note.ornament ? note.held : 1;
-    yield { midi, velocity, held, start, end, swell: swellOf(contour, { start, end }, velocity) };
-    start = end;
-  }
+    return { midi, velocity, held, start, end, swell: swellOf(contour, { start, end }, velocity) };
+  });
 }
 
 /** The measures before `firstStep` do not sound, but their dynamics hold. */

@@ -176,6 +176,8 @@ describe('marks', () => {
     ],
     [{ tempo: { ...tempo(72), unprinted: true }, tempoHeading: 'Lento' }, 'word Lento', '72'],
     [{ tempo: { ...tempo(72), unprinted: true } }, '', '72'],
+    [{ tempo: { ...tempo(84), brackets: 'round' } }, 'metronome quarter 84, word (, word )', '84'],
+    [{ tempo: { ...tempo(84), brackets: 'square' } }, 'word [, metronome quarter 84, word ]', '84'],
     [{ tempoHeading: 'Trio' }, 'word Trio', undefined],
     [{ tempo: tempo(120) }, 'metronome quarter 120', '120'],
   ])('a tempo is printed as it is stored: %j', (marks, printed, quarters) => {

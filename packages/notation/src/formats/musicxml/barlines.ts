@@ -39,6 +39,6 @@ export function rightBarline(
     xml += `<repeat direction="backward"${times > 2 ? ` times="${times}"` : ''}${repeatsAfterJump ? ' after-jump="yes"' : ''}/>`;
     return barline('right', STYLES.final, xml);
   }
-  const style = next?.repeatStart ? (measure.barline ?? 'single') : barlineAfter(measure, next);
+  const style = barlineAfter(measure, next);
   return xml || measure.barline || style !== 'single' ? barline('right', STYLES[style], xml) : '';
 }

@@ -6,7 +6,8 @@ import {
   isCompound,
   measureTicks,
   offsetOf,
-  placedEvents,
+  itemTicks,
+  type Marked,
   tupletCount,
   QUARTER_TICKS,
   upbeatTicks,
@@ -15,6 +16,9 @@ import {
   type Measure,
   type NoteValue,
 } from '../../model';
+
+/** Makes any member's units a whole number. */
+const UNIT_PARTS = 512;
 
 const gcd = (a: number, b: number): number => (b === 0 ? a : gcd(b, a % b));
 
@@ -25,14 +29,23 @@ export function divisionsOf(measures: readonly Measure[]): number {
     const needed = (QUARTER_TICKS * count) / gcd(QUARTER_TICKS * count, ticks);
     divisions *= needed / gcd(needed, divisions);
   }
+  function includeEvent({ marks, spannerEnds }: Marked, ticks: number, count: number): void {
+    include(ticks, count);
+    marks?.forEach((mark) => include(offsetOf(mark), 1));
+    spannerEnds?.forEach(({ offset = 0 }) => include(offset, 1));
+  }
   for (const measure of measures) {
     include(measureTicks(measure), 1);
-    for (const { event, tuplet, ticks } of placedEvents(measure)) {
-      const count = tuplet ? tupletCount(tuplet) : 1;
-      include(Math.round(ticks * count), count);
-      if (event.kind === 'slot') continue;
-      for (const mark of event.marks ?? []) include(offsetOf(mark), 1);
-      for (const { offset = 0 } of event.spannerEnds ?? []) include(offset, 1);
+    for (const item of measure.items) {
+      const ticks = itemTicks(item, measure);
+      if (item.kind !== 'tuplet') includeEvent(item, ticks, 1);
+      else
+        for (const member of item.members)
+          includeEvent(
+            member as Marked,
+            ticks * (member.units ?? 1) * UNIT_PARTS,
+            tupletCount(item) * UNIT_PARTS,
+          );
     }
   }
   return divisions;

@@ -1,6 +1,6 @@
 // Sorts the marks and spanner ends of one note or rest into what goes before, inside and after its <note>.
 import { offsetOf, sameSpanner, type Marked, type Pitch, type SpannerEnd } from '../../model';
-import { writtenMark, type Direction, type Holder, type Notation } from './marks';
+import { writtenMark, type Direction, type Holder } from './marks';
 import { direction, wrapped } from './markup';
 import { isDirection, type SpannerWriter } from './spanners';
 
@@ -16,13 +16,14 @@ export interface PartContext {
   readonly inDivisions: (ticks: number) => number;
 }
 
-interface TimedDirection extends Direction {
+interface TimedDirection extends Omit<Direction, 'in'> {
   readonly offset: number;
   /** It follows the <note>, and counts back from its end. */
   readonly isLate: boolean;
   readonly isWords?: boolean;
 }
 
+const NONE: readonly never[] = [];
 const UNMARKED: Markings = { before: [], inside: '', after: [] };
 const HOLDERS: readonly Holder[] = ['ornaments', 'technical', 'articulations'];
 
@@ -42,48 +43,57 @@ function addDashes(directions: TimedDirection[], dashes: TimedDirection): void {
   else directions.push(dashes);
 }
 
+function directionXml(
+  { placement, printed, offset, isLate }: TimedDirection,
+  ticks: number,
+  part: PartContext,
+): string {
+  const divisions = part.inDivisions(isLate ? offset - ticks : offset);
+  return direction(placement, printed, divisions ? `<offset sound="yes">${divisions}</offset>` : '');
+}
+
 /** Some programs ignore <offset>, so what stands inside a note is written at the edge where it does least harm. */
 export function markingsOf(
-  { marks = [], spannerEnds: ends = [] }: Marked,
+  { marks = NONE, spannerEnds: ends = NONE }: Marked,
   ticks: number,
   written: Pitch | undefined,
   part: PartContext,
 ): Markings {
   if (marks.length + ends.length === 0) return UNMARKED;
-  const notations: Notation[] = [];
+  const xml = { attributes: '', notations: '', ornaments: '', technical: '', articulations: '' };
   const directions: TimedDirection[] = [];
 
   for (const mark of marks) {
-    const [element, offset] = [writtenMark(mark, written), offsetOf(mark)];
-    const isLate = mark.kind === 'dynamic' && offset > 0 && offset >= ticks / 2;
-    if (element?.in === 'direction')
-      directions.push({ ...element, offset, isLate, isWords: mark.kind === 'words' });
-    else if (element) notations.push(element);
+    const element = writtenMark(mark, written);
+    if (element?.in === 'direction') {
+      const offset = offsetOf(mark);
+      const isLate = mark.kind === 'dynamic' && offset > 0 && offset >= ticks / 2;
+      directions.push({
+        placement: element.placement,
+        printed: element.printed,
+        offset,
+        isLate,
+        isWords: mark.kind === 'words',
+      });
+    } else if (element) xml[element.in] += element.xml;
   }
   // Spanners get their numbers in the order of the file.
   for (const isLate of [false, true]) {
-    for (const end of ends.filter((own, index) => stopsLate(own, index, ends) === isLate)) {
-      const [element, offset] = [part.spanner(end), end.offset ?? (isLate ? ticks : 0)];
-      if (element?.in !== 'direction') notations.push(...(element ? [element] : []));
-      else if (end.kind === 'dashes' && end.edge === 'start')
-        addDashes(directions, { ...element, offset, isLate });
-      else directions.push({ ...element, offset, isLate });
+    for (const [index, end] of ends.entries()) {
+      const element = stopsLate(end, index, ends) === isLate ? part.spanner(end) : undefined;
+      if (element?.in === 'direction') {
+        const offset = end.offset ?? (isLate ? ticks : 0);
+        const timed = { placement: element.placement, printed: element.printed, offset, isLate };
+        if (end.kind === 'dashes' && end.edge === 'start') addDashes(directions, timed);
+        else directions.push(timed);
+      } else if (element) xml[element.in] += element.xml;
     }
   }
 
-  directions.sort((a, b) => a.offset - b.offset);
-  const directionsXml = (late: boolean): string[] =>
-    directions
-      .filter(({ isLate }) => isLate === late)
-      .map(({ placement, printed, offset }) => {
-        const divisions = part.inDivisions(late ? offset - ticks : offset);
-        return direction(placement, printed, divisions ? `<offset sound="yes">${divisions}</offset>` : '');
-      });
-  const xmlIn = (holder: Notation['in']): string =>
-    notations.reduce((xml, notation) => (notation.in === holder ? xml + notation.xml : xml), '');
-  return {
-    before: [wrapped('attributes', xmlIn('attributes')), ...directionsXml(false)],
-    inside: xmlIn('notations') + HOLDERS.map((holder) => wrapped(holder, xmlIn(holder))).join(''),
-    after: directionsXml(true),
-  };
+  const before = xml.attributes ? [wrapped('attributes', xml.attributes)] : [];
+  const after: string[] = [];
+  for (const timed of directions.sort((a, b) => a.offset - b.offset))
+    (timed.isLate ? after : before).push(directionXml(timed, ticks, part));
+  for (const holder of HOLDERS) xml.notations += wrapped(holder, xml[holder]);
+  return { before, inside: xml.notations, after };
 }

@@ -14,7 +14,7 @@ import { accidentalName, clefXml, words, wrapped } from './markup';
 /** The children of <notations> that hold marks, and <notations> itself. */
 export type Holder = 'ornaments' | 'technical' | 'articulations' | 'notations';
 
-export interface Notation {
+interface Notation {
   readonly in: Holder | 'attributes';
   readonly xml: string;
 }

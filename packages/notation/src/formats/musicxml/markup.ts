@@ -14,7 +14,8 @@ export function direction(
   tail = '',
   attributes = '',
 ): string {
-  const types = printed.map((type) => wrapped('direction-type', type ?? '')).join('');
+  let types = '';
+  for (const type of printed) types += wrapped('direction-type', type ?? '');
   return `<direction placement="${placement}"${attributes}>${types}${tail}</direction>`;
 }
 

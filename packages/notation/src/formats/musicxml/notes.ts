@@ -95,5 +95,7 @@ export function writeNote(
   if (!isGrace) xml += timeModification(notated);
   if (note) xml += stemAndBeams(note, value);
   xml += wrapped('notations', tieEnds('tied', ties) + (isGrace ? '' : tupletEnds(notated)) + inside);
-  lines.push(...before, `<note>${xml}</note>`, ...after);
+  for (const line of before) lines.push(line);
+  lines.push(`<note>${xml}</note>`);
+  for (const line of after) lines.push(line);
 }

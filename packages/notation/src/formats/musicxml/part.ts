@@ -68,6 +68,50 @@ export function measuresXml(
   let tiedFromNote = false;
   let tiedFromGrace = false;
 
+  function write(lines: string[], notated: NotatedEvent | NotatedGrace, ties: Ties, number: number): void {
+    if (notated.note && !within(octaveOf(notated.note.written), OCTAVES))
+      throw new Refusal(ENSEMBLE_TEXT.pitchOutOfRange(name, number));
+    writeNote(lines, notated, ties, context);
+  }
+
+  function writeGraces(
+    lines: string[],
+    graces: readonly NotatedGrace[],
+    following: NotatedEvent | undefined,
+    number: number,
+  ): void {
+    for (let place = 0; place < graces.length; place++) {
+      const starts = isTiedGrace(graces[place], graces[place + 1] ?? following);
+      write(lines, graces[place]!, { stops: tiedFromGrace, starts }, number);
+      tiedFromGrace = starts;
+    }
+  }
+
+  function writeEvents(
+    lines: string[],
+    events: readonly NotatedEvent[],
+    tiesIntoNext: boolean,
+    number: number,
+  ): void {
+    events.forEach((notated, place) => {
+      const { event, note } = notated;
+      const following = events[place + 1];
+      const starts = following
+        ? tiesOnward(event) && following.note?.written.midi === note?.written.midi
+        : tiesIntoNext;
+      writeGraces(lines, notated.gracesBefore, notated, number);
+      write(
+        lines,
+        notated,
+        { stops: tiedFromNote || tiedFromGrace || (event as Note).tiedIn === true, starts },
+        number,
+      );
+      tiedFromNote = starts;
+      tiedFromGrace = false;
+      writeGraces(lines, notated.gracesAfter, following?.gracesBefore.length ? undefined : following, number);
+    });
+  }
+
   return measures.map((measure, index) => {
     const [previous, next] = [measures[index - 1], measures[index + 1]];
     const { number, startTag, print, statesMeter, leftBarline, opening, closing, rightBarline } =
@@ -80,32 +124,14 @@ export function measuresXml(
     ];
     if (withDirections) lines.push(...opening);
 
-    function write(notated: NotatedEvent | NotatedGrace, ties: Ties): void {
-      if (notated.note && !within(octaveOf(notated.note.written), OCTAVES))
-        throw new Refusal(ENSEMBLE_TEXT.pitchOutOfRange(name, number));
-      writeNote(lines, notated, ties, context);
-    }
-    function writeGraces(graces: readonly NotatedGrace[], following: NotatedEvent | undefined): void {
-      graces.forEach((grace, place) => {
-        const starts = isTiedGrace(grace, graces[place + 1] ?? following);
-        write(grace, { stops: tiedFromGrace, starts });
-        tiedFromGrace = starts;
-      });
-    }
-
     if (measure.items.length === 0) lines.push(measureRestXml(context.inDivisions(measureTicks(measure))));
     else
-      notatedEvents(measure, previous, instrument).forEach((notated, place, events) => {
-        const { event, note } = notated;
-        const following = events[place + 1];
-        const starts = following
-          ? tiesOnward(event) && following.note?.written.midi === note?.written.midi
-          : next !== undefined && tieSoundsInto(measure, next);
-        writeGraces(notated.gracesBefore, notated);
-        write(notated, { stops: tiedFromNote || tiedFromGrace || (event as Note).tiedIn === true, starts });
-        [tiedFromNote, tiedFromGrace] = [starts, false];
-        writeGraces(notated.gracesAfter, following?.gracesBefore.length ? undefined : following);
-      });
+      writeEvents(
+        lines,
+        notatedEvents(measure, previous, instrument),
+        next !== undefined && tieSoundsInto(measure, next),
+        number,
+      );
 
     if (withDirections) lines.push(...closing);
     lines.push(rightBarline);

@@ -3,19 +3,29 @@ import { quartersPerMinute, type Measure, type NoteValue, type Tempo } from '../
 import { escapeXml } from '../xml';
 import { direction, words, wrapped } from './markup';
 
+const BOLD = 'font-weight="bold"';
+
 const beatUnit = ({ base, dots }: NoteValue): string =>
   `<beat-unit>${base}</beat-unit>${'<beat-unit-dot/>'.repeat(dots)}`;
 
-function metronomeXml({ beat, tiedBeat, formerBeat, perMinute, wording }: Tempo): string {
+function metronomeXml({ beat, tiedBeat, formerBeat, perMinute, wording, brackets }: Tempo): string {
   const own = beatUnit(beat) + (tiedBeat ? wrapped('beat-unit-tied', beatUnit(tiedBeat)) : '');
   const number = `<per-minute>${escapeXml(wording ?? `${perMinute}`)}</per-minute>`;
-  return wrapped('metronome', formerBeat ? beatUnit(formerBeat) + own : own + number);
+  const content = formerBeat ? beatUnit(formerBeat) + own : own + number;
+  return `<metronome${brackets === 'round' ? ' parentheses="yes"' : ''}>${content}</metronome>`;
+}
+
+/** MusicXML 4.0 has no attribute for square brackets, so they are words. */
+function printedTempo(tempo: Tempo): string[] {
+  if (tempo.unprinted) return [];
+  const metronome = metronomeXml(tempo);
+  return tempo.brackets === 'square' ? [words('[', BOLD), metronome, words(']', BOLD)] : [metronome];
 }
 
 export function tempoXml({ settings: { tempo }, tempoHeading }: Measure, isStated: boolean): string {
-  const heading = words(tempoHeading, 'font-weight="bold"');
+  const heading = words(tempoHeading, BOLD);
   const sound = isStated ? `<sound tempo="${quartersPerMinute(tempo)}"/>` : '';
-  const metronome = isStated && !tempo.unprinted ? metronomeXml(tempo) : '';
-  if (!heading && !metronome) return sound;
-  return direction('above', [heading, metronome], sound, heading && ' directive="yes"');
+  const printed = isStated ? printedTempo(tempo) : [];
+  if (!heading && printed.length === 0) return sound;
+  return direction('above', [heading, ...printed], sound, heading && ' directive="yes"');
 }

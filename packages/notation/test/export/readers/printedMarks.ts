@@ -10,11 +10,18 @@ const flat = (node) =>
   elements(node)
     .map((inner) => (elements(inner).length > 0 ? flat(inner) : text(inner) || inner.tagName))
     .join(' ');
+/** The music font's letters for dynamics, which some people type as text. */
+const FONT_LETTERS = 'pmfrszn';
+const asLetters = (word) =>
+  word.replace(/[\ue520-\ue526]/g, (glyph) => FONT_LETTERS[glyph.charCodeAt(0) - 0xe520]);
+
+/** MuseScore leaks its own tags, such as <b>, into some text, and does not print them. */
 const wordsOf = (node) =>
-  text(node)
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((word) => `word ${word}`);
+  (
+    text(node)
+      .replace(/<\/?(b|i|font)\b[^>]*>/g, '')
+      .match(/[()[\]]|[^\s()[\]]+/g) ?? []
+  ).map((word) => (/^[\ue520-\ue526]+$/.test(word) ? `dynamic ${asLetters(word)}` : `word ${word}`));
 
 function dynamicsOf(node) {
   return elements(node).flatMap((letters) => {
@@ -30,15 +37,21 @@ function printOf(node) {
   if (isHidden(node) || type === 'continue') return [];
   if (name === 'words') return wordsOf(node);
   if (name === 'dynamics') return dynamicsOf(node);
-  if (name === 'metronome') return [`metronome ${flat(node)}`];
+  if (name === 'metronome')
+    return [
+      `metronome ${flat(node)}`,
+      ...(attribute(node, 'parentheses') === 'yes' ? ['word (', 'word )'] : []),
+    ];
   if (name === 'octave-shift' && type !== 'stop') return [`${name} ${type} ${attribute(node, 'size') || 8}`];
   if (name === 'ending') return [`ending ${attribute(node, 'number')} ${type === 'start' ? type : 'end'}`];
   if (name === 'repeat') return [`repeat ${attribute(node, 'direction')}`];
   if (name === 'tuplet' && attribute(node, 'show-number') === 'none') return [];
   if (name === 'bar-style' && text(node) === 'regular') return [];
-  if (name === 'fermata') return [`fermata ${text(node).replace('normal', '')}`.trim()];
+  // These are the shapes that an empty element stands for.
+  if (['fermata normal', 'breath-mark comma', 'caesura normal'].includes(`${name} ${text(node)}`))
+    return [name];
   // The type of these says only which way they face.
-  const edge = ['strong-accent'].includes(name) ? '' : type;
+  const edge = ['strong-accent', 'fermata'].includes(name) ? '' : type;
   return [[name, edge, elements(node).length > 0 ? '' : text(node)].filter(Boolean).join(' ')];
 }
 
@@ -109,7 +122,12 @@ export function printedMarksOf(part) {
       if (!child(node, 'chord')) time += (node.tagName === 'backup' ? -1 : 1) * quarters('duration');
     }
   });
-  return marks;
+  // The same dynamic twice at one moment is one instruction.
+  const seen = new Set();
+  return marks.filter(({ measure, beat, tokens }) => {
+    const key = `${measure} ${beat.toFixed(3)} ${tokens}`;
+    return !(tokens.length === 1 && tokens[0].startsWith('dynamic') && (seen.has(key) || !seen.add(key)));
+  });
 }
 
 /** The marks of `source` that `copy` lacks in the place that `placeOf` names. Each token of the copy serves once. */
