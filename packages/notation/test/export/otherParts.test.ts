@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { ensembleOf } from '../../src/formats/ensemble';
 import { writeMidi } from '../../src/formats/midi';
-import { writeMusicXml } from '../../src/formats/musicxml';
+import { musicXmlEnsembleOf, writeMusicXml } from '../../src/formats/musicxml';
 import { readMusil, writeMusil } from '../../src/formats/musil';
 import { emptyMeasures } from '../../src/model';
 import { eventsOf, notesOf, readMidi } from './readers/midi';
@@ -120,4 +120,40 @@ test('no part of a large band is put on the drum channel, or shares a channel', 
   );
   expect(new Set(outputs).size).toBe(20);
   expect(outputs.filter((output) => output.endsWith(':9'))).toEqual([]);
+});
+
+test('an empty part keeps its staff, unless there are so many that MusicXML would be huge', () => {
+  expect(exported(fileOf(bars('CD'), '<measure/>'))).toEqual(['CD', '--']);
+  const score = fileOf(bars('C'.repeat(300)), ...Array(100).fill('<measure/>'), bars('E'));
+  expect(musicXmlEnsembleOf(score).leftOut).toEqual([expect.stringContaining('100パート')]);
+  expect(writeMusicXml(score).match(/<part /g)).toHaveLength(2);
+  expect(readMidi(writeMidi(score)).tracks).toHaveLength(103);
+});
+
+test('MusicXML of more than half a million measures is refused, and MIDI is still written', () => {
+  const score = fileOf('<measure/>'.repeat(5000), ...Array(100).fill(bars('E')));
+  expect(() => writeMusicXml(score)).toThrow(/50万/);
+  expect(notesOf(readMidi(writeMidi(score)).tracks.at(-1))).toEqual([[64, 0, 1920]]);
+});
+
+test('another part keeps its key and clef under inserted measures, and gets those of a deleted one', () => {
+  const other = bars('EFG').replace(/(<measure>.*?)<measure>/, '$1<measure keyFifths="-1" clef="alto">');
+  const score = edited(fileOf(bars('CDE'), other), ([first, , third]) => [
+    first,
+    third,
+    ...emptyMeasures(first.settings, 1),
+  ]);
+  const measures = all(all(parseXml(writeMusicXml(score)), 'part')[1], 'measure');
+  expect(measures.map((measure) => [textIn(measure, 'fifths'), textIn(measure, 'sign')].join())).toEqual([
+    '0,G',
+    '-1,C',
+    ',',
+  ]);
+});
+
+test('a part in 4/4 stays in step with one that is printed in C', () => {
+  const score = edited(fileOf(bars('C'), bars('E')), ([first]) => [
+    { ...first, settings: { ...first.settings, meter: { num: 4, den: 4, symbol: 'common' } } },
+  ]);
+  expect(exported(score)).toEqual(['C', 'E']);
 });
