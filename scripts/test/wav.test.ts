@@ -45,9 +45,9 @@ test('each note starts on time through ties, tuplets, a tempo change and a repea
 });
 
 test('dynamics are loudness, and a staccato note is half as long', () => {
-  const score = scoreOf('A4:4 A4:4 A4:4 A4:4');
-  const [piano, , forte, staccato] = score.measures[0].items;
-  [piano.dynamic, forte.dynamic, staccato.articulations] = ['p', 'f', ['staccato']];
+  const dynamic = (text) => ({ marks: [{ kind: 'dynamic', text }] });
+  const events = { 1: dynamic('p'), 3: dynamic('f'), 4: { marks: [{ kind: 'staccato' }] } };
+  const score = scoreOf('A4:4 A4:4 A4:4 A4:4', { events });
   const { notes } = hear(score);
   expect(notes[1].peak).toBe(notes[0].peak);
   expect(notes[2].peak).toBeGreaterThan(2 * notes[0].peak);
