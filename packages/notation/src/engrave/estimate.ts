@@ -40,6 +40,7 @@ import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD }
 const ROOM = {
   accidental: 1.2,
   dot: 0.7,
+  flag: 0.6,
   slot: 0.6,
   barline: 0.2,
   head: 1.2,
@@ -171,6 +172,8 @@ export class Estimate {
       if (event.stemDir === 'up') this.stemsUp = true;
       else if (event.stemDir === 'down') this.stemsDown = true;
     }
+    // A short rest ends a beam, and leaves the note beside it with a flag.
+    if (event.kind === 'rest' && flagCount(value.base) > 1) rod += ROOM.flag;
     const width = Math.max(rod, springOf(ticks) * SQUEEZE);
     this.plainWidth += width;
     this.ledgerWidth += Math.max(0, rod + 2 * LEDGER_OVERHANG - width);
@@ -183,7 +186,9 @@ export class Estimate {
     const middle = -stepsMoved(this.measure.settings.key, transposition);
     const onStaff =
       Math.min(this.highest, middle + STAFF_STEPS) - Math.max(this.lowest, middle - STAFF_STEPS) + 1;
-    return this.plainWidth + this.ledgerWidth * (1 - Math.max(0, onStaff) / (this.highest - this.lowest + 1));
+    const offStaff = 1 - Math.max(0, onStaff) / (this.highest - this.lowest + 1);
+    // Tunes dwell on the ends of their range more than its steps alone suggest.
+    return this.plainWidth + this.ledgerWidth * Math.min(1, 2 * offStaff);
   }
 
   /** How far the notes and their symbols are likely to reach, under slurs that are `arcs` deep. */
@@ -199,7 +204,7 @@ export class Estimate {
     const graces = (this.highestGrace + moved) / 2 + STEM_LENGTH * 0.85;
     const [up, down] = [stems(high, low, this.stemsUp), stems(low, high, this.stemsDown)];
     return {
-      above: Math.max(Math.max(heads(high), up, graces) + arcs, up + bracket) + this.overNotes,
+      above: Math.max(heads(high), graces, up + bracket) + arcs + this.overNotes,
       // A slur goes below only where no stem does.
       below: Math.max(heads(low) + arcs, down + bracket),
     };

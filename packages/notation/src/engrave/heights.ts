@@ -137,7 +137,7 @@ export function reachOf({ measures, previous, widths, opens }: LineContent, form
       over += above;
       under += below;
       directed ||= !!direction;
-lined ||= above + below > 0;
+      lined ||= above + below > 0;
     }
     const { above, below } = estimate.reach(format.transposition, arcs);
     const left = x;

@@ -16,7 +16,7 @@ const heightAt = ({ placed }: Column, side: Side): number => side * headY(placed
 /** `obstructed` says that grace notes or a clef stand between the two notes, for the tie to go round. */
 function drawTie(plate: Plate, column: Column, left: number, right: number, obstructed: boolean): void {
   const side = headSide(column.placed.note!);
-const height = heightAt(column, side);
+  const height = heightAt(column, side);
   if (obstructed)
     return drawArcOver(plate, 'tie', { side, left, right, leftHeight: height, rightHeight: height });
   let bow = clamp(0.16 * (right - left), 0.45, 0.9);

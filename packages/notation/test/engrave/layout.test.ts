@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { drawSystem, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
 import { anyInstrumentId, anyScore } from '../support/arbitraries';
-import { scoreOf } from '../support/shorthand';
+import { scoreOf, start, stop } from '../support/shorthand';
 import { clipped, PHONE, systemsOf } from './support';
 
 const EIGHTHS = 'C5:8 D5:8 E5:8 F5:8 G4:8 A4:8 B4:8 C5:8';
@@ -72,6 +72,12 @@ describe('laying out again', () => {
     expect(redrawn(long, withBar(long, 101, `${EIGHTHS}~`))).toEqual([100, 102]);
   });
 
+  test('redraws one system under a hairpin that runs through the whole score', () => {
+    const events = { 1: { spannerEnds: [start('crescendo')] }, 16_000: { spannerEnds: [stop('crescendo')] } };
+    const swelling = scoreOf(Array(2000).fill(EIGHTHS).join('|'), { events });
+    expect(redrawn(swelling, withBar(swelling, 1000, EIGHTHS.replace('D5', 'D6')))).toEqual([1000]);
+  });
+
   test('redraws nothing for a new title', () => {
     expect(redrawn(long, { ...long, title: '別名' })).toEqual([]);
   });
@@ -111,6 +117,12 @@ test('a faint extra measure follows the last one only when that is full', () => 
   expect(extras('C4:1')).toEqual([false, true]);
   expect(extras('C4:2')).toEqual([false]);
   expect(extras('C4:1', { extraMeasure: false })).toEqual([false]);
+});
+
+test('a measure of 32 32nds goes on over two lines, cut on a beat', () => {
+  const systems = systemsOf(scoreOf(`${'C5:32 '.repeat(32)} | C5:1`), { width: 390 });
+  expect(systems.map(({ slice }) => slice)).toEqual([{ from: 0, end: 16 }, { from: 16, end: 32 }, undefined]);
+  expect(systems.map((system) => drawSystem(system).measures[0].continued)).toEqual([false, true, false]);
 });
 
 test('a width of 0 and the longest measure of the shortest notes still give a picture', () => {

@@ -4,7 +4,7 @@ import { caretBox, drawEvent, drawPreview, drawSystem, hitTest } from '../../src
 import { engravingOf } from '../../src/engrave/engraving';
 import { shapePath } from '../../src/engrave/paths';
 import { anyScore } from '../support/arbitraries';
-import { pitch, scoreOf, value } from '../support/shorthand';
+import { grace, pitch, scoreOf, value } from '../support/shorthand';
 import { systemsOf } from './support';
 
 const firstSystem = (music, fields) => systemsOf(scoreOf(music, fields))[0];
@@ -66,6 +66,27 @@ describe('the preview', () => {
     expect(shows(system, preview(system, caret(2), 'F#4'), 'accidentalSharp')).toBe(false);
     expect(shows(system, preview(system, caret(1), 'F4'), 'accidentalNatural')).toBe(false);
     expect(shows(system, preview(system, caret(1, { selected: true }), 'F#4'), 'accidentalSharp')).toBe(true);
+  });
+
+  test('stands in the clef that is in force at the caret, or that comes with the note', () => {
+    const system = firstSystem('C4:4 C4:4', { events: { 2: { marks: [{ kind: 'clef', clef: 'bass' }] } } });
+    const isHigh = (at, clef?) =>
+      drawPreview(system, at, { written: pitch('C4'), value: value('1'), clef }).box.y <
+      system.middleLine - 25;
+    expect([isHigh(caret(1)), isHigh(caret(2)), isHigh(caret(2), 'treble')]).toEqual([false, true, false]);
+  });
+
+  test('shows a grace note small, beside its note and clear of those already there', () => {
+    const pending = (after) => ({ written: pitch('D5'), value: value('8'), grace: { slash: true, after } });
+    const note = caret(1, { selected: true });
+    const plain = firstSystem('C5:4 C5:4');
+    const own = drawEvent(plain, note).box;
+    const [before, after] = [false, true].map((side) => drawPreview(plain, note, pending(side)).box);
+    expect(before.x).toBeLessThan(own.x - 8);
+    expect(after.x).toBeGreaterThan(own.x + 8);
+    const graced = firstSystem('C5:4 C5:4', { events: { 2: { gracesBefore: [grace('E5')] } } });
+    const earlier = drawEvent(graced, { ...note, grace: -1 }).box;
+    expect(drawPreview(graced, note, pending(false)).box.x).toBeGreaterThan(earlier.x + earlier.width - 3);
   });
 
   test('shows the flag, the dot or the rest', () => {

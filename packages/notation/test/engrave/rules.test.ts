@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { instrumentOf, notatedEvents } from '../../src/model';
-import { scoreOf } from '../support/shorthand';
+import { instrumentOf, notatedEvents, ornamentSigns } from '../../src/model';
+import { grace, pitch, scoreOf, start, stop } from '../support/shorthand';
 
 function notated(score) {
   const instrument = instrumentOf(score.instrumentId);
@@ -81,6 +81,31 @@ describe('accidentals', () => {
   test('are left off a tied continuation, and given to the next note', () => {
     expect(signs('r:2. F#4:4~ | F#4:4~ F#4:4 F#4:4 F#4:4')).toBe('. # . . # .');
     expect(signs('r:2. F#4:4+ | F#4:2 F4:2')).toBe('. # . n');
+  });
+
+  test('are left off a note that is tied into a later ending', () => {
+    expect(signs('C4:1 | F#4:2 F#4:2', { events: { 2: { tiedIn: true } } })).toBe('. . #');
+  });
+
+  test('count those of grace notes, and are printed as a courtesy without changing the rest', () => {
+    const events = { 1: { gracesBefore: [grace('F#4')] }, 3: { marks: [{ kind: 'courtesy' }] } };
+    expect(signs('F#4:4 F4:4 G4:4 G4:4', { events })).toBe('. n n .');
+  });
+
+  test('are given again after a clef, and to the octave that an octave line puts in their place', () => {
+    expect(signs('F#4:4 F#4:4 F#4:4', { events: { 2: { marks: [{ kind: 'clef', clef: 'alto' }] } } })).toBe(
+      '# # .',
+    );
+    expect(
+      signs('F#5:4 F6:4', { events: { 2: { spannerEnds: [start('octaveUp'), stop('octaveUp')] } } }),
+    ).toBe('# n');
+  });
+
+  test('of an ornament are spelled on the steps beside its note', () => {
+    expect(ornamentSigns(pitch('G5'), { semitonesAbove: 1, semitonesBelow: 1 })).toEqual({
+      above: -1,
+      below: 1,
+    });
   });
 
   test('are shown when a short measure breaks the tie', () => {

@@ -35,7 +35,7 @@ const JOINED = new Set([
   'ledger tremolo',
   'barline glissando',
   'arc glissando',
-'glissando glissando',
+  'glissando glissando',
   'barline barline',
   'sign sign',
   'gap gap',

@@ -50,7 +50,11 @@ function placeText(
 }
 
 /** What is left of an extent between the things in its way, without any piece shorter than `least`. */
-export function piecesBetween({ left, right }: Extent, taken: readonly Extent[], least = LEAST_PIECE): Extent[] {
+export function piecesBetween(
+  { left, right }: Extent,
+  taken: readonly Extent[],
+  least = LEAST_PIECE,
+): Extent[] {
   const pieces: Extent[] = [];
   for (const other of [...taken].sort((a, b) => a.left - b.left)) {
     pieces.push({ left, right: Math.min(right, other.left - DIRECTION_GAP) });

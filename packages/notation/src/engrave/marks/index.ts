@@ -49,9 +49,9 @@ export function drawMarks(stage: Omit<Scene, 'texts' | 'lines'>, drawNotes: () =
   };
   const afterLayer: Partial<Record<Layer, () => void>> = {
     note() {
- drawNotes();
- drawTies(plate, bars);
- },
+      drawNotes();
+      drawTies(plate, bars);
+    },
     accent: () => drawBrackets(false),
     slur: () => drawBrackets(true),
     direction: () => drawDirections(scene),

@@ -78,11 +78,11 @@ export function drawGlissando(scene: Scene, segment: Segment): void {
   const [right, rightY] = last ? [last.centre, stopY] : [segment.right, halfway];
   const yAt = (x: number): number => leftY + ((rightY - leftY) * (x - left)) / (right - left);
   const signs = plate.obstacles.filter(({ role }) => role === 'sign' || role === 'gap');
-for (let index = segment.from ?? -1; index < (segment.to ?? columns.length); index++) {
+  for (let index = segment.from ?? -1; index < (segment.to ?? columns.length); index++) {
     const from = (columns[index]?.right ?? left) + HEAD_GAP;
     const to = (columns[index + 1]?.left ?? right) - HEAD_GAP;
     for (const piece of piecesBetween({ left: from, right: to }, signs, 0.4)) {
- plate.band('glissando', piece.left, yAt(piece.left), piece.right, yAt(piece.right), 0.16);
-}
+      plate.band('glissando', piece.left, yAt(piece.left), piece.right, yAt(piece.right), 0.16);
+    }
   }
 }
