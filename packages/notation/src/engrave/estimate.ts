@@ -41,6 +41,7 @@ const ROOM = {
   accidental: 1.2,
   dot: 0.7,
   flag: 0.6,
+  besideDynamic: 1,
   slot: 0.6,
   barline: 0.2,
   head: 1.2,
@@ -125,7 +126,7 @@ export class Estimate {
     this.directions = [...this.directions, { x: this.plainWidth, texts }];
     return texts.reduce(
       (sum, { width, isWords, offset }) => sum + (isWords ? 0 : offset ? width + 2 : width / 5),
-      before + after,
+      before + after + (event.spannerEnds ? ROOM.besideDynamic : 0),
     );
   }
 

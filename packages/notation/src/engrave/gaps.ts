@@ -52,31 +52,34 @@ function widen(gaps: Gap[], first: number, end: number, width: number): void {
 function widenForDynamics(gaps: Gap[], figures: readonly Figure[]): void {
   let since = 0;
   let owed = 0;
+  let hairpin = false;
   const settle = (end: number, more: number): void => {
     if (owed > 0) widen(gaps, since, end, owed + more);
     since = end;
     owed = 0;
+    hairpin = false;
   };
   figures.forEach(({ event }, index) => {
-    let inside = false;
+    let closes = false;
     for (const { side, width, isWords, offset } of roomOf(event).texts) {
       if (side !== BELOW || isWords) continue;
       if (since < index) settle(index, offset ? 0 : width / 2);
-      inside ||= offset > 0;
+      closes ||= offset > 0;
       owed += (offset ? width : width / 2) + DIRECTION_GAP;
     }
     for (const end of (event as Marked).spannerEnds ?? []) {
       const { direction } = spannerRoom(end);
       if (!direction || direction.isWords) continue;
-      inside ||= !!end.offset;
+      closes ||= !!end.offset || (hairpin && end.edge === 'stop');
       if (end.edge === 'stop') continue;
       if (owed === 0) since = index;
+      hairpin = true;
       owed += direction.width + DIRECTION_GAP;
     }
-    // What lies inside a held note stands at its share of the gap, and so needs more than its own width.
-    if (inside) settle(index + 1, 1.5);
+    // What ends with this note, or lies inside it, must fit ahead of the next one.
+    if (closes) settle(index + 1, 1);
   });
-  settle(figures.length, -1);
+  settle(figures.length, hairpin ? 0 : -1);
 }
 
 export function gapsOf(figures: readonly Figure[]): Gap[] {

@@ -54,7 +54,7 @@ function levelUnderLines(guesses: readonly Guess[]): void {
 function addDirections(guesses: readonly Guess[], side: Side, room: number): void {
   const name = side === ABOVE ? 'above' : 'below';
   const rowEnds: number[] = [];
-  let [from, to, moreLines, crossing] = [Infinity, -Infinity, 0, 0];
+  let [from, to, wordsEnd, moreLines, crossing] = [Infinity, -Infinity, -Infinity, 0, 0];
   for (const { measure, left, right, scale, spanners } of guesses) {
     let hairpin = false;
     for (const start of spanners) {
@@ -69,14 +69,17 @@ function addDirections(guesses: readonly Guess[], side: Side, room: number): voi
       for (const { side: own, width, isWords, lines = 1 } of texts) {
         if (own !== side) continue;
         const start = Math.max(0, Math.min(isWords ? pen : pen - width / 2, room - width));
-        const row = rowEnds.findIndex((end) => end < start + (isWords ? NUDGE / 2 : 2 * NUDGE));
+        // Spacing keeps dynamics apart, but nothing makes room for words.
+        const play = isWords || wordsEnd > start ? 0 : 2 * NUDGE;
+        const row = rowEnds.findIndex((end) => end < start + play);
         rowEnds[row < 0 ? rowEnds.length : row] = start + width;
         pen = start + width + DIRECTION_GAP;
         [from, to] = [Math.min(from, start), Math.max(to, pen)];
         moreLines += lines * Math.ceil(width / (width > room ? 0.85 * room : room)) - 1;
-        if (isWords && hairpin) crossing = 1;
+        if (isWords) wordsEnd = Math.max(wordsEnd, pen);
       }
     }
+    if (hairpin && wordsEnd > left) crossing = 1;
   }
   if (from > to) return;
   const touched = guesses.filter(({ left, right }) => right > from && left < to);

@@ -12,7 +12,7 @@ const REHEARSAL_SIZE = 1.9;
 const REHEARSAL_HEIGHT = 2.6;
 const REHEARSAL_DESCENT = 0.6;
 /** A measure is widened for its labels up to this. Longer ones run on over the measures beside it. */
-const MOST_RESERVED = 16;
+const MOST_RESERVED = 13;
 
 function rehearsalLabel(text: string): Label {
   const width = Math.max(REHEARSAL_HEIGHT, textWidth(text, REHEARSAL_SIZE) + 1);
@@ -80,7 +80,8 @@ export const rowWidth = (labels: readonly Label[]): number =>
 
 /** The least width of a measure, for the sake of its labels. */
 export function reservedForLabels(measure: Measure, previous: Measure | undefined): number {
-  if (!mayHaveLabels(measure, previous)) return 0;
+  // A pickup that was stretched under its tempo would not look like one.
+  if (!mayHaveLabels(measure, previous) || (!previous && measure.actualTicks)) return 0;
   const labels = [...openingLabels(measure, previous, Infinity), ...closingLabels(measure, Infinity)];
   return Math.min(rowWidth(labels), MOST_RESERVED);
 }

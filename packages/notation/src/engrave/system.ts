@@ -1,6 +1,7 @@
 // A system: one line of music, with everything that its picture depends on.
 import {
   clefAtEnd,
+  firstEventOf,
   lastEventOf,
   patched,
   sameEnding,
@@ -9,6 +10,7 @@ import {
   SETTING_NAMES,
   tiesOnward,
   type Clef,
+  type Marked,
   type Measure,
   type Settings,
   type SpannerEnd,
@@ -94,6 +96,12 @@ export function measureAt({ measures, previous, next }: System, offset: number):
   return offset < 0 ? previous : (measures[offset] ?? next);
 }
 
+/** The marks of the event that opens the next line. */
+export function eventAfter(system: System): Marked | undefined {
+  const item = closesHere(system) ? system.next?.items[0] : system.measures[0]!.items[system.slice!.end];
+  return firstEventOf(item) as Marked | undefined;
+}
+
 export function endsWithTie(measure: Measure | undefined): boolean {
   return tiesOnward(lastEventOf(measure?.items.at(-1)));
 }
@@ -133,6 +141,9 @@ export function sameCarry(a: Carry, b: Carry): boolean {
 export const carriesNoteLine = ({ open }: Carry): boolean =>
   open.some(({ kind }) => kind === 'slur' || kind === 'glissando');
 
+const sameMarks = (a: Marked | undefined, b: Marked | undefined): boolean =>
+  a?.marks === b?.marks && a?.spannerEnds === b?.spannerEnds;
+
 /** Whether two systems of one layout that start at the same place give the same picture. */
 export function drawsAlike(a: System, b: System): boolean {
   return (
@@ -143,6 +154,7 @@ export function drawsAlike(a: System, b: System): boolean {
     a.height === b.height &&
     a.middleLine === b.middleLine &&
     sameCarry(a.carriedIn, b.carriedIn) &&
+    (a.carriedOut.open.length === 0 || sameMarks(eventAfter(a), eventAfter(b))) &&
     sameNeighbour(
       a.previous,
       b.previous,

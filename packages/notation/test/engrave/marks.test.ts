@@ -85,6 +85,18 @@ describe('directions', () => {
     expect(resumed[1]).toBeGreaterThan(leaving[1]);
   });
 
+  test.each([has(stop('diminuendo', { offset: 0 })), has(dynamic('p'), stop('diminuendo'))])(
+    'close a hairpin at the end of the line when it only reaches the next one’s first note',
+    (arrival) => {
+      const events = { 9: has(start('diminuendo')), 17: arrival };
+      const [first, second] = systemsOf(scoreOf(`${sixteenths('C5')} | ${sixteenths('C5')}`, { events })).map(
+        (system) => arms(engravingOf(system)),
+      );
+      expect(first[0][3]).toBeCloseTo(first[1][3]);
+      expect(second).toEqual([]);
+    },
+  );
+
   test('wrap long words between their words', () => {
     const text = 'sempre piu tranquillo e poco a poco morendo fino alla fine senza rallentare';
     const lines = words(engravingOf(systemsOf(scoreOf('r:2 C5:2', { events: { 2: has(below(text)) } }))[0]));

@@ -202,7 +202,7 @@ export const SAMPLES = {
   }),
   lines: scoreOf(
     `C5:8 D5:8 E5:8 F5:8 G5:8 F5:8 E5:8 D5:8 | C7:4 D7:4 E7:4 G6:4 | A6:4 B6:4 C7:2 | C3:4 E3:4 C7:4 E7:4 |
-     C5:4 G4:4 E3:8 G3:8 C3:4 | ${'C3:32 D3:32 E3:32 F#3:32 G3:32 A3:32 Bb3:32 C4:32 '.repeat(4)} | C3:1`,
+     C5:4 G4:4 E3:8 G3:8 C3:4 | ${'C3:32 D3:32 E3:32 F#3:32 G3:32 A3:32 Bb3:32 C4:32 '.repeat(4)} | C1:1`,
     {
       events: {
         1: has(from),
@@ -219,6 +219,7 @@ export const SAMPLES = {
         22: has({ kind: 'clef', clef: 'bass' }),
         25: has(from, start('crescendo')),
         56: has(to, stop('crescendo')),
+        57: has(start('twoOctavesDown'), stop('twoOctavesDown')),
       },
     },
   ),

@@ -36,6 +36,9 @@ function placeText(
     const follows = other.text.at === text.at || other.right - wanted.left < NUDGE;
     if (follows && meet(moved, other)) moved = from(other.right + DIRECTION_GAP);
   }
+  // Words also draw back a little from a dynamic that follows.
+  const ahead = row.find((other) => other.text.at > text.at && meet(moved, other));
+  if (ahead && moved.right - ahead.left < NUDGE) moved = from(ahead.left - DIRECTION_GAP - label.width);
   // Words may take the start of a hairpin, if enough of it is left.
   const spoils = (hairpin: Extent): boolean =>
     meet(moved, hairpin, 0) &&

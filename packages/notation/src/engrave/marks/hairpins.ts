@@ -1,6 +1,8 @@
 // Hairpins and dashed lines. Both lie at the height of the middle of the small letters on their baseline.
+import { offsetOf, sameSpanner, type Marked, type SpannerEnd } from '../../model';
 import type { Column } from '../line';
 import type { Plate } from '../plate';
+import { eventAfter } from '../system';
 import type { Extent, Scene, Segment } from './scene';
 import { sideOf } from './texts';
 
@@ -27,11 +29,27 @@ function lastUnder(scene: Scene, { stop, from, to }: Segment): Column | undefine
   return stop?.offset === undefined && from !== to ? columnAt(scene, to) : undefined;
 }
 
+/** Whether a line reaches no farther than the onset of `event`, where it stops or meets its dynamic. */
+function stopsOnArrival({ marks, spannerEnds }: Marked, start: SpannerEnd): boolean {
+  const stop = spannerEnds?.find((end) => end.edge === 'stop' && sameSpanner(end, start));
+  const hasGoal = marks?.some(
+    (mark) => mark.kind === 'dynamic' && !offsetOf(mark) && sideOf(mark) === sideOf(start),
+  );
+  return !!stop && (stop.offset === undefined ? !!hasGoal : stop.offset === 0);
+}
+
+/** Such a line has ended with the system before, and leaves no stub on this one. */
+function isOverAlready({ columns }: Scene, { start, from, to }: Segment): boolean {
+  return from === undefined && to === 0 && stopsOnArrival(columns[0]!.placed.event as Marked, start);
+}
+
 export function addHairpin(scene: Scene, segment: Segment, opens: boolean): void {
   const { start, from, to, left, right } = segment;
-  const [tipIsHere, mouthIsHere] = opens ? [from, to] : [to, from];
-  const narrow = tipIsHere === undefined ? AT_BREAK.narrow : 0;
-  const wide = mouthIsHere === undefined ? AT_BREAK.wide : 1;
+  if (isOverAlready(scene, segment)) return;
+  const starts = from !== undefined;
+  const stops = to !== undefined || stopsOnArrival(eventAfter(scene.system) ?? {}, start);
+  const narrow = (opens ? starts : stops) ? 0 : AT_BREAK.narrow;
+  const wide = (opens ? stops : starts) ? 1 : AT_BREAK.wide;
   const [first, last] = opens ? [narrow, wide] : [wide, narrow];
   scene.lines.push({
     side: sideOf(start),
@@ -69,6 +87,7 @@ export function addHairpin(scene: Scene, segment: Segment, opens: boolean): void
 
 export function addDashes(scene: Scene, segment: Segment): void {
   const { start, from, left, right } = segment;
+  if (isOverAlready(scene, segment)) return;
   scene.lines.push({
     side: sideOf(start),
     left,

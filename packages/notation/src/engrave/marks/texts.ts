@@ -9,8 +9,8 @@ import type { Room, Scene } from './scene';
 
 const DYNAMIC_SCALE = 0.9;
 const WORD_GAP = 0.4;
-const EXPRESSION: TextStyle = { size: 1.6, weight: 400, italic: true };
-const INSTRUCTION: TextStyle = { size: 1.6, weight: 400 };
+const EXPRESSION: TextStyle = { size: 1.7, weight: 400, italic: true };
+const INSTRUCTION: TextStyle = { size: 1.7, weight: 400 };
 
 export const sideOf = ({ placement }: { readonly placement?: Placement }): Side =>
   placement === 'above' ? ABOVE : BELOW;
