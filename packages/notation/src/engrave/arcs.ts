@@ -1,5 +1,5 @@
 // The crescent that ties and slurs share. Heights are distances from the middle line towards the arc's side.
-import { clamp, outerEdge, type Plate, type Role, type Side } from './plate';
+import { clamp, outerEdge, type Obstacle, type Plate, type Role, type Side } from './plate';
 
 export interface Arc {
   readonly side: Side;
@@ -58,12 +58,12 @@ export function drawArc(
 }
 
 /** Bows the arc until it clears everything under it, and lifts its ends when bowing is not enough. */
-export function drawArcOver(plate: Plate, role: Role, ends: Omit<Arc, 'bow'>): void {
+export function drawArcOver(plate: Plate, role: Role, ends: Omit<Arc, 'bow'>, obstacles: readonly Obstacle[] = plate.obstacles): void {
   const { side, left, right } = ends;
   let { leftHeight, rightHeight } = ends;
   const length = right - left;
   const points: { share: number; height: number }[] = [];
-  for (const obstacle of plate.obstacles) {
+  for (const obstacle of obstacles) {
     if (obstacle.right <= left || obstacle.left >= right || obstacle.role === 'barline') continue;
     if (obstacle.role === 'gap') continue;
     for (const x of [obstacle.left, obstacle.right]) {
@@ -79,7 +79,7 @@ export function drawArcOver(plate: Plate, role: Role, ends: Omit<Arc, 'bow'>): v
   const fullest = Math.min(0.5 + 0.24 * length, 3.4);
   for (const { share, height } of points) {
     // Bowing does little for what lies next to an end.
-    if (share > 0.08 && share < 0.92) bow = clamp(aboveChord(share, height) / bowAt(share), bow, fullest);
+    if (share > 0.16 && share < 0.84) bow = clamp(aboveChord(share, height) / bowAt(share), bow, fullest);
   }
   for (const { share, height } of points) {
     const lacking = aboveChord(share, height) - bow * bowAt(share);

@@ -3,11 +3,12 @@
 import { isGrace } from './figures';
 import type { Column } from './line';
 import { BEAM_PITCH, beamedStemLength, headY, stemLeft, stemSide, STEM_THICKNESS } from './noteSizes';
-import { outerEdge, STAFF_EDGE, type Obstacle, type Plate } from './plate';
+import { BELOW, outerEdge, STAFF_EDGE, type Obstacle, type Plate } from './plate';
 
 const THICKNESS = 0.5;
 const HOOK_LENGTH = 1.1;
 const MAX_SLOPE = 0.25;
+const GRACE_SLUR_ROOM = 1.5;
 
 const upToQuarter = (spaces: number): number => Math.ceil(spaces * 4 - 1e-6) / 4;
 const floatsInSpace = (edge: number): boolean => edge < STAFF_EDGE && edge - Math.floor(edge) === 0.75;
@@ -47,7 +48,8 @@ function drawGroup(plate: Plate, group: readonly Column[], between: readonly Obs
   for (const obstacle of between) {
     if (obstacle.right <= stems[0]! || obstacle.left >= stems.at(-1)!) continue;
     const lowest = Math.min(riseAt(obstacle.left), riseAt(obstacle.right));
-    start = Math.max(start, outerEdge(obstacle, side) + BEAM_PITCH * levels * size - lowest);
+    const slur = side === BELOW && obstacle.role !== 'sign' ? GRACE_SLUR_ROOM : 0;
+start = Math.max(start, outerEdge(obstacle, side) + slur + BEAM_PITCH * levels * size - lowest);
   }
   start = upToQuarter(start);
   while (size === 1 && (floatsInSpace(start) || floatsInSpace(start + rise))) start += 0.25;

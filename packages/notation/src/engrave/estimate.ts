@@ -1,6 +1,7 @@
 // How much room a measure will want, judged in one quick pass without engraving it. The pass reads concert
 // pitches, so one result serves every instrument. Engraving later fits itself to the room that this gives.
 import {
+  beatTicks,
   diatonicOf,
   drawnMemberValue,
   flagCount,
@@ -8,12 +9,12 @@ import {
   markOf,
   measureTicks,
   middleLineOf,
+  QUARTER_TICKS,
   registerReader,
   stepsMoved,
   tupletCount,
   tupletRatio,
-  valueTicks,
-  type Carrier,
+  valueTicks, WHOLE_TICKS, type Carrier,
   type Grace,
   type Measure,
   type Note,
@@ -23,6 +24,8 @@ import {
   type SpannerEnd,
   type Transposition,
 } from '../model';
+import { reachOfNotes, type Reach, type RoughNote } from './contour';
+import { spannerRoom } from './marks/spannerTable';
 import { roomOf, type EventRoom } from './marks/rooms';
 import {
   beamedStemLength,
@@ -33,30 +36,27 @@ import {
   STAFF_STEPS,
   STEM_LENGTH,
 } from './noteSizes';
-import { STAFF_EDGE } from './plate';
+
 import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD } from './spacing';
 
 /** The room that each kind of thing usually takes, in staff spaces. Marks have theirs in their tables. */
 const ROOM = {
   accidental: 1.2,
   dot: 0.7,
-  flag: 0.6,
-  besideDynamic: 1,
+  flag: 0.6, head: 0.7, aroundHead: 1.5,
+
   slot: 0.6,
   barline: 0.2,
-  head: 1.2,
+
   grace: 1.6,
-  bracket: 1.7,
 } as const;
+
+/** The share of its own width that a dynamic or a hairpin usually adds to its note. */
+const DYNAMIC_SHARE = 0.2;
+const HAIRPIN_SHARE = 0.75;
 
 /** Springs may be pressed a little, which is better than a much looser line. */
 const SQUEEZE = 0.94;
-
-/** How far things reach from the middle line. */
-export interface Reach {
-  readonly above: number;
-  readonly below: number;
-}
 
 /** Dynamics or words, and the x of their note with the measure at its closest. */
 export interface EstimatedTexts {
@@ -71,19 +71,20 @@ export class Estimate {
   /** The spanner ends in the measure, in order. */
   ends: readonly SpannerEnd[] = NOTHING;
   directions: readonly EstimatedTexts[] = NOTHING;
-  private plainWidth = LEAD_IN + ROOM.barline;
+  /** The x of the first start of a hairpin or dashed line, and of the last stop if no start follows it. */
+linesStart = Infinity;
+linesEnd = Infinity;
+private plainWidth = LEAD_IN + ROOM.barline;
   /** What would be added if every note had ledger lines. */
   private ledgerWidth = 0;
   /** Concert staff steps above the middle line. */
   private highest = -Infinity;
   private lowest = Infinity;
-  private highestGrace = -Infinity;
-  private stem = STEM_LENGTH;
-  private byHead = 0;
-  private overNotes = 0;
-  private tuplet = false;
-  private stemsUp = false;
-  private stemsDown = false;
+  private readonly notes: RoughNote[] = [];
+  private arcs = 0;
+  private onset = 0;
+  /** Those of the event before, if it was a note. */
+  private lastFlags = 0;
   /** One bit for each letter that stands altered from the key. */
   private altered = 0;
   private registers: RegisterReader | undefined = undefined;
@@ -94,20 +95,20 @@ export class Estimate {
     let free = measureTicks(measure);
     for (const item of measure.items) {
       if (item.kind === 'measureRest') {
-        this.plainWidth += 2 * this.addMarks(item) + MEASURE_REST_GAP.spring;
+        this.plainWidth += 2 * this.addCarrier(item, 0, false, false) + MEASURE_REST_GAP.spring;
         return;
       }
       const ticks = valueTicks(item.value);
       free -= ticks;
       if (item.kind !== 'tuplet') {
-        this.add(item, item.value, ticks);
+        this.add(item, item.value, ticks, false);
         continue;
       }
-      this.tuplet = true;
+
       const count = tupletCount(item);
       const ratio = tupletRatio(count, item.value);
       for (const member of item.members) {
-        this.add(member, drawnMemberValue(ratio, member)!, (ticks * (member.units ?? 1)) / count);
+        this.add(member, drawnMemberValue(ratio, member)!, (ticks * (member.units ?? 1)) / count, true);
       }
     }
     if (free > 0) this.plainWidth += freeGap(free).spring * SQUEEZE;
@@ -116,27 +117,29 @@ export class Estimate {
   }
 
   /** Returns the width that they add. */
-  private addMarks(event: Carrier): number {
-    if (!event.marks && !event.spannerEnds) return 0;
-    const { before, after, byHead, above, texts } = roomOf(event);
-    this.byHead = Math.max(this.byHead, byHead);
-    this.overNotes = Math.max(this.overNotes, above);
-    if (event.spannerEnds) this.ends = this.ends.concat(event.spannerEnds);
-    if (texts.length === 0) return before + after;
-    this.directions = [...this.directions, { x: this.plainWidth, texts }];
-    return texts.reduce(
-      (sum, { width, isWords, offset }) => sum + (isWords ? 0 : offset ? width + 2 : width / 5),
-      before + after + (event.spannerEnds ? ROOM.besideDynamic : 0),
-    );
+  private addMarks({ spannerEnds }: Carrier, { before, after, texts }: EventRoom): number {
+    if (spannerEnds) this.ends = this.ends.concat(spannerEnds);
+    let width = before + after;
+    for (const end of spannerEnds ?? NOTHING) {
+      const { arc = 0, direction } = spannerRoom(end);
+      this.arcs += end.edge === 'start' ? arc : -arc;
+      if (!direction) continue;
+      this.linesEnd = end.edge === 'start' ? Infinity : this.plainWidth + springOf(end.offset ?? WHOLE_TICKS);
+      if (end.edge === 'stop') continue;
+      this.linesStart = Math.min(this.linesStart, this.plainWidth);
+      width += direction.width * (texts.length > 0 ? 1 : HAIRPIN_SHARE);
+    }
+    if (texts.length > 0) this.directions = [...this.directions, { x: this.plainWidth, texts }];
+    for (const text of texts)
+      if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
+    return width;
   }
 
   /** Returns the width of its accidental. */
-  private addPitch(note: Note | Grace, middleLine: number): number {
-    const diatonic = diatonicOf(note.pitch);
-    const step = diatonic - middleLine;
+  private addPitch(note: Note | Grace, step: number): number {
     if (step < this.lowest) this.lowest = step;
-    if (note.kind === 'grace') this.highestGrace = Math.max(this.highestGrace, step);
-    else if (step > this.highest) this.highest = step;
+    if (step > this.highest) this.highest = step;
+    const diatonic = diatonicOf(note.pitch);
     const letter = 1 << ((diatonic + 14) % 7);
     const altered = note.pitch.alter !== keyAlter(this.measure.settings.key.fifths, diatonic);
     const changes = altered !== ((this.altered & letter) !== 0);
@@ -146,39 +149,79 @@ export class Estimate {
   }
 
   /** Returns the width that its marks and accidental add. */
-  private addCarrier(event: Carrier): number {
-    let { middleLine } = this;
+  private addCarrier(event: Carrier, stem: number, joined: boolean, inTuplet: boolean): number {
+    const room = roomOf(event);
+    let { middleLine, arcs } = this;
+    let width = 0;
     if (event.marks || event.spannerEnds) {
       this.registers ??= registerReader(this.measure);
       middleLine = middleLineOf(this.registers.next(event));
       this.middleLine = middleLineOf(this.registers.now());
+      width = this.addMarks(event, room);
+      // A grace note's slur lies under the heads, and takes no room from the system.
+if (event.kind !== 'grace') arcs = Math.max(arcs, this.arcs);
     }
-    return this.addMarks(event) + ('pitch' in event ? this.addPitch(event, middleLine) : 0);
+    const pitched = event.kind === 'note' || event.kind === 'grace';
+    const step = pitched ? diatonicOf(event.pitch) - middleLine : undefined;
+    const accidental = pitched ? this.addPitch(event, step!) : 0;
+const head = accidental || (pitched && event.tie) ? ROOM.aroundHead : ROOM.head;
+const turned = event.kind === 'note' ? event.stemDir : 'up';
+    this.notes.push({
+      x: this.plainWidth,
+      step,
+      stem,
+      turned,
+      joined,
+      inTuplet,
+      head, byHead: room.byHead,
+      over: room.above,
+      arcs,
+    });
+    return width + accidental;
   }
 
   private addGraces(graces: readonly Grace[]): void {
-    for (const grace of graces) this.plainWidth += ROOM.grace + this.addCarrier(grace) * GRACE_SIZE;
+    for (const grace of graces) {
+      const stem = beamedStemLength(flagCount(grace.value.base), 0) * GRACE_SIZE + 0.4;
+      const added = this.addCarrier(grace, stem, false, false);
+      this.plainWidth += ROOM.grace + added * GRACE_SIZE;
+    }
   }
 
-  private add(event: ScoreEvent, value: NoteValue, ticks: number): void {
-    if (event.kind === 'note' && event.gracesBefore) this.addGraces(event.gracesBefore);
+  /** Within a beat, and in a run of eighths also beyond it. */
+  private sharesBeam(flags: number): boolean {
+    if (flags === 0 || this.lastFlags === 0) return false;
+    const { meter } = this.measure.settings;
+    const inRun = flags === 1 && this.lastFlags === 1 && meter.den <= 4 && meter.num > 2;
+    const period = inRun
+      ? (meter.num % 3 === 0 ? 3 : 2) * QUARTER_TICKS
+      : Math.max(QUARTER_TICKS, beatTicks(meter));
+    return Math.round(this.onset) % period !== 0;
+  }
+
+  private add(event: ScoreEvent, value: NoteValue, ticks: number, inTuplet: boolean): void {
+    const note = event.kind === 'note' ? event : undefined;
+    const flags = flagCount(value.base);
+    const strokes = (note?.marks && markOf(note, 'tremolo')?.strokes) ?? 0;
+    const stem =
+      flags > 1 || strokes
+        ? Math.max(beamedStemLength(flags, strokes), freeStemLength(flags, strokes))
+        : STEM_LENGTH;
+    if (note?.gracesBefore) this.addGraces(note.gracesBefore);
     let rod = HEAD_WIDTH + NOTE_CLEARANCE + value.dots * ROOM.dot;
-    rod += event.kind === 'slot' ? ROOM.slot : this.addCarrier(event);
-    if (event.kind === 'note') {
-      if (event.tie) rod = Math.max(rod, TIE_ROD);
-      const flags = flagCount(value.base);
-      const strokes = (event.marks && markOf(event, 'tremolo')?.strokes) ?? 0;
-      if (flags > 1 || strokes)
-        this.stem = Math.max(this.stem, beamedStemLength(flags, strokes), freeStemLength(flags, strokes));
-      if (event.stemDir === 'up') this.stemsUp = true;
-      else if (event.stemDir === 'down') this.stemsDown = true;
-    }
+    rod +=
+      event.kind === 'slot'
+        ? ROOM.slot
+        : this.addCarrier(event, stem, !!note && this.sharesBeam(flags), inTuplet);
+    if (note?.tie) rod = Math.max(rod, TIE_ROD);
     // A short rest ends a beam, and leaves the note beside it with a flag.
-    if (event.kind === 'rest' && flagCount(value.base) > 1) rod += ROOM.flag;
+    if (event.kind === 'rest' && flags > 1) rod += ROOM.flag;
     const width = Math.max(rod, springOf(ticks) * SQUEEZE);
     this.plainWidth += width;
     this.ledgerWidth += Math.max(0, rod + 2 * LEDGER_OVERHANG - width);
-    if (event.kind === 'note' && event.gracesAfter) this.addGraces(event.gracesAfter);
+    this.onset += ticks;
+    this.lastFlags = note ? flags : 0;
+    if (note?.gracesAfter) this.addGraces(note.gracesAfter);
   }
 
   /** Of the notes and the unfilled time, at their closest. */
@@ -192,23 +235,9 @@ export class Estimate {
     return this.plainWidth + this.ledgerWidth * Math.min(1, 2 * offStaff);
   }
 
-  /** How far the notes and their symbols are likely to reach, under slurs that are `arcs` deep. */
-  reach(transposition: Transposition, arcs: number): Reach {
-    const moved = stepsMoved(this.measure.settings.key, transposition);
-    const high = (this.highest + moved) / 2;
-    const low = -(this.lowest + moved) / 2;
-    // Stems point to the side where the notes reach less far, unless they were turned by hand.
-    const stems = (near: number, far: number, turned: boolean): number =>
-      Math.max(STAFF_EDGE, turned ? near + this.stem : far < 0 ? 0 : Math.min(near, far / 2) + this.stem);
-    const heads = (near: number): number => Math.max(near + ROOM.head, STAFF_EDGE) + this.byHead;
-    const bracket = this.tuplet ? ROOM.bracket : 0;
-    const graces = (this.highestGrace + moved) / 2 + STEM_LENGTH * 0.85;
-    const [up, down] = [stems(high, low, this.stemsUp), stems(low, high, this.stemsDown)];
-    return {
-      above: Math.max(heads(high), graces, up + bracket) + arcs + this.overNotes,
-      // A slur goes below only where no stem does.
-      below: Math.max(heads(low) + arcs, down + bracket),
-    };
+  /** Of the notes between two x, with their symbols. `arcs` is the depth of the slurs that run into the measure. */
+  reach(transposition: Transposition, arcs: number, left = -Infinity, right = Infinity): Reach {
+    return reachOfNotes(this.notes, stepsMoved(this.measure.settings.key, transposition), arcs, left, right);
   }
 }
 

@@ -1,20 +1,24 @@
 // How high a system will be, judged from its measures' estimates: notes, then lines, directions and labels.
-import { sameSpanner, type Measure, type SpannerEnd } from '../model';
-import { estimateOf, type Reach } from './estimate';
+import { isFull, sameSpanner, type Measure, type SpannerEnd } from '../model';
+import type { Reach } from './contour';
+import { estimateOf } from './estimate';
 import { heightOf, type Label } from './labels';
 import { DIRECTION_GAP, NUDGE } from './marks/directionRows';
 import { spannerRoom } from './marks/spannerTable';
 import { closingLabels, mayHaveLabels, openingLabels, rowWidth } from './measureLabels';
 import { ENDING_HEIGHT, LABEL_CLEARANCE } from './measureMarks';
-import { ABOVE, BELOW, type Side } from './plate';
+import { ABOVE, BELOW, STAFF_EDGE, type Side } from './plate';
 import { lineWidth, type LineFormat } from './system';
 
-/** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
-const USUAL_REACH = 6;
+/** The clef, and the measure number over it. */
+const LEAST_REACH: Reach = { above: 5, below: 3.8 };
 /** Labels leave room for notes that are still to be entered under them. */
 const STEM_ROOM = 4.7;
 const DIRECTION_ROW = 2.5;
 const TEXT_LINE = 2;
+const THINNER_THAN_TEXT = 0.3;
+/** How far a note may lie from where it is guessed. */
+const PLACE_PLAY = 2;
 const BARLINE_FERMATA = 1.8;
 /** What the clef and key take of a line, about. */
 const OPENING = 6;
@@ -26,6 +30,11 @@ interface Guess {
   readonly right: number;
   readonly scale: number;
   readonly spanners: readonly SpannerEnd[];
+  /** The depth of the slurs that run into it. */
+  readonly arcs: number;
+  readonly linesRunIn: boolean;
+/** Of its notes alone. */
+readonly notes: Reach;
   above: number;
   below: number;
 }
@@ -50,66 +59,100 @@ function levelUnderLines(guesses: readonly Guess[]): void {
   }
 }
 
+/** How far the notes reach that lie under a stretch of the line. Where a measure has been raised, that counts for all of it. */
+function reachUnder(
+  guesses: readonly Guess[],
+  name: keyof Reach,
+  from: number,
+  to: number,
+  format: LineFormat,
+): number {
+  let reach = 0;
+  for (const guess of guesses) {
+    const { measure, left, right, scale, arcs, notes } = guess;
+    if (right <= from || left >= to) continue;
+    const [first, last] = [(from - left) / scale - PLACE_PLAY, (to - left) / scale + PLACE_PLAY];
+    reach = Math.max(
+      reach,
+      (guess[name] > notes[name] ? guess : estimateOf(measure).reach(format.transposition, arcs, first, last))[name],
+    );
+  }
+  return reach;
+}
+
 /** Raises the measures that have directions on one side by the rows that those will need. */
-function addDirections(guesses: readonly Guess[], side: Side, room: number): void {
+function addDirections(guesses: readonly Guess[], side: Side, format: LineFormat): void {
+  const room = lineWidth(format);
   const name = side === ABOVE ? 'above' : 'below';
   const rowEnds: number[] = [];
-  let [from, to, wordsEnd, moreLines, crossing] = [Infinity, -Infinity, -Infinity, 0, 0];
-  for (const { measure, left, right, scale, spanners } of guesses) {
+  let [from, to, wordsStart, wordsEnd] = [Infinity, -Infinity, Infinity, -Infinity];
+let [moreLines, crossing, notes] = [0, 0, 0];
+  const cover = (left: number, right: number, reach: number): void => {
+    from = Math.min(from, left);
+    to = Math.max(to, right);
+    notes = Math.max(notes, reach);
+  };
+  for (const guess of guesses) {
+    const { measure, left, right, scale, spanners, linesRunIn } = guess;
+const { directions, linesStart, linesEnd } = estimateOf(measure);
+const lineLeft = linesRunIn ? left : left + linesStart * scale;
+const lineRight = Math.min(right, left + linesEnd * scale);
     let hairpin = false;
     for (const start of spanners) {
       const { direction } = spannerRoom(start);
       if (direction?.side !== side) continue;
-      [from, to] = [Math.min(from, left), Math.max(to, right)];
+      cover(lineLeft, lineRight, reachUnder(guesses, name, lineLeft, lineRight, format) - THINNER_THAN_TEXT);
       hairpin ||= !direction.isWords;
       if (start.lane > 1) crossing = 1;
     }
-    for (const { x, texts } of estimateOf(measure).directions) {
+    for (const { x, texts } of directions) {
       let pen = left + x * scale;
-      for (const { side: own, width, isWords, lines = 1 } of texts) {
+      for (const { side: own, width, isWords, lines = 1, offset } of texts) {
         if (own !== side) continue;
-        const start = Math.max(0, Math.min(isWords ? pen : pen - width / 2, room - width));
+        const start = Math.max(0, Math.min(isWords || offset ? pen : pen - width / 2, room - width));
         // Spacing keeps dynamics apart, but nothing makes room for words.
         const play = isWords || wordsEnd > start ? 0 : 2 * NUDGE;
         const row = rowEnds.findIndex((end) => end < start + play);
         rowEnds[row < 0 ? rowEnds.length : row] = start + width;
         pen = start + width + DIRECTION_GAP;
-        [from, to] = [Math.min(from, start), Math.max(to, pen)];
+        cover(start, pen, reachUnder(guesses, name, start, pen, format));
         moreLines += lines * Math.ceil(width / (width > room ? 0.85 * room : room)) - 1;
-        if (isWords) wordsEnd = Math.max(wordsEnd, pen);
+        if (!isWords) continue;
+if (wordsEnd < left) wordsStart = start;
+wordsEnd = Math.max(wordsEnd, pen);
       }
     }
-    if (hairpin && wordsEnd > left) crossing = 1;
+    if (hairpin && wordsEnd > lineLeft && wordsStart < lineRight) crossing = 1;
   }
-  if (from > to) return;
-  const touched = guesses.filter(({ left, right }) => right > from && left < to);
-  const rows = Math.max(rowEnds.length, 1 + crossing);
-  const reach =
-    Math.max(...touched.map((guess) => guess[name])) + rows * DIRECTION_ROW + moreLines * TEXT_LINE;
-  for (const guess of touched) guess[name] = reach;
+  const reach = notes + Math.max(rowEnds.length, 1 + crossing) * DIRECTION_ROW + moreLines * TEXT_LINE;
+  for (const guess of guesses)
+    if (guess.right > from && guess.left < to) guess[name] = Math.max(guess[name], reach);
 }
 
 /** Returns how far the labels reach. Those that overlap along the line stand on each other. */
-function labelsReach(guesses: readonly Guess[], previous: Measure | undefined, room: number): number {
+function labelsReach(guesses: readonly Guess[], previous: Measure | undefined, format: LineFormat): number {
+const room = lineWidth(format);
   const placed: { left: number; right: number; above: number }[] = [];
-  const add = (labels: readonly Label[], wanted: number): void => {
+  const add = (labels: readonly Label[], wanted: number, least: number): void => {
     if (labels.length === 0) return;
     const width = rowWidth(labels);
     const left = Math.max(0, Math.min(wanted, room - width));
     const heights = labels.map((label) => heightOf(label) + LABEL_CLEARANCE);
-    const under = [...guesses, ...placed].filter((other) => other.right > left && other.left < left + width);
+    const notes = reachUnder(guesses, 'above', left, left + width, format);
+const under = placed.filter((other) => other.right > left && other.left < left + width);
     const height = width > room ? heights.reduce((sum, own) => sum + own) : Math.max(...heights) + 0.3;
     placed.push({
       left,
       right: left + width,
-      above: Math.max(STEM_ROOM, ...under.map(({ above }) => above)) + height,
+      above: Math.max(least, notes, ...under.map(({ above }) => above)) + height,
     });
   };
   for (const { measure, left, right } of guesses) {
     if (mayHaveLabels(measure, previous)) {
-      add(openingLabels(measure, previous, room), left);
+      const least = isFull(measure) ? STAFF_EDGE + LABEL_CLEARANCE : STEM_ROOM;
+add(openingLabels(measure, previous, room), left, least);
       const closing = closingLabels(measure, room);
-      add(closing, right - rowWidth(closing));
+      add(closing, right - rowWidth(closing), least);
     }
     previous = measure;
   }
@@ -132,30 +175,43 @@ export function reachOf({ measures, previous, widths, opens }: LineContent, form
   const guesses = measures.map((measure, offset): Guess => {
     const estimate = estimateOf(measure);
     const spanners = spannersOver(opens[offset]!, estimate.ends);
-    let [arcs, over, under] = [0, measure.barlineFermata ? BARLINE_FERMATA : 0, 0];
+    const arcs = opens[offset]!.reduce((sum, start) => sum + (spannerRoom(start).arc ?? 0), 0);
+    let [over, under] = [measure.barlineFermata ? BARLINE_FERMATA : 0, 0];
     directed ||= estimate.directions.length > 0;
     for (const start of spanners) {
-      const { arc = 0, above = 0, below = 0, direction } = spannerRoom(start);
-      arcs += arc;
+      const { above = 0, below = 0, direction } = spannerRoom(start);
+
       over += above;
       under += below;
       directed ||= !!direction;
       lined ||= above + below > 0;
     }
-    const { above, below } = estimate.reach(format.transposition, arcs);
+    const notes = estimate.reach(format.transposition, arcs);
+const { above, below } = notes;
+const linesRunIn = opens[offset]!.some((start) => spannerRoom(start).direction);
     const left = x;
     x += widths[offset]! * scale;
-    return { measure, left, right: x, scale, spanners, above: above + over, below: below + under };
+    return {
+      measure,
+      left,
+      right: x,
+      scale,
+      spanners,
+      arcs,
+      linesRunIn, notes,
+      above: above + over,
+      below: below + under,
+    };
   });
   if (lined) levelUnderLines(guesses);
-  if (directed) for (const side of [ABOVE, BELOW] as const) addDirections(guesses, side, room);
+  if (directed) for (const side of [ABOVE, BELOW] as const) addDirections(guesses, side, format);
 
-  let [above, below, underEndings] = [USUAL_REACH, USUAL_REACH, STEM_ROOM];
+  let [above, below, underEndings] = [LEAST_REACH.above, LEAST_REACH.below, STEM_ROOM];
   for (const guess of guesses) if (guess.measure.ending) underEndings = Math.max(underEndings, guess.above);
   for (const guess of guesses) {
     if (guess.measure.ending) guess.above = underEndings + ENDING_HEIGHT + LABEL_CLEARANCE;
     above = Math.max(above, guess.above);
     below = Math.max(below, guess.below);
   }
-  return { above: Math.max(above, labelsReach(guesses, previous, room)), below };
+  return { above: Math.max(above, labelsReach(guesses, previous, format)), below };
 }

@@ -22,7 +22,9 @@ export function roomOf(event: Carrier | Slot): EventRoom {
     above += room.above ?? 0;
     if (!room.direction) continue;
     const { side, width, isWords, lines } = room.direction;
-    texts = [...texts, { side, width, isWords, lines, offset: offsetOf(mark) }];
+    texts = [...texts, { side, width, isWords, lines, offset: offsetOf(mark) }].sort(
+      (a, b) => a.offset - b.offset,
+    );
   }
   for (const end of spannerEnds ?? []) {
     if (end.edge === 'start') after += spannerRoom(end).after ?? 0;

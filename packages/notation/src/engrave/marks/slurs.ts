@@ -4,7 +4,7 @@ import { drawArcOver } from '../arcs';
 import { isGrace, type Figure } from '../figures';
 import type { Column } from '../line';
 import { headY, stemLeft, stemSide } from '../noteSizes';
-import { ABOVE, BELOW, outerEdge, type Plate, type Side } from '../plate';
+import { ABOVE, BELOW, outerEdge, type Obstacle, type Side } from '../plate';
 import { figuresUnder } from './neighbours';
 import type { Scene, Segment } from './scene';
 
@@ -18,12 +18,12 @@ interface End {
 }
 
 /** An end stands over the head, or over the stem if that is on the slur's side. `inward` points along the slur. */
-function endAt(plate: Plate, { placed, x, centre }: Column, side: Side, inward: 1 | -1): End {
+function endAt(obstacles: readonly Obstacle[], { placed, x, centre }: Column, side: Side, inward: 1 | -1): End {
   const note = placed.note!;
   const atStem = stemSide(note) === side && placed.value.base !== 'whole';
   const endX = (atStem ? stemLeft(placed, x) + 0.06 : centre) + inward * 0.12;
   let height = side * headY(note);
-  for (const obstacle of plate.obstacles) {
+  for (const obstacle of obstacles) {
     if (obstacle.right <= x || obstacle.left >= 2 * centre - x) continue;
     // A slur that only meets this one at the note lies wholly on the other side of the end.
     const isBeside = obstacle.role === 'slur' && (inward > 0 ? obstacle.right < endX : obstacle.left > endX);
@@ -47,12 +47,14 @@ export function drawSlur(scene: Scene, segment: Segment): void {
   const figures = figuresUnder(scene, segment);
   const ornamental = !!figures && isOrnamental(figures);
   const side = ornamental || figures?.every(({ note }) => note?.stem !== 'down') ? BELOW : ABOVE;
-  const endOn = (index: number | undefined, inward: 1 | -1): End | undefined => {
+  // A grace note's slur stays by the heads, inside its note's beam and bracket.
+const obstacles = ornamental ? plate.obstacles.filter(({ role }) => role !== 'beam' && role !== 'tuplet') : plate.obstacles;
+const endOn = (index: number | undefined, inward: 1 | -1): End | undefined => {
     const column = columns[index ?? -1];
     if (!column?.placed.note) return undefined;
     return ornamental && column.placed.note.stem === 'down'
       ? endBesideHead(column, inward)
-      : endAt(plate, column, side, inward);
+      : endAt(obstacles, column, side, inward);
   };
   const [start, stop] = [endOn(segment.from, 1), endOn(segment.to, -1)];
   const left = start?.x ?? segment.left;
@@ -66,5 +68,5 @@ export function drawSlur(scene: Scene, segment: Segment): void {
   const wantedRight = stop?.height ?? openHeight(right - near);
   const leftHeight = Math.max(start?.height ?? openHeight(left), wantedRight - steepest);
   const rightHeight = Math.max(wantedRight, leftHeight - steepest);
-  drawArcOver(plate, 'slur', { side, left, right, leftHeight, rightHeight });
+  drawArcOver(plate, 'slur', { side, left, right, leftHeight, rightHeight }, obstacles);
 }

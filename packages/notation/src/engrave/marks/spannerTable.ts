@@ -15,7 +15,7 @@ export interface SpannerEngraving {
   readonly draw: (scene: Scene, segment: Segment) => void;
 }
 
-const SLUR_ROOM: Room = { arc: 1.3 };
+const SLUR_ROOM: Room = { arc: 1.5 };
 const LEAST_HAIRPIN = 2.4;
 const OCTAVE_LINE_DEPTH = 2.2;
 
