@@ -58,7 +58,12 @@ export function drawArc(
 }
 
 /** Bows the arc until it clears everything under it, and lifts its ends when bowing is not enough. */
-export function drawArcOver(plate: Plate, role: Role, ends: Omit<Arc, 'bow'>, obstacles: readonly Obstacle[] = plate.obstacles): void {
+export function drawArcOver(
+  plate: Plate,
+  role: Role,
+  ends: Omit<Arc, 'bow'>,
+  obstacles: readonly Obstacle[] = plate.obstacles,
+): void {
   const { side, left, right } = ends;
   let { leftHeight, rightHeight } = ends;
   const length = right - left;

@@ -49,7 +49,7 @@ function drawGroup(plate: Plate, group: readonly Column[], between: readonly Obs
     if (obstacle.right <= stems[0]! || obstacle.left >= stems.at(-1)!) continue;
     const lowest = Math.min(riseAt(obstacle.left), riseAt(obstacle.right));
     const slur = side === BELOW && obstacle.role !== 'sign' ? GRACE_SLUR_ROOM : 0;
-start = Math.max(start, outerEdge(obstacle, side) + slur + BEAM_PITCH * levels * size - lowest);
+    start = Math.max(start, outerEdge(obstacle, side) + slur + BEAM_PITCH * levels * size - lowest);
   }
   start = upToQuarter(start);
   while (size === 1 && (floatsInSpace(start) || floatsInSpace(start + rise))) start += 0.25;

@@ -3,10 +3,18 @@ import { isFull, measureNumbers, spannerEndsIn, type Measure, type SpannerEnd } 
 import { estimateOf } from './estimate';
 import { reachOf } from './heights';
 import { reservedForLabels } from './measureLabels';
-import { clamp } from './plate';
+
 import { slicesOf } from './slices';
 import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './staffSigns';
-import { lineWidth, openThrough, type Carry, type LineFormat, type Slice, type System } from './system';
+import {
+  frameOf,
+  lineWidth,
+  openThrough,
+  type Carry,
+  type LineFormat,
+  type Slice,
+  type System,
+} from './system';
 
 export interface Run {
   readonly first: number;
@@ -16,10 +24,8 @@ export interface Run {
   readonly lastMusic: number;
 }
 
-/** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
-const USUAL_REACH = 6;
 /** For what the estimate misses, and for air between systems. */
-const HEIGHT_PLAY = 0.9;
+const HEIGHT_PLAY = 1.2;
 /** Ahead of a line's first note, and the least for unfilled time. */
 const LINE_LEAD = 1.8;
 const FREE_ROD = 2.6;
@@ -128,14 +134,13 @@ export function breakRun(measures: readonly Measure[], run: Run, format: LineFor
     const opens: (readonly SpannerEnd[])[] = [carriedIn.open];
     for (const measure of own) opens.push(openThrough(opens.at(-1)!, estimateOf(measure).ends));
     const { above, below } = reachOf({ measures: own, previous, widths, opens }, format);
-    const height = Math.max(2 * USUAL_REACH, Math.ceil(above + below + HEIGHT_PLAY));
     const system: System = {
       key: String(first),
       first,
       count: own.length,
       slice: undefined,
-      height: Math.round(height * format.staffSpace),
-      middleLine: Math.round(clamp(USUAL_REACH, above, height - below) * format.staffSpace),
+      ...frameOf({ above: above + HEIGHT_PLAY / 2, below: below + HEIGHT_PLAY / 2 }, format),
+      fitted: false,
       format,
       measures: own,
       numbers,

@@ -20,13 +20,12 @@ export interface RoughNote {
   readonly joined: boolean;
   readonly inTuplet: boolean;
   /** How far its head reaches with any accidental or tie, and the room of its own marks. */
-readonly head: number;
+  readonly head: number;
   readonly byHead: number;
   readonly over: number;
   /** The slurs that the measure has started over it, less those that it has ended before it. */
   readonly arcs: number;
 }
-
 
 const BRACKET = 1.7;
 /** A beam is set a little beyond its stems, to meet a staff line. */

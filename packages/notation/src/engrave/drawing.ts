@@ -1,5 +1,5 @@
 // A system as the staff view draws it: a few filled paths, text, and the measures' boxes, all in points.
-import { engraveWithin, engravingOf, type Engraving } from './engraving';
+import { engraveAtFullHeight, engravingOf, type Engraving } from './engraving';
 import type { Box } from './glyphs';
 import { boxOf, rounded, shapePath, staffLines } from './paths';
 import { STAFF_EDGE, type Ink, type TextRun } from './plate';
@@ -69,7 +69,7 @@ export interface PrintedSystem extends SystemDrawing {
 
 /** For print, where a system takes just the height that it needs, and has no warnings. */
 export function printSystem(system: System): PrintedSystem {
-  const engraving = engraveWithin(system, Infinity);
+  const engraving = engraveAtFullHeight(system);
   const { above, below, projection } = engraving;
   const drawing = drawingOf(engraving, system);
   return {

@@ -58,7 +58,7 @@ function drawFrames(plate: Plate, bars: readonly SpacedMeasure[], system: System
 }
 
 /** Engraves at the largest size, up to the usual one, at which the system fits its width and `height` points. */
-export function engraveWithin(system: System, height: number): Engraving {
+function engraveWithin(system: System, height: number): Engraving {
   const { format } = system;
   let space = format.staffSpace;
   const shrink = (factor: number): void => {
@@ -100,6 +100,18 @@ export function engraveWithin(system: System, height: number): Engraving {
 }
 
 const engravings = new WeakMap<System, Engraving>();
+
+/** With all the height that it wants. */
+export function engraveAtFullHeight(system: System): Engraving {
+  return engraveWithin(system, Infinity);
+}
+
+/** Saves engraving a system again that was found to fit its height. */
+export function keepEngraving(system: System, engraving: Engraving): void {
+  const { above, below, projection } = engraving;
+  const y = clamp(system.middleLine, above * projection.space, system.height - below * projection.space);
+  engravings.set(system, { ...engraving, projection: { ...projection, y } });
+}
 
 export function engravingOf(system: System): Engraving {
   if (!engravings.has(system)) engravings.set(system, engraveWithin(system, system.height));

@@ -14,7 +14,9 @@ import {
   stepsMoved,
   tupletCount,
   tupletRatio,
-  valueTicks, WHOLE_TICKS, type Carrier,
+  valueTicks,
+  WHOLE_TICKS,
+  type Carrier,
   type Grace,
   type Measure,
   type Note,
@@ -43,7 +45,9 @@ import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD }
 const ROOM = {
   accidental: 1.2,
   dot: 0.7,
-  flag: 0.6, head: 0.7, aroundHead: 1.5,
+  flag: 0.6,
+  head: 0.7,
+  aroundHead: 1.5,
 
   slot: 0.6,
   barline: 0.2,
@@ -72,9 +76,9 @@ export class Estimate {
   ends: readonly SpannerEnd[] = NOTHING;
   directions: readonly EstimatedTexts[] = NOTHING;
   /** The x of the first start of a hairpin or dashed line, and of the last stop if no start follows it. */
-linesStart = Infinity;
-linesEnd = Infinity;
-private plainWidth = LEAD_IN + ROOM.barline;
+  linesStart = Infinity;
+  linesEnd = Infinity;
+  private plainWidth = LEAD_IN + ROOM.barline;
   /** What would be added if every note had ledger lines. */
   private ledgerWidth = 0;
   /** Concert staff steps above the middle line. */
@@ -159,13 +163,13 @@ private plainWidth = LEAD_IN + ROOM.barline;
       this.middleLine = middleLineOf(this.registers.now());
       width = this.addMarks(event, room);
       // A grace note's slur lies under the heads, and takes no room from the system.
-if (event.kind !== 'grace') arcs = Math.max(arcs, this.arcs);
+      if (event.kind !== 'grace') arcs = Math.max(arcs, this.arcs);
     }
     const pitched = event.kind === 'note' || event.kind === 'grace';
     const step = pitched ? diatonicOf(event.pitch) - middleLine : undefined;
     const accidental = pitched ? this.addPitch(event, step!) : 0;
-const head = accidental || (pitched && event.tie) ? ROOM.aroundHead : ROOM.head;
-const turned = event.kind === 'note' ? event.stemDir : 'up';
+    const head = accidental || (pitched && event.tie) ? ROOM.aroundHead : ROOM.head;
+    const turned = event.kind === 'note' ? event.stemDir : 'up';
     this.notes.push({
       x: this.plainWidth,
       step,
@@ -173,7 +177,8 @@ const turned = event.kind === 'note' ? event.stemDir : 'up';
       turned,
       joined,
       inTuplet,
-      head, byHead: room.byHead,
+      head,
+      byHead: room.byHead,
       over: room.above,
       arcs,
     });

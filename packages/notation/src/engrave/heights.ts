@@ -7,13 +7,14 @@ import { DIRECTION_GAP, NUDGE } from './marks/directionRows';
 import { spannerRoom } from './marks/spannerTable';
 import { closingLabels, mayHaveLabels, openingLabels, rowWidth } from './measureLabels';
 import { ENDING_HEIGHT, LABEL_CLEARANCE } from './measureMarks';
-import { ABOVE, BELOW, STAFF_EDGE, type Side } from './plate';
+import { ABOVE, BELOW, type Side } from './plate';
 import { lineWidth, type LineFormat } from './system';
 
 /** The clef, and the measure number over it. */
 const LEAST_REACH: Reach = { above: 5, below: 3.8 };
 /** Labels leave room for notes that are still to be entered under them. */
 const STEM_ROOM = 4.7;
+const OVER_KEY = 3.2;
 const DIRECTION_ROW = 2.5;
 const TEXT_LINE = 2;
 const THINNER_THAN_TEXT = 0.3;
@@ -33,8 +34,8 @@ interface Guess {
   /** The depth of the slurs that run into it. */
   readonly arcs: number;
   readonly linesRunIn: boolean;
-/** Of its notes alone. */
-readonly notes: Reach;
+  /** Of its notes alone. */
+  readonly notes: Reach;
   above: number;
   below: number;
 }
@@ -74,7 +75,9 @@ function reachUnder(
     const [first, last] = [(from - left) / scale - PLACE_PLAY, (to - left) / scale + PLACE_PLAY];
     reach = Math.max(
       reach,
-      (guess[name] > notes[name] ? guess : estimateOf(measure).reach(format.transposition, arcs, first, last))[name],
+      (guess[name] > notes[name]
+        ? guess
+        : estimateOf(measure).reach(format.transposition, arcs, first, last))[name],
     );
   }
   return reach;
@@ -86,7 +89,7 @@ function addDirections(guesses: readonly Guess[], side: Side, format: LineFormat
   const name = side === ABOVE ? 'above' : 'below';
   const rowEnds: number[] = [];
   let [from, to, wordsStart, wordsEnd] = [Infinity, -Infinity, Infinity, -Infinity];
-let [moreLines, crossing, notes] = [0, 0, 0];
+  let [moreLines, crossing, notes] = [0, 0, 0];
   const cover = (left: number, right: number, reach: number): void => {
     from = Math.min(from, left);
     to = Math.max(to, right);
@@ -94,9 +97,9 @@ let [moreLines, crossing, notes] = [0, 0, 0];
   };
   for (const guess of guesses) {
     const { measure, left, right, scale, spanners, linesRunIn } = guess;
-const { directions, linesStart, linesEnd } = estimateOf(measure);
-const lineLeft = linesRunIn ? left : left + linesStart * scale;
-const lineRight = Math.min(right, left + linesEnd * scale);
+    const { directions, linesStart, linesEnd } = estimateOf(measure);
+    const lineLeft = linesRunIn ? left : left + linesStart * scale;
+    const lineRight = Math.min(right, left + linesEnd * scale);
     let hairpin = false;
     for (const start of spanners) {
       const { direction } = spannerRoom(start);
@@ -118,8 +121,8 @@ const lineRight = Math.min(right, left + linesEnd * scale);
         cover(start, pen, reachUnder(guesses, name, start, pen, format));
         moreLines += lines * Math.ceil(width / (width > room ? 0.85 * room : room)) - 1;
         if (!isWords) continue;
-if (wordsEnd < left) wordsStart = start;
-wordsEnd = Math.max(wordsEnd, pen);
+        if (wordsEnd < left) wordsStart = start;
+        wordsEnd = Math.max(wordsEnd, pen);
       }
     }
     if (hairpin && wordsEnd > lineLeft && wordsStart < lineRight) crossing = 1;
@@ -131,16 +134,17 @@ wordsEnd = Math.max(wordsEnd, pen);
 
 /** Returns how far the labels reach. Those that overlap along the line stand on each other. */
 function labelsReach(guesses: readonly Guess[], previous: Measure | undefined, format: LineFormat): number {
-const room = lineWidth(format);
+  const room = lineWidth(format);
   const placed: { left: number; right: number; above: number }[] = [];
   const add = (labels: readonly Label[], wanted: number, least: number): void => {
     if (labels.length === 0) return;
-    const width = rowWidth(labels);
+    const width = rowWidth(labels) + PLACE_PLAY;
     const left = Math.max(0, Math.min(wanted, room - width));
     const heights = labels.map((label) => heightOf(label) + LABEL_CLEARANCE);
     const notes = reachUnder(guesses, 'above', left, left + width, format);
-const under = placed.filter((other) => other.right > left && other.left < left + width);
-    const height = width > room ? heights.reduce((sum, own) => sum + own) : Math.max(...heights) + 0.3;
+    const under = placed.filter((other) => other.right > left && other.left < left + width);
+    const height =
+      width > room + PLACE_PLAY ? heights.reduce((sum, own) => sum + own) : Math.max(...heights) + 0.3;
     placed.push({
       left,
       right: left + width,
@@ -149,8 +153,8 @@ const under = placed.filter((other) => other.right > left && other.left < left +
   };
   for (const { measure, left, right } of guesses) {
     if (mayHaveLabels(measure, previous)) {
-      const least = isFull(measure) ? STAFF_EDGE + LABEL_CLEARANCE : STEM_ROOM;
-add(openingLabels(measure, previous, room), left, least);
+      const least = isFull(measure) ? OVER_KEY : STEM_ROOM;
+      add(openingLabels(measure, previous, room), left, least);
       const closing = closingLabels(measure, room);
       add(closing, right - rowWidth(closing), least);
     }
@@ -187,8 +191,8 @@ export function reachOf({ measures, previous, widths, opens }: LineContent, form
       lined ||= above + below > 0;
     }
     const notes = estimate.reach(format.transposition, arcs);
-const { above, below } = notes;
-const linesRunIn = opens[offset]!.some((start) => spannerRoom(start).direction);
+    const { above, below } = notes;
+    const linesRunIn = opens[offset]!.some((start) => spannerRoom(start).direction);
     const left = x;
     x += widths[offset]! * scale;
     return {
@@ -198,7 +202,8 @@ const linesRunIn = opens[offset]!.some((start) => spannerRoom(start).direction);
       scale,
       spanners,
       arcs,
-      linesRunIn, notes,
+      linesRunIn,
+      notes,
       above: above + over,
       below: below + under,
     };

@@ -22,6 +22,7 @@ export {
   type LayoutOptions,
 } from './layout';
 export { caretBox, drawEvent, hitTest, type Overlay } from './overlay';
+export { fitSystems } from './fitting';
 export { drawPreview, type PendingEvent, type Preview } from './preview';
 export type { Ink, TextRun } from './plate';
 export type { System } from './system';

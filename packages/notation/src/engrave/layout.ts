@@ -124,7 +124,14 @@ export function layoutScore(score: Score, options: LayoutOptions, previous?: Lay
   const last = score.measures.at(-1)!;
   const measures =
     options.extraMeasure && isFull(last) ? score.measures.concat(extraMeasureAfter(last)) : score.measures;
-  const blocks = blocksOf(measures, format, earlier);
+  return layoutOfBlocks(blocksOf(measures, format, earlier), { format, measures }, earlier);
+}
+
+export function layoutOfBlocks(
+  blocks: readonly Block[],
+  { format, measures }: Pick<Layout, 'format' | 'measures'>,
+  earlier: Layout | undefined,
+): Layout {
   const systems = ([] as System[]).concat(...blocks.map((block) => block.systems));
   const unmoved =
     earlier?.blocks.length === blocks.length &&

@@ -68,7 +68,9 @@ function graceX({ columns }: SpacedMeasure, own: Column, look: Look, after: bool
   const last = columns.findLast(
     ({ placed }) => placed.item === item && placed.member === member && (after || (placed.grace ?? 0) < 0),
   );
-  return last ? last.right + GRACE_GAP + widthBefore(look) : own.left - GRACE_GAP - widthAfter(look);
+  return last
+    ? last.right + (after ? GRACE_GAP + widthBefore(look) : 0)
+    : own.left - GRACE_GAP - widthAfter(look);
 }
 
 export function drawPreview(
@@ -103,7 +105,8 @@ export function drawPreview(
   drawNoteOrRest(plate, Math.min(wantedX(), width - widthAfter(look)), look);
   const overlay = overlayOf(plate, projection);
   const bounds = boundsOf(plate);
-  if (vacant !== undefined && bounds.right < bar.right) return { ...overlay, veil: '', staff: '' };
+  // A grace note is heard against its own note, which must stay in sight.
+  if (grace || (vacant !== undefined && bounds.right < bar.right)) return { ...overlay, veil: '', staff: '' };
   return {
     ...overlay,
     veil: shapePath({ kind: 'rectangle', ink: 'faint', bounds }, projection),

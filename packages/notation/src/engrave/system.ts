@@ -17,6 +17,9 @@ import {
   type Transposition,
 } from '../model';
 
+import type { Reach } from './contour';
+import { clamp } from './plate';
+
 /** What all the systems of a layout share. */
 export interface LineFormat {
   readonly width: number;
@@ -50,6 +53,8 @@ export interface System {
   /** In points, as is `middleLine`, which is where the staff goes unless its marks need it elsewhere. */
   readonly height: number;
   readonly middleLine: number;
+  /** Those two are exact, and no longer estimates. */
+  readonly fitted: boolean;
   readonly format: LineFormat;
   readonly measures: readonly Measure[];
   /** The printed number of each. */
@@ -68,6 +73,21 @@ export const SIDE_MARGIN = 1;
 /** In staff spaces of `space` points. */
 export function lineWidth({ width, staffSpace }: LineFormat, space = staffSpace): number {
   return (width - 2 * SIDE_MARGIN * staffSpace) / space;
+}
+
+/** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
+const USUAL_REACH = 6;
+
+/** The height of a system whose ink reaches so far, and the place of its staff. */
+export function frameOf(
+  { above, below }: Reach,
+  { staffSpace }: LineFormat,
+): Pick<System, 'height' | 'middleLine'> {
+  const height = Math.max(2 * USUAL_REACH, Math.ceil(2 * (above + below)) / 2);
+  return {
+    height: Math.ceil(height * staffSpace),
+    middleLine: Math.round(clamp(USUAL_REACH, above, height - below) * staffSpace),
+  };
 }
 
 export const opensHere = ({ slice }: System): boolean => !slice || slice.from === 0;
@@ -144,15 +164,14 @@ export const carriesNoteLine = ({ open }: Carry): boolean =>
 const sameMarks = (a: Marked | undefined, b: Marked | undefined): boolean =>
   a?.marks === b?.marks && a?.spannerEnds === b?.spannerEnds;
 
-/** Whether two systems of one layout that start at the same place give the same picture. */
+/** Whether an earlier system `a` gives the same picture as `b`, which starts at the same place. */
 export function drawsAlike(a: System, b: System): boolean {
   return (
     a.count === b.count &&
     a.slice?.end === b.slice?.end &&
     a.measures.every((measure, offset) => measure === b.measures[offset]) &&
     a.shortBeforeMusic === b.shortBeforeMusic &&
-    a.height === b.height &&
-    a.middleLine === b.middleLine &&
+    (a.fitted || (a.height === b.height && a.middleLine === b.middleLine)) &&
     sameCarry(a.carriedIn, b.carriedIn) &&
     (a.carriedOut.open.length === 0 || sameMarks(eventAfter(a), eventAfter(b))) &&
     sameNeighbour(

@@ -10,6 +10,7 @@ const FIGURE: TextStyle = { size: 1.7, weight: 600 };
 const NOTE_SCALE = 0.62;
 /** The head rests on the baseline. */
 const NOTE_LIFT = 0.35;
+const BRACKETS = { round: ['(', ')'], square: ['[', ']'] } as const;
 const TIE_GAP = 0.7;
 /** What a beat with a tie and its equals sign take at most. */
 const BEAT_ROOM = 10;
@@ -46,10 +47,15 @@ function beatLabel({ beat, tiedBeat }: Tempo): Label {
 }
 
 function metronomeLabel(tempo: Tempo, room: number): Label {
-  const { formerBeat, wording, perMinute } = tempo;
-  if (formerBeat) return inRow([noteLabel(formerBeat), textLabel('=', FIGURE, room), beatLabel(tempo)], 0.5);
+  const { formerBeat, wording, perMinute, brackets } = tempo;
+  const [opening, closing = ''] = brackets ? BRACKETS[brackets] : [];
+  const words = (text: string | undefined): Label | undefined =>
+    text ? textLabel(text, FIGURE, room - BEAT_ROOM) : undefined;
   const figure = wording ?? String(Number(perMinute.toFixed(2)));
-  return inRow([beatLabel(tempo), textLabel(`= ${figure}`, FIGURE, room - BEAT_ROOM)], 0.4);
+  const parts = formerBeat
+    ? [noteLabel(formerBeat), words('='), beatLabel(tempo), words(closing)]
+    : [beatLabel(tempo), words(`= ${figure}${closing}`)];
+  return inRow([words(opening), inRow(parts, 0.45)], 0.15);
 }
 
 /** `tempo` is the one that the measure states, if it does. */

@@ -9,7 +9,7 @@ const LATIN_END = 0x250;
 function latinEms(character: string): number {
   if (/[MWmw@%©®×÷±§¼½¾ÆæŒœ]/.test(character)) return 1;
   if (/[ .,:;'!|Iijl]/.test(character)) return 0.3;
-  if (/[frt()/-]/.test(character)) return 0.4;
+  if (/[frt()[\]/-]/.test(character)) return 0.4;
   if (/[cszxvy]/.test(character)) return 0.53;
   if (character !== character.toUpperCase()) return 0.62;
   return character !== character.toLowerCase() || character === '&' ? 0.74 : 0.6;
@@ -27,7 +27,7 @@ export function textWidth(text: string, size: number): number {
 }
 
 export function textDescent(text: string): number {
-  return /[gjpqyQ,;()]/.test(text) ? 0.24 : 0.1;
+  return /[gjpqyQ,;()[\]]/.test(text) ? 0.24 : 0.1;
 }
 
 /** The SVG transform that leans text about its baseline. */

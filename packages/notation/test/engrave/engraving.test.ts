@@ -167,6 +167,7 @@ describe('signs', () => {
   });
 
   test.each([
+    [{ tempo: { ...tempo(84), brackets: 'square' } }, ['noteQuarterUp'], ['[', '= 84]']],
     [{ tempo: tempo(55, '4.') }, ['noteQuarterUp', 'augmentationDot'], ['= 55']],
     [{ tempo: { ...tempo(60), tiedBeat: value('8') } }, ['noteQuarterUp', 'note8thUp'], ['= 60']],
     [{ tempo: { ...tempo(96, '2'), formerBeat: value('4') } }, ['noteQuarterUp', 'noteHalfUp'], ['=']],

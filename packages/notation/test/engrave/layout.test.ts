@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { drawSystem, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
+import { drawSystem, fitSystems, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
+import { engravingOf } from '../../src/engrave/engraving';
 import { anyInstrumentId, anyScore } from '../support/arbitraries';
 import { scoreOf, start, stop } from '../support/shorthand';
 import { clipped, PHONE, systemsOf } from './support';
@@ -109,6 +110,38 @@ test('systems hold every measure once, and are found by measure and by height', 
       });
     }),
   );
+});
+
+describe('fitting systems', () => {
+  const fitAll = (layout, shown?) => fitSystems(layout, 0, Infinity, shown);
+
+  test('leaves none clipped or smaller for its height, and a later layout keeps them', () => {
+    fc.assert(
+      fc.property(anyScore, (score) => {
+        const layout = fitAll(layoutScore(score, { ...PHONE, width: 3000 }));
+        layout.systems.forEach((system, index) => {
+          expect(clipped(system)).toEqual([]);
+          expect(engravingOf(system).projection.space).toBe(PHONE.staffSpace);
+          expect(layout.tops[index] + system.height).toBe(layout.tops[index + 1] ?? layout.height);
+        });
+        const retitled = layoutScore({ ...score, title: '別名' }, { ...PHONE, width: 3000 }, layout);
+        expect(retitled.systems.every((system, index) => system === layout.systems[index])).toBe(true);
+      }),
+      { numRuns: 30 },
+    );
+  });
+
+  test('takes spare room away, but not from what is shown already or is still being filled', () => {
+    const events = {
+      1: { marks: [{ kind: 'dynamic', text: 'p' }], spannerEnds: [start('slur')] },
+      2: { spannerEnds: [stop('slur')] },
+    };
+    const layoutOf = (music) => layoutScore(scoreOf(music, { events }), { ...PHONE, extraMeasure: false });
+    const [full, begun] = ['G3:2 C5:2', 'G3:2 C5:4'].map(layoutOf);
+    expect(fitAll(full).height).toBeLessThan(full.height);
+    expect(fitAll(full, full)).toBe(full);
+    expect(fitAll(begun)).toBe(begun);
+  });
 });
 
 test('a faint extra measure follows the last one only when that is full', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { layoutForPrint } from '../../src/engrave';
-import { engraveWithin, engravingOf } from '../../src/engrave/engraving';
+import { engraveAtFullHeight, engravingOf } from '../../src/engrave/engraving';
 import { MARK_KINDS, placedCarriers, SPANNER_KINDS } from '../../src/model';
 import { grace, scoreOf, start, stop } from '../support/shorthand';
 import { above, below, dynamic, has, SAMPLES } from './samples';
@@ -148,13 +148,19 @@ test('an outer slur passes clear of the one inside it', () => {
   }
 });
 
+test('two slurs with the same ends are drawn as one', () => {
+  const events = {
+    1: has(start('slur'), start('slur', { lane: 2 })),
+    2: has(stop('slur'), stop('slur', { lane: 2 })),
+  };
+  expect(arcs(engraved('C5:4 D5:4', { events }))).toHaveLength(1);
+});
+
 test('a beamed tuplet has its bracket in the editor and only its number on paper', () => {
   const parts = (music) => {
     const score = scoreOf(music);
     const [printed] = layoutForPrint(score, { width: 600, staffSpace: 7 });
-    return [engraved(score), engraveWithin(printed, Infinity)].map(
-      (line) => boxes(line, 'tuplet').length > 1,
-    );
+    return [engraved(score), engraveAtFullHeight(printed)].map((line) => boxes(line, 'tuplet').length > 1);
   };
   expect(parts('(3:4 C5 D5 E5)')).toEqual([true, false]);
   expect(parts('(3:4 C5*2 E5)')).toEqual([true, true]);

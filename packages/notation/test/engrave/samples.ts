@@ -47,7 +47,7 @@ export const SAMPLES = {
           meter: meter(3, 4),
           key: { fifths: 1 },
           actualTicks: 480,
-          tempo: tempo(96),
+          tempo: { ...tempo(96), brackets: 'round' },
           tempoHeading: 'Allegro moderato',
         },
         2: { repeatStart: true, rehearsalMark: 'A', signs: [{ kind: 'segno', number: 1 }] },

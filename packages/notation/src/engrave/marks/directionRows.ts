@@ -33,7 +33,10 @@ function placeText(
   const wanted = from(clamp(text.left, 0, width - label.width));
   let moved = wanted;
   for (const other of row) {
-    const follows = other.text.at === text.at || (other.text.column === text.column && !text.isWords) || other.right - wanted.left < NUDGE;
+    const follows =
+      other.text.at === text.at ||
+      (other.text.column === text.column && !text.isWords) ||
+      other.right - wanted.left < NUDGE;
     if (follows && meet(moved, other)) moved = from(other.right + DIRECTION_GAP);
   }
   // Words also draw back a little from a dynamic that follows.

@@ -25,7 +25,7 @@ function runsOf(directions: readonly Direction[]): Direction[][] {
 
 function drawRow(plate: Plate, side: Side, directions: readonly Direction[], outer: boolean): void {
   const needed = (direction: Direction): number => {
-    const reach = plate.reach(side, direction.left - 0.1, direction.right + 0.1);
+    const reach = plate.reach(side, direction.left - 0.3, direction.right + 0.3);
     return Math.max(USUAL_BASELINE[side], baselineBeyond(direction, side, reach + CLEARANCE));
   };
   const runs = runsOf(directions);

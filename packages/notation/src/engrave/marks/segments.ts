@@ -6,6 +6,11 @@ import type { Segment } from './scene';
 /** Kept between a spanner and the signs at the ends of the line, or the ink that follows it. */
 const END_GAP = 0.4;
 
+function coincide(a: Segment, b: Segment): boolean {
+  const sameKind = a.start.kind === b.start.kind && a.start.placement === b.start.placement;
+  return sameKind && a.from === b.from && a.to === b.to && a.left === b.left && a.right === b.right;
+}
+
 /** `carriedIn` are the starts that run into the line. The shortest come first, and so lie nearest the notes. */
 export function segmentsOf(
   carriedIn: readonly SpannerEnd[],
@@ -32,5 +37,9 @@ export function segmentsOf(
   for (const { start, from, left } of open) {
     segments.push({ start, stop: undefined, from, to: undefined, left, right: Math.max(left, lineEnd) });
   }
-  return segments.sort((a, b) => a.right - a.left - (b.right - b.left));
+  // Two players' parts that were merged can have the same spanner twice.
+  const distinct = segments.filter(
+    (segment, index) => segments.findIndex((other) => coincide(segment, other)) === index,
+  );
+  return distinct.sort((a, b) => a.right - a.left - (b.right - b.left));
 }

@@ -18,7 +18,12 @@ interface End {
 }
 
 /** An end stands over the head, or over the stem if that is on the slur's side. `inward` points along the slur. */
-function endAt(obstacles: readonly Obstacle[], { placed, x, centre }: Column, side: Side, inward: 1 | -1): End {
+function endAt(
+  obstacles: readonly Obstacle[],
+  { placed, x, centre }: Column,
+  side: Side,
+  inward: 1 | -1,
+): End {
   const note = placed.note!;
   const atStem = stemSide(note) === side && placed.value.base !== 'whole';
   const endX = (atStem ? stemLeft(placed, x) + 0.06 : centre) + inward * 0.12;
@@ -48,8 +53,10 @@ export function drawSlur(scene: Scene, segment: Segment): void {
   const ornamental = !!figures && isOrnamental(figures);
   const side = ornamental || figures?.every(({ note }) => note?.stem !== 'down') ? BELOW : ABOVE;
   // A grace note's slur stays by the heads, inside its note's beam and bracket.
-const obstacles = ornamental ? plate.obstacles.filter(({ role }) => role !== 'beam' && role !== 'tuplet') : plate.obstacles;
-const endOn = (index: number | undefined, inward: 1 | -1): End | undefined => {
+  const obstacles = ornamental
+    ? plate.obstacles.filter(({ role }) => role !== 'beam' && role !== 'tuplet')
+    : plate.obstacles;
+  const endOn = (index: number | undefined, inward: 1 | -1): End | undefined => {
     const column = columns[index ?? -1];
     if (!column?.placed.note) return undefined;
     return ornamental && column.placed.note.stem === 'down'

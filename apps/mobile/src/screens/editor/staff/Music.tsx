@@ -41,7 +41,10 @@ function Systems({ viewport, height, layout, colors }: SystemsProps): ReactEleme
 function OpenMusic({ viewport, width, height, state }: MusicProps & { state: EditState }): ReactElement {
   const { score, cursor } = state;
   const colors = useColors();
-  const layout = useMemo(() => viewport.layOut(score, width), [viewport, score, width]);
+  const layout = useMemo(
+    () => viewport.layOut(score, cursor, width, height),
+    [viewport, score, cursor, width, height],
+  );
   useFollowing(viewport, state, layout, height);
   return (
     <View collapsable={false} style={{ height: layout.height }}>

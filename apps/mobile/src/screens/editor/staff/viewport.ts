@@ -1,6 +1,13 @@
 // The page's layout, and the part of it that is in view.
 import { cursorAfterTap, hasExtraMeasure } from '@shafu/notation/edit';
-import { hitTest, layoutScore, systemAtY, type Layout } from '@shafu/notation/engrave';
+import {
+  fitSystems,
+  hitTest,
+  layoutScore,
+  systemAtY,
+  systemOfMeasure,
+  type Layout,
+} from '@shafu/notation/engrave';
 import type { Position, Score } from '@shafu/notation/model';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -13,13 +20,16 @@ export const SCROLL_STEP = 60;
 /** Kept in sight above and below the cursor's system, for a preview that goes beyond it. */
 export const LEDGER_ROOM = 32;
 
+/** The least height of a system, which bounds how many can be in view. */
+const LEAST_SYSTEM = 90;
+
 export interface Viewport {
   /** The y in the layout at the top of the view, to within a step. Undefined until a measure is revealed. */
   readonly top: StoreApi<number | undefined>;
   attach: (view: ScrollView | null) => void;
   scrolledTo: (offset: number) => void;
   /** Keeps the layout, for the next one to build on and for taps to be read against. */
-  layOut: (score: Score, width: number) => Layout;
+  layOut: (score: Score, cursor: Position, width: number, height: number) => Layout;
   /** Scrolls, if it must, so that the position's line shows in a view of this height. */
   reveal: (at: Position, height: number) => void;
   tap: (x: number, y: number) => void;
@@ -30,6 +40,7 @@ export function createViewport(inset: number): Viewport {
   const top = createStore<number | undefined>(() => undefined);
   const view: { current: ScrollView | null } = { current: null };
   let layout: Layout | undefined;
+  let laidOut: { score: Score; width: number; height: number } | undefined;
   let offset = 0;
 
   function scrolledTo(y: number): void {
@@ -61,9 +72,17 @@ export function createViewport(inset: number): Viewport {
       view.current = mounted;
       if (offset > 0) scrollAtOnce(view, offset);
     },
-    layOut(score, width) {
+    layOut(score, cursor, width, height) {
       const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
-      return (layout = layoutScore(score, options, layout));
+      const current =
+        laidOut?.score === score && laidOut.width === width ? layout! : layoutScore(score, options, layout);
+      // The systems round the cursor take their exact heights when they change, or when the view moves anyway.
+      const index = systemOfMeasure(current, cursor.measure, cursor.item);
+      const inView = current.tops[index]! + inset - offset;
+      const stays = laidOut?.height === height && inView > -current.systems[index]!.height && inView < height;
+      const reach = Math.ceil(height / LEAST_SYSTEM / 2);
+      laidOut = { score, width, height };
+      return (layout = fitSystems(current, index - reach, index + reach, stays ? layout : undefined));
     },
     tap(x, y) {
       const state = editState();
