@@ -95,7 +95,7 @@ test('the faint extra measure stays unreal through every sheet, until something 
     await expect(page.getByTestId(row)).toBeDisabled();
   await page.getByTestId('measure-apply').tap();
   await expect(page.getByTestId('undo')).toBeDisabled();
-  await hand.tap('measure-settings');
+  await page.getByTestId('measure-settings').tap();
   await fillIn(page, { 'measure-time-num': 2, 'measure-repeat-end': 2 });
   await page.getByTestId('measure-apply').tap();
   await expect(page.getByTestId('pad')).toBeVisible();

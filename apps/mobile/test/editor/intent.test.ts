@@ -7,6 +7,7 @@ import { pressAccidental, pressOctave } from '../../src/stores/editor/accidental
 import { useShownValueStore } from '../../src/stores/editor/entering';
 import { useEntryStore } from '../../src/stores/editor/entry';
 import { keptEntry, keptState, restoreEntry } from '../../src/stores/editor/kept';
+import { armGraces } from '../../src/stores/editor/marksGraces';
 import { goToEnd, goToMeasure, stepCursor, stepToGap } from '../../src/stores/editor/moves';
 import { beginHold, cancelHold, stepHold } from '../../src/stores/editor/pad';
 import { pressDelete, pressDots, pressDuration, pressRest, pressTie } from '../../src/stores/editor/panel';
@@ -235,6 +236,15 @@ describe('tuplets', () => {
     expect(useEntryStore.getState().tupletRun).toBeUndefined();
   });
 
+  test('a run that is left before its first note leaves no group, and the tapped note is the one selected', () => {
+    open('C4:4 D4:4 E4:4 F4:4 |');
+    select(1);
+    createTuplet(3, true);
+    select(0, 1);
+    pressAccidental(1);
+    expect(music()).toBe('C4:4 D4:4 E4:4 F#4:4');
+  });
+
   test('length keys make unequal members, and leave the length outside the group alone', () => {
     createTuplet(3, false);
     expect(useShownValueStore.getState().base).toBe('eighth');
@@ -308,6 +318,14 @@ describe('a note that cancels an earlier accidental', () => {
     expect([music(), pitchText(offered())]).toEqual(['Eb4:4 E4:4', 'F4']);
     takeSuggestion();
     expect(music()).toBe('Eb4:4 Eb4:4');
+  });
+
+  test('is offered it as a grace note too, and its main note is left alone', () => {
+    open('F#4:4 G4:4');
+    armGraces('before');
+    note(-1);
+    takeSuggestion();
+    expect([music(), pitchText(events()[1].gracesBefore[0].pitch)]).toEqual(['F#4:4 G4:4', 'F#4']);
   });
 
   test('is offered an accidental that a correction puts ahead of it', () => {

@@ -146,6 +146,12 @@ export function arrivalAt({ measures }: Score, measure: number): Cursor {
   return cursorAt({ measure, item: 0 }, measures[measure]?.items[0]?.kind === 'measureRest');
 }
 
+/** Where a cursor stands after the item at `removed` has gone from its measure. */
+export function afterRemoval(cursor: Cursor, removed: Position): Cursor {
+  const follows = cursor.measure === removed.measure && cursor.item > removed.item;
+  return follows ? { ...cursor, item: cursor.item - 1 } : cursor;
+}
+
 /** A tap selects an event; a second tap on it puts the caret after it. */
 export function cursorAfterTap(state: EditState, tapped: Cursor): Cursor {
   const again = tapped.selected && selectedPositions(state).some((at) => comparePositions(at, tapped) === 0);

@@ -8,7 +8,7 @@ export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { Menu } from './Menu';
 export type { MenuItem } from './menuTypes';
-export { NothingHere, NothingHere as EmptyState } from './NothingHere';
+export { NothingHere } from './NothingHere';
 export { Row } from './Row';
 export { SearchField } from './SearchField';
 export { Section } from './Section';

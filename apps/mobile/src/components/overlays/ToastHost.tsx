@@ -36,7 +36,7 @@ function ToastCard({ kind, title, detail }: ToastMessage): ReactElement {
       <View style={styles.words}>
         <AppText numberOfLines={5}>{title}</AppText>
         {detail ? (
-          <AppText variant="secondary" color="secondary" numberOfLines={6}>
+          <AppText variant="secondary" color="secondary" numberOfLines={12}>
             {detail}
           </AppText>
         ) : null}

@@ -41,8 +41,9 @@ export function EditorScreen(): ReactElement {
             {sideBySide && pad}
             <View style={styles.fill}>
               <Staff />
-              {marksPlace === 'strip' && marks}
+              {/* The status line can grow, so it stays above every key. */}
               <StatusLine narrow={layout.cramped} />
+              {marksPlace === 'strip' && <View style={marksOpen && styles.strip}>{marks}</View>}
             </View>
           </View>
         </View>
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: space.sm },
   controls: { justifyContent: 'space-between' },
+  strip: { marginBottom: space.xs },
   panel: { marginRight: space.xs },
   sidePanel: { marginTop: space.xs },
 });

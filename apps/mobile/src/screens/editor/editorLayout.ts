@@ -41,7 +41,11 @@ export function editorLayout(window: { width: number; height: number }, insets: 
   return {
     sideBySide,
     cramped,
-    controlsHeight: clamp(window.height * 0.4, LEAST_PANEL.height, PAD.fullHeight),
+    controlsHeight: clamp(
+      (window.height - insets.top - insets.bottom) * 0.39,
+      LEAST_PANEL.height,
+      PAD.fullHeight,
+    ),
     panelWidth,
     pad: { width: padWidth, marginLeft, marginBottom },
     marksPlace: !sideBySide && between >= LEAST_MARKS_COLUMN ? 'column' : 'strip',

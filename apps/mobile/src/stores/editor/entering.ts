@@ -15,7 +15,7 @@ import { create } from 'zustand';
 import { tupletText } from '../../strings/editor';
 import { editState, useEditorStore } from './document';
 import { changeEntry, disarm, pendingValue, useEntryStore, useHoldStore } from './entry';
-import { applyWithMarks } from './marksPending';
+import { applyWithMarks, useMarksStore } from './marksPending';
 
 type Entering = (state: EditState, value: NoteValue, memberValue?: NoteValue) => EditResult;
 
@@ -48,6 +48,8 @@ export function enter(entering: Entering): boolean {
 function shownValue(): NoteValue {
   const state = editState();
   if (!state) return pendingValue();
+  const { grace } = useMarksStore.getState();
+  if (grace) return { base: grace.base, dots: 0 };
   if (corrects(state)) return useHoldStore.getState().hold?.correctedValue ?? selectedValue(state)!;
   if (entersTuplet(state)) return previewValue(state, pendingValue(), chosenMemberValue(state));
   const run = useEntryStore.getState().tupletRun;
@@ -64,6 +66,7 @@ function refreshShownValue(): void {
 
 useEditorStore.subscribe(refreshShownValue);
 useEntryStore.subscribe(refreshShownValue);
+useMarksStore.subscribe(refreshShownValue);
 useHoldStore.subscribe(({ hold }, before) => {
   if (hold?.correctedValue !== before.hold?.correctedValue) refreshShownValue();
 });

@@ -43,6 +43,8 @@ export function pressDuration(base: DurationBase): void {
 }
 
 export function pressDots(dots: Dots): void {
+  // Grace notes are entered without dots, and an unlit dot must not wait for the note after them.
+  if (isGraceArmed()) return;
   const toggled = (old: Dots): Dots => (old === dots ? 0 : dots);
   if (isCorrecting()) return resizeSelected({ dots: toggled(useShownValueStore.getState().dots) });
   endRunBetweenGroups();
