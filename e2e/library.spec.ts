@@ -1,4 +1,4 @@
-import { launchWithFiles, savedFiles, savedText } from './support/files';
+import { dropFile, launchWithFiles, savedFiles, savedText } from './support/files';
 import { fillIn, musil, startNewScore } from './support/sheets';
 import { expect, test } from './support/test';
 
@@ -49,6 +49,31 @@ test('scores are listed newest first under their days, and found by title or ins
   await expect(rows(page)).toHaveText([/ワルツ/]);
   await fillIn(page, { 'library-search': 'ポルカ' });
   await expect(page.getByText('見つかりませんでした')).toBeVisible();
+});
+
+test('a file just brought in is first, whatever was searched, and rows that are alike are told apart', async ({
+  page,
+}) => {
+  const part = (name) =>
+    musil({ title: '交響曲'.repeat(30), instrumentId: 'violin', modifiedAt: '2001-01-01T00:00:00Z' })
+      .replace('version="1"', 'version="2"')
+      .replace('</title>', `</title><header partName="${name}"/>`);
+  await launchWithFiles(page, {
+    ...THREE_SCORES,
+    'copy.musil': THREE_SCORES['c.musil'],
+    'v1.musil': part('Violin 1'),
+  });
+  await fillIn(page, { 'library-search': 'ワルツ' });
+  await dropFile(page, 'v2.musil', part('Violin 2'));
+  await page.getByTestId('back').tap();
+  await expect(rows(page)).toHaveText([
+    /Violin 2/,
+    /ワルツ/,
+    /コラールc\.musil/,
+    /コラールcopy\.musil/,
+    /マーチ/,
+    /Violin 1/,
+  ]);
 });
 
 test('a swipe deletes a score only after confirmation', async ({ page }) => {

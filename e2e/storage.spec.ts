@@ -2,7 +2,16 @@ import { readFileSync } from 'node:fs';
 import { readMusil, writeMusil } from '../packages/notation/src/formats/musil';
 import { scoreOf, textOf } from '../packages/notation/test/support/shorthand';
 import { inEditor, leaveEditor, openScore, savedMusic, tapMeasure } from './support/editor';
-import { draftTexts, dropFile, pickFile, savedFiles, writeFiles } from './support/files';
+import {
+  draftTexts,
+  dropFile,
+  launchWithFiles,
+  pickFile,
+  savedFiles,
+  writeDraftRecord,
+  writeFiles,
+} from './support/files';
+import { fillIn, startNewScore } from './support/sheets';
 import { expect, test } from './support/test';
 
 const sample = (name) => readFileSync(`packages/notation/test/musil/files/${name}.musil`);
@@ -149,24 +158,75 @@ test('a file dropped over a sheet closes it, and opens after the open score is s
 });
 
 const QUESTIONS = {
-  'a new title': async (page) => {
+  title: async (page) => {
     await page.getByTestId('song-menu').tap();
     await page.getByTestId('menu-rename').tap();
   },
-  'a count of rests': (page, hands) => hands.longPress('rest', page.getByRole('textbox')),
+  rests: (page, hands) => hands.longPress('rest', page.getByRole('textbox')),
 };
 
-for (const [answer, ask] of Object.entries(QUESTIONS)) {
-  test(`${answer} meant for one score never reaches a file that opened meanwhile`, async ({ page }) => {
+for (const [answer, ask, expected] of [
+  ['a new title', QUESTIONS.title, { '3.musil': '' }],
+  ['a count of rests', QUESTIONS.rests, { '練習曲.musil': 'R | R | R' }],
+]) {
+  test(`a file waits while ${answer} is typed, which goes to the score that asked`, async ({ page }) => {
     await ask(page, await openScore(page));
     await page.getByRole('textbox').fill('3');
     await dropFile(page, 'shared.musil', fileOf('共有', 'C5:2'));
-    await expect(page.getByTestId('staff')).toContainText('共有');
+    await expect(page.getByTestId('toast')).toContainText('「shared.musil」を開きます');
     await page.getByTestId('dialog-confirm').tap();
+    await expect(page.getByTestId('staff')).toContainText('共有');
     await leaveEditor(page);
-    expect(await library(page)).toEqual({ '練習曲.musil': '', '共有.musil': 'C5:2' });
+    expect(await library(page)).toEqual({ ...expected, '共有.musil': 'C5:2' });
   });
 }
+
+test('a file waits for a sheet with typed values, and opens once that score is made', async ({ page }) => {
+  await page.goto('/');
+  await startNewScore(page);
+  await fillIn(page, { 'new-title': '入力中' });
+  await dropFile(page, 'shared.musil', fileOf('共有', 'C5:2'));
+  await expect(page.getByTestId('toast')).toContainText('「shared.musil」を開きます');
+  await expect(page.getByTestId('new-title')).toHaveValue('入力中');
+  await page.getByTestId('toast').tap();
+  await page.getByTestId('new-create').tap();
+  await expect(page.getByTestId('staff')).toContainText('共有');
+  expect(await library(page)).toEqual({ '入力中.musil': '', '共有.musil': 'C5:2' });
+});
+
+test('a question about deleting goes when a shared file opens its score', async ({ page }) => {
+  const text = fileOf('共有', 'C5:2');
+  await launchWithFiles(page, { '共有.musil': text });
+  await page.getByTestId('library-row-menu').tap();
+  await page.getByTestId('choice-delete').tap();
+  await expect(page.getByTestId('dialog-confirm')).toBeVisible();
+  await dropFile(page, 'shared.musil', text);
+  await expect(page.getByTestId('staff')).toContainText('共有');
+  await expect(page.getByTestId('dialog')).toHaveCount(0);
+  expect(await library(page)).toEqual({ '共有.musil': 'C5:2' });
+});
+
+test('refusals stay together with their names, and go when a good file opens', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('empty-new')).toBeVisible();
+  for (const name of ['bad-meter', 'bad-truncated']) await dropFile(page, `${name}.musil`, sample(name));
+  await expect(page.getByTestId('toast')).toContainText(/bad-meter.*拍子.*bad-truncated.*切れて/s);
+  await dropFile(page, 'good.musil', fileOf('共有', 'C5:2'));
+  await expect(page.getByTestId('staff')).toContainText('共有');
+  await expect(page.getByTestId('toast')).toHaveCount(0, { timeout: 1500 });
+});
+
+test('a draft that does not open is kept, and can be shared out from the Library', async ({ page }) => {
+  const cut = fileOf('序曲', 'C5:2').slice(0, -30);
+  await page.goto('/metadata.json');
+  await writeDraftRecord(page, `{"version":9,"title":"序曲"}\n${cut}`);
+  await page.goto('/');
+  await page.getByTestId('unreadable-draft').tap();
+  const download = page.waitForEvent('download');
+  await page.getByTestId('choice-share').tap();
+  expect(readFileSync(await (await download).path(), 'utf8')).toBe(cut);
+  expect(await draftTexts(page)).toEqual([cut]);
+});
 
 test('a malformed file is refused with its cause, and the library is unchanged', async ({ page }) => {
   await page.goto('/');
@@ -207,7 +267,7 @@ test('on a full disk the user is told, is asked before leaving, and loses nothin
     };
   });
   await hands.enter(0);
-  await expect(page.getByTestId('toast')).toContainText('保存できませんでした');
+  await expect(page.getByTestId('toast')).toContainText(/保存できませんでした.*空き容量/s);
   await page.getByTestId('toast').tap();
   await page.getByTestId('back').tap();
   await page.getByTestId('dialog-cancel').tap();

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const base64 = (content) => Buffer.from(content).toString('base64');
 
 /** Runs in the page. Keys start with `[kind, name]`, as in platform/storage/index.web.ts. */
-async function transact({ puts = [], kind }) {
+async function transact({ puts = [], draft = '', kind }) {
   const done = (request) =>
     new Promise<any>((resolve, reject) => {
       request.onsuccess = request.oncomplete = () => resolve(request.result);
@@ -19,6 +19,7 @@ async function transact({ puts = [], kind }) {
     store.put(bytes, ['score', name]);
     store.put({ name, size: bytes.length, modifiedAt }, ['listing', name]);
   }
+  if (draft) store.put(draft, ['private', 'draft-seeded', 0]);
   const range = IDBKeyRange.bound([kind], [kind, []]);
   const [keys, values] = [store.getAllKeys(range), store.getAll(range)];
   await done(store.transaction);
@@ -40,6 +41,10 @@ export async function writeFiles(page, files) {
     modifiedAt: Date.now(),
   }));
   await page.evaluate(transact, { puts, kind: 'none' });
+}
+
+export async function writeDraftRecord(page, draft) {
+  await page.evaluate(transact, { draft, kind: 'none' });
 }
 
 /** Launches the app with these files in its library. */
