@@ -8,7 +8,7 @@ import type { IncomingFile } from '../platform/incoming/contract';
 import { fileTitleOf } from '../platform/storage/fileNames';
 import { addScoreFile, findIdentical } from '../platform/storage/scoreFiles';
 import { storageText } from '../strings/storage';
-import { showToast } from './dialogs';
+import { clearToast, showToast, useDialogStore } from './dialogs';
 import { useEditorStore } from './editor';
 import { coalesced, explanationOf, inOrder } from './fileTasks';
 import { importMusicXml } from './importing/musicXml';
@@ -67,6 +67,7 @@ async function openArrival(file: IncomingFile, bytes: Uint8Array): Promise<boole
     sayThatItWaits(file);
     return false;
   }
+  if (useDialogStore.getState().toast?.title === storageText.fileWaits) clearToast();
   if (!score) return showImportSheet(text, file).then(() => true);
   const name = await inOrder(() => addToLibrary(file, fileTitleOf(score), bytes));
   if (name === null) return false;

@@ -41,7 +41,7 @@ describe.each(PHONES)('on %s', (os) => {
       ]);
       closeSheet();
       await pass();
-      expect(app.screen).toBe(screen);
+      expect([app.screen, app.toast]).toEqual([screen, null]);
     });
 
     test('waits for a title that is being typed, which is then given to its own score', async () => {
@@ -88,6 +88,11 @@ describe.each(PHONES)('on %s', (os) => {
         [/a\.pdf.*PDF/, /b\.png.*(画像|写真)/, /c\.mid.*MIDI/].map((cause) => expect.stringMatching(cause)),
       );
       expect(app.toast.detail).not.toContain('UTF-8');
+    });
+
+    test('say that a file cut inside a character is cut', async () => {
+      await bring({ 'a.musil': Buffer.from('<musil><title>曲').subarray(0, -1) });
+      expect(app.toast.detail).toMatch(/a\.musil.*切れて/);
     });
 
     test('that come one by one add up, and those with no room follow', async () => {

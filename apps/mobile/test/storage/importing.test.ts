@@ -25,7 +25,7 @@ describe.each(PHONES)('MusicXML on %s', (os) => {
       ['Flute', 'Clarinet in Bb'],
     ]);
     await app.chooseImportPart(1);
-    expect(stage().imported.losses).toEqual([{ kind: 'grace', measures: [2] }]);
+    expect(stage().imported.losses).toEqual([{ kind: '<lyric>', weight: 'marks', measures: [2] }]);
     expect(Object.keys(phone.library)).toEqual(['A.musil']);
 
     await Promise.all([app.createImportedScore(), app.createImportedScore()]);

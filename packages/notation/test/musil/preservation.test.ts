@@ -129,8 +129,13 @@ describe('generated files with unknown content, through random edits', () => {
       fc.property(anyScore, pick(NODES), pick(ATTRIBUTES), steps, (start, nodes, attributes, edits) => {
         const { before, after, owned, text } = generate(start, nodes, attributes);
         let score = readMusil(decodeXml(Buffer.from(text)));
+        // A new measure may come to sound with the partner of one that was deleted.
+        let measuresLeft = start.measures.map((_, index) => index);
         edits.forEach((edit, index) => {
           score = applied(score, edit).score;
+          measuresLeft = measuresLeft.filter((own) =>
+            score.measures.some(({ alignsWith }) => alignsWith === own),
+          );
           if (index % 4 === 3) score = reopened(score);
         });
         const saved = writeMusil({ ...score, instrumentId: start.instrumentId });
@@ -138,10 +143,7 @@ describe('generated files with unknown content, through random edits', () => {
         expect(kept(saved).slice(0, kept(before).length)).toBe(kept(before));
         expect(saved.slice(-after.length)).toBe(after);
 
-        const living = new Set([
-          ...score.measures.map(({ alignsWith }) => alignsWith),
-          ...[...saved.matchAll(/ id="(\w+)"/g)].map(([, id]) => id),
-        ]);
+        const living = new Set([...measuresLeft, ...[...saved.matchAll(/ id="(\w+)"/g)].map(([, id]) => id)]);
         const missing = owned
           .filter(({ owner }) => living.has(owner))
           .filter(({ piece }) => saved.split(piece).length !== 2);

@@ -1,15 +1,14 @@
-// A two-part MusicXML file. The clarinet's written D sounds C, and its second measure has a grace note.
-const note = (step, grace = false) =>
-  `<note>${grace ? '<grace/>' : ''}<pitch><step>${step}</step><octave>5</octave></pitch>` +
-  `${grace ? '' : '<duration>4</duration>'}<type>whole</type></note>`;
+// A two-part MusicXML file. The clarinet's written D sounds C, and its second measure has a lyric.
+const note = (step, more) =>
+  `<note><pitch><step>${step}</step><octave>5</octave></pitch><duration>4</duration><type>whole</type>${more}</note>`;
 
 function part(id, step, transpose, measureCount) {
   const time = '<time><beats>4</beats><beat-type>4</beat-type></time>';
   const measures = Array.from({ length: measureCount }, (_, index) => {
     const attributes =
       index === 0 ? `<attributes><divisions>1</divisions>${time}${transpose}</attributes>` : '';
-    const grace = index === 1 && transpose ? note('E', true) : '';
-    return `<measure number="${index + 1}">${attributes}${grace}${note(step)}</measure>`;
+    const lyric = index === 1 && transpose ? '<lyric><text>ら</text></lyric>' : '';
+    return `<measure number="${index + 1}">${attributes}${note(step, lyric)}</measure>`;
   });
   return `<part id="${id}">${measures.join('')}</part>`;
 }
