@@ -4,7 +4,7 @@ import { musicXmlText, readMusicXmlParts } from '../packages/notation/test/suppo
 import { hasSharedData, sharedPath } from '../packages/notation/test/support/sharedData';
 import { startCopying, throughSheet } from './support/copyist';
 import { eventCount } from './support/copyistPlan';
-import { printedMarks, unmatchedMarks } from './support/copyistProof';
+import { printedMarks, unmatchedMarks, withoutTempoMarksOf } from './support/copyistProof';
 import { savedScore } from './support/editor';
 import { exportAs, openExportSheet } from './support/exporting';
 import { expect, test } from './support/test';
@@ -24,7 +24,11 @@ function printed({ file, part, measures }) {
   const { score } = finish(importPart(finish(openMusicXml(xml)), part, file));
   return {
     score,
-    source: { ...readMusicXmlParts(xml)[part], marks: printedMarks(xml, part, measures) },
+    source: {
+      ...readMusicXmlParts(xml)[part],
+      marks: printedMarks(xml, part, measures),
+      topPart: part > 0 ? printedMarks(xml, 0, measures) : [],
+    },
   };
 }
 
@@ -40,7 +44,8 @@ async function expectExportToMatch(page, source, measures) {
       .filter(({ onset }) => onset < end)
       .map((note) => ({ ...note, ticks: Math.min(note.ticks, end - note.onset) })),
   );
-  expect(unmatchedMarks(source.marks, printedMarks(xml, 0, measures), SLACK)).toEqual({
+  const marks = withoutTempoMarksOf(source.topPart, printedMarks(xml, 0, measures), source.marks);
+  expect(unmatchedMarks(source.marks, marks, SLACK)).toEqual({
     missing: [],
     extra: [],
   });

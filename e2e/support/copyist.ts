@@ -18,7 +18,8 @@ export async function throughSheet(page, opener, ...actions) {
 async function perform(page, hand, step) {
   if (step.sheet) return throughSheet(page, step.sheet, ...step.actions);
   if (step.doubleTap) return hand.doubleTap(step.doubleTap);
-  if (step.tap?.startsWith('grace-')) return page.getByTestId(step.tap).tap();
+  // The board changes its keys, so they are looked for each time.
+  if (/^(grace|mark)-/.test(step.tap)) return page.getByTestId(step.tap).tap();
   if (step.tap) return hand.tap(step.tap);
   if (step.restMeasures) {
     await hand.longPress('rest', page.getByRole('textbox'));

@@ -117,9 +117,9 @@ export function marksPlanner(printed, signsOf) {
   }
 
   /** The next note's level or opposite hairpin ends it without a tap. */
-  function endsByItself(at, end) {
+  function endsByItself(at, end, passageEnd) {
     const next = nextCarrier(measures, at, 1);
-    const following = next && next.grace === undefined ? carrier(next) : {};
+    const following = next?.measure < passageEnd && next.grace === undefined ? carrier(next) : {};
     const dynamic = markOf(following, 'dynamic');
     const opposite = following.spannerEnds?.some(
       (other) => isHairpin(other) && other.edge === 'start' && other.kind !== end.kind,
@@ -127,7 +127,7 @@ export function marksPlanner(printed, signsOf) {
     return opposite || (dynamic && LEVEL.test(dynamic.text));
   }
 
-  function endSteps(end, at) {
+  function endSteps(end, at, passageEnd) {
     if (end.kind === 'slur') {
       openSlurs += end.edge === 'start' ? 1 : -1;
       return [end.edge === 'start' && openSlurs > 1 ? inSheet(['more-another-slur', true]) : key('slur')];
@@ -135,11 +135,13 @@ export function marksPlanner(printed, signsOf) {
     // The sheet's key closes a line too, wherever the board has put its own.
     if (end.edge === 'start' || !isHairpin(end)) return [key(end.kind)];
     const fields = hairpinFields({ at, end });
-    return fields.length === 0 && endsByItself(at, end) ? [] : [key(end.kind), ...changing(end.kind, fields)];
+    return fields.length === 0 && endsByItself(at, end, passageEnd)
+      ? []
+      : [key(end.kind), ...changing(end.kind, fields)];
   }
 
   /** `without` is a kind that a lock has already put on the note. */
-  function stepsOn(at, without) {
+  function stepsOn(at, without, passageEnd) {
     const { marks = [], spannerEnds = [] } = carrier(at);
     const arrives = (end, index) =>
       end.edge === 'stop' &&
@@ -147,7 +149,7 @@ export function marksPlanner(printed, signsOf) {
     const ends = (arriving) =>
       spannerEnds
         .filter((end, index) => arrives(end, index) === arriving)
-        .flatMap((end) => endSteps(end, at));
+        .flatMap((end) => endSteps(end, at, passageEnd));
     const own = marks.filter(({ kind }) => ![without, 'clef', 'shelvedClef'].includes(kind));
     return [...ends(true), ...own.flatMap((mark) => markSteps(mark, at)), ...ends(false)];
   }

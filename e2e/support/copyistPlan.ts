@@ -34,15 +34,29 @@ function sameMusic(a, b) {
   return text(a) === text(b) && !/"(tie|spannerEnds|dynamic|words|clef)"/.test(text(a));
 }
 
+const meterFields = (form, { num, den, symbol }) => ({
+  [`${form}-time-num`]: num,
+  [`${form}-time-den`]: den,
+  ...(symbol && { [`${form}-time-symbol`]: true }),
+});
+
+const tempoFields = (form, { beat, perMinute }) => ({
+  [`${form}-tempo-beat`]: beatOption(beat),
+  [`${form}-tempo`]: Math.round(perMinute),
+});
+
+const beatOption = ({ base, dots }) => (dots ? `dotted${base[0].toUpperCase()}${base.slice(1)}` : base);
+
 /** The fields of Measure Settings for what a measure prints. New Score has taken the first one's settings. */
-function structureOf(measure, instrument) {
+function structureOf(measure, instrument, isFirst) {
   const { stated = {}, settings } = measure;
   const { meter, tempo, key, clef } = settings;
   const fields = {
-    ...(stated.meter && { 'measure-time-num': meter.num, 'measure-time-den': meter.den }),
-    ...(stated.tempo && { 'measure-tempo': Math.round(tempo.perMinute) }),
+    ...(stated.meter && meterFields('measure', meter)),
+    ...(stated.tempo && tempoFields('measure', tempo)),
     ...(stated.key && { 'measure-key': writtenFifths(key, instrument) }),
     ...(stated.clef && { 'measure-clef': clef }),
+    'measure-tempo-printed': isFirst || stated.tempo ? tempo.unprinted : undefined,
     'measure-tempo-heading': measure.tempoHeading,
     'measure-rehearsal': measure.rehearsalMark,
     'measure-length': measure.actualTicks && (measure.actualTicks * meter.den) / 1920,
@@ -61,10 +75,9 @@ export function newScoreFields({ instrumentId, measures }) {
     'new-title': '写し',
     'new-instrument': instrumentId,
     'new-clef': clef,
-    'new-time-num': meter.num,
-    'new-time-den': meter.den,
+    ...meterFields('new', meter),
     'new-key': writtenFifths(key, instrumentOf(instrumentId)),
-    'new-tempo': Math.round(tempo.perMinute),
+    ...tempoFields('new', tempo),
     'new-measures': 8,
   };
 }
@@ -84,6 +97,7 @@ export function copyingPlanner(part) {
   );
   let lastStep = middleLineOf({ clef: measures[0].settings.clef, octaves: 0 });
   let tied = false;
+  let passageEnd = 0;
 
   function* chooseLength({ base, dots }) {
     if (base !== panel.base || panel.tupletRun) yield { tap: `duration-${base}` };
@@ -160,7 +174,7 @@ export function copyingPlanner(part) {
     yield* enterGraces(before, 'before');
     yield* enterGraces(after, 'after');
     yield* markGraces(before, 0);
-    yield* marksOn(at, locked && 'staccato');
+    yield* marksOn(at, locked && 'staccato', passageEnd);
     yield* markGraces(after, before.length);
   }
 
@@ -191,8 +205,8 @@ export function copyingPlanner(part) {
 
     /** The steps for the measures from `first` up to `end`, counted from 0. `misread` has other lengths. */
     *copy(first, end, misread = part.measures) {
-      measures = misread;
-      const structure = (index) => structureOf(measures[index], instrument);
+      [measures, passageEnd] = [misread, end];
+      const structure = (index) => structureOf(measures[index], instrument, index === 0);
       const isPlainRest = (index) => isRestMeasure(measures[index]) && isBare(measures[index]);
       for (let index = first; index < end; index++) {
         const { items } = measures[index];

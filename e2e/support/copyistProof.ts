@@ -27,11 +27,18 @@ function onNote(note) {
   );
 }
 
+/** Dynamics count as words, since files put the "più" of "più f" in either. */
 function inDirection(direction) {
   return [
-    ...inside(direction, 'dynamics').map((sign) => `dynamic ${sign.textContent.trim() || sign.tagName}`),
+    ...inside(direction, 'dynamics').map((sign) => `words ${sign.textContent.trim() || sign.tagName}`),
     ...all(direction, 'words').map((words) => `words ${words.textContent.trim()}`),
     ...all(direction, 'wedge').map((wedge) => `wedge ${wedge.getAttribute('type')}`),
+    ...all(direction, 'metronome').map(
+      (mark) =>
+        `tempo ${children(mark)
+          .map((own) => own.textContent.trim() || own.tagName)
+          .join(' ')}`,
+    ),
     ...all(direction, 'rehearsal').map((mark) => `rehearsal ${mark.textContent.trim()}`),
   ];
 }
@@ -49,11 +56,13 @@ export function printedMarks(xml, part, measures) {
       const add = (names, at, isOnNote) =>
         marks.push(...names.map((name) => ({ name, measure: index + 1, time: at, onNote: isOnNote })));
       if (element.tagName === 'attributes') divisions = Number(text(element, 'divisions') ?? divisions);
+      for (const meter of all(element, 'time').filter((own) => /common|cut/.test(own.getAttribute('symbol'))))
+        add([`meter ${meter.getAttribute('symbol')}`], time, true);
       if (element.tagName === 'direction')
         add(inDirection(element), time + Number(text(element, 'offset') ?? 0) / divisions, false);
       if (element.tagName === 'barline' && text(element, 'bar-style') === 'light-light')
         add(['double bar'], time, true);
-      if (element.tagName === 'note') add(onNote(element), time, true);
+      if (element.tagName === 'note') add([...new Set(onNote(element))], time, true);
       time += ((element.tagName === 'backup' ? -1 : 1) * Number(text(element, 'duration') ?? 0)) / divisions;
     }
     if (index < measures) end = time;
@@ -76,4 +85,10 @@ export function unmatchedMarks(source, copy, slack) {
   const named = (marks) =>
     marks.map(({ name, measure, time }) => `${name} in bar ${measure} at ${time.toFixed(2)}`);
   return { missing: named(missing), extra: named(extra) };
+}
+
+/** A score prints its tempo marks over the top part only, and a copied part has them too. */
+export function withoutTempoMarksOf(topPart, copy, source) {
+  const has = (marks, { name, time }) => marks.some((own) => own.name === name && own.time === time);
+  return copy.filter((mark) => mark.onNote || !has(topPart, mark) || has(source, mark));
 }
