@@ -73,7 +73,7 @@ export class Proofreader {
     if (seen().kind === 'measureRest') {
       if (symbol.kind === 'measureRest') return;
       chooseLength(symbol.value);
-      const [id] = await copyist.added(pressRest);
+      const [id] = await copyist.added(symbol.kind === 'note' ? () => dragTo(symbol.written) : pressRest);
       // A whole rest that still does not fit stays a measure of rest until the music before it is right.
       if (id) copyist.ids.set(symbol, id);
       return;
@@ -96,7 +96,7 @@ export class Proofreader {
       select(this.copyist.find(previous).at);
       pressTie();
     };
-    if (seen().tied && !symbol.tied) toggleTie();
+    if (seen().tied && !(symbol.tied && samePitch(seen().written, symbol.written))) toggleTie();
     if (!samePitch(seen().written, symbol.written)) {
       select(seen().at);
       dragTo(symbol.written);

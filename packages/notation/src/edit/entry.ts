@@ -17,7 +17,7 @@ import {
 } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 import { caretAfter, caretAt, entryPoint, measureAt, startOfMeasure, tupletAt } from './cursor';
-import { adjacentEvent, patchEvent, spliceItems } from './events';
+import { adjacentEvent, holdsEvents, patchEvent, spliceItems } from './events';
 import { flowedResult, resultOf } from './flow';
 import { enterMeasureRests, restFillsMeasure } from './measureRests';
 import {
@@ -97,11 +97,13 @@ export function enterNote(
 export function enterRest(state: EditState, value: NoteValue, memberValue?: NoteValue): EditResult {
   const at = entryPoint(state);
   const measure = measureAt(state.score.measures, at.measure);
-  if (at.member === undefined && restFillsMeasure(measure, at.item, value)) {
-    if (!selectedMeasureRest(state)) return enterMeasureRests({ score: state.score, cursor: caretAt(at) }, 1);
-    // Writing over it is how a measure that is longer than a whole rest comes to open with an ordinary one.
-    const staysAsItIs = measureTicks(measure) <= valueTicks(value);
-    if (staysAsItIs) return resultOf(state.score, state.score.measures, startOfMeasure(at.measure + 1));
+  const overRest = selectedMeasureRest(state) !== undefined;
+  // A longer measure can open with an ordinary whole rest: in front of its notes, or over its measure of rest.
+  const isOrdinary =
+    at.item === 0 && measureTicks(measure) > valueTicks(value) && (overRest || holdsEvents(measure));
+  if (at.member === undefined && restFillsMeasure(measure, at.item, value) && !isOrdinary) {
+    if (overRest) return resultOf(state.score, state.score.measures, startOfMeasure(at.measure + 1));
+    return enterMeasureRests({ score: state.score, cursor: caretAt(at) }, 1);
   }
   return enterEvent(state, { event: { kind: 'rest', id: newEventId() }, value, memberValue });
 }

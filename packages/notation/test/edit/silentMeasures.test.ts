@@ -44,6 +44,10 @@ describe('after a slip', () => {
     expect(shown(type(caret(editing('C4:2 D4:2 | E4:2'), 0, 1), 'r:1'))).toBe('C4:2 | R | D4:2 E4:2');
   });
 
+  test('a missed whole rest goes into a longer measure as an ordinary one', () => {
+    expect(shown(type(caret(editing('C4:2', inMeter(3, 2)), 0), 'r:1'))).toBe('r:1 C4:2');
+  });
+
   test('a rest or a whole note becomes a measure of rest, with its marks', () => {
     const state = editing('r:4 C4:2 | D4:4', { ...inMeter(3, 4), events: { 1: { marks: [SOLO] } } });
     const rest = resize(state, 0, 0, '1');
