@@ -122,11 +122,15 @@ export function printedMarksOf(part) {
       if (!child(node, 'chord')) time += (node.tagName === 'backup' ? -1 : 1) * quarters('duration');
     }
   });
-  // The same dynamic twice at one moment is one instruction.
+  // The same dynamic or articulation twice at one moment is one instruction.
   const seen = new Set();
   return marks.filter(({ measure, beat, tokens }) => {
     const key = `${measure} ${beat.toFixed(3)} ${tokens}`;
-    return !(tokens.length === 1 && tokens[0].startsWith('dynamic') && (seen.has(key) || !seen.add(key)));
+    return !(
+      tokens.length === 1 &&
+      /^(dynamic|tenuto|staccat|accent|strong-accent)/.test(tokens[0]) &&
+      (seen.has(key) || !seen.add(key))
+    );
   });
 }
 
