@@ -13,6 +13,7 @@ export type Routes = {
   Import: undefined;
   Marks: undefined;
   Words: undefined;
+  Playback: undefined;
   Settings: undefined;
   Licenses: undefined;
   Help: undefined;

@@ -18,6 +18,8 @@ const preferencesSchema = z.object({
   /** An accidental lasts to the barline, as it does in print. */
   accidentalsLast: z.boolean().catch(false),
   padHintSeen: z.boolean().catch(false),
+  click: z.boolean().catch(false),
+  countIn: z.boolean().catch(false),
   /** The latest first. */
   recentWords: z.array(z.object({ text: z.string(), placement: z.enum(['above', 'below']) })).catch([]),
 });
