@@ -1,9 +1,10 @@
 // Makes a new score of one line of one part, a measure at a time.
-import { carryForward, LIMITS, measureNumbers, Refusal, usualBarline, type Score } from '../../model';
+import { carryForward, LIMITS, measureNumbers, Refusal, type Score } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { xmlStrings } from '../../strings/xml';
 import { inMeasure, parseOutlined, type Steps } from '../xml';
 import { writtenOut } from './abbreviations';
+import { keepUnusualBarlines } from './barlines';
 import { headingsOf } from './credits';
 import type { MusicXmlFile } from './file';
 import { dividedAtBarlines } from './innerBarlines';
@@ -22,7 +23,7 @@ import { readMeasure } from './read/readMeasure';
 import { itemsOf } from './rhythm';
 import { addSigns } from './signs';
 import { labelNumber, type SourceMeasure } from './sourceMeasure';
-import { StructureReader, type Frame } from './structure';
+import { StructureReader } from './structure';
 import { keepOneLine, planVoices } from './voices';
 
 export interface ImportedPart {
@@ -53,17 +54,6 @@ function* eachMeasure<From, To>(
 /** A refusal names the measure by the file's own number. */
 function inSourceMeasure<Result>(label: SourceMeasure['label'], index: number, work: () => Result): Result {
   return inMeasure((labelNumber({ label }) ?? index + 1) - 1, work);
-}
-
-/** A barline is stored only where the app would draw another by itself. */
-function keepUnusualBarlines(frames: readonly Frame[], isOwnExport: boolean): void {
-  frames.forEach((frame, index) => {
-    const next = frames[index + 1];
-    const isRepeatSign = frame.repeatEnd !== undefined || (next?.repeatStart && !frame.barline);
-    const printed = frame.barline ?? (next || isOwnExport ? 'single' : 'final');
-    if (!isRepeatSign && printed !== usualBarline(frame, next)) frame.barline = printed;
-    else if (frame.barline) delete frame.barline;
-  });
 }
 
 /** `partIndex` counts from 0. `fallbackTitle`, such as the file's name, serves when the file has no title. */
@@ -101,9 +91,9 @@ export function* importPart(
     structure.add(source, sounds);
     return sounds;
   });
-  numberMeasures(frames, sources);
+  numberMeasures(frames, sources, file.isOwnExport);
   addSigns(frames, sources, file.isOwnExport);
-  keepUnusualBarlines(frames, file.isOwnExport);
+  keepUnusualBarlines(frames);
 
   let issued = 0;
   const newId = (): string => `e${++issued}`;

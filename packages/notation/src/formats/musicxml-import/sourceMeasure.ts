@@ -76,8 +76,8 @@ export interface Direction extends At {
   readonly end?: SourceEnd;
   /** The onset is where it was dragged to on the page, which is only near the moment that is meant. */
   readonly isRough?: boolean;
-  /** Set where the file puts it on a grace note. */
-  grace?: SourceNote;
+  /** Among grace notes, where time alone cannot say which note is meant. */
+  carrier?: SourceNote;
 }
 
 export interface StatedMeter {
@@ -122,6 +122,8 @@ export interface EndMarks {
 /** Each holds one mark. */
 export interface Change<Marks = StartMarks> extends At {
   readonly marks: Partial<Marks>;
+  /** As for a direction. */
+  carrier?: SourceNote;
 }
 
 /** What a sign's words and symbols say. */

@@ -65,10 +65,10 @@ export class StructureReader {
     const previous = this.frames.at(-1);
     if (previous) this.close(previous, source, line, true);
 
-    const isInnerClef = ({ onset, marks }: Change): boolean =>
+    const isInnerClef = ({ onset, marks, carrier }: Change): boolean =>
       marks.clef !== undefined &&
-      onset > EPSILON &&
-      source.notes.some((note) => note.onset > onset - EPSILON);
+      (carrier !== undefined ||
+        (onset > EPSILON && source.notes.some((note) => note.onset > onset - EPSILON)));
     const marks = this.marksAtStart(
       [...source.changes.filter((change) => !isInnerClef(change)), ...shared.changes],
       line.ticks,
@@ -77,10 +77,11 @@ export class StructureReader {
     const frame = this.frameWith(marks, source);
     for (const {
       onset,
+      carrier,
       marks: { clef },
     } of source.changes.filter(isInnerClef).sort(byOnset)) {
       if (clef !== this.settings.clef || this.isOwnExport)
-        source.directions.push({ onset, mark: { kind: 'clef', clef: clef! } });
+        source.directions.push({ onset, carrier, mark: { kind: 'clef', clef: clef! } });
       this.settings = { ...this.settings, clef: clef! };
     }
 

@@ -57,9 +57,9 @@ export function placeDirections(
   if (timed.length === 0) return void source.losses.add('markOnRest');
 
   for (const direction of directions) {
-    const { mark, end, grace } = direction;
+    const { mark, end, carrier } = direction;
     const time = momentOf(direction, line);
-    const onGrace = grace && spots.find((spot) => spot.source === grace);
+    const named = carrier && spots.find((spot) => spot.source === carrier);
     const sounding = timed.find((spot) => spot.end > time + EPSILON) ?? timed.at(-1)!;
     const isOctaveLine = end?.pair.includes('octave');
     if (mark?.kind === 'clef' || (isOctaveLine && end?.starts)) {
@@ -67,12 +67,12 @@ export function placeDirections(
       const next = timed.find(({ onset }) => onset > time - EPSILON);
       const main = mark || time > line.ticks - EPSILON ? next : sounding;
       const first =
-        onGrace ??
+        named ??
         (main && spots[spots.indexOf(main) - (main.isFirst ? (main.source?.gracesBefore?.length ?? 0) : 0)]);
       if (mark) addTimedMark(first ?? sounding, mark, 0);
       else found(first ?? sounding, { end: end!, time: first ? 0 : Infinity });
-    } else if (mark) addTimedMark(onGrace ?? sounding, mark, onGrace ? 0 : offsetIn(sounding, time));
-    else if (onGrace) found(onGrace, { end: end!, time: end!.starts ? 0 : Infinity });
+    } else if (mark) addTimedMark(named ?? sounding, mark, named ? 0 : offsetIn(sounding, time));
+    else if (named) found(named, { end: end!, time: end!.starts ? 0 : Infinity });
     else if (end!.starts) {
       const offset = offsetIn(sounding, time);
       found(sounding, { end: end!, time: offset, offset: offset || undefined });

@@ -24,7 +24,11 @@ const MEASURES_OF_AN_OUTER_SPANNER = 4;
 function endsOfNote({ source, isFirst, isLast }: Spot): FoundEnd[] {
   const ends = source?.ends ?? [];
   const isEarly = (pair: string): boolean => ends.some((end) => end.starts && end.pair === pair);
-  return ends.filter(({ pair }) => (isEarly(pair) ? isFirst : isLast)).map((end) => ({ end, time: 0 }));
+  // A trill's line runs to the end of its last note, while a slur stops on its last note's attack.
+  const timeOf = (pair: string): number => (!isEarly(pair) && pair.startsWith('wavy-line') ? Infinity : 0);
+  return ends
+    .filter(({ pair }) => (isEarly(pair) ? isFirst : isLast))
+    .map((end) => ({ end, time: timeOf(end.pair) }));
 }
 
 function pairEnds(spots: readonly Spot[], found: ReadonlyMap<Spot, FoundEnd[]>): Pair[] {

@@ -170,7 +170,7 @@ export function readDirection(
   const isForAll =
     !isDynamic &&
     !named('wedge') &&
-    (system !== 'none' || (text !== '' && (namesTempo || TEMPO_CHANGE.test(text))));
+    (system !== 'none' || (text !== '' && (namesTempo || (!isOwnExport && TEMPO_CHANGE.test(text)))));
   const hasLine = parts.some(({ name }) => SPANNER_NAMES.has(name));
   const isOnStaff = isForAll || isFirstStaff(childText(direction, 'staff'));
   const { directions, losses } = isForAll ? shared : measure;

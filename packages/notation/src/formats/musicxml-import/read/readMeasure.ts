@@ -2,7 +2,7 @@
 import type { XmlElement } from '../../xml';
 import { child, children } from '../elements';
 import { omission } from '../losses';
-import { blankMeasure, type SourceMeasure, type SourceNote } from '../sourceMeasure';
+import { blankMeasure, isSameTime, type At, type SourceMeasure, type SourceNote } from '../sourceMeasure';
 import { shareGraces } from './graces';
 import type { PartState } from './partState';
 import { readAttributes } from './readAttributes';
@@ -25,11 +25,11 @@ function readBreak({ attributes }: XmlElement, measure: SourceMeasure): void {
 export function readMeasure(element: XmlElement, state: PartState): SourceMeasure {
   const { number, text, implicit } = element.attributes;
   const measure = blankMeasure((text ?? number)?.trim(), implicit === 'yes');
-  const { notes, directions, losses } = measure;
+  const { notes, directions, changes, losses } = measure;
   measure.meterTicks = state.meterTicks;
   let position = 0;
   let graces = state.waitingGraces;
-  let directionsPlaced = 0;
+  let placed = { directions: 0, changes: 0 };
 
   function settleGraces(next: SourceNote | undefined): SourceNote[] {
     const left = graces.length > 0 ? shareGraces(graces, notes.at(-1), next, state.isOwnExport) : graces;
@@ -47,18 +47,22 @@ export function readMeasure(element: XmlElement, state: PartState): SourceMeasur
       return;
     }
     // Other programs write a note's directions ahead of its grace notes.
-    if (state.isOwnExport) placeOnGraces(note);
+    if (state.isOwnExport) placeAmongGraces(note);
     if (run === notes && graces.length > 0 && settleGraces(note).length > 0) losses.add('grace');
     run.push(note);
     position += note.duration;
   }
 
-  function placeOnGraces(next: SourceNote | undefined): void {
-    for (const direction of directions.slice(directionsPlaced)) {
-      const carrier = direction.end && !direction.end.starts ? graces.at(-1) : next;
-      if (carrier?.grace && direction.onset === position) direction.grace = carrier;
+  function placeAmongGraces(next: SourceNote | undefined): void {
+    if (graces.length > 0 || next?.grace) {
+      const isHere = ({ onset }: At): boolean => isSameTime(onset, position);
+      for (const direction of directions.slice(placed.directions).filter(isHere)) {
+        direction.carrier = direction.end && !direction.end.starts ? graces.at(-1) : next;
+      }
+      if (graces.length > 0 || position > 0)
+        for (const change of changes.slice(placed.changes)) change.carrier = next;
     }
-    directionsPlaced = directions.length;
+    placed = { directions: directions.length, changes: changes.length };
   }
 
   for (const part of inReadingOrder(element, state)) {
@@ -76,7 +80,7 @@ export function readMeasure(element: XmlElement, state: PartState): SourceMeasur
     else if (name === 'harmony' || name === 'figured-bass') losses.add(omission(name));
     measure.extent = Math.max(measure.extent, position);
   }
-  if (state.isOwnExport) placeOnGraces(undefined);
+  if (state.isOwnExport) placeAmongGraces(undefined);
   state.waitingGraces = settleGraces(undefined);
   if (state.waitingGraces.length > 0) losses.add('graceMoved');
   measure.ticksPerDivision = state.ticksPerDivision ?? 0;
