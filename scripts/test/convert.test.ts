@@ -9,9 +9,11 @@ import { textOf } from '../../packages/notation/test/support/shorthand';
 
 const root = mkdtempSync(join(tmpdir(), 'convert-'));
 cpSync('packages/notation/test/musil/files', root, { recursive: true });
-const graceNote = '<note><grace/><pitch><step>A</step><octave>4</octave></pitch></note>';
-const duet = partsFile({ Flute: [note('C5:1')], Oboe: [note('E4:1'), graceNote + note('G4:1')] });
+const sung = note('G4:1', '<lyric><text>ら</text></lyric>');
+const duet = partsFile({ Flute: [note('C5:1')], Oboe: [note('E4:1'), sung] });
 writeFileSync(join(root, '二重奏.mxl'), mxlOf(duet));
+writeFileSync(join(root, 'chord.xml'), partsFile({ Flute: [note('C5:1') + note('E5:1', '<chord/>')] }));
+writeFileSync(join(root, 'scan.pdf'), '%PDF-1.4');
 afterAll(() => rmSync(root, { recursive: true }));
 
 /** Runs the command from a folder of its own, next to the input files. */
@@ -57,9 +59,14 @@ describe.concurrent('convert', () => {
 
   it('imports the chosen part, and lists what it left out', async ({ expect }) => {
     const { status, stderr, files } = await convert('二重奏.mxl', 'out.musil', '--part', '2');
-    expect([status, stderr]).toEqual([0, '装飾音符は取り込みません（2小節目）\n']);
+    expect([status, stderr]).toEqual([0, '歌詞は取り込みません（2小節目）\n']);
     const score = readMusil(String(files[0]));
-    expect(score).toMatchObject({ title: '二重奏（Oboe）', instrumentId: 'oboe', id: expect.any(String) });
+    expect(score).toMatchObject({
+      title: '二重奏',
+      partName: 'Oboe',
+      instrumentId: 'oboe',
+      id: expect.any(String),
+    });
     expect(textOf(score)).toBe('E4:1 | G4:1');
   });
 
@@ -69,7 +76,17 @@ describe.concurrent('convert', () => {
     expect(textOf(readMusil(String(files[0])))).toBe('C5:1');
   });
 
+  it('takes the upper line unless told, and offers the lower', async ({ expect }) => {
+    const runs = await Promise.all(
+      [[], ['--line', 'lower']].map((line) => convert('chord.xml', 'out.musil', ...line)),
+    );
+    expect(runs.map(({ files }) => textOf(readMusil(String(files[0]))))).toEqual(['E5:1', 'C5:1']);
+    expect(runs.map(({ stderr }) => stderr.includes('--line lower'))).toEqual([true, false]);
+  });
+
   it.for([
+    [['scan.pdf', 'out.musil'], /scan.pdf\nPDFは/],
+    [['chord.xml', 'out.musil', '--line', '2'], /upper か lower/],
     [['bad-meter.musil', 'out.musil'], /このファイルは開けません.*\n4小節目/],
     [['missing.musil', 'out.musil'], /見つかりません/],
     [['good-minimal.musil', 'no/folder.svg'], /書き出せません.*\n.*見つかりません/],

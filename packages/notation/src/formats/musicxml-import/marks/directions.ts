@@ -1,6 +1,7 @@
 // Puts what the file places by time on the note or rest that sounds then. Nothing leaves its measure.
 import { excludes, GRID_TICKS, offsetOf, QUARTER_TICKS, type Mark } from '../../../model';
 import { exactTime, type Line } from '../line';
+import type { Losses } from '../losses';
 import { EPSILON, type Direction, type SourceEnd, type SourceMeasure } from '../sourceMeasure';
 import { addMarks, type Spot } from './spots';
 
@@ -36,7 +37,8 @@ const isSameMark = (a: Mark, b: Mark): boolean => JSON.stringify(a) === JSON.str
 function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   const placed = offset > 0 ? { ...mark, offset } : mark;
   const marks = spot.event.marks ?? [];
-  if (marks.some((other) => isSameMark(other, placed))) return void spot.losses.add('twinMarks');
+  if (mark.kind !== 'words' && marks.some((other) => isSameMark(other, placed)))
+    return void spot.losses.add('twinMarks');
   if (!marks.some((other) => excludes(other, placed))) return addMarks(spot.event, [placed]);
   // Two dynamics at one moment, as in "sf p", are read one after the other.
   const later = offsetOf(placed) + Math.min(SIXTEENTH, Math.floor((spot.end - spot.onset - offset) / 2));
@@ -44,14 +46,27 @@ function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   else spot.losses.add('rivalMarks');
 }
 
+/** Each of two players on a staff may have been given the same words. */
+function withoutTwinWords(directions: readonly Direction[], losses: Losses): Direction[] {
+  const seen = new Set<string>();
+  const kept = directions.filter(({ onset, mark }) => {
+    const key = mark?.kind === 'words' && `${onset} ${mark.text}`;
+    return !key || (!seen.has(key) && seen.add(key));
+  });
+  if (kept.length < directions.length) losses.add('twinMarks');
+  return kept;
+}
+
 /** Adds the marks, and gives each spanner's end to `found`. */
 export function placeDirections(
   source: SourceMeasure,
   line: Line,
   spots: readonly Spot[],
+  isOwnExport: boolean,
   found: (spot: Spot, end: FoundEnd) => void,
 ): void {
-  const directions = [...source.shared.directions, ...source.directions];
+  const all = [...source.shared.directions, ...source.directions];
+  const directions = isOwnExport ? all : withoutTwinWords(all, source.losses);
   if (directions.length === 0) return;
   const timed = spots.filter(({ event }) => event.kind !== 'grace');
   if (timed.length === 0) return void source.losses.add('markOnRest');

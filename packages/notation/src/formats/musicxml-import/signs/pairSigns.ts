@@ -68,10 +68,14 @@ function isNamedBy({ until, codaNumber }: PlacedSign, exit: PlacedSign): boolean
 }
 
 /** Gives a jump an end where the first Fine or To Coda that it meets is not its own. */
-export function settleJumpEnds(signs: readonly PlacedSign[], isSettled: (jump: PlacedSign) => boolean): void {
+export function settleJumpEnds(
+  signs: readonly PlacedSign[],
+  isIdle: (exit: PlacedSign) => boolean,
+  isSettled: (jump: PlacedSign) => boolean,
+): void {
   const exits = signs.filter(({ kind, target }) => kind === 'fine' || (kind === 'toCoda' && target));
   const allJumps = signs.filter(jumps);
-  const passes = new Map(exits.map((exit) => [exit, 1]));
+  const passes = new Map(exits.map((exit) => [exit, Number(exit.measure <= (allJumps[0]?.measure ?? 0))]));
   const reached = new Set<PlacedSign | undefined>();
   allJumps.forEach((jump, index) => {
     const later = allJumps.slice(index + 1);
@@ -82,7 +86,7 @@ export function settleJumpEnds(signs: readonly PlacedSign[], isSettled: (jump: P
         ? later.length > 0 && times.every((time) => time > pass)
         : kind === 'fine' && !jump.until && later.some(({ until }) => until === 'fine');
     const due = (named.length > 0 ? named : ahead.filter(({ id }) => id !== undefined)).filter(
-      (exit) => !waits(exit, passes.get(exit)! + 1),
+      (exit) => !isIdle(exit) && !waits(exit, passes.get(exit)! + 1),
     );
     const leadsOn = ({ target }: PlacedSign): boolean =>
       target ? target.measure > jump.measure && !reached.has(target) : later.length === 0;
