@@ -7,7 +7,7 @@ export function keepUnusualBarlines(frames: readonly Frame[]): void {
     const next = frames[index + 1];
     const printed = frame.barline ?? (next ? 'single' : 'final');
     // A repeat sign takes the barline's place, unless a line of its own closes the section before it.
-    const isKept = next?.repeatStart ? printed !== 'single' : printed !== usualBarline(frame, next);
+    const isKept = printed !== usualBarline(frame, next) || (next?.repeatStart && printed !== 'single');
     if (isKept && !frame.repeatEnd) frame.barline = printed;
     else if (frame.barline) delete frame.barline;
   });

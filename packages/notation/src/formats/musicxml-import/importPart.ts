@@ -2,7 +2,7 @@
 import { carryForward, LIMITS, measureNumbers, Refusal, type Score } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { xmlStrings } from '../../strings/xml';
-import { inMeasure, parseOutlined, type Steps } from '../xml';
+import { childSharingParser, inMeasure, type Steps } from '../xml';
 import { writtenOut } from './abbreviations';
 import { keepUnusualBarlines } from './barlines';
 import { headingsOf } from './credits';
@@ -66,9 +66,10 @@ export function* importPart(
   const part = file.parts[partIndex];
   if (!part) throw new Refusal(importStrings.noSuchPart(file.parts.length));
   const state = newPartState(file, part, line);
-  const addFromOtherParts = otherPartsReader(file, part);
+  const parseMeasure = childSharingParser(file.text);
+  const addFromOtherParts = otherPartsReader(file, part, parseMeasure);
   const read = yield* eachMeasure(0, part.measures, (outline, index) => {
-    const element = inMeasure(index, () => parseOutlined(file.text, outline));
+    const element = inMeasure(index, () => parseMeasure(outline));
     const measure = inSourceMeasure(element.attributes.number, index, () => readMeasure(element, state));
     addFromOtherParts(measure, index);
     return measure;

@@ -40,6 +40,7 @@ export function listLosses(
   const measuresOf = new Map([...overall].map((kind): [LossKind, number[]] => [kind, []]));
   byMeasure.forEach((kinds, index) => {
     for (const named of kinds) {
+      if (overall.has(named)) continue;
       const isOneTooMany = !KNOWN.has(named) && !measuresOf.has(named) && measuresOf.size > MAX_OMISSIONS;
       const kind = isOneTooMany ? 'moreMarks' : named;
       const measures = measuresOf.get(kind) ?? [];

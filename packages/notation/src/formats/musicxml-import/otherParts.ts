@@ -1,7 +1,7 @@
 // What the other parts say about the imported one. Tempos, their words, rehearsal marks, endings and jumps are
 // usually written in the top part only, and a part may leave out the rests that close a measure.
 import { Refusal } from '../../model';
-import { parseOutlined } from '../xml';
+import type { Outline, XmlElement } from '../xml';
 import type { MusicXmlFile, MusicXmlPart } from './file';
 import { unrounded } from './line';
 import { newPartState } from './read/partState';
@@ -57,6 +57,7 @@ function borrow(own: SourceMeasure, other: SourceMeasure): void {
 export function otherPartsReader(
   file: MusicXmlFile,
   imported: MusicXmlPart,
+  parseMeasure: (outline: Outline) => XmlElement,
 ): (own: SourceMeasure, index: number) => void {
   const { text, parts } = file;
   const others = parts
@@ -77,7 +78,7 @@ export function otherPartsReader(
         continue;
       try {
         state.meterTicks = own.meterTicks;
-        const other = readMeasure(parseOutlined(text, outline), state);
+        const other = readMeasure(parseMeasure(outline), state);
         const extent = Math.min(unrounded(other.extent, other.ticksPerDivision), meterTicks);
         if (isShort) own.extentElsewhere = Math.max(own.extentElsewhere, extent);
         borrow(own, other);

@@ -16,18 +16,15 @@ export function declaredAsUtf8(text: string): string {
 export function decodeXml(bytes: Uint8Array): string {
   checkXmlSize(bytes.length);
   const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
-  // Zeros fill binary files, and the only text that has them is UTF-16.
-  let cause =
-    bytes.includes(0) && !encoding.startsWith('UTF-16')
-      ? xmlStrings.notXml
-      : xmlStrings.undecodable(encoding);
+  let isAtEnd = false;
   try {
     const decoder = new TextDecoder(encoding, { fatal: true, ignoreBOM: encoding === 'UTF-8' });
     const text = decoder.decode(bytes, { stream: true });
-    // All that can be wrong now is a last character that the file ends inside.
-    cause = xmlStrings.cutOff;
+    isAtEnd = true;
     return declaredAsUtf8(text + decoder.decode());
   } catch {
-    throw new Refusal(cause);
+    // Zeros fill binary files, and the only text that has them is UTF-16.
+    if (bytes.includes(0) && !encoding.startsWith('UTF-16')) throw new Refusal(xmlStrings.notXml);
+    throw new Refusal(isAtEnd ? xmlStrings.cutOff : xmlStrings.undecodable(encoding));
   }
 }

@@ -5,6 +5,7 @@ export { checkXmlSize, checkXmlTextSize } from './limits';
 export { childOutlines, outlineXml, type Outline } from './outline';
 export {
   attributesOf,
+  childSharingParser,
   elementReader,
   parseOutlined,
   parseOutlinedExactly,

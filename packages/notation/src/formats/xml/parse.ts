@@ -49,7 +49,8 @@ const OPTIONS: X2jOptions = {
 const parser = new XMLParser(OPTIONS);
 
 /** The library spends most of its time on attributes and indentation, and most of both is only layout. */
-const LAYOUT = /(>)[ \t\r]*\n\s*(?=<)|(<note)(?: default-[xy]="[^"]*")+/g;
+const LAYOUT =
+  /(>)[ \t\r]*\n\s*(?=<)|(<(?:note|stem|slur|tied|staccato|accent|dot|accidental|beam))(?: (?:default|relative)-[xy]="[^"]*")+/g;
 
 const TROUBLE = /<\?|__proto__|constructor|prototype/;
 const MARKUP = /<!--[^]*?-->|<!\[CDATA\[[^]*?]]>|<\?[^]*?\?>|<(?:[^"'>]+|"[^"]*"|'[^']*')*>/g;
@@ -92,6 +93,30 @@ function parse(source: string): XmlElement {
 /** Without the indentation between tags, and without the notes' positions on the page. */
 export function parseOutlined(text: string, { start, end }: Outline): XmlElement {
   return parse(text.slice(start, end).replace(LAYOUT, '$1$2'));
+}
+
+const CHILD = /\s*(<([\w-]+)(?:[^<>]*\/>|[\s>][^]*?<\/\2>))/gy;
+
+/**
+ * As `parseOutlined`, for elements whose children often repeat, as a part's notes do. Each different child is
+ * parsed once, and shared. The element's own text is not read.
+ */
+export function childSharingParser(text: string): (outline: Outline) => XmlElement {
+  const parsed = new Map<string, XmlElement>();
+  return (outline) => {
+    const { name, start, contentStart, contentEnd } = outline;
+    const content = text.slice(contentStart, contentEnd).replace(LAYOUT, '$1$2').trimEnd();
+    const sources: string[] = [];
+    let end = 0;
+    CHILD.lastIndex = 0;
+    for (let match; (match = CHILD.exec(content)); end += match[0].length) sources.push(match[1]!);
+    // A comment, or an element inside one of its own name, hides where a child ends.
+    if (end === 0 || end < content.length || /<[!?]/.test(content)) return parseOutlined(text, outline);
+    const fresh = [...new Set(sources.filter((source) => !parsed.has(source)))];
+    const { attributes, children } = parse(`${text.slice(start, contentStart)}${fresh.join('')}</${name}>`);
+    fresh.forEach((source, index) => parsed.set(source, children[index]!));
+    return { name, attributes, children: sources.map((source) => parsed.get(source)!), text: '' };
+  };
 }
 
 /** White space is kept. */
