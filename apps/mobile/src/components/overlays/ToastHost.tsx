@@ -52,7 +52,7 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast) return Toast.hide();
     Toast.show({ props: toast, visibilityTime: readingTimeMs(toast), onHide: clearToast });
     AccessibilityInfo.announceForAccessibility([toast.title, toast.detail].join(' '));
   }, [toast]);
