@@ -1,7 +1,7 @@
 // Breaks a run of measures into systems. Each takes as many as fit, so an edit never moves an earlier line's start.
-import { isFull, measureNumbers, spannerEndsIn, type Measure, type SpannerEnd } from '../model';
+import { isFull, measureNumbers, spannerEndsIn, type Measure } from '../model';
 import { estimateOf } from './estimate';
-import { reachOf } from './heights';
+import { reachOf, type MeasureOnLine } from './heights';
 import { reservedForLabels } from './measureLabels';
 
 import { slicesOf } from './slices';
@@ -42,7 +42,7 @@ function widthsOf(
   for (let index = first; index < end; index++) {
     const measure = measures[index]!;
     const inner = Math.max(
-      estimateOf(measure).width(transposition),
+      estimateOf(measure, transposition).width,
       reservedForLabels(measure, measures[index - 1]),
     );
     widths.push(inner + measureClosing(measure, measures[index + 1]).width);
@@ -128,18 +128,28 @@ export function breakRun(measures: readonly Measure[], run: Run, format: LineFor
   for (let line = 1; line < breaks.length; line++) {
     const [first, end] = [breaks[line - 1]!, breaks[line]!];
     const own = measures.slice(first, end);
-    const widths = allWidths.slice(first - run.first, end - run.first);
+
     const numbers = allNumbers.slice(first - run.first, end - run.first);
     const previous = measures[first - 1];
-    const opens: (readonly SpannerEnd[])[] = [carriedIn.open];
-    for (const measure of own) opens.push(openThrough(opens.at(-1)!, estimateOf(measure).ends));
-    const { above, below } = reachOf({ measures: own, previous, widths, opens }, format);
+    let { open } = carriedIn;
+    const content = own.map((measure, offset): MeasureOnLine => {
+      const estimate = estimateOf(measure, format.transposition);
+      const placed = { measure, estimate, width: allWidths[first - run.first + offset]!, open };
+      open = openThrough(open, estimate.ends);
+      return placed;
+    });
+    const { above, below } = reachOf(content, previous, lineWidth(format));
+    const { height, middleLine } = frameOf(
+      { above: above + HEIGHT_PLAY / 2, below: below + HEIGHT_PLAY / 2 },
+      format,
+    );
     const system: System = {
       key: String(first),
       first,
       count: own.length,
       slice: undefined,
-      ...frameOf({ above: above + HEIGHT_PLAY / 2, below: below + HEIGHT_PLAY / 2 }, format),
+      height,
+      middleLine,
       fitted: false,
       format,
       measures: own,
@@ -147,11 +157,11 @@ export function breakRun(measures: readonly Measure[], run: Run, format: LineFor
       previous,
       next: measures[end],
       carriedIn,
-      carriedOut: { open: opens.at(-1)!, number: numbers.at(-1)! },
-      shortBeforeMusic: run.lastMusic >= end && own.some((measure) => estimateOf(measure).short),
+      carriedOut: { open, number: numbers.at(-1)! },
+      shortBeforeMusic: run.lastMusic >= end && content.some(({ estimate }) => estimate.short),
     };
     if (own.length > 1) systems.push(system);
-    else systems.push(...slicedIfTooWide(system, widths[0]!));
+    else systems.push(...slicedIfTooWide(system, content[0]!.width));
     carriedIn = system.carriedOut;
   }
   return systems;

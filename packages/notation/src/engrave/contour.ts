@@ -1,4 +1,5 @@
-// The rough outline of a measure's notes, for the size estimate: how far each reaches above and below the staff.
+// The rough outline of a measure, for the size estimate. It takes the notes one beamed group at a time, and
+// keeps only how far they reach. Heights are in staff spaces above the middle line.
 import type { StemDirection } from '../model';
 import { STAFF_EDGE } from './plate';
 
@@ -8,64 +9,68 @@ export interface Reach {
   readonly below: number;
 }
 
-export interface RoughNote {
-  /** With the measure at its closest. */
-  readonly x: number;
-  /** Concert staff steps above the middle line. A rest has none. */
-  readonly step: number | undefined;
-  /** Its length, and its direction if that does not follow from the pitch. */
-  readonly stem: number;
-  readonly turned: StemDirection | undefined;
-  /** It probably shares a beam with the note before. */
-  readonly joined: boolean;
-  readonly inTuplet: boolean;
-  /** How far its head reaches with any accidental or tie, and the room of its own marks. */
-  readonly head: number;
-  readonly byHead: number;
-  readonly over: number;
-  /** The slurs that the measure has started over it, less those that it has ended before it. */
-  readonly arcs: number;
-}
-
 const BRACKET = 1.7;
-/** A beam is set a little beyond its stems, to meet a staff line. */
-const BEAM_PLAY = 0.25;
 
-/**
- * The reach of the notes between `left` and `right`. `moved` is the steps from concert to written pitch, and
- * `arcs` the depth of the slurs that run into the measure.
- */
-export function reachOfNotes(
-  notes: readonly RoughNote[],
-  moved: number,
-  arcs: number,
-  left: number,
-  right: number,
-): Reach {
-  // A rest counts as a low note, which with its stem stays on the staff.
-  const heightOf = ({ step }: RoughNote): number => (step === undefined ? -1.25 : (step + moved) / 2);
-  let [above, below] = [STAFF_EDGE, STAFF_EDGE];
-  for (let first = 0, end = 0; first < notes.length; first = end) {
-    let [high, low, stem, turned] = [-Infinity, Infinity, 0, undefined as StemDirection | undefined];
-    do {
-      const note = notes[end++]!;
-      high = Math.max(high, heightOf(note));
-      low = Math.min(low, heightOf(note));
-      stem = Math.max(stem, note.stem);
-      turned ??= note.turned;
-    } while (notes[end]?.joined);
-    const up = turned ? turned === 'up' : high + low < 0;
-    const tip = Math.max(STAFF_EDGE, (up ? high : -low) + stem + (end - first > 1 ? BEAM_PLAY : 0));
-    for (let index = first; index < end; index++) {
-      const note = notes[index]!;
-      if (note.x < left || note.x > right) continue;
-      const slurs = arcs + note.arcs;
-      const stems = tip + (note.inTuplet ? BRACKET : 0);
-      const head = Math.max(STAFF_EDGE, (up ? -1 : 1) * heightOf(note) + note.head) + note.byHead;
-      // A slur goes below only where no stem does.
-      above = Math.max(above, (up ? stems : head) + slurs + note.over);
-      below = Math.max(below, up ? head + slurs : stems);
-    }
+export class Contour {
+  above = STAFF_EDGE;
+  below = STAFF_EDGE;
+  /** Where a slur that runs in from an earlier measure would have to begin. */
+  aboveUnslurred = STAFF_EDGE;
+  belowUnslurred = 0;
+  /** Of the groups that have a dynamic, words or a hairpin. */
+  aboveDirected = STAFF_EDGE;
+  belowDirected = STAFF_EDGE;
+
+  private high = -Infinity;
+  private low = Infinity;
+  /** With the accidentals, ties and marks by the heads. */
+  private headsAbove = 0;
+  private headsBelow = 0;
+  private stem = 0;
+  private over = 0;
+  private arcs = 0;
+  private turned: StemDirection | undefined = undefined;
+  private bracketed = false;
+  private directed = false;
+
+  addHead(height: number, around: number, byHead: number): void {
+    this.high = Math.max(this.high, height);
+    this.low = Math.min(this.low, height);
+    this.headsAbove = Math.max(this.headsAbove, Math.max(STAFF_EDGE, height + around) + byHead);
+    this.headsBelow = Math.max(this.headsBelow, Math.max(STAFF_EDGE, around - height) + byHead);
   }
-  return { above, below };
+
+  addStem(length: number, turned: StemDirection | undefined, inTuplet: boolean): void {
+    this.stem = Math.max(this.stem, length);
+    this.turned ??= turned;
+    this.bracketed ||= inTuplet;
+  }
+
+  addMarks(over: number, arcs: number, directed: boolean): void {
+    this.over = Math.max(this.over, over);
+    this.arcs = Math.max(this.arcs, arcs);
+    this.directed ||= directed;
+  }
+
+  endGroup(): void {
+    const { high, low, turned, arcs } = this;
+    const up = turned ? turned === 'up' : !(high + low >= 0);
+    const stems = Math.max(STAFF_EDGE, (up ? high : -low) + this.stem) + (this.bracketed ? BRACKET : 0);
+    const top = (up ? stems : this.headsAbove) + this.over;
+    // A slur goes below only where no stem does.
+    const bottom = up ? this.headsBelow + arcs : stems;
+    this.above = Math.max(this.above, top + arcs);
+    this.below = Math.max(this.below, bottom);
+    this.aboveUnslurred = Math.max(this.aboveUnslurred, top);
+    if (up) this.belowUnslurred = Math.max(this.belowUnslurred, this.headsBelow);
+    if (this.directed) {
+      this.aboveDirected = Math.max(this.aboveDirected, top + arcs);
+      this.belowDirected = Math.max(this.belowDirected, bottom);
+    }
+    this.high = -Infinity;
+    this.low = Infinity;
+    this.headsAbove = this.headsBelow = this.stem = this.over = this.arcs = 0;
+    this.turned = undefined;
+    this.bracketed = this.directed = false;
+  }
 }

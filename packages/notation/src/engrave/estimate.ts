@@ -1,5 +1,4 @@
-// How much room a measure will want, judged in one quick pass without engraving it. The pass reads concert
-// pitches, so one result serves every instrument. Engraving later fits itself to the room that this gives.
+// How much room a measure will want, judged in one quick pass without engraving it.
 import {
   beatTicks,
   diatonicOf,
@@ -9,13 +8,13 @@ import {
   markOf,
   measureTicks,
   middleLineOf,
+  movesRegister,
   QUARTER_TICKS,
   registerReader,
   stepsMoved,
   tupletCount,
   tupletRatio,
   valueTicks,
-  WHOLE_TICKS,
   type Carrier,
   type Grace,
   type Measure,
@@ -26,9 +25,9 @@ import {
   type SpannerEnd,
   type Transposition,
 } from '../model';
-import { reachOfNotes, type Reach, type RoughNote } from './contour';
-import { spannerRoom } from './marks/spannerTable';
+import { Contour } from './contour';
 import { roomOf, type EventRoom } from './marks/rooms';
+import { spannerRoom } from './marks/spannerTable';
 import {
   beamedStemLength,
   freeStemLength,
@@ -38,7 +37,6 @@ import {
   STAFF_STEPS,
   STEM_LENGTH,
 } from './noteSizes';
-
 import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD } from './spacing';
 
 /** The room that each kind of thing usually takes, in staff spaces. Marks have theirs in their tables. */
@@ -46,46 +44,33 @@ const ROOM = {
   accidental: 1.2,
   dot: 0.7,
   flag: 0.6,
-  head: 0.7,
-  aroundHead: 1.5,
-
   slot: 0.6,
   barline: 0.2,
-
   grace: 1.6,
+  head: 0.7,
+  aroundHead: 1.5,
 } as const;
-
 /** The share of its own width that a dynamic or a hairpin usually adds to its note. */
 const DYNAMIC_SHARE = 0.2;
 const HAIRPIN_SHARE = 0.75;
-
 /** Springs may be pressed a little, which is better than a much looser line. */
 const SQUEEZE = 0.94;
-
-/** Dynamics or words, and the x of their note with the measure at its closest. */
-export interface EstimatedTexts {
-  readonly x: number;
-  readonly texts: EventRoom['texts'];
-}
-
+/** A beam is set a little beyond its stems, to meet a staff line. */
+const BEAM_PLAY = 0.25;
 const NOTHING: readonly never[] = [];
 
-export class Estimate {
+export class Estimate extends Contour {
+  /** Of the notes and the unfilled time, at their closest. */
+  width = LEAD_IN + ROOM.barline;
   short = false;
   /** The spanner ends in the measure, in order. */
   ends: readonly SpannerEnd[] = NOTHING;
-  directions: readonly EstimatedTexts[] = NOTHING;
-  /** The x of the first start of a hairpin or dashed line, and of the last stop if no start follows it. */
-  linesStart = Infinity;
-  linesEnd = Infinity;
-  private plainWidth = LEAD_IN + ROOM.barline;
-  /** What would be added if every note had ledger lines. */
-  private ledgerWidth = 0;
-  /** Concert staff steps above the middle line. */
-  private highest = -Infinity;
-  private lowest = Infinity;
-  private readonly notes: RoughNote[] = [];
-  private arcs = 0;
+  /** Dynamics and words, with the x of their notes. */
+  directions: readonly { readonly x: number; readonly texts: EventRoom['texts'] }[] = NOTHING;
+  private openArcs = 0;
+  private openLines = 0;
+  /** The x up to which words run on. */
+  private wordsEnd = 0;
   private onset = 0;
   /** Those of the event before, if it was a note. */
   private lastFlags = 0;
@@ -94,103 +79,96 @@ export class Estimate {
   private registers: RegisterReader | undefined = undefined;
   private middleLine: number;
 
-  constructor(private readonly measure: Measure) {
+  /** `moved` is the staff steps from concert to written pitch. */
+  constructor(
+    private readonly measure: Measure,
+    readonly moved: number,
+  ) {
+    super();
     this.middleLine = middleLineOf({ clef: measure.settings.clef, octaves: measure.openOctaves ?? 0 });
-    let free = measureTicks(measure);
     for (const item of measure.items) {
       if (item.kind === 'measureRest') {
-        this.plainWidth += 2 * this.addCarrier(item, 0, false, false) + MEASURE_REST_GAP.spring;
-        return;
-      }
-      const ticks = valueTicks(item.value);
-      free -= ticks;
-      if (item.kind !== 'tuplet') {
-        this.add(item, item.value, ticks, false);
-        continue;
-      }
-
-      const count = tupletCount(item);
-      const ratio = tupletRatio(count, item.value);
-      for (const member of item.members) {
-        this.add(member, drawnMemberValue(ratio, member)!, (ticks * (member.units ?? 1)) / count, true);
-      }
+        const marks = this.addCarrier(item);
+        this.width += 2 * marks + MEASURE_REST_GAP.spring;
+        this.onset = Infinity;
+      } else if (item.kind === 'tuplet') {
+        const count = tupletCount(item);
+        const ratio = tupletRatio(count, item.value);
+        const unit = valueTicks(item.value) / count;
+        for (const member of item.members)
+          this.add(member, drawnMemberValue(ratio, member)!, unit * (member.units ?? 1), true);
+      } else this.add(item, item.value, valueTicks(item.value), false);
     }
-    if (free > 0) this.plainWidth += freeGap(free).spring * SQUEEZE;
+    this.endGroup();
+    const free = Math.round(measureTicks(measure) - this.onset);
+    if (free > 0) this.width += freeGap(free).spring * SQUEEZE;
     this.short = free > 0 && measure.items.length > 0;
     this.registers = undefined;
   }
 
   /** Returns the width that they add. */
-  private addMarks({ spannerEnds }: Carrier, { before, after, texts }: EventRoom): number {
-    if (spannerEnds) this.ends = this.ends.concat(spannerEnds);
-    let width = before + after;
-    for (const end of spannerEnds ?? NOTHING) {
+  private addSpannerEnds(ends: readonly SpannerEnd[], hasText: boolean): number {
+    this.ends = this.ends.concat(ends);
+    let width = 0;
+    for (const end of ends) {
       const { arc = 0, direction } = spannerRoom(end);
-      this.arcs += end.edge === 'start' ? arc : -arc;
-      if (!direction) continue;
-      this.linesEnd = end.edge === 'start' ? Infinity : this.plainWidth + springOf(end.offset ?? WHOLE_TICKS);
-      if (end.edge === 'stop') continue;
-      this.linesStart = Math.min(this.linesStart, this.plainWidth);
-      width += direction.width * (texts.length > 0 ? 1 : HAIRPIN_SHARE);
+      const change = end.edge === 'start' ? 1 : -1;
+      this.openArcs = Math.max(0, this.openArcs + change * arc);
+      if (direction) this.openLines = Math.max(0, this.openLines + change);
+      if (direction && change > 0) width += direction.width * (hasText ? 1 : HAIRPIN_SHARE);
     }
-    if (texts.length > 0) this.directions = [...this.directions, { x: this.plainWidth, texts }];
-    for (const text of texts)
-      if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
     return width;
   }
 
-  /** Returns the width of its accidental. */
-  private addPitch(note: Note | Grace, step: number): number {
-    if (step < this.lowest) this.lowest = step;
-    if (step > this.highest) this.highest = step;
+  /** Returns the width that its marks, accidental and ledger lines add. */
+  private addCarrier(event: Carrier): number {
+    const { before, after, byHead, above, texts } = roomOf(event);
+    let { middleLine, openArcs: arcs } = this;
+    let width = before + after;
+    let directed = this.openLines > 0 || this.width < this.wordsEnd;
+    if (event.spannerEnds) {
+      width += this.addSpannerEnds(event.spannerEnds, texts.length > 0);
+      // A grace note's slur lies under the heads, and takes no room from the system.
+      if (event.kind !== 'grace') arcs = Math.max(arcs, this.openArcs);
+      directed ||= this.openLines > 0;
+    }
+    if (movesRegister(event)) {
+      this.registers ??= registerReader(this.measure);
+      middleLine = middleLineOf(this.registers.next(event));
+      this.middleLine = middleLineOf(this.registers.now());
+    }
+    if (texts.length > 0) this.directions = [...this.directions, { x: this.width, texts }];
+    for (const text of texts) {
+      this.wordsEnd = Math.max(this.wordsEnd, this.width + text.width);
+      if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
+    }
+    this.addMarks(above, arcs, directed || texts.length > 0);
+    return event.kind === 'note' || event.kind === 'grace'
+      ? width + this.addPitch(event, middleLine, byHead)
+      : width;
+  }
+
+  private addPitch(note: Note | Grace, middleLine: number, byHead: number): number {
     const diatonic = diatonicOf(note.pitch);
     const letter = 1 << ((diatonic + 14) % 7);
     const altered = note.pitch.alter !== keyAlter(this.measure.settings.key.fifths, diatonic);
     const changes = altered !== ((this.altered & letter) !== 0);
     if (changes) this.altered ^= letter;
     const courtesy = note.marks && markOf(note, 'courtesy');
-    return courtesy?.brackets ? 2 * ROOM.accidental : changes || courtesy ? ROOM.accidental : 0;
-  }
-
-  /** Returns the width that its marks and accidental add. */
-  private addCarrier(event: Carrier, stem: number, joined: boolean, inTuplet: boolean): number {
-    const room = roomOf(event);
-    let { middleLine, arcs } = this;
-    let width = 0;
-    if (event.marks || event.spannerEnds) {
-      this.registers ??= registerReader(this.measure);
-      middleLine = middleLineOf(this.registers.next(event));
-      this.middleLine = middleLineOf(this.registers.now());
-      width = this.addMarks(event, room);
-      // A grace note's slur lies under the heads, and takes no room from the system.
-      if (event.kind !== 'grace') arcs = Math.max(arcs, this.arcs);
-    }
-    const pitched = event.kind === 'note' || event.kind === 'grace';
-    const step = pitched ? diatonicOf(event.pitch) - middleLine : undefined;
-    const accidental = pitched ? this.addPitch(event, step!) : 0;
-    const head = accidental || (pitched && event.tie) ? ROOM.aroundHead : ROOM.head;
-    const turned = event.kind === 'note' ? event.stemDir : 'up';
-    this.notes.push({
-      x: this.plainWidth,
-      step,
-      stem,
-      turned,
-      joined,
-      inTuplet,
-      head,
-      byHead: room.byHead,
-      over: room.above,
-      arcs,
-    });
-    return width + accidental;
+    const signs = courtesy?.brackets ? 2 : changes || courtesy ? 1 : 0;
+    const step = diatonic + this.moved - middleLine;
+    this.addHead(step / 2, signs > 0 || note.tie ? ROOM.aroundHead : ROOM.head, byHead);
+    return signs * ROOM.accidental + (Math.abs(step) > STAFF_STEPS ? 2 * LEDGER_OVERHANG : 0);
   }
 
   private addGraces(graces: readonly Grace[]): void {
+    this.endGroup();
     for (const grace of graces) {
-      const stem = beamedStemLength(flagCount(grace.value.base), 0) * GRACE_SIZE + 0.4;
-      const added = this.addCarrier(grace, stem, false, false);
-      this.plainWidth += ROOM.grace + added * GRACE_SIZE;
+      const added = this.addCarrier(grace);
+      this.width += ROOM.grace + added * GRACE_SIZE;
+      this.addStem(beamedStemLength(flagCount(grace.value.base), 0) * GRACE_SIZE + 0.4, 'up', false);
     }
+    this.endGroup();
   }
 
   /** Within a beat, and in a run of eighths also beyond it. */
@@ -207,49 +185,32 @@ export class Estimate {
   private add(event: ScoreEvent, value: NoteValue, ticks: number, inTuplet: boolean): void {
     const note = event.kind === 'note' ? event : undefined;
     const flags = flagCount(value.base);
-    const strokes = (note?.marks && markOf(note, 'tremolo')?.strokes) ?? 0;
-    const stem =
-      flags > 1 || strokes
-        ? Math.max(beamedStemLength(flags, strokes), freeStemLength(flags, strokes))
-        : STEM_LENGTH;
     if (note?.gracesBefore) this.addGraces(note.gracesBefore);
+    else if (this.onset > 0 && !(note && this.sharesBeam(flags))) this.endGroup();
+    const strokes = (note?.marks && markOf(note, 'tremolo')?.strokes) ?? 0;
+    const stem = strokes ? freeStemLength(flags, strokes) : STEM_LENGTH;
+    this.addStem(
+      flags > 0 ? Math.max(stem, beamedStemLength(flags, strokes)) + BEAM_PLAY : stem,
+      note?.stemDir,
+      inTuplet,
+    );
     let rod = HEAD_WIDTH + NOTE_CLEARANCE + value.dots * ROOM.dot;
-    rod +=
-      event.kind === 'slot'
-        ? ROOM.slot
-        : this.addCarrier(event, stem, !!note && this.sharesBeam(flags), inTuplet);
+    rod += event.kind === 'slot' ? ROOM.slot : this.addCarrier(event);
     if (note?.tie) rod = Math.max(rod, TIE_ROD);
     // A short rest ends a beam, and leaves the note beside it with a flag.
     if (event.kind === 'rest' && flags > 1) rod += ROOM.flag;
-    const width = Math.max(rod, springOf(ticks) * SQUEEZE);
-    this.plainWidth += width;
-    this.ledgerWidth += Math.max(0, rod + 2 * LEDGER_OVERHANG - width);
+    this.width += Math.max(rod, springOf(ticks) * SQUEEZE);
     this.onset += ticks;
     this.lastFlags = note ? flags : 0;
     if (note?.gracesAfter) this.addGraces(note.gracesAfter);
-  }
-
-  /** Of the notes and the unfilled time, at their closest. */
-  width(transposition: Transposition): number {
-    if (this.ledgerWidth === 0 || this.highest < this.lowest) return this.plainWidth;
-    const middle = -stepsMoved(this.measure.settings.key, transposition);
-    const onStaff =
-      Math.min(this.highest, middle + STAFF_STEPS) - Math.max(this.lowest, middle - STAFF_STEPS) + 1;
-    const offStaff = 1 - Math.max(0, onStaff) / (this.highest - this.lowest + 1);
-    // Tunes dwell on the ends of their range more than its steps alone suggest.
-    return this.plainWidth + this.ledgerWidth * Math.min(1, 2 * offStaff);
-  }
-
-  /** Of the notes between two x, with their symbols. `arcs` is the depth of the slurs that run into the measure. */
-  reach(transposition: Transposition, arcs: number, left = -Infinity, right = Infinity): Reach {
-    return reachOfNotes(this.notes, stepsMoved(this.measure.settings.key, transposition), arcs, left, right);
   }
 }
 
 const estimates = new WeakMap<Measure, Estimate>();
 
-export function estimateOf(measure: Measure): Estimate {
+export function estimateOf(measure: Measure, transposition: Transposition): Estimate {
+  const moved = stepsMoved(measure.settings.key, transposition);
   let estimate = estimates.get(measure);
-  if (!estimate) estimates.set(measure, (estimate = new Estimate(measure)));
+  if (estimate?.moved !== moved) estimates.set(measure, (estimate = new Estimate(measure, moved)));
   return estimate;
 }

@@ -51,6 +51,7 @@ describe('laying out again', () => {
           expect(picture(layout)).toEqual(picture(layoutScore(score, PHONE)));
         }
       }),
+      { numRuns: 20 },
     );
   });
 

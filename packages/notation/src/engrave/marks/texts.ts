@@ -27,10 +27,22 @@ function dynamicLabel(
   return { label, middle: (lead ? lead.width + WORD_GAP : 0) + Math.min(letters.width / 2, 2) };
 }
 
+const widthsOfLetters = new Map<string, number>();
+
+/** 0 if the text is not a dynamic's letters. */
+function lettersWidth(text: string): number {
+  const known = widthsOfLetters.get(text);
+  if (known !== undefined) return known;
+  const glyphs = dynamicGlyphs(text);
+  if (glyphs.length > 0) widthsOfLetters.set(text, glyphLabel(glyphs, DYNAMIC_SCALE).width);
+  return widthsOfLetters.get(text) ?? 0;
+}
+
 /** Spacing makes room for a dynamic's letters alone. Words beside them may push it to a second row. */
 export function dynamicRoom(mark: MarkOf<'dynamic'>): Room {
-  const isWords = !!(mark.before || mark.after) || dynamicGlyphs(mark.text).length === 0;
-  return { direction: { side: sideOf(mark), width: dynamicLabel(mark, Infinity).label.width, isWords } };
+  const letters = mark.before || mark.after ? 0 : lettersWidth(mark.text);
+  const width = letters || dynamicLabel(mark, Infinity).label.width;
+  return { direction: { side: sideOf(mark), width, isWords: letters === 0 } };
 }
 
 export function addDynamic({ texts, width }: Scene, column: Column, mark: MarkOf<'dynamic'>): void {
