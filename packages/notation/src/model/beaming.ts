@@ -10,7 +10,7 @@ export type BeamState = 'begin' | 'continue' | 'end' | 'forward hook' | 'backwar
 
 const EIGHTH_TICKS = QUARTER_TICKS / 2;
 
-interface Period {
+export interface Period {
   readonly start: number;
   readonly end: number;
 }
@@ -21,7 +21,7 @@ function periodAround(time: number, length: number): Period {
 }
 
 /** The beat that holds `time`. 5/8 counts 3+2, and other odd meters count in twos with a closing three. */
-function beatAround(time: number, meter: Meter): Period {
+export function beatAround(time: number, meter: Meter): Period {
   if (meter.den <= 4) return periodAround(time, QUARTER_TICKS);
   const unit = WHOLE_TICKS / meter.den;
   if (meter.num % 3 === 0) return periodAround(time, 3 * unit);
