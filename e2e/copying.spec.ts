@@ -52,10 +52,10 @@ async function expectExportToMatch(page, source, measures) {
 }
 
 for (const piece of [
-  { ...WEBER, measures: 90, mostTouches: 4 },
-  { ...WEBER, measures: 41, mostTouches: 4 },
-  { ...BEETHOVEN, name: "horn 1 of Beethoven's 8th", part: 8, mostTouches: 4 },
-  { ...BEETHOVEN, name: "bassoon 1 of Beethoven's 8th", part: 6, mostTouches: 4 },
+  { ...WEBER, measures: 90, mostTouches: 2.6 },
+  { ...WEBER, measures: 41, mostTouches: 3.05 },
+  { ...BEETHOVEN, name: "horn 1 of Beethoven's 8th", part: 8, mostTouches: 2.1 },
+  { ...BEETHOVEN, name: "bassoon 1 of Beethoven's 8th", part: 6, mostTouches: 2.1 },
 ]) {
   test(`${piece.measures} measures of ${piece.name} are copied by touch`, async ({ page }) => {
     const { score, source } = printed(piece);

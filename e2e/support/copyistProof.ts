@@ -27,6 +27,10 @@ function onNote(note) {
   );
 }
 
+/** A metronome mark's offset only sets it clear of its heading. */
+const offsetOf = (direction) =>
+  all(direction, 'metronome').length > 0 ? 0 : Number(text(direction, 'offset') ?? 0);
+
 /** Dynamics count as words, since files put the "più" of "più f" in either. */
 function inDirection(direction) {
   return [
@@ -59,7 +63,7 @@ export function printedMarks(xml, part, measures) {
       for (const meter of all(element, 'time').filter((own) => /common|cut/.test(own.getAttribute('symbol'))))
         add([`meter ${meter.getAttribute('symbol')}`], time, true);
       if (element.tagName === 'direction')
-        add(inDirection(element), time + Number(text(element, 'offset') ?? 0) / divisions, false);
+        add(inDirection(element), time + offsetOf(element) / divisions, false);
       if (element.tagName === 'barline' && text(element, 'bar-style') === 'light-light')
         add(['double bar'], time, true);
       if (element.tagName === 'note') add([...new Set(onNote(element))], time, true);
