@@ -40,13 +40,16 @@ export function canLean(text: string): boolean {
   return !/[\u2e80-\uffff]/.test(text);
 }
 
+/** A character, with the marks after it that Japanese never puts at the start of a line. */
+const UNBREAKABLE = /[^][、。，．）」』！？ーっゃゅょッャュョ]{0,2}/gu;
+
 /** Breaks at line ends, at spaces where it can, and otherwise between any two characters. */
 export function wrapText(text: string, size: number, width: number): string[] {
   if (!text.includes('\n') && textWidth(text, size) <= width) return [text];
   return text.split(/\s*\n\s*/).flatMap((paragraph) => {
     const lines = [''];
     for (const word of paragraph.split(/(?= )/)) {
-      for (const piece of textWidth(word, size) > width ? word : [word]) {
+      for (const piece of textWidth(word, size) > width ? word.match(UNBREAKABLE)! : [word]) {
         const longer = lines.at(-1)! + piece;
         if (textWidth(longer, size) > width) lines.push(piece.trimStart());
         else lines[lines.length - 1] = longer;

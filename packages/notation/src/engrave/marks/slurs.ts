@@ -4,7 +4,7 @@ import { drawArcOver } from '../arcs';
 import { isGrace, type Figure } from '../figures';
 import type { Column } from '../line';
 import { headY, stemLeft, stemSide } from '../noteSizes';
-import { ABOVE, BELOW, outerEdge, type Obstacle, type Side } from '../plate';
+import { ABOVE, BELOW, outerEdge, Plate, type Obstacle, type Side } from '../plate';
 import { figuresUnder } from './neighbours';
 import type { Scene, Segment } from './scene';
 
@@ -47,15 +47,15 @@ function isOrnamental(figures: readonly Figure[]): boolean {
   return notes === 0 || (notes === 1 && isGrace(figures[0]!));
 }
 
-export function drawSlur(scene: Scene, segment: Segment): void {
-  const { plate, columns } = scene;
-  const figures = figuresUnder(scene, segment);
-  const ornamental = !!figures && isOrnamental(figures);
-  const side = ornamental || figures?.every(({ note }) => note?.stem !== 'down') ? BELOW : ABOVE;
-  // A grace note's slur stays by the heads, inside its note's beam and bracket.
-  const obstacles = ornamental
-    ? plate.obstacles.filter(({ role }) => role !== 'beam' && role !== 'tuplet')
-    : plate.obstacles;
+function drawOver(
+  plate: Plate,
+  scene: Scene,
+  segment: Segment,
+  side: Side,
+  ornamental: boolean,
+  obstacles: readonly Obstacle[],
+): void {
+  const { columns } = scene;
   const endOn = (index: number | undefined, inward: 1 | -1): End | undefined => {
     const column = columns[index ?? -1];
     if (!column?.placed.note) return undefined;
@@ -70,10 +70,31 @@ export function drawSlur(scene: Scene, segment: Segment): void {
   // An open end stays up, clear of the staff and of the notes near it, to show that the slur goes on.
   const near = Math.min(right - left, OPEN_END_LENGTH);
   const openHeight = (from: number): number =>
-    Math.max(plate.reach(side, from, from + near) + 0.6, ((start ?? stop)?.height ?? 0) - 1);
+    Math.max(scene.plate.reach(side, from, from + near) + 0.6, ((start ?? stop)?.height ?? 0) - 1);
   const steepest = MAX_SLOPE * (right - left) + (ornamental ? 1.5 : 0.5);
   const wantedRight = stop?.height ?? openHeight(right - near);
   const leftHeight = Math.max(start?.height ?? openHeight(left), wantedRight - steepest);
   const rightHeight = Math.max(wantedRight, leftHeight - steepest);
   drawArcOver(plate, 'slur', { side, left, right, leftHeight, rightHeight }, obstacles);
+}
+
+const isBeyondHeads = ({ role }: Obstacle): boolean => role === 'beam' || role === 'tuplet';
+const overlap = (a: Obstacle, b: Obstacle): boolean =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+export function drawSlur(scene: Scene, segment: Segment): void {
+  const { plate } = scene;
+  const figures = figuresUnder(scene, segment);
+  if (!figures || !isOrnamental(figures)) {
+    const side = figures?.every(({ note }) => note?.stem !== 'down') ? BELOW : ABOVE;
+    return drawOver(plate, scene, segment, side, false, plate.obstacles);
+  }
+  // A grace note's slur stays by the heads, inside its note's beam and bracket, if there is room for it there.
+  const inner = plate.obstacles.filter((obstacle) => !isBeyondHeads(obstacle));
+  const trial = new Plate();
+  drawOver(trial, scene, segment, BELOW, true, inner);
+  const blocked = plate.obstacles.some(
+    (outer) => isBeyondHeads(outer) && trial.obstacles.some((own) => overlap(own, outer)),
+  );
+  drawOver(plate, scene, segment, BELOW, true, blocked ? plate.obstacles : inner);
 }
