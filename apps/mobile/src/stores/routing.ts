@@ -14,6 +14,8 @@ export type Routes = {
   Marks: undefined;
   Words: undefined;
   Playback: undefined;
+  Credits: undefined;
+  Pages: undefined;
   Settings: undefined;
   Licenses: undefined;
   Help: undefined;
