@@ -38,5 +38,6 @@ export function eventElements(parent: ExactElement): ExactElement[] {
 
 export function addedElements(parent: ExactElement, version: Version): readonly ExactElement[] {
   if (version === 1 || parent.children.length === 0) return NONE;
-  return parent.children.filter(({ name }) => ADDED[parent.name]?.includes(name));
+  const names = ADDED[parent.name] ?? [];
+  return parent.children.filter(({ name }) => names.includes(name));
 }
