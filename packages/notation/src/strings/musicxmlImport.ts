@@ -134,6 +134,8 @@ export const importStrings = {
   badValue: (name: string, value: string): string => `<${name}>に「${excerpt(value)}」は使えません。`,
   missing: (name: string): string => `<${name}>がありません。`,
   measureTooLong: '小節が長すぎます（上限は全音符16個分です）。',
+  measureTooFull: '1小節の音符と記号が多すぎます（上限は3,000個です）。',
+  tooManyRepeatedNotes: '小節の繰り返し記号で増える音符が多すぎます（上限は200,000個です）。',
   tooManySigns: '反復記号が多すぎます（上限は1,000個です）。',
   brokenArchive: '圧縮ファイル（.mxl）が壊れています。',
   noScoreInArchive: '圧縮ファイルの中にMusicXMLの楽譜がありません。',

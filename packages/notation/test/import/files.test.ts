@@ -112,6 +112,16 @@ describe('refusals', () => {
   it.each([
     ['<score-timewise/>', 'score-timewise'],
     ['<score-partwise><part/></score-partwise>', 'パートがありません'],
+    [
+      partsFile({
+        Flute: [
+          note('C5:64').repeat(64),
+          '<attributes><measure-style><measure-repeat type="start"/></measure-style></attributes>',
+          ...Array(4000).fill(''),
+        ],
+      }),
+      '200,000個',
+    ],
     [DUET.slice(0, -30), '途中で切れて'],
     [partsFile({ Flute: Array(10_001).fill('') }), '10,000小節'],
     [partsFile({ Flute: ['<a>'.repeat(98) + '</a>'.repeat(98)] }), '100階層'],
@@ -124,6 +134,7 @@ describe('refusals', () => {
     [WHOLE.replace('>96<', '>-1<'), '<duration>に「-1」は使えません。'],
     ['<note><rest/></note>', '<duration>がありません。'],
     ['<attributes><divisions>0</divisions></attributes>', '<divisions>に「0」は使えません。'],
+    ['<direction/>'.repeat(3001), '1小節の音符と記号が多すぎます（上限は3,000個です）。'],
     [WHOLE.repeat(17), '小節が長すぎます（上限は全音符16個分です）。'],
   ])('names the measure and the cause for %#', (measure, cause) => {
     expect(refusalOf(() => importMeasures(WHOLE, measure))).toBe(`2小節目：${cause}`);

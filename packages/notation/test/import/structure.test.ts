@@ -103,6 +103,18 @@ describe('settings', () => {
     expect([settingOf(result, 'clef'), result.told]).toEqual([['treble', 'bass'], {}]);
   });
 
+  it('keeps a clef inside a measure rest in that measure', () => {
+    const result = importMeasures(
+      WHOLE,
+      note('r:1') + '<backup><duration>24</duration></backup>' + BASS_CLEF,
+      WHOLE,
+    );
+    expect([settingOf(result, 'clef'), result.told]).toEqual([
+      ['treble', 'bass', 'bass'],
+      { settingMoved: [2] },
+    ]);
+  });
+
   it('keeps C and ¢, and the barlines that the page prints', () => {
     const symbol = (name, ...meter) => time(...meter).replace('<time>', `<time symbol="${name}">`);
     const style = (name) => barline('right', `<bar-style>${name}</bar-style>`);

@@ -1,12 +1,17 @@
 // Writes out what a file only abbreviates: measure-repeat signs, and rests of several measures.
-import { LIMITS } from '../../model';
+import { LIMITS, Refusal } from '../../model';
+import { importStrings } from '../../strings/musicxmlImport';
 import { blankMeasure, labelNumber, type SourceMeasure } from './sourceMeasure';
+
+/** A small file could otherwise stand for more notes than a phone can hold. */
+const MAX_COPIED_NOTES = 200_000;
 
 const hasNotes = ({ notes }: SourceMeasure): boolean => notes.some(({ pitch }) => pitch);
 
 /** Sibelius fills the measures under a sign with rests, and often never says where the signs stop. */
 function fillRepeatedMeasures(measures: readonly SourceMeasure[]): void {
   let distance = 0;
+  let copied = 0;
   measures.forEach((measure, index) => {
     distance = measure.repeatsMeasures ?? distance;
     if (distance === 0) return;
@@ -18,6 +23,8 @@ function fillRepeatedMeasures(measures: readonly SourceMeasure[]): void {
     }
     const ownFermata = measure.notes.flatMap(({ marks }) => marks).find(({ kind }) => kind === 'fermata');
     if (ownFermata) measure.losses.add('markOnRest');
+    if ((copied += pattern.notes.length) > MAX_COPIED_NOTES)
+      throw new Refusal(importStrings.tooManyRepeatedNotes);
     measure.notes = pattern.notes.map((note) => ({ ...note }));
     measure.extent = pattern.extent;
     measure.ticksPerDivision = pattern.ticksPerDivision;

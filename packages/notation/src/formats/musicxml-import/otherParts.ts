@@ -10,7 +10,7 @@ import { BORROWED, type Change, type Direction, type SourceMeasure } from './sou
 
 /** A search of the text, so that only the few measures that matter are parsed. */
 const WORTH_READING =
-  /<(?:divisions|rehearsal|metronome|ending|segno|coda)\b|\s(?:tempo|dacapo|dalsegno|tocoda|fine|segno|coda|system|forward-repeat)\s*=/;
+  /<(?:divisions|rehearsal|metronome|ending|segno|coda)\b|\b(?:tempo|dacapo|dalsegno|tocoda|fine|segno|coda|system|forward-repeat)\s*=/;
 const WORTH_READING_AT_TOP = /<(?:repeat|words|symbol|dashes)\b/;
 
 /** Each kind of mark comes from the imported part, or else from the first other part that has it. */

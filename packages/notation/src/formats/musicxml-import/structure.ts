@@ -72,7 +72,7 @@ export class StructureReader {
     const marks = this.marksAtStart(
       [...source.changes.filter((change) => !isInnerClef(change)), ...shared.changes],
       line.ticks,
-      losses,
+      source,
     );
     const frame = this.frameWith(marks, source);
     for (const {
@@ -113,17 +113,18 @@ export class StructureReader {
     }
   }
 
-  private marksAtStart(changes: Change[], ticks: number, losses: Losses): Marks {
+  private marksAtStart(changes: Change[], ticks: number, { losses, notes }: SourceMeasure): Marks {
+    const isSilent = !notes.some(({ pitch }) => pitch);
     let here: Marks = {};
     let next: Marks = {};
     for (const { onset, marks } of changes.sort(byOnset)) {
       const name = Object.keys(marks)[0] as keyof StartMarks;
       const isInside = onset > EPSILON && onset < ticks - EPSILON;
       if (isInside) losses.add(MOVED[name]);
-      const movesBack =
-        isInside &&
-        !here[name] &&
-        (name === 'rehearsalMark' || (name !== 'meter' && name !== 'clef' && onset < ticks / 2));
+      // A clef must not reach back over a note, nor a meter over any time.
+      const isEarly =
+        name === 'clef' ? isSilent : name === 'rehearsalMark' || (name !== 'meter' && onset < ticks / 2);
+      const movesBack = isInside && isEarly && !here[name];
       if (onset <= EPSILON || movesBack) here = merge(here, marks, losses);
       else next = merge(next, marks, losses);
     }

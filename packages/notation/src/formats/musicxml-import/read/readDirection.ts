@@ -3,24 +3,13 @@ import { characterCount, LIMITS, spannerRule, type Placement } from '../../../mo
 import type { XmlElement } from '../../xml';
 import { child, children, childText, isFirstStaff, shortened, textOf } from '../elements';
 import { omission, type Losses } from '../losses';
-import type { Direction, Shared, SourceMeasure, SourceNote, SourceTempo } from '../sourceMeasure';
+import type { Direction, Shared, SourceMeasure, SourceNote } from '../sourceMeasure';
 import { readEnd, SPANNER_NAMES } from './markElements';
 import type { PartState } from './partState';
-import {
-  CODA,
-  dynamicMark,
-  hasDynamic,
-  METRONOME,
-  oneLine,
-  printedText,
-  SEGNO,
-  TEXT_ELEMENTS,
-  textMark,
-} from './printedText';
-import { joinSigns, readSignWords, soundedSigns } from './readSigns';
-import { PLAYER_WORD, readMetronome, readTypedTempo, TEMPO_CHANGE, TEMPO_NAME } from './readTempo';
-
-const BRACKETED_METRONOME = new RegExp(`[([（] ?${METRONOME} ?[)\\]）]`);
+import { dynamicMark, hasDynamic, printedText, TEXT_ELEMENTS, textMark } from './printedText';
+import { soundedSigns, takeSign } from './readSigns';
+import { takeTempo } from './readTempo';
+import { PLAYER_WORD, TEMPO_CHANGE, TEMPO_NAME } from './tempoWords';
 
 function readPlayback(sound: XmlElement | undefined, onset: number, shared: Shared): number | undefined {
   const { tempo, 'forward-repeat': repeats, 'time-only': times } = sound?.attributes ?? {};
@@ -51,49 +40,6 @@ export function readNoteDynamics(notations: XmlElement, note: SourceNote, measur
     const mark = dynamicMark(text, placementOf(dynamics, dynamics, 'below'), measure.losses);
     measure.directions.push({ onset: note.onset, mark });
   }
-}
-
-/** The metronome mark, and the text that is left beside it. */
-function takeTempo(
-  text: string,
-  metronome: XmlElement | undefined,
-  isTyped: boolean,
-  losses: Losses,
-): [SourceTempo | undefined, string] {
-  const typed = isTyped && !metronome ? readTypedTempo(text) : undefined;
-  if (!metronome && !typed) return [undefined, text];
-  const tempo = typed?.tempo ?? readMetronome(metronome!);
-  const rest = typed?.rest ?? text;
-  if (!tempo) losses.add('tempoUnread');
-  const opening = BRACKETED_METRONOME.exec(rest)?.[0][0];
-  const isRound = opening ? opening !== '[' : metronome?.attributes.parentheses === 'yes';
-  const brackets = isRound ? 'round' : opening ? 'square' : undefined;
-  return [
-    tempo && { ...tempo, brackets },
-    oneLine(rest.replace(BRACKETED_METRONOME, '').replaceAll(METRONOME, '')),
-  ];
-}
-
-/** Returns the text that is left beside the sign. `isWording` says that any text is the sign's own. */
-function takeSign(
-  text: string,
-  sound: XmlElement | undefined,
-  onset: number,
-  isWording: boolean,
-  shared: Shared,
-): string {
-  const [sounded, ...more] = sound ? soundedSigns(sound.attributes, onset) : [];
-  const symbol = [SEGNO, CODA].find((one) => text.startsWith(one) || text.endsWith(one));
-  const ownsText = isWording || (sounded && sounded.kind !== 'segno' && sounded.kind !== 'coda');
-  const whole = text ? readSignWords(text) : undefined;
-  const reading = whole ?? (symbol ? readSignWords(symbol) : undefined);
-  const printed = { ...reading, text: (whole || ownsText ? text : symbol) || undefined };
-  if (children(child(sound, 'play'), 'other-play').some(({ attributes }) => attributes.type === 'repeats'))
-    printed.repeats = true;
-  if (sounded) shared.signs.push(joinSigns(sounded, printed), ...more);
-  else if (reading) shared.signs.push({ ...reading, ...printed, onset });
-  else return text;
-  return whole || ownsText ? '' : text.replace(symbol ?? '', '').trim();
 }
 
 function readRehearsalMark(element: XmlElement, onset: number, { changes, losses }: Shared): void {

@@ -1,4 +1,6 @@
 // Walks through a <measure>, keeping track of the time as notes, backups and forwards move it.
+import { Refusal } from '../../../model';
+import { importStrings } from '../../../strings/musicxmlImport';
 import type { XmlElement } from '../../xml';
 import { child, children } from '../elements';
 import { omission } from '../losses';
@@ -9,6 +11,9 @@ import { readAttributes } from './readAttributes';
 import { readBarline } from './readBarline';
 import { readDirection, readNoteDynamics, readSound } from './readDirection';
 import { durationTicks, outerNote, readNote } from './readNote';
+
+/** Placing a measure's marks compares each with the others. */
+const MAX_ELEMENTS = 3000;
 
 /** A part's first attributes hold from its start, though Noteflight writes them after the first voice. */
 function inReadingOrder({ children: parts }: XmlElement, state: PartState): readonly XmlElement[] {
@@ -23,6 +28,7 @@ function readBreak({ attributes }: XmlElement, measure: SourceMeasure): void {
 }
 
 export function readMeasure(element: XmlElement, state: PartState): SourceMeasure {
+  if (element.children.length > MAX_ELEMENTS) throw new Refusal(importStrings.measureTooFull);
   const { number, text, implicit } = element.attributes;
   const measure = blankMeasure((text ?? number)?.trim(), implicit === 'yes');
   const { notes, directions, changes, losses } = measure;

@@ -1,8 +1,8 @@
 // Segnos, codas and jumps, from what playback is told and from the words and symbols that are printed.
 import { LIMITS, within, type SignKind } from '../../../model';
-import type { Attributes } from '../../xml';
-import { halfWidth, numbersIn } from '../elements';
-import type { SignReading, SourceSign } from '../sourceMeasure';
+import type { Attributes, XmlElement } from '../../xml';
+import { child, children, halfWidth, numbersIn } from '../elements';
+import type { Shared, SignReading, SourceSign } from '../sourceMeasure';
 import { CODA, SEGNO } from './printedText';
 
 const SOUND_ATTRIBUTES: Record<SignKind, string> = {
@@ -61,7 +61,7 @@ function readJump(text: string): SignReading | undefined {
   };
 }
 
-export function readSignWords(printed: string): SignReading | undefined {
+function readSignWords(printed: string): SignReading | undefined {
   const text = halfWidth(printed)
     .replace(/[①-⑨Ⅰ-Ⅴ]/g, (numeral) => numeral.normalize('NFKC'))
     .toLowerCase();
@@ -85,4 +85,26 @@ export function soundedSigns(attributes: Attributes, onset: number): SourceSign[
 export function joinSigns(sounded: SourceSign, printed: Partial<SourceSign>): SourceSign {
   const isMisnamedCoda = sounded.kind === 'coda' && printed.kind === 'toCoda';
   return { ...sounded, ...printed, kind: isMisnamedCoda ? 'toCoda' : sounded.kind, onset: sounded.onset };
+}
+
+/** Returns the text that is left beside the sign. `isWording` says that any text is the sign's own. */
+export function takeSign(
+  text: string,
+  sound: XmlElement | undefined,
+  onset: number,
+  isWording: boolean,
+  shared: Shared,
+): string {
+  const [sounded, ...more] = sound ? soundedSigns(sound.attributes, onset) : [];
+  const symbol = [SEGNO, CODA].find((one) => text.startsWith(one) || text.endsWith(one));
+  const ownsText = isWording || (sounded && sounded.kind !== 'segno' && sounded.kind !== 'coda');
+  const whole = text ? readSignWords(text) : undefined;
+  const reading = whole ?? (symbol ? readSignWords(symbol) : undefined);
+  const printed = { ...reading, text: (whole || ownsText ? text : symbol) || undefined };
+  if (children(child(sound, 'play'), 'other-play').some(({ attributes }) => attributes.type === 'repeats'))
+    printed.repeats = true;
+  if (sounded) shared.signs.push(joinSigns(sounded, printed), ...more);
+  else if (reading) shared.signs.push({ ...reading, ...printed, onset });
+  else return text;
+  return whole || ownsText ? '' : text.replace(symbol ?? '', '').trim();
 }

@@ -1,10 +1,11 @@
-// Metronome marks, as a <metronome> or typed as text, and the words that speak of tempo.
+// Metronome marks, as a <metronome> or typed as text.
 import { DURATION_BASES, type NoteValue } from '../../../model';
 import type { XmlElement } from '../../xml';
 import { child, children, childText, halfWidth, textOf } from '../elements';
+import type { Losses } from '../losses';
 import type { SourceTempo } from '../sourceMeasure';
 import { typeValue } from './noteTypes';
-import { METRONOME, NOTE_SYMBOLS } from './printedText';
+import { METRONOME, NOTE_SYMBOLS, oneLine } from './printedText';
 
 /** In the order of `NOTE_SYMBOLS`. The letters are the notes' keys in music fonts; scanning apps read ♩ as J. */
 const BEAT_SPELLINGS = [
@@ -33,7 +34,7 @@ function typedBeat(text: string | undefined): NoteValue | undefined {
 }
 
 /** The mark, and the text with `METRONOME` in its place. */
-export function readTypedTempo(text: string): { tempo: SourceTempo; rest: string } | undefined {
+function readTypedTempo(text: string): { tempo: SourceTempo; rest: string } | undefined {
   const match = /[=≈≒＝\d]/.test(text) && TYPED_MARK.exec(halfWidth(text));
   if (!match) return undefined;
   const [whole, first, tied, number, second, ...bare] = match;
@@ -67,7 +68,7 @@ function beatsOf({ children: parts }: XmlElement): (NoteValue | undefined)[] {
 }
 
 /** Undefined for what a tempo cannot say, such as the sign for swing. */
-export function readMetronome(metronome: XmlElement): SourceTempo | undefined {
+function readMetronome(metronome: XmlElement): SourceTempo | undefined {
   const isPrinted = metronome.attributes['print-object'] !== 'no';
   const beats = beatsOf(metronome);
   const tied = children(metronome, 'beat-unit-tied').flatMap(beatsOf);
@@ -80,22 +81,25 @@ export function readMetronome(metronome: XmlElement): SourceTempo | undefined {
   return beats.length === 1 && number ? { isPrinted, beat: beats[0], tiedBeat: tied[0], number } : undefined;
 }
 
-const anyWord = (words: string): RegExp => new RegExp(`(?:^|[^a-zà-ÿ])(?:${words})(?![a-zà-ÿ])`, 'i');
+const BRACKETED_METRONOME = new RegExp(`[([（] ?${METRONOME} ?[)\\]）]`);
 
-/** Words that set a tempo. */
-export const TEMPO_NAME = anyWord(
-  'grave|larg(?:o|hetto)|lent[oe]?|adagi(?:o|etto|ssimo)|andant(?:e|ino)|moderat[oe](?:ly)?|allegr(?:o|etto)|' +
-    'vivace|vivo|prest(?:o|issimo)|tempo (?:i|1|primo|di|giusto)|mosso|maestoso|marcia|march|trio|' +
-    'm[ei]nuett?o?|scherzo|langsam|lebhaft|schnell|mäßig|bewegt|modéré|vif|animé|slow(?:ly|er)?|fast(?:er)?',
-);
-
-/** Words that bend a tempo or hold the music up, which every player needs as well. */
-export const TEMPO_CHANGE = anyWord(
-  'rit(?:ard(?:ando)?|en(?:uto)?)?|rall(?:ent(?:ando)?)?|accel(?:erando)?|string(?:endo)?|allarg(?:ando)?|' +
-    'stretto|rubato|tempo|animato|cédez|retenu|pressez|mouvement|mouvt|zeitma(?:ß|ss)|attacca|g\\. ?p|swing',
-);
-
-/** Words for one player, even when they are bold. */
-export const PLAYER_WORD = anyWord(
-  'sol[oi]|tutti|div(?:isi)?|unis(?:on)?|[aà]\\.? ?\\d|mutes?|muta|open|sord(?:ino)?|sourd(?:ine)?|pizz|arco|cue|play|to|\\d\\.?',
-);
+/** The metronome mark, and the text that is left beside it. */
+export function takeTempo(
+  text: string,
+  metronome: XmlElement | undefined,
+  isTyped: boolean,
+  losses: Losses,
+): [SourceTempo | undefined, string] {
+  const typed = isTyped && !metronome ? readTypedTempo(text) : undefined;
+  if (!metronome && !typed) return [undefined, text];
+  const tempo = typed?.tempo ?? readMetronome(metronome!);
+  const rest = typed?.rest ?? text;
+  if (!tempo) losses.add('tempoUnread');
+  const opening = BRACKETED_METRONOME.exec(rest)?.[0][0];
+  const isRound = opening ? opening !== '[' : metronome?.attributes.parentheses === 'yes';
+  const brackets = isRound ? 'round' : opening ? 'square' : undefined;
+  return [
+    tempo && { ...tempo, brackets },
+    oneLine(rest.replace(BRACKETED_METRONOME, '').replaceAll(METRONOME, '')),
+  ];
+}
