@@ -4,7 +4,7 @@ import * as edit from '@shafu/notation/edit';
 import { writeMidi } from '@shafu/notation/formats/midi';
 import { readMusil, writeMusil } from '@shafu/notation/formats/musil';
 import { writeMusicXml } from '@shafu/notation/formats/musicxml';
-import { DURATION_BASES, filledTicks, measureTicks, placedCarriers } from '@shafu/notation/model';
+import { DURATION_BASES, filledTicks, measureTicks, octaveOf, placedCarriers } from '@shafu/notation/model';
 import fc from 'fast-check';
 import { anyScore } from '../../../../packages/notation/test/support/arbitraries';
 import { asSaved } from '../../../../packages/notation/test/support/editing';
@@ -69,11 +69,20 @@ const TOUCHES = {
 };
 const NAMES = Object.entries(TOUCHES).flatMap(([name, [weight]]) => Array(weight).fill(name));
 
+/** MusicXML has no octave under 0, where the piano's lowest notes are written for the highest instruments. */
+const isBelowMusicXml = (score) =>
+  score.measures.some((own, measure) =>
+    placedCarriers(own).some(
+      ({ carrier: { pitch } }) => pitch && octaveOf(edit.writtenIn(score, measure, pitch)) < 0,
+    ),
+  );
+
 function expectSound({ score, cursor }) {
   expect(cursor).toEqual(edit.validCursor(score, cursor));
   expect(score.measures.filter((measure) => filledTicks(measure) > measureTicks(measure))).toEqual([]);
   expect(readMusil(writeMusil(score)).measures).toEqual(asSaved(score.measures));
-  expect(writeMusicXml(score)).toContain('</score-partwise>');
+  if (isBelowMusicXml(score)) expect(() => writeMusicXml(score)).toThrow('書けない高さ');
+  else expect(writeMusicXml(score)).toContain('</score-partwise>');
   expect(writeMidi(score).length).toBeGreaterThan(0);
 }
 

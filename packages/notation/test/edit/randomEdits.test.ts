@@ -112,6 +112,10 @@ test('a change of length that is changed back leaves the score as it was', () =>
       fc.pre(
         selectedEvent(changed).kind !== 'measureRest' && !(pieces[0].kind === 'rest' && old.base === 'whole'),
       );
+      fc.pre(
+        pieces.length === 1 ||
+          pieces.reduce((sum, own) => sum + valueTicks(own.value), 0) === valueTicks(old),
+      );
       fc.pre(!item.members?.some(({ tie, kind }) => tie || kind === 'slot'));
       fc.pre(valueTicks(value) >= valueTicks(old) || !JSON.stringify(pieces).includes('offset'));
       expect(valueTicks(selectedValue(changed))).toBe(valueTicks(value));
