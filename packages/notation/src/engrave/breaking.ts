@@ -134,7 +134,8 @@ export function breakRun(measures: readonly Measure[], run: Run, format: LineFor
     let { open } = carriedIn;
     const content = own.map((measure, offset): MeasureOnLine => {
       const estimate = estimateOf(measure, format.transposition);
-      const placed = { measure, estimate, width: allWidths[first - run.first + offset]!, open };
+      const opening = offset > 0 ? measureOpening(measure, own[offset - 1]!, format.transposition).width : 0;
+      const placed = { measure, estimate, opening, width: allWidths[first - run.first + offset]!, open };
       open = openThrough(open, estimate.ends);
       return placed;
     });

@@ -10,6 +10,8 @@ export interface Guess {
   readonly measure: Measure;
   readonly estimate: Estimate;
   readonly left: number;
+  /** After any key, meter or repeat sign. */
+  readonly start: number;
   readonly right: number;
   readonly scale: number;
   /** The starts of the spanners over it that are not slurs. */
@@ -36,7 +38,7 @@ export function addDirections(guesses: readonly Guess[], side: Side, room: numbe
     const { estimate, left, right, scale, lines } = guess;
     if (wordsEnd > left) notes = Math.max(notes, guess[name]);
     for (const { x, texts } of estimate.directions) {
-      let pen = left + x * scale;
+      let pen = guess.start + x * scale;
       for (const { side: own, width, isWords, lines: count = 1, offset } of texts) {
         if (own !== side) continue;
         const start = Math.max(0, Math.min(isWords || offset ? pen : pen - width / 2, room - width));

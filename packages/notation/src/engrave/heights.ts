@@ -22,7 +22,8 @@ const PLACE_PLAY = 2;
 export interface MeasureOnLine {
   readonly measure: Measure;
   readonly estimate: Estimate;
-  /** At its closest, with its barline. */
+  /** Of the key, meter or repeat sign after its first barline, and of the rest at its closest. */
+  readonly opening: number;
   readonly width: number;
   /** The spanners that run into it. */
   readonly open: readonly SpannerEnd[];
@@ -38,7 +39,11 @@ function linesOver(open: readonly SpannerEnd[], ends: readonly SpannerEnd[]): Sp
   return lines;
 }
 
-function guessOf({ measure, estimate, width, open }: MeasureOnLine, left: number, scale: number): Guess {
+function guessOf(
+  { measure, estimate, opening, width, open }: MeasureOnLine,
+  left: number,
+  scale: number,
+): Guess {
   let arcs = 0;
   let linesRunIn = false;
   for (const start of open) {
@@ -54,7 +59,18 @@ function guessOf({ measure, estimate, width, open }: MeasureOnLine, left: number
     below: wholly ? below : estimate.belowDirected,
   };
   const lines = linesOver(open, estimate.ends);
-  return { measure, estimate, left, right: left + width * scale, scale, lines, above, below, directed };
+  return {
+    measure,
+    estimate,
+    left,
+    start: left + opening,
+    right: left + opening + width * scale,
+    scale,
+    lines,
+    above,
+    below,
+    directed,
+  };
 }
 
 /** A trill or octave line keeps one height, beyond the farthest measure under it. */
@@ -93,7 +109,8 @@ function labelsReach(guesses: readonly Guess[], previous: Measure | undefined, r
 
 /** `room` is the width of the line. */
 export function reachOf(line: readonly MeasureOnLine[], previous: Measure | undefined, room: number): Reach {
-  const scale = Math.min(1.7, (room - OPENING) / line.reduce((sum, { width }) => sum + width, 0));
+  const fixed = line.reduce((sum, { opening }) => sum + opening, OPENING);
+  const scale = Math.min(1.7, (room - fixed) / line.reduce((sum, { width }) => sum + width, 0));
   const guesses: Guess[] = [];
   for (const own of line) guesses.push(guessOf(own, guesses.at(-1)?.right ?? OPENING, scale));
   const lined = guesses.some(({ lines }) => lines.length > 0);
