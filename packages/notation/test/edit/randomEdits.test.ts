@@ -93,10 +93,11 @@ function orRefused(action) {
   }
 }
 
-/** The order of an event's spanner ends matters only within one kind. */
+/** The second piece of a cut gets a new id, and the order of spanner ends matters only within one kind. */
 const byKind = ({ measures }) =>
-  JSON.parse(JSON.stringify(measures), (key, held) =>
-    key === 'spannerEnds' ? held.sort((a, b) => a.kind.localeCompare(b.kind)) : held,
+  JSON.parse(
+    JSON.stringify(measures, (key, held) => (key === 'id' ? undefined : held)),
+    (key, held) => (key === 'spannerEnds' ? held.sort((a, b) => a.kind.localeCompare(b.kind)) : held),
   );
 
 test('a change of length that is changed back leaves the score as it was', () => {
