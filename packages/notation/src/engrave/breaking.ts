@@ -119,10 +119,16 @@ function numbersOf(measures: readonly Measure[], { first, end, carriedIn }: Run)
   );
 }
 
-export function breakRun(measures: readonly Measure[], run: Run, format: LineFormat): System[] {
+/** `chosen` are breaks that were decided elsewhere: each system's first measure, and then the run's end. */
+export function breakRun(
+  measures: readonly Measure[],
+  run: Run,
+  format: LineFormat,
+  chosen?: readonly number[],
+): System[] {
   const allWidths = widthsOf(measures, run, format);
   const allNumbers = numbersOf(measures, run);
-  const breaks = breaksOf(measures, run, allWidths, format);
+  const breaks = chosen ?? breaksOf(measures, run, allWidths, format);
   const systems: System[] = [];
   let { carriedIn } = run;
   for (let line = 1; line < breaks.length; line++) {

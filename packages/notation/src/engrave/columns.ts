@@ -20,7 +20,10 @@ import { carriesNoteLine, closesHere, endsWithTie, measureAt, opensHere, type Sy
 
 const LAST_SYSTEM_STRETCH = 1.7;
 
-interface Plan extends Pick<SpacedMeasure, 'measure' | 'figures' | 'opening' | 'closing' | 'tieResumes'> {
+export interface Plan extends Pick<
+  SpacedMeasure,
+  'measure' | 'figures' | 'opening' | 'closing' | 'tieResumes'
+> {
   readonly shown: readonly Figure[];
   readonly leadIn: number;
   /** One after each figure that is shown, and one more for unfilled time. */
@@ -49,7 +52,7 @@ function openingOf(
   );
 }
 
-function planOf(system: System, measure: Measure, offset: number): Plan {
+export function planOf(system: System, measure: Measure, offset: number): Plan {
   const { slice, format, carriedIn, count } = system;
   const previous = measureAt(system, offset - 1);
   const figures = figuresOf(measure, previous, format.transposition);

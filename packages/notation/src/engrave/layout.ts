@@ -37,12 +37,17 @@ export interface Layout {
  */
 const BLOCK_MEASURES = 24;
 
-const NOTHING_OPEN: Carry = { open: [], number: 0 };
+export const NOTHING_OPEN: Carry = { open: [], number: 0 };
 
 /** In staff spaces. A view that is not measured yet reports a width of 0. */
 const LEAST_WIDTH = 20;
 
-function formatOf(score: Score, options: LineSize, onPaper: boolean, earlier?: LineFormat): LineFormat {
+export function formatOf(
+  score: Score,
+  options: LineSize,
+  onPaper: boolean,
+  earlier?: LineFormat,
+): LineFormat {
   const { staffSpace } = options;
   const width = Math.max(options.width, LEAST_WIDTH * staffSpace);
   const transposition = instrumentOf(score.instrumentId);
