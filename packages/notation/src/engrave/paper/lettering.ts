@@ -1,0 +1,22 @@
+// The typefaces of a page. Latin text is set in a serif with true italics, as published parts are, and any
+// text with Japanese in it is set in the gothic throughout.
+import type { TextRun } from '../plate';
+import { canLean, textWidth } from '../text';
+
+export type Face = 'roman' | 'italic' | 'bold' | 'gothic' | 'gothicBold';
+
+export interface Lettering extends Pick<TextRun, 'text' | 'x' | 'y' | 'size' | 'anchor'> {
+  readonly face: Face;
+  /** The width that the engraver kept free. Text that turns out wider is condensed. */
+  readonly room: number;
+}
+
+/** The serif is smaller and narrower than the gothic for which room is kept, and fills that room at this size. */
+const SERIF_SCALE = 1.13;
+
+export function letteringOf({ text, x, y, size, weight, italic, anchor }: Omit<TextRun, 'ink'>): Lettering {
+  const placed = { text, x, y, anchor, room: textWidth(text, size) };
+  const isBold = weight === 600;
+  if (!canLean(text)) return { ...placed, size, face: isBold ? 'gothicBold' : 'gothic' };
+  return { ...placed, size: size * SERIF_SCALE, face: isBold ? 'bold' : italic ? 'italic' : 'roman' };
+}
