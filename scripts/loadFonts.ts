@@ -1,6 +1,5 @@
 // The fonts of a PDF, read from the packages that the app bundles.
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import type { Face } from '@shafu/notation/paper';
 
 const FILES: Record<Face, string> = {
@@ -12,5 +11,5 @@ const FILES: Record<Face, string> = {
 };
 
 export function readFont(face: Face): Promise<Uint8Array> {
-  return readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${FILES[face]}.ttf`));
+  return readFile(require.resolve(`@expo-google-fonts/${FILES[face]}.ttf`));
 }

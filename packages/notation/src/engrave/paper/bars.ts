@@ -40,7 +40,9 @@ export function* barsOf(measures: readonly Measure[], format: LineFormat): Gener
       natural: widthAt(NATURAL_STRETCH),
       toOpen: systemOpening(measure, measures[first - 1], transposition).width - opening.width + ARRIVAL,
       toClose:
-        measureClosing(last, next, true).width - closing.width + courtesyWidth(changeSigns(next, last, transposition)),
+        measureClosing(last, next, true).width -
+        closing.width +
+        courtesyWidth(changeSigns(next, last, transposition)),
     };
   }
 }

@@ -30,7 +30,13 @@ const PAGE_NUMBER_ROOM = 36;
 const MOST_TYPED_LINES = 4;
 
 /** Lines of text under one another, from `top` down. */
-function stacked(texts: readonly (string | undefined)[], style: Style, x: number, top: number, room: number): Heading {
+function stacked(
+  texts: readonly (string | undefined)[],
+  style: Style,
+  x: number,
+  top: number,
+  room: number,
+): Heading {
   const { weight, anchor } = style;
   const lines: Lettering[] = [];
   for (const typed of texts) {
@@ -55,7 +61,10 @@ function together(...blocks: Heading[]): Heading {
 }
 
 /** The name that was given, or else the instrument's. A score at concert pitch has none of its own. */
-export function printedPartName({ partName, instrumentId }: Pick<Score, 'partName' | 'instrumentId'>): string | undefined {
+export function printedPartName({
+  partName,
+  instrumentId,
+}: Pick<Score, 'partName' | 'instrumentId'>): string | undefined {
   const instrument = instrumentOf(instrumentId);
   return partName ?? (instrument === CONCERT_INSTRUMENT ? undefined : instrument.nameJa);
 }
@@ -75,7 +84,10 @@ export function titleHeading(score: Score, { width, left, top, right }: Sheet): 
 
 /** Equally high on every page. */
 export function runningHeading(score: Score, { width, left, top, right }: Sheet, page: number): Heading {
-  const names = [score.title, printedPartName(score)].filter(Boolean).join(' – ').replace(/\s*\n\s*/g, ' ');
+  const names = [score.title, printedPartName(score)]
+    .filter(Boolean)
+    .join(' – ')
+    .replace(/\s*\n\s*/g, ' ');
   return together(
     stacked([names], RUNNING_HEAD, width / 2, top, right - left - 2 * PAGE_NUMBER_ROOM),
     stacked([String(page)], PAGE_NUMBER, right, top, PAGE_NUMBER_ROOM),

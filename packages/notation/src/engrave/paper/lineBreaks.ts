@@ -19,11 +19,22 @@ const IN_MID_SECTION = 0.8;
 function startsSection(measure: Measure | undefined, previous: Measure): boolean {
   if (!measure) return true;
   const { rehearsalMark, tempoHeading, repeatStart } = measure;
-  return !!(rehearsalMark || tempoHeading || repeatStart || previous.repeatEnd || (previous.barline ?? 'single') !== 'single');
+  return !!(
+    rehearsalMark ||
+    tempoHeading ||
+    repeatStart ||
+    previous.repeatEnd ||
+    (previous.barline ?? 'single') !== 'single'
+  );
 }
 
 /** The lines that can start at the bar `start`. There is always one, although a single bar may be too wide. */
-export function lineChoices(measures: readonly Measure[], bars: readonly Bar[], start: number, room: number): LineChoice[] {
+export function lineChoices(
+  measures: readonly Measure[],
+  bars: readonly Bar[],
+  start: number,
+  room: number,
+): LineChoice[] {
   const choices: LineChoice[] = [];
   let least = bars[start]!.toOpen;
   let natural = least;

@@ -37,7 +37,10 @@ interface Route {
 
 const emptiness = ({ room, used }: Route): number => Math.max(0, 1 - used / room) ** 2;
 
-function cheapest(routes: readonly Route[], costOf: (route: Route) => number): { route: Route; cost: number } {
+function cheapest(
+  routes: readonly Route[],
+  costOf: (route: Route) => number,
+): { route: Route; cost: number } {
   return routes.map((route) => ({ route, cost: costOf(route) })).reduce((a, b) => (b.cost < a.cost ? b : a));
 }
 
@@ -57,7 +60,10 @@ export function* cheapestPages(problem: PageProblem): Generator<number, number[]
     if (routes.length === 0) continue;
     if (place > 0) {
       const forced = problem.mustTurn(place);
-      const { route, cost } = cheapest(routes, (full) => full.cost + (forced ? EMPTY_LAST_PAGE : EMPTY_PAGE) * emptiness(full));
+      const { route, cost } = cheapest(
+        routes,
+        (full) => full.cost + (forced ? EMPTY_LAST_PAGE : EMPTY_PAGE) * emptiness(full),
+      );
       const turn = PAGE + HARD_TURN * (1 - problem.easeOfTurn(place));
       const turned = { place, cost: cost + turn, lines: 0, room: laterRoom, used: 0, previous: route };
       routes = forced ? [turned] : [turned, ...routes];
@@ -66,7 +72,11 @@ export function* cheapestPages(problem: PageProblem): Generator<number, number[]
       if (!arriving.has(line.end)) arriving.set(line.end, []);
       const known = arriving.get(line.end)!;
       for (const previous of routes) {
-        const [lines, used, cost] = [previous.lines + 1, previous.used + line.height, previous.cost + line.cost];
+        const [lines, used, cost] = [
+          previous.lines + 1,
+          previous.used + line.height,
+          previous.cost + line.cost,
+        ];
         // A line that is higher than any page still gets one to itself.
         if ((lines > 1 && used > previous.room) || cost >= (known[lines]?.cost ?? Infinity)) continue;
         known[lines] = { place: line.end, cost, lines, room: previous.room, used, previous };
@@ -76,8 +86,12 @@ export function* cheapestPages(problem: PageProblem): Generator<number, number[]
   }
 
   // A piece that fits on one page is not spread out to fill it.
-  const isFirstPage = (route: Route): boolean => (route.lines > 0 ? isFirstPage(route.previous!) : route === start);
-  const last = cheapest(takeRoutes(places), (route) => route.cost + (isFirstPage(route) ? 0 : EMPTY_LAST_PAGE * emptiness(route)));
+  const isFirstPage = (route: Route): boolean =>
+    route.lines > 0 ? isFirstPage(route.previous!) : route === start;
+  const last = cheapest(
+    takeRoutes(places),
+    (route) => route.cost + (isFirstPage(route) ? 0 : EMPTY_LAST_PAGE * emptiness(route)),
+  );
   const pages: number[][] = [[]];
   for (let route: Route | undefined = last.route; route; route = route.previous) {
     pages.at(-1)!.unshift(route.place);

@@ -22,7 +22,12 @@ export interface Pagination {
 const HEIGHT_PLAY = 0.5;
 
 /** Gathers `items`, and yields a share that runs from `from` to `to` over `count` of them. */
-function* gathered<Item>(items: Iterable<Item>, count: number, from: number, to: number): Generator<number, Item[], void> {
+function* gathered<Item>(
+  items: Iterable<Item>,
+  count: number,
+  from: number,
+  to: number,
+): Generator<number, Item[], void> {
   const all: Item[] = [];
   for (const item of items) yield from + ((to - from) * all.push(item)) / count;
   return all;
@@ -66,9 +71,16 @@ export function* paginate(
   const { measures } = score;
   const sheet = sheetOf(setup);
   const { staffSpace } = sheet;
-  const format = formatOf(score, { width: sheet.right - sheet.left + 2 * SIDE_MARGIN * staffSpace, staffSpace }, true);
+  const format = formatOf(
+    score,
+    { width: sheet.right - sheet.left + 2 * SIDE_MARGIN * staffSpace, staffSpace },
+    true,
+  );
   const title = titleHeading(score, sheet);
-  const rooms = { firstRoom: roomUnder(title, sheet), laterRoom: roomUnder(runningHeading(score, sheet, 2), sheet) };
+  const rooms = {
+    firstRoom: roomUnder(title, sheet),
+    laterRoom: roomUnder(runningHeading(score, sheet, 2), sheet),
+  };
   const startsPage = ({ first }: Pick<Bar, 'first'>): boolean => measures[first]!.breakBefore === 'page';
 
   const bars = yield* gathered(barsOf(measures, format), measures.length, 0, 0.15);
@@ -89,7 +101,9 @@ export function* paginate(
     0.65,
   );
   const breaks = [...new Set(planned.flat())];
-  const systems = (yield* gathered(engrave(breaks), breaks.length, 0.65, 0.98)).flatMap((line) => line.systems);
+  const systems = (yield* gathered(engrave(breaks), breaks.length, 0.65, 0.98)).flatMap(
+    (line) => line.systems,
+  );
 
   const settled = yield* pagesOf(
     {
@@ -103,7 +117,11 @@ export function* paginate(
     1,
   );
   const pages = settled.map((places, index) =>
-    stackPage(systems.slice(places[0], places.at(-1)), index === 0 ? title : runningHeading(score, sheet, index + 1), sheet),
+    stackPage(
+      systems.slice(places[0], places.at(-1)),
+      index === 0 ? title : runningHeading(score, sheet, index + 1),
+      sheet,
+    ),
   );
   return { sheet, pages };
 }

@@ -13,6 +13,8 @@ import type { Bar } from './bars';
 export interface EngravedSystem extends Reach {
   readonly first: number;
   readonly count: number;
+  /** The printed number of each measure. */
+  readonly numbers: readonly number[];
   /** False where a measure that is too wide for a line goes on. */
   readonly opens: boolean;
   /** Below 1 only if a tuplet, which is never cut, is wider than the line. */
@@ -35,6 +37,7 @@ function engraved(system: System): EngravedSystem {
   return {
     first: system.first,
     count: system.count,
+    numbers: system.numbers,
     opens: opensHere(system),
     scale,
     above: above * scale,

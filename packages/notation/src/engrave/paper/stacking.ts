@@ -21,6 +21,9 @@ export interface PlacedSystem {
 export interface Page {
   readonly systems: readonly PlacedSystem[];
   readonly texts: readonly Lettering[];
+  /** The printed numbers of its first and last measures. */
+  readonly firstNumber: number;
+  readonly lastNumber: number;
 }
 
 /** In staff spaces: the least that a system takes on each side of its middle line, and the air beyond its ink. */
@@ -35,25 +38,49 @@ const padded = (reach: number): number => Math.max(LEAST_REACH, reach + AIR);
 /** What a system takes of a page at the least, in staff spaces. */
 export const heightOf = ({ above, below }: Reach): number => padded(above) + padded(below);
 
-export const roomUnder = ({ bottom }: Heading, sheet: Sheet): number => (sheet.bottom - bottom) / sheet.staffSpace;
+export const roomUnder = ({ bottom }: Heading, sheet: Sheet): number =>
+  (sheet.bottom - bottom) / sheet.staffSpace;
 
 export function stackPage(systems: readonly EngravedSystem[], heading: Heading, sheet: Sheet): Page {
   const room = roomUnder(heading, sheet);
   const least = systems.reduce((sum, system) => sum + heightOf(system), 0);
   const staffSpace = sheet.staffSpace * Math.min(1, room / least);
-  const gaps = systems.slice(1).map((system, index) => ({ spring: 1, rod: padded(systems[index]!.below) + padded(system.above) }));
+  const gaps = systems
+    .slice(1)
+    .map((system, index) => ({ spring: 1, rod: padded(systems[index]!.below) + padded(system.above) }));
   const filling = stretchToFill(gaps, room - padded(systems[0]!.above) - padded(systems.at(-1)!.below));
   const pitch = filling <= WIDEST_PITCH ? filling : USUAL_PITCH;
 
   const texts = [...heading.texts];
   let y = heading.bottom;
-  const placed = systems.map(({ first, count, shapes, scale, above, below, texts: runs }, index): PlacedSystem => {
-    y += staffSpace * (index === 0 ? padded(above) : gapWidth(gaps[index - 1]!, pitch));
-    const space = staffSpace * scale;
-    for (const run of runs)
-      texts.push(letteringOf({ ...run, x: sheet.left + run.x * space, y: y + run.y * space, size: run.size * space }));
-    const projection = { space, x: sheet.left, y };
-    return { first, count, shapes, projection, top: y - above * staffSpace, bottom: y + below * staffSpace };
-  });
-  return { systems: placed, texts };
+  const placed = systems.map(
+    ({ first, count, shapes, scale, above, below, texts: runs }, index): PlacedSystem => {
+      y += staffSpace * (index === 0 ? padded(above) : gapWidth(gaps[index - 1]!, pitch));
+      const space = staffSpace * scale;
+      for (const run of runs)
+        texts.push(
+          letteringOf({
+            ...run,
+            x: sheet.left + run.x * space,
+            y: y + run.y * space,
+            size: run.size * space,
+          }),
+        );
+      const projection = { space, x: sheet.left, y };
+      return {
+        first,
+        count,
+        shapes,
+        projection,
+        top: y - above * staffSpace,
+        bottom: y + below * staffSpace,
+      };
+    },
+  );
+  return {
+    systems: placed,
+    texts,
+    firstNumber: systems[0]!.numbers[0]!,
+    lastNumber: systems.at(-1)!.numbers.at(-1)!,
+  };
 }

@@ -1,5 +1,13 @@
 // How well a barline suits a page turn: by the time for which the player has a hand free.
-import { barlineAfter, itemTicks, measureTicks, QUARTER_TICKS, quartersPerMinute, type Item, type Measure } from '../../model';
+import {
+  barlineAfter,
+  itemTicks,
+  measureTicks,
+  QUARTER_TICKS,
+  quartersPerMinute,
+  type Item,
+  type Measure,
+} from '../../model';
 
 /** Enough to turn a page without hurry, in seconds. */
 const EASY_TURN = 4;
@@ -26,7 +34,8 @@ function pauseFrom(measures: readonly Measure[], index: number, step: -1 | 1): P
     const { items, settings } = measure;
     const sounds = (item: Item): boolean => !isSilent(item);
     const note = step < 0 ? items.findLastIndex(sounds) : items.findIndex(sounds);
-    const ticksAhead = (end: number): number => items.slice(0, end).reduce((sum, item) => sum + itemTicks(item, measure), 0);
+    const ticksAhead = (end: number): number =>
+      items.slice(0, end).reduce((sum, item) => sum + itemTicks(item, measure), 0);
     const ticks = note < 0 || step < 0 ? measureTicks(measure) - ticksAhead(note + 1) : ticksAhead(note);
     seconds += (60 * ticks) / QUARTER_TICKS / quartersPerMinute(settings.tempo);
     if (note >= 0) break;

@@ -42,7 +42,9 @@ export async function writePdf(
       for (const shape of system.shapes) {
         if (shape.kind !== 'glyph' || forms[shape.name]) continue;
         const { operators, ...entries } = glyphForm(shape.name);
-        forms[shape.name] = context.register(context.flateStream(operators, { Type: 'XObject', Subtype: 'Form', Resources: {}, ...entries }));
+        forms[shape.name] = context.register(
+          context.flateStream(operators, { Type: 'XObject', Subtype: 'Form', Resources: {}, ...entries }),
+        );
       }
     }
     const { node } = document.addPage([sheet.width, sheet.height]);

@@ -26,7 +26,8 @@ function outline(points: readonly number[], pointsInStep: number, operator: stri
 
 function shapeOperators(shape: Shape): string {
   if (shape.kind === 'rectangle') return rule(shape.bounds);
-  if (shape.kind !== 'glyph') return shape.kind === 'curve' ? outline(shape.points, 3, 'c') : outline(shape.points, 1, 'l');
+  if (shape.kind !== 'glyph')
+    return shape.kind === 'curve' ? outline(shape.points, 3, 'c') : outline(shape.points, 1, 'l');
   const scale = figure(shape.scale);
   return `q ${scale} 0 0 ${scale} ${figure(shape.x)} ${figure(shape.y)} cm /${shape.name} Do Q\n`;
 }
@@ -42,7 +43,10 @@ export function systemOperators({ shapes, projection }: PlacedSystem, pageHeight
 export function glyphForm(name: GlyphName): { operators: string; BBox: number[]; Matrix: number[] } {
   const { left, top, right, bottom, outline: relative } = GLYPHS[name];
   let operators = '';
-  let [pen, start] = [[0, 0], [0, 0]];
+  let [pen, start] = [
+    [0, 0],
+    [0, 0],
+  ];
   for (const [, command, numbers] of relative.matchAll(/([mlcz])([^mlcz]*)/g)) {
     if (command === 'z') {
       pen = start;

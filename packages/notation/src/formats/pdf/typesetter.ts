@@ -90,7 +90,9 @@ export class Typesetter {
     const codes = embedded.encodeText(text).asString();
     // The library leaves kerning out.
     const kerned = glyphs.map((glyph, index) => {
-      const closer = Math.round(((glyph.advanceWidth - positions[index]!.xAdvance) * 1000) / font.unitsPerEm);
+      const closer = Math.round(
+        ((glyph.advanceWidth - positions![index]!.xAdvance) * 1000) / font.unitsPerEm,
+      );
       return codes.slice(4 * index, 4 * index + 4) + (closer ? `>${closer}<` : '');
     });
     return { face, operand: `[<${kerned.join('')}>]`, ems: advanceWidth / font.unitsPerEm };
