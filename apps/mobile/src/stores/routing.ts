@@ -15,7 +15,7 @@ export type Routes = {
   Words: undefined;
   Playback: undefined;
   Credits: undefined;
-  Pages: undefined;
+  Reading: undefined;
   Settings: undefined;
   Licenses: undefined;
   Help: undefined;

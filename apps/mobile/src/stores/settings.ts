@@ -1,12 +1,14 @@
 // The user's preferences, kept in AsyncStorage.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CONCERT_INSTRUMENT, isKnownInstrument } from '@shafu/notation/model';
+import { PAPERS, STAFF_SIZES, USUAL_SETUP } from '@shafu/notation/paper';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { common } from '../strings/common';
 import { showToast } from './dialogs';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const NOTE_NAMINGS = ['solfege', 'german', 'english'] as const;
 
 const STORAGE_KEY = 'settings';
 
@@ -18,6 +20,13 @@ const preferencesSchema = z.object({
   /** An accidental lasts to the barline, as it does in print. */
   accidentalsLast: z.boolean().catch(false),
   padHintSeen: z.boolean().catch(false),
+  suggestions: z.boolean().catch(true),
+  padOnRight: z.boolean().catch(false),
+  noteNames: z.enum(NOTE_NAMINGS).catch('solfege'),
+  paper: z.enum(PAPERS).catch(USUAL_SETUP.paper),
+  staffSize: z.enum(STAFF_SIZES).catch(USUAL_SETUP.staffSize),
+  /** The distance between staff lines in the reading view, in points. */
+  readingSpace: z.number().min(5).max(20).catch(9),
   click: z.boolean().catch(false),
   countIn: z.boolean().catch(false),
   /** The latest first. */
