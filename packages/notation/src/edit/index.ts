@@ -9,6 +9,7 @@ export * from './length';
 export * from './marks';
 export { enterMeasureRests } from './measureRests';
 export * from './pad';
+export * from './passage';
 export { acceptLength, canAcceptLength, canCloseGap, closeGap } from './shortMeasure';
 export type { Edit, EditResult, EditState } from './state';
 export * from './stepping';

@@ -1,5 +1,13 @@
 // What every edit takes and returns.
-import { checkMeasure, LIMITS, Refusal, type Cursor, type Measure, type Score } from '../model';
+import {
+  checkMeasure,
+  LIMITS,
+  Refusal,
+  type Cursor,
+  type Measure,
+  type Position,
+  type Score,
+} from '../model';
 import { EDIT_TEXT } from '../strings/edit';
 
 export interface EditState {
@@ -13,6 +21,8 @@ export interface EditResult extends EditState {
   readonly notice?: string;
   /** The measure in which the edit left a gap, which need not be the cursor's. */
   readonly gap?: number;
+  /** What is selected after an edit of a passage. Any other edit ends the selection. */
+  readonly passage?: { readonly first: Position; readonly last: Position };
 }
 
 export type Edit = (state: EditState) => EditResult;

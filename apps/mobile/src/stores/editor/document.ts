@@ -1,5 +1,13 @@
 // The open score, its cursor and its undo history.
-import { endOfMusic, sameCursor, startOfMeasure, validCursor, type Edit, type EditState } from '@shafu/notation/edit';
+import {
+  endOfMusic,
+  sameCursor,
+  startOfMeasure,
+  validCursor,
+  type Edit,
+  type EditState,
+  type Passage,
+} from '@shafu/notation/edit';
 import { Refusal, type Cursor, type Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { editorText } from '../../strings/editor';
@@ -7,15 +15,19 @@ import { askText, showToast, type TextQuestion } from '../dialogs';
 
 const UNDO_STEPS = 100;
 
-/** Both ends of a step, so that undo and redo each put the cursor where it was at the time. */
+type Moment = EditState & { readonly passage: Passage | undefined };
+
+/** Both ends of a step, so that undo and redo each put the cursor and selection where they were at the time. */
 interface Step {
-  readonly before: EditState;
-  readonly after: EditState;
+  readonly before: Moment;
+  readonly after: Moment;
 }
 
 interface EditorState {
   score: Score | null;
   cursor: Cursor;
+  /** The selected passage. The cursor waits where it was, and whatever moves it ends the selection. */
+  passage: Passage | undefined;
   /** What the last edit did out of sight, for the status line. */
   notice: string | undefined;
   /** The short measure that an edit left. It is remembered until the cursor moves. */
@@ -26,7 +38,14 @@ interface EditorState {
   loads: number;
 }
 
-const FRESH = { cursor: startOfMeasure(0), notice: undefined, gap: undefined, done: [], undone: [] };
+const FRESH = {
+  cursor: startOfMeasure(0),
+  passage: undefined,
+  notice: undefined,
+  gap: undefined,
+  done: [],
+  undone: [],
+};
 
 export const useEditorStore = create<EditorState>(() => ({ ...FRESH, score: null, loads: 0 }));
 
@@ -79,15 +98,20 @@ export function applyEdit(edit: Edit): boolean {
   const before = editState();
   const result = before && unlessRefused(() => edit(before));
   if (!before || !result) return false;
-  const { score, cursor, notice } = result;
-  if (score === before.score) moveCursor(cursor);
-  else {
-    useEditorStore.setState(({ done, gap }) => ({
+  const { score, cursor, notice, passage } = result;
+  if (score === before.score) {
+    if (!passage) moveCursor(cursor);
+  } else {
+    useEditorStore.setState(({ done, gap, passage: selected }) => ({
       score,
       cursor,
+      passage,
       notice,
       gap: result.gap ?? (sameCursor(cursor, before.cursor) ? gap : undefined),
-      done: [...done.slice(1 - UNDO_STEPS), { before, after: { score, cursor } }],
+      done: [
+        ...done.slice(1 - UNDO_STEPS),
+        { before: { ...before, passage: selected }, after: { score, cursor, passage } },
+      ],
       undone: [],
     }));
   }
@@ -98,7 +122,12 @@ export function moveCursor(wanted: Cursor): void {
   const { score, cursor: old, gap } = useEditorStore.getState();
   if (!score) return;
   const cursor = validCursor(score, wanted);
-  useEditorStore.setState({ cursor, notice: undefined, gap: sameCursor(cursor, old) ? gap : undefined });
+  useEditorStore.setState({
+    cursor,
+    passage: undefined,
+    notice: undefined,
+    gap: sameCursor(cursor, old) ? gap : undefined,
+  });
 }
 
 /** Gives a way back to this moment that leaves no trace in the history, for a tap that turns out to be half of two. */
@@ -108,9 +137,15 @@ export function checkpoint(): () => void {
 }
 
 /** The title names the file, and is no part of the history. */
-function restored({ score, cursor }: EditState): Partial<EditorState> {
+function restored({ score, cursor, passage }: Moment): Partial<EditorState> {
   const { title } = useEditorStore.getState().score!;
-  return { score: score.title === title ? score : { ...score, title }, cursor, notice: undefined, gap: undefined };
+  return {
+    score: score.title === title ? score : { ...score, title },
+    cursor,
+    passage,
+    notice: undefined,
+    gap: undefined,
+  };
 }
 
 export function undo(): void {
