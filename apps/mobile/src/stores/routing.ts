@@ -16,6 +16,7 @@ export type Routes = {
   Playback: undefined;
   Credits: undefined;
   Reading: undefined;
+  Transpose: undefined;
   Settings: undefined;
   Licenses: undefined;
   Help: undefined;
