@@ -12,3 +12,4 @@ export {
   type Sheet,
 } from './sheet';
 export type { Page, PlacedSystem } from './stacking';
+export { screenPageOf, screenPages, type ScreenPage } from './screens';

@@ -6,6 +6,7 @@ import { keysSection } from './keys';
 import { marksSection } from './marks';
 import { measuresSection } from './measures';
 import { playbackSection } from './playback';
+import { readingSection } from './reading';
 import { toolbarSection } from './toolbar';
 
 export const HELP_SECTIONS = [
@@ -14,6 +15,7 @@ export const HELP_SECTIONS = [
   fixingSection,
   marksSection,
   playbackSection,
+  readingSection,
   toolbarSection,
   measuresSection,
   filesSection,

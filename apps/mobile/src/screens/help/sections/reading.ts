@@ -1,0 +1,18 @@
+import {
+  BookOpenIcon,
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  PlayIcon,
+  ZoomInIcon,
+  ZoomOutIcon,
+} from '../../../components/icons';
+import { readingHelp } from '../../../strings/help/reading';
+import { iconFace } from '../../editor/panel/faces';
+import { helpSection } from '../helpSection';
+
+export const readingSection = helpSection(readingHelp, {
+  open: [iconFace(BookOpenIcon)],
+  turning: [iconFace(ChevronLeftIcon), iconFace(ChevronRightIcon)],
+  size: [iconFace(ZoomOutIcon), iconFace(ZoomInIcon)],
+  play: [iconFace(PlayIcon)],
+});

@@ -1,0 +1,34 @@
+// Sound in the reading view: ready while it shows, silent once it goes, and turning the pages as it plays.
+import { systemOfMeasure, type Layout } from '@shafu/notation/engrave';
+import { comparePositions, type Position } from '@shafu/notation/model';
+import { screenPageOf, type ScreenPage } from '@shafu/notation/paper';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { audio } from '../../platform/audio';
+import { useEditorStore } from '../../stores/editor';
+import { stopPlayback, usePlaybackStore } from '../../stores/playback';
+import { turnTo, useReadingStore } from '../../stores/reading';
+
+export function usePlaying(layout: Layout, pages: readonly ScreenPage[]): void {
+  useEffect(() => {
+    audio.prepare();
+    return () => void (useEditorStore.getState().score ?? audio.release());
+  }, []);
+
+  useFocusEffect(useCallback(() => stopPlayback, []));
+
+  useEffect(() => {
+    const lineOf = ({ measure, item }: Position): number => systemOfMeasure(layout, measure, item);
+    let heard: Position | null = null;
+    return usePlaybackStore.subscribe(({ sounding }) => {
+      // While the music runs on along one line, a page that the player has turned early stays turned.
+      const runsOn =
+        sounding && heard && lineOf(sounding) === lineOf(heard) && comparePositions(sounding, heard) >= 0;
+      heard = sounding;
+      if (!sounding || runsOn) return;
+      const index = screenPageOf(layout, pages, sounding);
+      if (index !== screenPageOf(layout, pages, useReadingStore.getState().place))
+        turnTo(pages[index]!.start);
+    });
+  }, [layout, pages]);
+}
