@@ -14,6 +14,8 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'ja-JP',
+    // Each test would otherwise copy the whole site into a cache. Those about working offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: { executablePath: chromiumPath() },
   },

@@ -16,12 +16,18 @@ const emblem = `
 
 const tile = (radius: number): string => `<rect width="1024" height="1024" rx="${radius}" fill="${TINT}"/>`;
 
+/** Android masks the outer third of an adaptive icon. */
+const insetEmblem = `<g transform="translate(164 164) scale(.68)">${emblem}</g>`;
+
 const PICTURES = [
-  { name: 'icon', size: 1024, body: tile(0) + emblem },
-  // Android masks the outer third of an adaptive icon.
-  { name: 'icon-foreground', size: 1024, body: `<g transform="translate(164 164) scale(.68)">${emblem}</g>` },
-  { name: 'splash', size: 512, body: tile(230) + emblem },
-  { name: 'favicon', size: 96, body: tile(230) + emblem },
+  { name: 'assets/icon', size: 1024, body: tile(0) + emblem },
+  { name: 'assets/icon-foreground', size: 1024, body: insetEmblem },
+  { name: 'assets/splash', size: 512, body: tile(230) + emblem },
+  { name: 'assets/favicon', size: 96, body: tile(230) + emblem },
+  { name: 'public/icon-192', size: 192, body: tile(230) + emblem },
+  { name: 'public/icon-512', size: 512, body: tile(230) + emblem },
+  { name: 'public/icon-maskable', size: 512, body: tile(0) + insetEmblem },
+  { name: 'public/icon-apple', size: 180, body: tile(0) + emblem },
 ];
 
 async function drawIcons(): Promise<void> {
@@ -29,7 +35,7 @@ async function drawIcons(): Promise<void> {
   for (const { name, size, body } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<svg viewBox="0 0 1024 1024" style="position:fixed;inset:0">${body}</svg>`);
-    await page.screenshot({ path: `apps/mobile/assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path: `apps/mobile/${name}.png`, omitBackground: true });
   }
   await browser.close();
 }

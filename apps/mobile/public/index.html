@@ -4,7 +4,14 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#F2F2F7" />
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icon-apple.png" />
     <style>
+      /* Until the app has started and read the chosen theme. */
+      html {
+        color-scheme: light dark;
+      }
       html,
       body,
       #root {

@@ -1,4 +1,5 @@
 // Files from outside, opened one at a time in the order they came.
+import { archivedScores } from '@shafu/notation/formats/archive';
 import { detectFile } from '@shafu/notation/formats/detect';
 import { readMusil } from '@shafu/notation/formats/musil';
 import { checkXmlSize, decodeXml } from '@shafu/notation/formats/xml';
@@ -12,6 +13,7 @@ import { clearToast, showToast, useDialogStore } from './dialogs';
 import { useEditorStore } from './editor';
 import { coalesced, explanationOf, inOrder } from './fileTasks';
 import { importMusicXml } from './importing/musicXml';
+import { importArchive } from './library/archive';
 import { revealInLibrary } from './library/listing';
 import { dismissRefusedFiles, showRefusedFiles, type RefusedFile } from './refusedFiles';
 import { goTo } from './routing';
@@ -60,8 +62,10 @@ async function showImportSheet(text: string, { name }: IncomingFile): Promise<vo
 
 /** False if the file must go on waiting. */
 async function openArrival(file: IncomingFile, bytes: Uint8Array): Promise<boolean> {
+  const archived = archivedScores(bytes);
+  if (archived) return importArchive(archived).then(() => true);
   const { format, text } = detectFile(bytes);
-  // Read from the bytes that are kept, so that a zipped native file is refused and not stored.
+  // Read from the bytes that are kept, so that a native file inside an .mxl is refused and not stored.
   const score = format === 'musil' && readMusil(decodeXml(bytes));
   if (hasTypedInput()) {
     sayThatItWaits(file);

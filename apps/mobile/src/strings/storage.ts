@@ -1,5 +1,6 @@
 // What the app says about saving, drafts and files.
 const SHOWN_NAME_LENGTH = 40;
+const SHOWN_REFUSALS = 3;
 
 /** Takes the excess out of the middle, since names that are alike mostly differ at the end. */
 export function shortened(text: string, length: number): string {
@@ -53,6 +54,23 @@ export const storageText = {
     `元のファイルがほかの場所で変更または削除されたため、「${name}」に保存しました。`,
   draftFileTitle: (title: string | undefined): string => (title ? `${title} の下書き` : '下書き'),
   copySuffix: ' のコピー',
+
+  exportAll: 'すべての楽譜をzipで保存',
+  exportAllDetail: '「ファイルを読み込む」で戻せます',
+  zipping: 'zipにまとめています',
+  zipName: (date: string): string => `写譜パッドの楽譜 ${date}.zip`,
+  cannotZip: 'zipを保存できませんでした',
+  unzipping: 'zipから読み込んでいます',
+  unzipped: (added: number): string =>
+    added > 0 ? `${added}件の楽譜を読み込みました` : '新しい楽譜はありませんでした',
+  unzippedDetail: (present: number, refusals: readonly string[]): string =>
+    [
+      present > 0 && `${present}件は、すでにライブラリにあります。`,
+      refusals.length > 0 && `${refusals.length}件は開けません。`,
+      ...refusals.slice(0, SHOWN_REFUSALS),
+    ]
+      .filter(Boolean)
+      .join('\n'),
 
   mirrorOffer: '楽譜をフォルダにも保存しますか？',
   mirrorChoose: 'フォルダを選ぶ',

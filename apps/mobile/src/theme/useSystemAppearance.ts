@@ -11,8 +11,12 @@ export function useSystemAppearance(): void {
   const scheme = useScheme();
 
   useEffect(() => {
-    if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
-    else Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+    if (Platform.OS === 'web') {
+      document.documentElement.style.colorScheme = scheme;
+      document.querySelector('meta[name=theme-color]')?.setAttribute('content', palettes[scheme].page);
+    } else {
+      Appearance.setColorScheme(chosen === 'system' ? 'unspecified' : chosen);
+    }
     void setBackgroundColorAsync(palettes[scheme].page);
   }, [chosen, scheme]);
 }

@@ -46,11 +46,18 @@ export function isScoreName(name: string): boolean {
   return !name.startsWith('.') && name.toLowerCase().endsWith(SCORE_EXTENSION);
 }
 
-export function freeScoreName(title: string, taken: readonly string[]): string {
+export const titleInName = (name: string): string => name.slice(0, -SCORE_EXTENSION.length);
+
+/** Gives each title a name that is not taken, and that it has not given before. */
+export function scoreNamer(taken: readonly string[]): (title: string) => string {
   const keys = new Set(taken.map(nameKey));
-  let name = safeFileName(title, SCORE_EXTENSION);
-  for (let number = 2; keys.has(nameKey(name)); number++) {
-    name = safeFileName(title, ` (${number})${SCORE_EXTENSION}`);
-  }
-  return name;
+  return (title) => {
+    const stem = safeFileName(title, '');
+    let name = stem + SCORE_EXTENSION;
+    for (let number = 2; keys.has(nameKey(name)); number++) name = `${stem} (${number})${SCORE_EXTENSION}`;
+    keys.add(nameKey(name));
+    return name;
+  };
 }
+
+export const freeScoreName = (title: string, taken: readonly string[]): string => scoreNamer(taken)(title);

@@ -26,15 +26,31 @@ export async function isUnchanged({ name, hash }: FileVersion): Promise<boolean>
   return bytes !== null && (await contentHash(bytes)) === hash;
 }
 
+/** Finds the first of `files` that holds exactly some bytes. However often it is asked, it reads a file once at most. */
+export function identicalFinder(
+  files: readonly StoredFile[],
+): (bytes: Uint8Array) => Promise<FileVersion | null> {
+  const unreadBySize = new Map<number, string[]>(files.map(({ size }) => [size, []]));
+  for (const { name, size } of files) unreadBySize.get(size)!.push(name);
+  const nameByHash = new Map<string, string>();
+  return async (bytes) => {
+    const unread = unreadBySize.get(bytes.length);
+    if (!unread) return null;
+    const hash = await contentHash(bytes);
+    while (!nameByHash.has(hash)) {
+      const name = unread.shift();
+      if (name === undefined) return null;
+      const stored = await scoreStore.readBytes(name);
+      if (stored) nameByHash.set(await contentHash(stored), name);
+    }
+    return { name: nameByHash.get(hash)!, hash };
+  };
+}
+
 /** A file that holds exactly these bytes, `preferredName` before any other. */
 export async function findIdentical(bytes: Uint8Array, preferredName?: string): Promise<FileVersion | null> {
-  const hash = await contentHash(bytes);
   const rank = ({ name }: StoredFile): number => (name === preferredName ? 0 : 1);
-  const candidates = (await scoreStore.list()).filter(({ size }) => size === bytes.length);
-  for (const { name } of candidates.sort((a, b) => rank(a) - rank(b))) {
-    if (await isUnchanged({ name, hash })) return { name, hash };
-  }
-  return null;
+  return identicalFinder((await scoreStore.list()).sort((a, b) => rank(a) - rank(b)))(bytes);
 }
 
 async function takenNames(): Promise<string[]> {

@@ -1,11 +1,11 @@
-// What the Library has to say above its rows: a draft to resume, drafts that do not open, and scores with no copy.
+// What the Library has to say above its rows: a draft to resume or that does not open, an update, and scores with no copy.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/common';
-import { HistoryIcon } from '../../components/icons';
+import { DownloadIcon, HistoryIcon } from '../../components/icons';
 import type { UnreadableDraft } from '../../platform/storage/drafts';
 import { choose, confirm } from '../../stores/dialogs';
-import { useLibraryStore } from '../../stores/library';
+import { exportLibrary, useLibraryStore } from '../../stores/library';
 import { offerMirror, useMirrorStore } from '../../stores/mirror';
 import {
   deleteUnreadableDraft,
@@ -14,7 +14,9 @@ import {
   useSessionStore,
   useUnreadableDraftStore,
 } from '../../stores/session';
+import { takeUpdate, useWebsiteStore } from '../../stores/website';
 import { library as words } from '../../strings/library';
+import { websiteText } from '../../strings/website';
 
 async function offerDraftActions(draft: UnreadableDraft): Promise<void> {
   const chosen = await choose({
@@ -34,12 +36,19 @@ async function offerDraftActions(draft: UnreadableDraft): Promise<void> {
     await deleteUnreadableDraft(draft);
 }
 
+async function offerZip(): Promise<void> {
+  const { atRisk: title, atRiskExplained: message, saveZip: confirmLabel } = websiteText;
+  if (await confirm({ title, message, confirmLabel })) await exportLibrary();
+}
+
 export function Notices(): ReactElement | null {
   const draft = useSessionStore((state) => state.draft);
   const unreadable = useUnreadableDraftStore((state) => state.drafts);
   const hasScores = useLibraryStore(({ entries }) => entries.length > 0);
   const lacksCopies = useMirrorStore((state) => state.undecided) && hasScores;
-  if (!draft && unreadable.length === 0 && !lacksCopies) return null;
+  const atRisk = useWebsiteStore((state) => state.storageAtRisk) && hasScores;
+  const hasUpdate = useWebsiteStore((state) => state.hasUpdate);
+  if (!draft && unreadable.length === 0 && !lacksCopies && !atRisk && !hasUpdate) return null;
 
   return (
     <View style={styles.notices}>
@@ -62,6 +71,23 @@ export function Notices(): ReactElement | null {
           testID="unreadable-draft"
         />
       ))}
+      {hasUpdate && (
+        <Banner
+          icon={DownloadIcon}
+          title={websiteText.update}
+          message={websiteText.updateDetail}
+          onPress={takeUpdate}
+          testID="update-offer"
+        />
+      )}
+      {atRisk && (
+        <Banner
+          title={websiteText.atRisk}
+          message={websiteText.atRiskDetail}
+          onPress={offerZip}
+          testID="storage-at-risk"
+        />
+      )}
       {lacksCopies && (
         <Banner
           title={words.keepCopies}

@@ -6,19 +6,25 @@ import { Row, Section, SelectRow, Sheet, SwitchRow } from '../../components/comm
 import { INSTRUMENT_OPTIONS } from '../../components/form/instrumentOptions';
 import {
   CircleQuestionMarkIcon,
+  DownloadIcon,
   FolderIcon,
   InfoIcon,
   MusicGlyph,
   MusicIcon,
   PaletteIcon,
   ScaleIcon,
+  ShareIcon,
   ShieldCheckIcon,
   Volume2Icon,
 } from '../../components/icons';
+import { exportLibrary, useLibraryStore } from '../../stores/library';
 import { chooseMirrorFolder, useMirrorStore } from '../../stores/mirror';
 import { goTo } from '../../stores/routing';
 import { THEME_CHOICES, updateSettings, useSettingsStore } from '../../stores/settings';
+import { useWebsiteStore } from '../../stores/website';
 import { settings as words } from '../../strings/settings';
+import { storageText } from '../../strings/storage';
+import { websiteText } from '../../strings/website';
 import { iconSize, useColors } from '../../theme';
 
 const THEME_OPTIONS = THEME_CHOICES.map((value) => ({ value, label: words.themes[value] }));
@@ -27,6 +33,8 @@ export function SettingsScreen(): ReactElement {
   const colors = useColors();
   const preferences = useSettingsStore();
   const mirror = useMirrorStore();
+  const offline = useWebsiteStore((state) => state.offline);
+  const hasScores = useLibraryStore(({ entries }) => entries.length > 0);
   return (
     <Sheet title={words.title}>
       <Section title={words.entry} footer={words.instrumentFooter}>
@@ -69,8 +77,17 @@ export function SettingsScreen(): ReactElement {
           testID="settings-theme"
         />
       </Section>
-      {mirror.applies && (
-        <Section title={words.files} footer={words.folderFooter}>
+      <Section title={words.files} footer={mirror.applies ? words.folderFooter : undefined}>
+        <Row
+          icon={ShareIcon}
+          kind="action"
+          title={storageText.exportAll}
+          subtitle={storageText.exportAllDetail}
+          disabled={!hasScores}
+          onPress={exportLibrary}
+          testID="settings-export-all"
+        />
+        {mirror.applies && (
           <Row
             icon={FolderIcon}
             kind="link"
@@ -79,8 +96,8 @@ export function SettingsScreen(): ReactElement {
             onPress={chooseMirrorFolder}
             testID="settings-folder"
           />
-        </Section>
-      )}
+        )}
+      </Section>
       <Section title={words.about}>
         <Row
           icon={CircleQuestionMarkIcon}
@@ -97,6 +114,14 @@ export function SettingsScreen(): ReactElement {
           testID="settings-licenses"
         />
         <Row icon={ShieldCheckIcon} title={words.privacy} subtitle={words.privacyDetail} />
+        {offline && (
+          <Row
+            icon={DownloadIcon}
+            title={websiteText.offline}
+            subtitle={websiteText.offlineStates[offline]}
+            testID="settings-offline"
+          />
+        )}
         <Row icon={InfoIcon} title={words.version} value={Constants.expoConfig?.version} />
       </Section>
     </Sheet>

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { inSlices } from '../../platform/slices';
 import { privateStore, scoreStore } from '../../platform/storage';
 import { stampOf, type StoredFile } from '../../platform/storage/contract';
-import { SCORE_EXTENSION } from '../../platform/storage/fileNames';
+import { titleInName } from '../../platform/storage/fileNames';
 import { storageText } from '../../strings/storage';
 import { refreshMirror } from '../mirror';
 import { coalesced, showFailure } from '../fileTasks';
@@ -34,7 +34,7 @@ async function summarize(file: StoredFile): Promise<LibraryEntry> {
   const listed = {
     name: file.name,
     stamp: stampOf(file),
-    title: file.name.slice(0, -SCORE_EXTENSION.length),
+    title: titleInName(file.name),
     modifiedAt: dayjs(file.modifiedAt).toISOString(),
   };
   try {

@@ -4,6 +4,7 @@ import { hasUnstoredDraft, storeUnstoredDrafts } from '../../platform/storage/dr
 import { warnBeforeClosing } from '../../platform/storage/instances';
 import { openWaitingFiles, watchIncomingFiles } from '../incoming';
 import { refreshLibrary } from '../library/listing';
+import { keepOffline, watchStorage } from '../website';
 import { refreshResumableDraft } from './recovery';
 import { flushDraft, saveOpenScore, watchEdits } from './saving';
 import { useSessionStore } from './state';
@@ -15,6 +16,7 @@ function onAppStateChange(state: AppStateStatus): void {
   if (state === 'active') {
     void readFiles();
     void openWaitingFiles();
+    keepOffline();
     return;
   }
   void storeUnstoredDrafts();
@@ -30,8 +32,10 @@ export async function startApp(): Promise<void> {
     started = true;
     watchEdits();
     watchIncomingFiles();
+    watchStorage();
     AppState.addEventListener('change', onAppStateChange);
     warnBeforeClosing(() => useSessionStore.getState().saveFailed || hasUnstoredDraft());
   }
   await readFiles();
+  keepOffline();
 }

@@ -1,4 +1,4 @@
-import { DownloadIcon, HistoryIcon, PlusIcon } from '../../../components/icons';
+import { DownloadIcon, HistoryIcon, InfoIcon, PlusIcon, ShareIcon } from '../../../components/icons';
 import { filesHelp } from '../../../strings/help/files';
 import { iconFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
@@ -6,5 +6,7 @@ import { helpSection } from '../helpSection';
 export const filesSection = helpSection(filesHelp, {
   draft: [iconFace(HistoryIcon)],
   library: [iconFace(PlusIcon)],
+  backup: [iconFace(ShareIcon)],
+  browser: [iconFace(InfoIcon)],
   export: [iconFace(DownloadIcon)],
 });

@@ -1,0 +1,4 @@
+// A phone's app is no website.
+import type { Website } from './contract';
+
+export const website: Website | null = null;
