@@ -30,6 +30,7 @@ const RANGES: readonly (readonly [number, string])[] = [
   [0xe4c0, 'fermataAbove'],
   [0xe4ce, 'breathMarkComma - - caesura'],
   [0xe4e3, 'restWhole restHalf restQuarter rest8th rest16th rest32nd rest64th rest128th'],
+  [0xe4ee, 'restHBar'],
   [0xe511, 'ottavaAlta - - - quindicesimaAlta'],
   [0xe51c, 'ottavaBassaVb quindicesimaBassaMb'],
   [0xe520, 'dynamicPiano dynamicMezzo dynamicForte dynamicRinforzando dynamicSforzando dynamicZ'],

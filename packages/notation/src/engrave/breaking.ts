@@ -3,7 +3,7 @@ import { isFull, measureNumbers, spannerEndsIn, type Measure } from '../model';
 import { estimateOf } from './estimate';
 import { reachOf, type MeasureOnLine } from './heights';
 import { reservedForLabels } from './measureLabels';
-
+import { drawnMeasureAt, spanOf } from './multiRests';
 import { slicesOf } from './slices';
 import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './staffSigns';
 import {
@@ -32,54 +32,53 @@ const FREE_ROD = 2.6;
 /** A measure that is estimated at this share of a line is measured exactly. */
 const NEARLY_FULL = 0.8;
 
-/** Of each measure of the run at its closest, with its barline. */
-function widthsOf(
-  measures: readonly Measure[],
-  { first, end }: Run,
-  { transposition }: LineFormat,
-): number[] {
-  const widths: number[] = [];
-  for (let index = first; index < end; index++) {
-    const measure = measures[index]!;
-    const inner = Math.max(
-      estimateOf(measure, transposition).width,
-      reservedForLabels(measure, measures[index - 1]),
-    );
-    widths.push(inner + measureClosing(measure, measures[index + 1]).width);
-  }
-  return widths;
+/** A drawn measure with its place in the score, and its widths at its closest. */
+interface Bar extends Omit<MeasureOnLine, 'open'> {
+  readonly first: number;
+  readonly end: number;
 }
 
-/** The index of each system's first measure, and then the run's end. */
-function breaksOf(
-  measures: readonly Measure[],
-  { first, end }: Run,
-  widths: readonly number[],
-  format: LineFormat,
-): number[] {
+function barsOf(measures: readonly Measure[], run: Run, { transposition, onPaper }: LineFormat): Bar[] {
+  const bars: Bar[] = [];
+  for (let first = run.first; first < run.end;) {
+    const measure = drawnMeasureAt(measures, first, onPaper);
+    const previous = measures[first - 1];
+    const end = first + spanOf(measure);
+    const estimate = estimateOf(measure, transposition);
+    const inner = Math.max(estimate.width, reservedForLabels(measure, previous));
+    const opening = previous ? measureOpening(measure, previous, transposition).width : 0;
+    const width = inner + measureClosing(measure, measures[end]).width;
+    bars.push({ first, end, measure, estimate, opening, width });
+    first = end;
+  }
+  return bars;
+}
+
+/** The index in `bars` of each system's first, and then their number. */
+function breaksOf(measures: readonly Measure[], bars: readonly Bar[], format: LineFormat): number[] {
   const { transposition } = format;
   const room = lineWidth(format);
-  const widthOf = (index: number): number => widths[index - first]!;
 
-  const breaks = [first];
-  for (let start = first; start < end;) {
-    let width = systemOpening(measures[start]!, measures[start - 1], transposition).width + widthOf(start);
-    for (start++; start < end; start++) {
-      const measure = measures[start]!;
-      width += measureOpening(measure, measures[start - 1]!, transposition).width + widthOf(start);
-      if (width + courtesyWidth(changeSigns(measures[start + 1], measure, transposition)) > room) break;
+  const breaks = [0];
+  for (let start = 0; start < bars.length;) {
+    const first = bars[start]!;
+    let filled = systemOpening(first.measure, measures[first.first - 1], transposition).width + first.width;
+    for (start++; start < bars.length; start++) {
+      const { measure, end, opening, width } = bars[start]!;
+      filled += opening + width;
+      if (filled + courtesyWidth(changeSigns(measures[end], measure, transposition)) > room) break;
     }
     breaks.push(start);
   }
 
   // A run that ends in mid-score must not leave a thin last line, which therefore takes from the one before.
   const last = breaks.length - 2;
-  if (end < measures.length && last > 0) {
-    const total = (from: number, to: number): number =>
-      widths.slice(from - first, to - first).reduce((sum, width) => sum + width, 0);
+  if (bars.at(-1)!.end < measures.length && last > 0) {
+    const total = (from: number, to?: number): number =>
+      bars.slice(from, to).reduce((sum, { width }) => sum + width, 0);
     const start = breaks[last - 1]!;
     const full = total(start, breaks[last]!);
-    const evensOut = (at: number): boolean => total(start, at) > total(at + 1, end) && total(at, end) <= full;
+    const evensOut = (at: number): boolean => total(start, at) > total(at + 1) && total(at) <= full;
     while (evensOut(breaks[last]! - 1)) breaks[last]!--;
   }
   return breaks;
@@ -126,22 +125,21 @@ export function breakRun(
   format: LineFormat,
   chosen?: readonly number[],
 ): System[] {
-  const allWidths = widthsOf(measures, run, format);
+  const bars = barsOf(measures, run, format);
   const allNumbers = numbersOf(measures, run);
-  const breaks = chosen ?? breaksOf(measures, run, allWidths, format);
+  const breaks =
+    chosen?.map((measure) => bars.findLastIndex(({ first }) => first < measure) + 1) ??
+    breaksOf(measures, bars, format);
   const systems: System[] = [];
   let { carriedIn } = run;
   for (let line = 1; line < breaks.length; line++) {
-    const [first, end] = [breaks[line - 1]!, breaks[line]!];
-    const own = measures.slice(first, end);
-
+    const own = bars.slice(breaks[line - 1], breaks[line]);
+    const [first, end] = [own[0]!.first, own.at(-1)!.end];
     const numbers = allNumbers.slice(first - run.first, end - run.first);
     const previous = measures[first - 1];
     let { open } = carriedIn;
-    const content = own.map((measure, offset): MeasureOnLine => {
-      const estimate = estimateOf(measure, format.transposition);
-      const opening = offset > 0 ? measureOpening(measure, own[offset - 1]!, format.transposition).width : 0;
-      const placed = { measure, estimate, opening, width: allWidths[first - run.first + offset]!, open };
+    const content = own.map(({ measure, estimate, opening, width }, offset): MeasureOnLine => {
+      const placed = { measure, estimate, opening: offset > 0 ? opening : 0, width, open };
       open = openThrough(open, estimate.ends);
       return placed;
     });
@@ -153,13 +151,13 @@ export function breakRun(
     const system: System = {
       key: String(first),
       first,
-      count: own.length,
+      count: end - first,
       slice: undefined,
       height,
       middleLine,
       fitted: false,
       format,
-      measures: own,
+      measures: own.map(({ measure }) => measure),
       numbers,
       previous,
       next: measures[end],

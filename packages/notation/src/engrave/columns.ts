@@ -4,6 +4,7 @@ import { figuresOf, isGrace, type Figure } from './figures';
 import { gapsOf, leadOf } from './gaps';
 import type { Column, Line, SpacedMeasure } from './line';
 import { reservedForLabels } from './measureLabels';
+import { spanOf } from './multiRests';
 import { bodyWidth, widthAfter } from './noteSizes';
 import { freeGap, gapWidth, LEAD_IN, stretchToFill, type Gap } from './spacing';
 import {
@@ -16,7 +17,15 @@ import {
   systemOpening,
   type StaffSigns,
 } from './staffSigns';
-import { carriesNoteLine, closesHere, endsWithTie, measureAt, opensHere, type System } from './system';
+import {
+  carriesNoteLine,
+  closesHere,
+  endsWithTie,
+  measureAt,
+  opensHere,
+  type Neighbourhood,
+  type System,
+} from './system';
 
 const LAST_SYSTEM_STRETCH = 1.7;
 
@@ -37,7 +46,7 @@ function atLeast(gaps: Gap[], width: number): Gap[] {
 }
 
 function openingOf(
-  system: System,
+  system: Neighbourhood,
   offset: number,
   measure: Measure,
   previous: Measure | undefined,
@@ -52,8 +61,8 @@ function openingOf(
   );
 }
 
-export function planOf(system: System, measure: Measure, offset: number): Plan {
-  const { slice, format, carriedIn, count } = system;
+export function planOf(system: Neighbourhood, measure: Measure, offset: number): Plan {
+  const { slice, format, carriedIn, measures } = system;
   const previous = measureAt(system, offset - 1);
   const figures = figuresOf(measure, previous, format.transposition);
   const shown = slice ? figures.filter(({ item }) => item >= slice.from && item < slice.end) : figures;
@@ -78,12 +87,17 @@ export function planOf(system: System, measure: Measure, offset: number): Plan {
     leadIn: Math.max(opening.width > 0 ? 1.5 : LEAD_IN, (arrives ? 1.8 : 0.7) + leadOf(shown[0])),
     gaps: atLeast(gaps, reservedForLabels(measure, previous) - LEAD_IN),
     closing: closesHere(system)
-      ? measureClosing(measure, measureAt(system, offset + 1), offset === count - 1)
+      ? measureClosing(measure, measureAt(system, offset + 1), offset === measures.length - 1)
       : NO_SIGNS,
   };
 }
 
 function columnAt(placed: Figure, start: number, end: number, next: Figure | undefined): Column {
+  if (placed.restCount) {
+    const right = end - LEAD_IN;
+    const left = start - leadOf(placed);
+    return { placed, x: start, centre: (start + right) / 2, left, right, onsetX: start, until: end };
+  }
   const width = bodyWidth(placed);
   const x = placed.event.kind === 'measureRest' ? (start - LEAD_IN + end - width) / 2 : start;
   return {
@@ -112,7 +126,8 @@ export function spaceSystem(system: System, width: number): Line {
   const stretch = fills ? justified : LAST_SYSTEM_STRETCH;
 
   let x = 0;
-  const bars = plans.map((plan, offset): SpacedMeasure => {
+  let next = system.first;
+  const bars = plans.map((plan): SpacedMeasure => {
     const { measure, figures, shown, opening, tieResumes, leadIn, gaps, closing } = plan;
     const left = x;
     x += opening.width + leadIn;
@@ -122,7 +137,8 @@ export function spaceSystem(system: System, width: number): Line {
     const free = gaps[shown.length];
     const freeX = free && x;
     x += (free ? gapWidth(free, stretch) : 0) + closing.width;
-    const index = system.first + offset;
+    const index = next;
+    next += spanOf(measure);
     return {
       measure,
       index,

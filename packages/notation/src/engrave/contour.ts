@@ -40,6 +40,14 @@ export class Contour {
     this.headsBelow = Math.max(this.headsBelow, Math.max(STAFF_EDGE, around - height) + byHead);
   }
 
+  /** For what has no head or stem. */
+  addInk(above: number, below: number): void {
+    this.headsAbove = Math.max(this.headsAbove, above);
+    this.headsBelow = Math.max(this.headsBelow, below);
+    this.high = this.low = 0;
+    this.stem = Math.max(this.stem, below);
+  }
+
   addStem(length: number, turned: StemDirection | undefined, inTuplet: boolean): void {
     this.stem = Math.max(this.stem, length);
     this.turned ??= turned;

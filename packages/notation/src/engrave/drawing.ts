@@ -1,12 +1,15 @@
 // A system as the staff view draws it: a few filled paths, text, and the measures' boxes, all in points.
 import { engraveAtFullHeight, engravingOf, type Engraving } from './engraving';
 import type { Box } from './glyphs';
+import { spanOf } from './multiRests';
 import { boxOf, rounded, shapePath, staffLines } from './paths';
 import { STAFF_EDGE, type Ink, type TextRun } from './plate';
 import { isExtra, type System } from './system';
 
 export interface MeasureBox extends Box {
   readonly index: number;
+  /** More than one for a multi-measure rest. */
+  readonly count: number;
   /** As it is printed. */
   readonly number: number;
   readonly extra: boolean;
@@ -25,7 +28,7 @@ export interface SystemDrawing {
 /** How far measure boxes and the caret reach from the middle line. */
 export const BOX_REACH = STAFF_EDGE + 1.25;
 
-function drawingOf({ plate, bars, width, projection }: Engraving, { numbers }: System): SystemDrawing {
+function drawingOf({ plate, bars, width, projection }: Engraving, { first, numbers }: System): SystemDrawing {
   const last = bars.at(-1)!;
   const inkedWidth = isExtra(last.measure) ? last.left : width;
   const paths = { staff: '', faint: '', warning: '', ink: '' };
@@ -43,9 +46,10 @@ function drawingOf({ plate, bars, width, projection }: Engraving, { numbers }: S
       y: rounded(y + run.y * space),
       size: rounded(run.size * space),
     })),
-    measures: bars.map(({ measure, index, opens, left, right }, offset) => ({
+    measures: bars.map(({ measure, index, opens, left, right }) => ({
       index,
-      number: numbers[offset]!,
+      count: spanOf(measure),
+      number: numbers[index - first]!,
       continued: !opens,
       extra: isExtra(measure),
       ...boxOf({ left, top: -BOX_REACH, right, bottom: BOX_REACH }, projection),
@@ -60,6 +64,11 @@ export function drawSystem(system: System): SystemDrawing {
   return drawings.get(system)!;
 }
 
+/** The box that a measure is drawn in, if the system has it. */
+export function measureBox(system: System, measure: number): MeasureBox | undefined {
+  return drawSystem(system).measures.find(({ index, count }) => measure >= index && measure < index + count);
+}
+
 export interface PrintedSystem extends SystemDrawing {
   /** In the system's own points: its ink lies between `top` and `bottom`. */
   readonly top: number;
@@ -67,14 +76,12 @@ export interface PrintedSystem extends SystemDrawing {
   readonly bottom: number;
 }
 
-/** For print, where a system takes just the height that it needs, and has no warnings. */
+/** For print, where a system takes just the height that it needs. */
 export function printSystem(system: System): PrintedSystem {
   const engraving = engraveAtFullHeight(system);
   const { above, below, projection } = engraving;
-  const drawing = drawingOf(engraving, system);
   return {
-    ...drawing,
-    paths: { ...drawing.paths, warning: '' },
+    ...drawingOf(engraving, system),
     middleLine: projection.y,
     top: projection.y - above * projection.space,
     bottom: projection.y + below * projection.space,

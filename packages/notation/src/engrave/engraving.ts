@@ -6,6 +6,7 @@ import { isGrace } from './figures';
 import type { Column, Line, SpacedMeasure } from './line';
 import { drawMarks } from './marks';
 import { drawMeasureMarks, drawSystemNumber } from './measureMarks';
+import { drawMultiRest, drawRestNumbers } from './multiRests';
 import { drawGap, drawNoteOrRest } from './notes';
 import type { Projection } from './paths';
 import { ABOVE, BELOW, clamp, Plate } from './plate';
@@ -28,6 +29,7 @@ const SHRINK_STEP = 0.96;
 
 export function drawColumn(plate: Plate, { placed, x, right }: Column, beamY: number | undefined): void {
   if (placed.event.kind === 'slot') drawGap(plate, x - 0.1, Math.max(right, x + 1.3), 0.5);
+  else if (placed.restCount) drawMultiRest(plate, x, right, placed.restCount);
   else drawNoteOrRest(plate, x, placed, beamY);
 }
 
@@ -46,12 +48,14 @@ function drawFrames(plate: Plate, bars: readonly SpacedMeasure[], system: System
   const lastWithMusic = system.shortBeforeMusic
     ? Infinity
     : bars.findLastIndex(({ columns }) => columns.length > 0);
-  bars.forEach(({ measure, left, right, opening, closing, freeX }, offset) => {
+  bars.forEach(({ measure, index, columns, left, right, opening, closing, freeX }, offset) => {
     plate.inInk(isExtra(measure) ? 'faint' : 'ink', () => {
       opening.draw(plate, left);
       closing.draw(plate, right - closing.width);
     });
-    if (freeX !== undefined && offset < lastWithMusic && isShort(measure)) {
+    if (measure.restCount && !system.format.onPaper)
+      drawRestNumbers(plate, columns[0]!.centre, system.numbers[index - system.first]!, measure.restCount);
+    if (freeX !== undefined && !system.format.onPaper && offset < lastWithMusic && isShort(measure)) {
       plate.inInk('warning', () => drawGap(plate, freeX, right - closing.width - 0.6, 1.5));
     }
   });

@@ -28,6 +28,7 @@ import {
 import { Contour } from './contour';
 import { roomOf, type EventRoom } from './marks/rooms';
 import { spannerRoom } from './marks/spannerTable';
+import { COUNT_REACH, NUMBERS_REACH, multiRestGap, type DrawnMeasure } from './multiRests';
 import {
   beamedStemLength,
   freeStemLength,
@@ -81,7 +82,7 @@ export class Estimate extends Contour {
 
   /** `moved` is the staff steps from concert to written pitch. */
   constructor(
-    private readonly measure: Measure,
+    private readonly measure: DrawnMeasure,
     readonly moved: number,
   ) {
     super();
@@ -89,7 +90,11 @@ export class Estimate extends Contour {
     for (const item of measure.items) {
       if (item.kind === 'measureRest') {
         const marks = this.addCarrier(item);
-        this.width += 2 * marks + MEASURE_REST_GAP.spring;
+        const { restCount } = measure;
+        if (restCount) this.addInk(COUNT_REACH, NUMBERS_REACH);
+        this.width += restCount
+          ? marks + multiRestGap(restCount).spring
+          : 2 * marks + MEASURE_REST_GAP.spring;
         this.onset = Infinity;
       } else if (item.kind === 'tuplet') {
         const count = tupletCount(item);

@@ -13,6 +13,7 @@ import {
   type Transposition,
   type Tuplet,
 } from '../model';
+import type { DrawnMeasure } from './multiRests';
 import { CUE_SIZE, GRACE_SIZE, type Look } from './noteSizes';
 
 export interface Figure extends Look, PlaceInMeasure {
@@ -23,11 +24,14 @@ export interface Figure extends Look, PlaceInMeasure {
   readonly onset: number;
   readonly ticks: number;
   readonly tuplet: Tuplet | undefined;
+  /** Of a multi-measure rest. */
+  readonly restCount: number | undefined;
 }
 
 function figureOf(
   own: NotatedEvent | NotatedGrace,
   { item, member, onset, ticks, tuplet }: NotatedEvent,
+  restCount?: number,
 ): Figure {
   const { event, note, value, register } = own;
   const grace = 'grace' in own ? own.grace : undefined;
@@ -42,6 +46,7 @@ function figureOf(
     onset,
     ticks: grace === undefined ? ticks : 0,
     tuplet,
+    restCount,
     size: grace !== undefined ? GRACE_SIZE : markOf(event, 'cue') ? CUE_SIZE : 1,
     beamed: !!note?.beams.length,
     slash: event.kind === 'grace' && event.slash === true && (note!.beams[0] ?? 'begin') === 'begin',
@@ -50,14 +55,14 @@ function figureOf(
 }
 
 export function figuresOf(
-  measure: Measure,
+  measure: DrawnMeasure,
   previous: Measure | undefined,
   transposition: Transposition,
 ): Figure[] {
   const figures: Figure[] = [];
   for (const notated of notatedEvents(measure, previous, transposition)) {
     for (const grace of notated.gracesBefore) figures.push(figureOf(grace, notated));
-    figures.push(figureOf(notated, notated));
+    figures.push(figureOf(notated, notated, measure.restCount));
     for (const grace of notated.gracesAfter) figures.push(figureOf(grace, notated));
   }
   return figures;

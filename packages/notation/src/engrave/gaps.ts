@@ -4,6 +4,7 @@ import { isGrace, type Figure } from './figures';
 import { DIRECTION_GAP } from './marks/directionRows';
 import { roomOf } from './marks/rooms';
 import { spannerRoom } from './marks/spannerTable';
+import { multiRestGap } from './multiRests';
 import { widthAfter, widthBefore } from './noteSizes';
 import { BELOW } from './plate';
 import { MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD, type Gap } from './spacing';
@@ -22,6 +23,7 @@ export function leadOf(figure: Figure | undefined): number {
 function gapAfter(figure: Figure, next: Figure | undefined): Gap {
   const { event, note } = figure;
   const { before, after } = roomOf(event);
+  if (figure.restCount) return multiRestGap(figure.restCount);
   if (event.kind === 'measureRest') {
     return { spring: MEASURE_REST_GAP.spring, rod: MEASURE_REST_GAP.rod + 2 * Math.max(before, after) };
   }

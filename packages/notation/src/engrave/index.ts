@@ -12,7 +12,7 @@ export {
   type Box,
   type GlyphName,
 } from './glyphs';
-export { drawSystem, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
+export { drawSystem, measureBox, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
 export {
   layoutForPrint,
   layoutScore,

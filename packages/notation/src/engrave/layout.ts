@@ -1,5 +1,5 @@
 // Lays a score out as systems, reusing whatever an earlier layout has that is still right.
-import { instrumentOf, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
+import { endOfRest, instrumentOf, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
 import { breakRun, type Run } from './breaking';
 import { clamp } from './plate';
 import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type LineFormat, type System } from './system';
@@ -14,6 +14,8 @@ interface LineSize {
 export interface LayoutOptions extends LineSize {
   /** Whether a faint measure follows a full last one. */
   readonly extraMeasure: boolean;
+  /** Draws the part as a finished one, as on paper. */
+  readonly onPaper?: boolean;
 }
 
 interface Block extends Run {
@@ -79,31 +81,39 @@ function rebuilt(
   return { ...run, systems };
 }
 
+/**
+ * A block has at least `BLOCK_MEASURES` drawn measures, and ends where the score's own count reaches a multiple of
+ * that. So the blocks after a long rest stay as they are when a measure joins or leaves it.
+ */
+function endOfBlock(measures: readonly Measure[], first: number, { onPaper }: LineFormat): number {
+  let end = first;
+  for (let drawn = 1; end < measures.length; drawn++) {
+    const multiple = (Math.floor(end / BLOCK_MEASURES) + 1) * BLOCK_MEASURES;
+    end = endOfRest(measures, end, onPaper ? 'finished' : 'copying');
+    if (drawn >= BLOCK_MEASURES && end >= multiple) break;
+  }
+  return end;
+}
+
 function blocksOf(measures: readonly Measure[], format: LineFormat, earlier: Layout | undefined): Block[] {
   const lastMusic = lastMeasureWithMusic(measures);
   const blocks: Block[] = [];
   let carriedIn = NOTHING_OPEN;
   let changed = -Infinity;
-  for (let first = 0; first < measures.length; first += BLOCK_MEASURES) {
-    const end = Math.min(first + BLOCK_MEASURES, measures.length);
-    const ownLastMusic = clamp(lastMusic, first, end);
+  let older = 0;
+  for (let first = 0; first < measures.length; first = blocks.at(-1)!.end) {
+    while (earlier?.blocks[older] && earlier.blocks[older]!.end <= first) older++;
+    const old = earlier?.blocks[older];
     // A block also depends on the measure at each side of it.
     if (earlier && changed < first - 1)
       changed = firstDifference(measures, earlier.measures, Math.max(0, first - 1));
-    let block = earlier?.blocks[blocks.length];
-    if (
-      !block ||
-      changed <= end ||
-      block.lastMusic !== ownLastMusic ||
-      !sameCarry(block.carriedIn, carriedIn)
-    ) {
-      block = rebuilt(
-        { first, end, carriedIn, lastMusic: ownLastMusic },
-        measures,
-        format,
-        block?.systems ?? [],
-      );
-    }
+    const unchanged = old?.first === first && changed > old.end;
+    const end = unchanged ? old.end : endOfBlock(measures, first, format);
+    const ownLastMusic = clamp(lastMusic, first, end);
+    const block =
+      unchanged && old.lastMusic === ownLastMusic && sameCarry(old.carriedIn, carriedIn)
+        ? old
+        : rebuilt({ first, end, carriedIn, lastMusic: ownLastMusic }, measures, format, old?.systems ?? []);
     blocks.push(block);
     carriedIn = block.systems[block.systems.length - 1]!.carriedOut;
   }
@@ -124,7 +134,7 @@ function topsOf(systems: readonly System[]): number[] {
 }
 
 export function layoutScore(score: Score, options: LayoutOptions, previous?: Layout): Layout {
-  const format = formatOf(score, options, false, previous?.format);
+  const format = formatOf(score, options, options.onPaper ?? false, previous?.format);
   const earlier = previous?.format === format ? previous : undefined;
   const last = score.measures.at(-1)!;
   const measures =

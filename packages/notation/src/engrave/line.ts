@@ -1,6 +1,6 @@
 // A system once it is spaced: where each measure, note and rest stands along the line, in staff spaces.
 import type { Figure } from './figures';
-import type { Measure } from '../model';
+import type { DrawnMeasure } from './multiRests';
 import type { StaffSigns } from './staffSigns';
 
 export interface Column {
@@ -17,7 +17,7 @@ export interface Column {
 }
 
 export interface SpacedMeasure {
-  readonly measure: Measure;
+  readonly measure: DrawnMeasure;
   /** Its place in the score. */
   readonly index: number;
   /** Of the whole measure, while `columns` are only those on this line. */

@@ -16,7 +16,17 @@ import { isGrace } from './figures';
 import type { Column, SpacedMeasure } from './line';
 import { drawNoteOrRest } from './notes';
 import { bodyWidth, GRACE_SIZE, widthAfter, widthBefore, type Look, type NoteLook } from './noteSizes';
-import { boundsOf, caretX, locate, overlayOf, precedes, slotAt, vacantX, type Overlay } from './overlay';
+import {
+  boundsOf,
+  caretX,
+  locate,
+  overlayOf,
+  precedes,
+  shareOfRest,
+  slotAt,
+  vacantX,
+  type Overlay,
+} from './overlay';
 import { mergedPath, shapePath, staffLines } from './paths';
 import { Plate } from './plate';
 import type { System } from './system';
@@ -91,9 +101,10 @@ export function drawPreview(
     slash: grace?.slash ?? replaced?.slash ?? false,
     strokes: 0,
   };
-  const vacant = target ? undefined : vacantX(bar, index);
+  const vacant = target || bar.measure.restCount ? undefined : vacantX(bar, index);
 
   const wantedX = (): number => {
+    if (bar.measure.restCount) return shareOfRest(bar, cursor.measure).left + widthBefore(look);
     if (target && !grace) return target.x;
     if (target) return graceX(bar, target, look, grace!.after);
     // In free space the whole note stands right of the caret, clear of the one before.

@@ -18,6 +18,7 @@ import {
 } from '../model';
 
 import type { Reach } from './contour';
+import type { DrawnMeasure } from './multiRests';
 import { clamp } from './plate';
 
 /** What all the systems of a layout share. */
@@ -25,7 +26,7 @@ export interface LineFormat {
   readonly width: number;
   readonly staffSpace: number;
   readonly transposition: Transposition;
-  /** For print, where a beamed tuplet has no bracket. */
+  /** For a finished part, where a beamed tuplet has no bracket and a blank measure is a rest. */
   readonly onPaper: boolean;
 }
 
@@ -46,6 +47,7 @@ export interface Slice {
 export interface System {
   /** Stays the same while the system starts at the same place. */
   readonly key: string;
+  /** The score's measures that it shows. */
   readonly first: number;
   readonly count: number;
   /** A system with a slice has that one measure alone. */
@@ -56,8 +58,9 @@ export interface System {
   /** Those two are exact, and no longer estimates. */
   readonly fitted: boolean;
   readonly format: LineFormat;
-  readonly measures: readonly Measure[];
-  /** The printed number of each. */
+  /** As they are drawn, so a multi-measure rest is one. */
+  readonly measures: readonly DrawnMeasure[];
+  /** The printed number of each of the score's measures. */
   readonly numbers: readonly number[];
   readonly previous: Measure | undefined;
   readonly next: Measure | undefined;
@@ -66,6 +69,9 @@ export interface System {
   /** The system has a short measure, and a later system has music. */
   readonly shortBeforeMusic: boolean;
 }
+
+/** As much of a system as its spacing depends on. */
+export type Neighbourhood = Pick<System, 'measures' | 'previous' | 'next' | 'slice' | 'format' | 'carriedIn'>;
 
 /** Kept free at each side of a system, in staff spaces. */
 export const SIDE_MARGIN = 1;
@@ -90,8 +96,8 @@ export function frameOf(
   };
 }
 
-export const opensHere = ({ slice }: System): boolean => !slice || slice.from === 0;
-export const closesHere = ({ slice, measures }: System): boolean =>
+export const opensHere = ({ slice }: Neighbourhood): boolean => !slice || slice.from === 0;
+export const closesHere = ({ slice, measures }: Neighbourhood): boolean =>
   !slice || slice.end === measures[0]!.items.length;
 
 const extraMeasures = new WeakMap<Settings, Partial<Record<Clef, Measure>>>();
@@ -112,7 +118,7 @@ export function isExtra(measure: Measure): boolean {
 }
 
 /** The measure at `offset` from the system's first, which may be a neighbour's. */
-export function measureAt({ measures, previous, next }: System, offset: number): Measure | undefined {
+export function measureAt({ measures, previous, next }: Neighbourhood, offset: number): Measure | undefined {
   return offset < 0 ? previous : (measures[offset] ?? next);
 }
 
@@ -168,6 +174,7 @@ const sameMarks = (a: Marked | undefined, b: Marked | undefined): boolean =>
 export function drawsAlike(a: System, b: System): boolean {
   return (
     a.count === b.count &&
+    a.measures.length === b.measures.length &&
     a.slice?.end === b.slice?.end &&
     a.measures.every((measure, offset) => measure === b.measures[offset]) &&
     a.shortBeforeMusic === b.shortBeforeMusic &&

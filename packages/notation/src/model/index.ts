@@ -13,6 +13,7 @@ export * from './limits';
 export * from './markKinds';
 export * from './marks';
 export * from './measure';
+export * from './multiRests';
 export * from './notated';
 export * from './numbering';
 export * from './patch';

@@ -25,6 +25,19 @@ export const SAMPLES = {
      E4:8 G4:8 C5:8 D5:8. C5:16 B4:8 | r:4. C5:32 D5:32 E5:32 F5:32 G5:16 F5:16 E5:8 | G4:8. r:16 | R | r:2.`,
     { marks: { 6: { meter: meter(6, 8) } } },
   ),
+  rests: scoreOf(
+    `${'R | '.repeat(12)} r:2 r:4 G4:4 | C5:1 | R | R | R | R | R | R | R | R | R | R | ${'R | '.repeat(120)} C5:1 | | |`,
+    {
+      marks: {
+        1: { tempoHeading: 'Adagio' },
+        15: { repeatStart: true },
+        17: { rehearsalMark: 'A' },
+        19: { repeatEnd: 2 },
+        25: { key: { fifths: 3 } },
+      },
+      events: { 22: has(above('muta in A')), 26: has('fermata') },
+    },
+  ),
   pitches: scoreOf(
     `F#4:4 F4:4 F#5:4 F#4:4~ | F#4:4 F#4:4 Bbb4:4 C##5:4 | A0:4 C8:4 Eb6:8 G#3:8 Bb3:8. C#4:16 |
      Db3:2 Ab2:2 | C#4:2. G#3:4 | Cb4:1 | C4:1`,

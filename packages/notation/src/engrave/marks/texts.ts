@@ -48,7 +48,7 @@ export function dynamicRoom(mark: MarkOf<'dynamic'>): Room {
 export function addDynamic({ texts, width }: Scene, column: Column, mark: MarkOf<'dynamic'>): void {
   const { label, middle } = dynamicLabel(mark, width);
   const at = xAtOffset(column, offsetOf(mark));
-  const left = at + column.centre - column.x - middle;
+  const left = column.placed.restCount ? at : at + column.centre - column.x - middle;
   texts.push({ side: sideOf(mark), column, at, left, label, isWords: false });
 }
 

@@ -2,9 +2,10 @@
 import type { Measure } from '../../model';
 import { planOf } from '../columns';
 import { NOTHING_OPEN } from '../layout';
+import { drawnMeasures, spanOf } from '../multiRests';
 import { gapWidth } from '../spacing';
 import { changeSigns, courtesyWidth, measureClosing, systemOpening } from '../staffSigns';
-import type { LineFormat, System } from '../system';
+import type { LineFormat, Neighbourhood } from '../system';
 
 export interface Bar {
   /** Its measures. */
@@ -26,11 +27,21 @@ const ARRIVAL = 1.4;
 
 export function* barsOf(measures: readonly Measure[], format: LineFormat): Generator<Bar> {
   const { transposition } = format;
-  const whole = { measures, format, count: Infinity, carriedIn: NOTHING_OPEN } as unknown as System;
-  for (let first = 0; first < measures.length; first++) {
-    const end = first + 1;
-    const [measure, last, next] = [measures[first]!, measures[end - 1]!, measures[end]];
-    const { opening, leadIn, gaps, closing } = planOf(whole, measure, first);
+  const drawn = drawnMeasures(measures, 0, measures.length, format);
+  const whole: Neighbourhood = {
+    measures: drawn,
+    previous: undefined,
+    next: undefined,
+    slice: undefined,
+    format,
+    carriedIn: NOTHING_OPEN,
+  };
+  let end = 0;
+  for (const [offset, measure] of drawn.entries()) {
+    const first = end;
+    end += spanOf(measure);
+    const next = measures[end];
+    const { opening, leadIn, gaps, closing } = planOf(whole, measure, offset);
     const widthAt = (stretch: number): number =>
       gaps.reduce((sum, gap) => sum + gapWidth(gap, stretch), opening.width + leadIn + closing.width);
     yield {
@@ -40,9 +51,9 @@ export function* barsOf(measures: readonly Measure[], format: LineFormat): Gener
       natural: widthAt(NATURAL_STRETCH),
       toOpen: systemOpening(measure, measures[first - 1], transposition).width - opening.width + ARRIVAL,
       toClose:
-        measureClosing(last, next, true).width -
+        measureClosing(measure, next, true).width -
         closing.width +
-        courtesyWidth(changeSigns(next, last, transposition)),
+        courtesyWidth(changeSigns(next, measure, transposition)),
     };
   }
 }
