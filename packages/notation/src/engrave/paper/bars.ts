@@ -2,6 +2,7 @@
 import type { Measure } from '../../model';
 import { planOf } from '../columns';
 import { NOTHING_OPEN } from '../layout';
+import { mayHaveLabels, openingLabels, rowWidth } from '../measureLabels';
 import { drawnMeasures, spanOf } from '../multiRests';
 import { gapWidth } from '../spacing';
 import { changeSigns, courtesyWidth, measureClosing, systemOpening } from '../staffSigns';
@@ -17,6 +18,8 @@ export interface Bar {
   /** What it takes besides when it is the first or the last of a line. */
   readonly toOpen: number;
   readonly toClose: number;
+  /** Of its rehearsal mark, signs and tempo, which may run on over the bars that follow. */
+  readonly labels: number;
 }
 
 /** Gives a quarter note about 3.6 spaces. */
@@ -40,7 +43,7 @@ export function* barsOf(measures: readonly Measure[], format: LineFormat): Gener
   for (const [offset, measure] of drawn.entries()) {
     const first = end;
     end += spanOf(measure);
-    const next = measures[end];
+    const [previous, next] = [measures[first - 1], measures[end]];
     const { opening, leadIn, gaps, closing } = planOf(whole, measure, offset);
     const widthAt = (stretch: number): number =>
       gaps.reduce((sum, gap) => sum + gapWidth(gap, stretch), opening.width + leadIn + closing.width);
@@ -49,11 +52,12 @@ export function* barsOf(measures: readonly Measure[], format: LineFormat): Gener
       end,
       least: widthAt(CLOSEST_STRETCH),
       natural: widthAt(NATURAL_STRETCH),
-      toOpen: systemOpening(measure, measures[first - 1], transposition).width - opening.width + ARRIVAL,
+      toOpen: systemOpening(measure, previous, transposition).width - opening.width + ARRIVAL,
       toClose:
         measureClosing(measure, next, true).width -
         closing.width +
         courtesyWidth(changeSigns(next, measure, transposition)),
+      labels: mayHaveLabels(measure, previous) ? rowWidth(openingLabels(measure, previous, Infinity)) : 0,
     };
   }
 }

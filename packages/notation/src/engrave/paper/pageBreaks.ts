@@ -23,7 +23,8 @@ const PAGE = 90;
 const HARD_TURN = 45;
 /** Times the square of the share that is left empty. */
 const EMPTY_PAGE = 160;
-const EMPTY_LAST_PAGE = 80;
+/** A page that the user cuts short is hardly spread out. */
+const EMPTY_CUT_PAGE = 40;
 
 /** The cheapest way that is known to a place, with a given number of lines on the page so far. */
 interface Route {
@@ -62,7 +63,7 @@ export function* cheapestPages(problem: PageProblem): Generator<number, number[]
       const forced = problem.mustTurn(place);
       const { route, cost } = cheapest(
         routes,
-        (full) => full.cost + (forced ? EMPTY_LAST_PAGE : EMPTY_PAGE) * emptiness(full),
+        (full) => full.cost + (forced ? EMPTY_CUT_PAGE : EMPTY_PAGE) * emptiness(full),
       );
       const turn = PAGE + HARD_TURN * (1 - problem.easeOfTurn(place));
       const turned = { place, cost: cost + turn, lines: 0, room: laterRoom, used: 0, previous: route };
@@ -90,7 +91,7 @@ export function* cheapestPages(problem: PageProblem): Generator<number, number[]
     route.lines > 0 ? isFirstPage(route.previous!) : route === start;
   const last = cheapest(
     takeRoutes(places),
-    (route) => route.cost + (isFirstPage(route) ? 0 : EMPTY_LAST_PAGE * emptiness(route)),
+    (route) => route.cost + (isFirstPage(route) ? 0 : EMPTY_PAGE * emptiness(route)),
   );
   const pages: number[][] = [[]];
   for (let route: Route | undefined = last.route; route; route = route.previous) {
