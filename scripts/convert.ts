@@ -1,4 +1,4 @@
-// Converts a score between formats with the app's own readers and writers: convert IN OUT [--part N] [--line L].
+// Converts a score between formats with the app's own readers and writers. `CONVERT_TEXT.usage` lists the options.
 import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { parse, resolve } from 'node:path';
@@ -19,11 +19,13 @@ import {
 import { writeSvg } from '@shafu/notation/formats/svg';
 import { writeWav } from '@shafu/notation/formats/wav';
 import { isKnownInstrument, Refusal, type Score } from '@shafu/notation/model';
+import { paginate, PAPERS, STAFF_SIZES, USUAL_SETUP, type PageSetup } from '@shafu/notation/paper';
 import { CONVERT_TEXT } from './convertText';
+import { readFont } from './loadFonts';
 import { loadSamples } from './loadSamples';
 
 interface Output {
-  readonly write: (score: Score) => string | Uint8Array | Promise<Uint8Array>;
+  readonly write: (score: Score, setup: PageSetup) => string | Uint8Array | Promise<Uint8Array>;
   /** What this format cannot hold of the score's other parts. */
   readonly leftOut: (score: Score) => readonly string[];
 }
@@ -35,6 +37,7 @@ interface Request {
   /** Counts from 1. */
   readonly part: number | undefined;
   readonly line: LineChoice | undefined;
+  readonly setup: PageSetup;
 }
 
 interface Opened {
@@ -51,19 +54,40 @@ const unfitParts = (score: Score): readonly string[] => ensembleOf(score).leftOu
 const otherParts = (score: Score): string[] =>
   score.sourceExtras?.hasOtherVoices ? [CONVERT_TEXT.firstVoiceOnly] : [];
 
+async function pdfOf(score: Score, setup: PageSetup): Promise<Uint8Array> {
+  const { writePdf } = await import('@shafu/notation/formats/pdf');
+  const { bytes, notice } = await writePdf(score, finish(paginate(score, setup)), { readFont });
+  if (notice) console.error(notice);
+  return bytes;
+}
+
+const PDF: Output = { write: pdfOf, leftOut: otherParts };
+
 const OUTPUTS = new Map<string, Output>([
   ['.musil', { write: (score) => writeMusil(withIdAndDates(score)), leftOut: () => [] }],
   ['.musicxml', { write: writeMusicXml, leftOut: unfitParts }],
   ['.mid', { write: writeMidi, leftOut: unfitParts }],
-  ['.svg', { write: writeSvg, leftOut: otherParts }],
+  ['.pdf', PDF],
+  ['.svg', { write: (score) => writeSvg(score), leftOut: otherParts }],
   ['.wav', { write: async (score) => writeWav(score, await loadSamples()), leftOut: otherParts }],
 ]);
 
-function parseCommandLine(): { paths: string[]; part?: string; line?: string } {
+function parseCommandLine(): {
+  paths: string[];
+  part?: string;
+  line?: string;
+  paper?: string;
+  staff?: string;
+} {
   try {
     const { positionals, values } = parseArgs({
       allowPositionals: true,
-      options: { part: { type: 'string' }, line: { type: 'string' } },
+      options: {
+        part: { type: 'string' },
+        line: { type: 'string' },
+        paper: { type: 'string' },
+        staff: { type: 'string' },
+      },
     });
     return { paths: positionals, ...values };
   } catch {
@@ -71,18 +95,32 @@ function parseCommandLine(): { paths: string[]; part?: string; line?: string } {
   }
 }
 
+function oneOf<Value extends string>(
+  option: string,
+  values: readonly Value[],
+  given: string | undefined,
+): Value | undefined {
+  const value = values.find((known) => known.toLowerCase() === given?.toLowerCase());
+  if (given !== undefined && !value) throw new Refusal(CONVERT_TEXT.badChoice(option, values, given));
+  return value;
+}
+
 function readRequest(): Request {
-  const { paths, part, line: lineName } = parseCommandLine();
+  const { paths, part, line: lineName, paper, staff } = parseCommandLine();
   // npm runs scripts in the project's root, and says in INIT_CWD where it was called from.
   const [input, target, extra] = paths.map((path) => resolve(process.env.INIT_CWD ?? '', path));
   if (!input || !target || extra) throw new Refusal(CONVERT_TEXT.usage);
   if (part !== undefined && !/^[1-9]\d*$/.test(part)) throw new Refusal(CONVERT_TEXT.badPart(part));
-  const line = LINES.find((known) => known === lineName);
-  if (lineName !== undefined && !line) throw new Refusal(CONVERT_TEXT.badLine(lineName));
+  const line = oneOf('line', LINES, lineName);
+  const setup = {
+    paper: oneOf('paper', PAPERS, paper) ?? USUAL_SETUP.paper,
+    staffSize: oneOf('staff', STAFF_SIZES, staff) ?? USUAL_SETUP.staffSize,
+  };
   if (input === target) throw new Refusal(CONVERT_TEXT.sameFile);
   const output = OUTPUTS.get(parse(target).ext.toLowerCase());
   if (!output) throw new Refusal(CONVERT_TEXT.unknownOutput([...OUTPUTS.keys()]));
-  return { input, target, output, line, part: part === undefined ? undefined : Number(part) };
+  if (output !== PDF && (paper || staff)) throw new Refusal(CONVERT_TEXT.onlyForPdf);
+  return { input, target, output, line, setup, part: part === undefined ? undefined : Number(part) };
 }
 
 function openScore(bytes: Uint8Array, { input, part, line }: Request): Opened {
@@ -116,11 +154,13 @@ async function explained<Result>(heading: string, work: () => Promise<Result>): 
 
 async function convert(): Promise<void> {
   const request = readRequest();
-  const { input, target, output } = request;
+  const { input, target, output, setup } = request;
   const { score, notices } = await explained(CONVERT_TEXT.cannotOpen(input), async () =>
     openScore(await readFile(input), request),
   );
-  await explained(CONVERT_TEXT.cannotWrite(target), async () => writeFile(target, await output.write(score)));
+  await explained(CONVERT_TEXT.cannotWrite(target), async () =>
+    writeFile(target, await output.write(score, setup)),
+  );
   for (const notice of [...notices, ...output.leftOut(score)]) console.error(notice);
 }
 

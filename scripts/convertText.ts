@@ -10,11 +10,13 @@ export const CONVERT_TEXT = {
   usage: [
     '使い方: npm run -s convert -- 入力 出力 [--part 番号] [--line upper|lower]',
     '  入力: .musil .musicxml .xml .mxl',
-    '  出力: .musil .musicxml .mid .svg .wav',
+    '  出力: .musil .musicxml .mid .pdf .svg .wav',
+    '  PDF の設定: [--paper A4|B4|B5] [--staff small|medium|large]',
   ].join('\n'),
   badPart: (part: string): string => `--part には1以上の整数を指定してください（「${part}」は使えません）。`,
-  badLine: (line: string): string =>
-    `--line には upper か lower を指定してください（「${line}」は使えません）。`,
+  badChoice: (option: string, values: readonly string[], given: string): string =>
+    `--${option} には ${values.join(' か ')} を指定してください（「${given}」は使えません）。`,
+  onlyForPdf: '--paper と --staff は、PDF に書き出すときだけ使えます。',
   upperOfLines: '同じ譜表の上の声部を変換しました。下の声部は --line lower で選べます。',
   nativeHasOneLine: '.musilファイルでは、--line で下の声部を選べません。',
   sameFile: '入力と同じファイルには書き出せません。',

@@ -2,14 +2,14 @@
 import { readFile } from 'node:fs/promises';
 import type { Face } from '@shafu/notation/paper';
 
-const FILES: Record<Face, string> = {
-  roman: 'pt-serif/400Regular/PTSerif_400Regular',
-  italic: 'pt-serif/400Regular_Italic/PTSerif_400Regular_Italic',
-  bold: 'pt-serif/700Bold/PTSerif_700Bold',
-  gothic: 'noto-sans-jp/400Regular/NotoSansJP_400Regular',
-  gothicBold: 'noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold',
+const pathOf = (file: string): string => require.resolve(`@expo-google-fonts/${file}.ttf`);
+
+export const FONT_PATHS: Record<Face, string> = {
+  roman: pathOf('pt-serif/400Regular/PTSerif_400Regular'),
+  italic: pathOf('pt-serif/400Regular_Italic/PTSerif_400Regular_Italic'),
+  bold: pathOf('pt-serif/700Bold/PTSerif_700Bold'),
+  gothic: pathOf('noto-sans-jp/400Regular/NotoSansJP_400Regular'),
+  gothicBold: pathOf('noto-sans-jp/600SemiBold/NotoSansJP_600SemiBold'),
 };
 
-export function readFont(face: Face): Promise<Uint8Array> {
-  return readFile(require.resolve(`@expo-google-fonts/${FILES[face]}.ttf`));
-}
+export const readFont = (face: Face): Promise<Uint8Array> => readFile(FONT_PATHS[face]);

@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 import { afterAll, describe, it } from 'vitest';
 import { readMusil } from '../../packages/notation/src/formats/musil';
 import { mxlOf, note, partsFile } from '../../packages/notation/test/import/support';
+import { hasReaders, infoOf } from '../../packages/notation/test/paper/readers';
 import { textOf } from '../../packages/notation/test/support/shorthand';
 
 const root = mkdtempSync(join(tmpdir(), 'convert-'));
@@ -13,6 +14,7 @@ const sung = note('G4:1', '<lyric><text>ら</text></lyric>');
 const duet = partsFile({ Flute: [note('C5:1')], Oboe: [note('E4:1'), sung] });
 writeFileSync(join(root, '二重奏.mxl'), mxlOf(duet));
 writeFileSync(join(root, 'chord.xml'), partsFile({ Flute: [note('C5:1') + note('E5:1', '<chord/>')] }));
+writeFileSync(join(root, '🎺.xml'), partsFile({ Flute: [note('C5:1')] }));
 writeFileSync(join(root, 'scan.pdf'), '%PDF-1.4');
 afterAll(() => rmSync(root, { recursive: true }));
 
@@ -45,11 +47,28 @@ describe.concurrent('convert', () => {
     ['out.MID', 'MThd'],
     ['out.svg', 'クラリネット練習曲 &amp;'],
     ['out.wav', 'WAVEfmt'],
+    ['out.pdf', '%PDF-'],
   ])('writes %s where it was called from, and says nothing', async ([name, content], { expect }) => {
     const { status, stdout, stderr, files } = await convert('good-clarinet-etude.musil', name);
     expect([status, stdout, stderr]).toEqual([0, '', '']);
     expect(String(files[0])).toContain(content);
   });
+
+  it.skipIf(!hasReaders)(
+    'prints on the chosen paper, and names a character that no font has',
+    async ({ expect }) => {
+      const { status, stderr, files } = await convert(
+        '🎺.xml',
+        'out.pdf',
+        '--paper',
+        'b5',
+        '--staff',
+        'large',
+      );
+      expect([status, stderr]).toEqual([0, expect.stringContaining('「🎺」はフォントにない')]);
+      expect(infoOf(files[0])).toContain('515.906 x 728.504');
+    },
+  );
 
   it('keeps the other parts of a native file', async ({ expect }) => {
     const original = readFileSync(join(root, 'good-two-parts-crlf.musil'), 'utf8');
@@ -90,7 +109,9 @@ describe.concurrent('convert', () => {
     [['bad-meter.musil', 'out.musil'], /このファイルは開けません.*\n4小節目/],
     [['missing.musil', 'out.musil'], /見つかりません/],
     [['good-minimal.musil', 'no/folder.svg'], /書き出せません.*\n.*見つかりません/],
-    [['good-minimal.musil', 'out.pdf'], /拡張子/],
+    [['good-minimal.musil', 'out.png'], /拡張子/],
+    [['good-minimal.musil', 'out.pdf', '--paper', 'A3'], /A4 か B4 か B5/],
+    [['good-minimal.musil', 'out.svg', '--staff', 'large'], /PDF に書き出すときだけ/],
     [['good-minimal.musil', '../good-minimal.musil'], /同じファイル/],
     [['good-minimal.musil'], /使い方/],
     [['二重奏.mxl', 'out.musil', '--part', '3'], /パートは2個/],
