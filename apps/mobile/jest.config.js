@@ -6,7 +6,11 @@ const esModulePackages =
 const common = {
   rootDir: __dirname,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    // Metro handles `import()`, and Jest does not.
+    'platform.pdf.index\\.ts$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${esModulePackages}|`),
   ),

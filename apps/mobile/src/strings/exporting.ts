@@ -54,16 +54,40 @@ export const exportText = {
     musil: { title: '写譜パッド形式', subtitle: 'すべての内容をそのまま残します' },
     musicxml: { title: 'MusicXML', subtitle: '楽譜ソフトで開けます' },
     midi: { title: 'MIDI', subtitle: '実音で、くり返しを演奏順に並べます' },
+    pdf: { title: 'PDF', subtitle: 'パート譜として印刷できます' },
   },
   formatNote:
-    'どの形式にも、メトロノームアプリが使うテンポ・拍子・練習番号が入ります。MIDI には、音部記号やレイアウトは残りません。',
+    'PDF 以外の形式には、メトロノームアプリが使うテンポ・拍子・練習番号が入ります。MIDI には、音部記号やレイアウトは残りません。',
   fileName: 'ファイル名',
   leftOut: '書き出せないパートがあります',
   leftOutRemedy: '写譜パッド形式なら、すべてのパートが残ります。',
+  editedPartOnly: 'PDF には、編集中のパートだけが入ります。',
   pitfalls,
+  /** What an unfinished measure looks like in print. */
+  onPaper: {
+    short: '足りない分は空白のまま印刷されます。弱起なら、小節の設定で長さを指定してください。',
+    emptyAtEnd: '空の五線として印刷されます。不要なら、小節の設定で削除してください。',
+  } as Partial<Record<Pitfall['kind'], string>>,
   inBrief: (title: string, subject: string): string => (subject ? `${title}：${subject}` : title),
   advice: '注意の内容',
   cannotFollow: '演奏順を決められません',
   run: '書き出す',
+  working: 'PDF を作成しています…',
+  checkFile: '書き出したファイルを確かめてください',
   failed: '書き出せませんでした',
+};
+
+export const pagesText = {
+  setup: '印刷の設定',
+  paper: '用紙',
+  staffSize: '五線の大きさ',
+  staffSizes: { small: '小', medium: '中', large: '大' },
+  withMillimetres: (name: string, millimetres: number): string => `${name}（${millimetres} mm）`,
+  preview: (pages: number | undefined): string => (pages ? `プレビュー（${pages}ページ）` : 'プレビュー'),
+  previewNote:
+    'ページは、なるべく休みのところでめくれるように分けます。改行や改ページの位置は、小節の設定の「印刷の改行」で指定できます。',
+  layingOut: 'ページを組んでいます…',
+  page: (page: number, pages: number): string => `${page} / ${pages}`,
+  pageName: (page: number, first: number, last: number): string => `${page}ページ、${first}〜${last}小節目`,
+  failed: 'ページを組めませんでした',
 };

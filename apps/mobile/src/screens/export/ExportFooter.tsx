@@ -2,24 +2,41 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Button } from '../../components/common';
+import { ProgressBar } from '../../components/common/ProgressBar';
 import { ShareIcon, TriangleAlertIcon } from '../../components/icons';
+import { cancelExport, useExportStore } from '../../stores/exporting';
+import { common } from '../../strings/common';
 import { exportText } from '../../strings/exporting';
-import { iconSize, radius, space, useColors } from '../../theme';
+import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import type { Warning } from './warnings';
 
 interface ExportFooterProps {
   warnings: readonly Warning[];
-  busy: boolean;
   onExport: () => void;
 }
 
 /** More warnings than this get one line each on a low screen. */
 const ROOMY_COUNT = 2;
 
-export function ExportFooter({ warnings, busy, onExport }: ExportFooterProps): ReactElement {
+export function ExportFooter({ warnings, onExport }: ExportFooterProps): ReactElement {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height && warnings.length > 0;
+  const { busy, percent } = useExportStore();
+  if (percent !== undefined) {
+    // Cancel is not where Export was, so that a double tap does not undo itself.
+    return (
+      <View style={styles.footer}>
+        <Button label={common.cancel} kind="neutral" onPress={cancelExport} testID="export-cancel" />
+        <View style={styles.progress}>
+          <AppText variant="secondary" color="secondary" centered>
+            {exportText.working}
+          </AppText>
+          <ProgressBar label={exportText.working} percent={percent} testID="export-progress" />
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={[styles.footer, isSideBySide && styles.sideBySide]}>
       {warnings.length > 0 && (
@@ -49,6 +66,7 @@ const styles = StyleSheet.create({
   footer: { gap: space.sm },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
   fill: { flex: 1 },
+  progress: { minHeight: TOUCH_TARGET + space.xs, justifyContent: 'center', gap: space.sm },
   list: { flex: 1, gap: space.xs },
   notice: {
     flexDirection: 'row',

@@ -1,9 +1,10 @@
 // The Export sheet: choose a format, see what to check first, and share the file.
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { Row, Section, Sheet } from '../../components/common';
 import { useEditorStore } from '../../stores/editor';
 import {
+  cancelExport,
   chooseExportFormat,
   EXPORT_FORMATS,
   exportCurrentScore,
@@ -13,13 +14,16 @@ import {
 import { goBack } from '../../stores/routing';
 import { exportText } from '../../strings/exporting';
 import { ExportFooter } from './ExportFooter';
+import { PdfSections } from './PdfSections';
 import { warningsOf } from './warnings';
 
 export function ExportScreen(): ReactElement | null {
   const navigation = useNavigation();
   const score = useEditorStore((state) => state.score);
-  const { format, busy } = useExportStore();
+  const format = useExportStore((state) => state.format);
   const warnings = useMemo(() => (score ? warningsOf(score, format) : []), [score, format]);
+  // Closing the sheet, or choosing another format, gives up a file that is still being written.
+  useEffect(() => cancelExport, [format]);
   if (!score) return null;
 
   async function run(): Promise<void> {
@@ -31,9 +35,9 @@ export function ExportScreen(): ReactElement | null {
     <Sheet
       title={exportText.title}
       testID="export-sheet"
-      footer={<ExportFooter warnings={warnings} busy={busy} onExport={run} />}
+      footer={<ExportFooter warnings={warnings} onExport={run} />}
     >
-      <Section title={exportText.format} footer={exportText.formatNote}>
+      <Section title={exportText.format} footer={format === 'pdf' ? undefined : exportText.formatNote}>
         {EXPORT_FORMATS.map((option) => (
           <Row
             key={option}
@@ -44,6 +48,7 @@ export function ExportScreen(): ReactElement | null {
           />
         ))}
       </Section>
+      {format === 'pdf' && <PdfSections score={score} />}
       {warnings.length > 0 && (
         <Section title={exportText.advice}>
           {warnings.map(({ title, subject, advice }) => (

@@ -1,4 +1,4 @@
-// What the export would leave out, and what in the score would mislead a metronome.
+// What the export would leave out, and what in the score would mislead a metronome or a player.
 import { measureNumbers, Refusal, type Score } from '@shafu/notation/model';
 import { pitfallsOf } from '@shafu/notation/perform';
 import { partsLeftOut, type ExportFormat } from '../../stores/exporting';
@@ -22,11 +22,13 @@ function partWarnings(score: Score, format: ExportFormat): Warning[] {
   return [{ title: exportText.leftOut, subject: firstOfMany(leftOut, 1), advice }];
 }
 
-function metronomeWarnings({ measures }: Score): Warning[] {
+function musicWarnings({ measures }: Score, format: ExportFormat): Warning[] {
   const numbers = measureNumbers(measures);
   try {
     return pitfallsOf(measures).map((pitfall) => ({
       ...exportText.pitfalls[pitfall.kind],
+      ...(format === 'pdf' &&
+        exportText.onPaper[pitfall.kind] && { advice: exportText.onPaper[pitfall.kind] }),
       subject: measureList([...new Set(pitfall.measures.map((index) => numbers[index]!))]),
     }));
   } catch (error) {
@@ -37,5 +39,5 @@ function metronomeWarnings({ measures }: Score): Warning[] {
 }
 
 export function warningsOf(score: Score, format: ExportFormat): Warning[] {
-  return [...partWarnings(score, format), ...metronomeWarnings(score)];
+  return [...partWarnings(score, format), ...musicWarnings(score, format)];
 }
