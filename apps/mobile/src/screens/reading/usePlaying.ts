@@ -1,20 +1,13 @@
-// Sound in the reading view: ready while it shows, silent once it goes, and turning the pages as it plays.
+// Playback turns the pages of the reading view, and stops when the view goes.
 import { systemOfMeasure, type Layout } from '@shafu/notation/engrave';
 import { comparePositions, type Position } from '@shafu/notation/model';
 import { screenPageOf, type ScreenPage } from '@shafu/notation/paper';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { audio } from '../../platform/audio';
-import { useEditorStore } from '../../stores/editor';
 import { stopPlayback, usePlaybackStore } from '../../stores/playback';
 import { turnTo, useReadingStore } from '../../stores/reading';
 
 export function usePlaying(layout: Layout, pages: readonly ScreenPage[]): void {
-  useEffect(() => {
-    audio.prepare();
-    return () => void (useEditorStore.getState().score ?? audio.release());
-  }, []);
-
   useFocusEffect(useCallback(() => stopPlayback, []));
 
   useEffect(() => {
