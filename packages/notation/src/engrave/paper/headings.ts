@@ -45,7 +45,7 @@ function stacked(
     for (const line of typedLines.length > MOST_TYPED_LINES ? [typedLines.join(' ')] : typedLines) {
       const size = clamp(Math.floor((2 * room) / textWidth(line, 1)) / 2, style.leastSize, style.size);
       for (const text of wrapText(line, size, room)) {
-        lines.push(letteringOf({ text, x, y: top + TEXT_ASCENT * size, size, weight, anchor }));
+        lines.push({ ...letteringOf({ text, x, y: top + TEXT_ASCENT * size, size, weight, anchor }), room });
         top += LINE_PITCH * size;
       }
     }
@@ -73,7 +73,7 @@ export function titleHeading(score: Score, { width, left, top, right }: Sheet): 
   const room = right - left;
   const title = stacked([score.title], TITLE, width / 2, top, room);
   const subtitle = stacked([score.subtitle], SUBTITLE, width / 2, title.bottom, room);
-  const below = subtitle.bottom + BLOCK_GAP;
+  const below = subtitle.bottom + 2 * BLOCK_GAP;
   return together(
     title,
     subtitle,

@@ -11,12 +11,13 @@ export interface Lettering extends Pick<TextRun, 'text' | 'x' | 'y' | 'size' | '
   readonly room: number;
 }
 
-/** The serif is smaller and narrower than the gothic for which room is kept, and fills that room at this size. */
-const SERIF_SCALE = 1.13;
+/** The serif is smaller and narrower than the gothic for which room is kept, and fills that room at these sizes. */
+const SERIF_SCALES = { roman: 1.08, italic: 1.15, bold: 1.12 } as const;
 
 export function letteringOf({ text, x, y, size, weight, italic, anchor }: Omit<TextRun, 'ink'>): Lettering {
   const placed = { text, x, y, anchor, room: textWidth(text, size) };
   const isBold = weight === 600;
   if (!canLean(text)) return { ...placed, size, face: isBold ? 'gothicBold' : 'gothic' };
-  return { ...placed, size: size * SERIF_SCALE, face: isBold ? 'bold' : italic ? 'italic' : 'roman' };
+  const face = isBold ? 'bold' : italic ? 'italic' : 'roman';
+  return { ...placed, size: size * SERIF_SCALES[face], face };
 }

@@ -5,6 +5,7 @@ import { fixingSection } from './fixing';
 import { keysSection } from './keys';
 import { marksSection } from './marks';
 import { measuresSection } from './measures';
+import { paperSection } from './paper';
 import { playbackSection } from './playback';
 import { readingSection } from './reading';
 import { toolbarSection } from './toolbar';
@@ -19,4 +20,5 @@ export const HELP_SECTIONS = [
   toolbarSection,
   measuresSection,
   filesSection,
+  paperSection,
 ];
