@@ -1,4 +1,4 @@
 export { readOtherVoices, type OtherVoice, type OtherVoices } from './otherVoices';
-export { readMusil, summarizeMusil, type MusilSummary } from './read';
+export { readMusil, readMusilInSteps, summarizeMusil, type MusilSummary } from './read';
 export { shownTitle } from './source';
 export { writeMusil } from './write';

@@ -11,7 +11,7 @@ import {
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
-import { childOutlines, type Outline } from '../xml';
+import { childOutlines, type Outline, finish } from '../xml';
 import type { Version } from './elements';
 import { readVoice } from './readVoice';
 import { instrumentIdOf, sourceExtrasOf } from './source';
@@ -47,7 +47,7 @@ function readMusic(text: string, voice: Outline, instrumentId: string, version: 
   const ahead = text.slice(voice.contentStart, childOutlines(voice, 'measure')[0]?.start ?? voice.contentEnd);
   if (hidesMusic(ahead)) return { reason: musilStrings.notOneLine };
   try {
-    const measures = readVoice(text, voice, { version, instrumentId, aligned: false });
+    const measures = finish(readVoice(text, voice, { version, instrumentId, aligned: false }));
     if (measures.length === 0) return { reason: musilStrings.noMeasures };
     const faulty = measures.findIndex((measure) => !isOneLine(measure));
     if (faulty >= 0) return { reason: xmlStrings.inMeasure(faulty + 1, musilStrings.notOneLine) };

@@ -1,7 +1,7 @@
 // Opens a native file.
 import { normalizeScore } from '../../edit';
 import type { Score } from '../../model';
-import { attributesOf, childOutlines } from '../xml';
+import { attributesOf, childOutlines, finish, type Steps } from '../xml';
 import { readOriginalEnd } from './originalEnd';
 import { readVoice } from './readVoice';
 import { openSource, type SourceExtras } from './source';
@@ -15,9 +15,14 @@ export interface MusilSummary {
 }
 
 export function readMusil(fileText: string): Score {
-  const source = openSource(fileText);
+  return finish(readMusilInSteps(fileText));
+}
+
+/** Goes over the file twice, so the share done starts again once. */
+export function* readMusilInSteps(fileText: string): Steps<Score> {
+  const source = yield* openSource(fileText);
   const { text, version, voice, header, hasOtherVoices } = source;
-  const measures = readVoice(text, voice, {
+  const measures = yield* readVoice(text, voice, {
     version,
     instrumentId: header.instrumentId,
     aligned: hasOtherVoices,
@@ -29,7 +34,7 @@ export function readMusil(fileText: string): Score {
 
 /** What a library row shows. The notes are not read, so a file that passes here may still be refused. */
 export function summarizeMusil(fileText: string): MusilSummary {
-  const { header, voice } = openSource(fileText);
+  const { header, voice } = finish(openSource(fileText));
   const { title, partName, instrumentId, modifiedAt } = header;
   const measureCount = childOutlines(voice, 'measure').length;
   return {

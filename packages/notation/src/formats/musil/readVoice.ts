@@ -6,6 +6,7 @@ import {
   inMeasure,
   type Attributes,
   type Outline,
+  type Steps,
   type Writable,
 } from '../xml';
 import { readMeasureDetails } from './details';
@@ -46,7 +47,7 @@ function readOwnAttributes(measure: Writable<Measure>, attributes: Attributes): 
   if (ending) measure.ending = ending;
 }
 
-export function readVoice(text: string, voice: Outline, options: VoiceOptions): Measure[] {
+export function* readVoice(text: string, voice: Outline, options: VoiceOptions): Steps<Measure[]> {
   const { version, instrumentId, aligned } = options;
   const reading: ItemReading = {
     text,
@@ -60,7 +61,8 @@ export function readVoice(text: string, voice: Outline, options: VoiceOptions): 
   const signReader = new SignReader();
   let inherited: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
 
-  const measures = childOutlines(voice, 'measure').map((outline, index, outlines) =>
+  const outlines = childOutlines(voice, 'measure');
+  const readMeasure = (outline: Outline, index: number): Measure =>
     inMeasure(index, () => {
       const element = readElement(outline);
       const { attributes } = element;
@@ -82,8 +84,10 @@ export function readVoice(text: string, voice: Outline, options: VoiceOptions): 
       checkMeasure(measure);
       inherited = version === 1 ? settings : settingsAtEnd(measure);
       return measure;
-    }),
-  );
+    });
+  const measures: Measure[] = [];
+  for (const outline of outlines)
+    yield measures.push(readMeasure(outline, measures.length)) / outlines.length;
   signReader.spellOutJumps(measures);
   if (version === 1) nestSlurs(measures);
   return measures;

@@ -6,11 +6,11 @@ import {
   attributesOf,
   childOutlines,
   declaredAsUtf8,
-  finish,
   outlineXml,
   parseOutlinedExactly,
   type Attributes,
   type Outline,
+  type Steps,
 } from '../xml';
 
 import { ADDED_ELEMENTS, EVENT_ELEMENTS, type Version } from './elements';
@@ -70,9 +70,9 @@ function readTitle(text: string, outline: Outline | undefined): string {
 }
 
 /** Checks everything about a file except the music in it. */
-export function openSource(fileText: string): Source {
+export function* openSource(fileText: string): Steps<Source> {
   const text = declaredAsUtf8(fileText);
-  const root = finish(outlineXml(text, OUTLINED));
+  const root = yield* outlineXml(text, OUTLINED);
   if (root.name !== 'musil') throw new Refusal(xmlStrings.otherRoot(root.name));
   const attributes = attributesOf(text, root);
   const version = readVersion(attributes);

@@ -2,7 +2,7 @@
 import { LIMITS, Refusal, type Score } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
-import { checkXmlTextSize, childOutlines, escapeXml, type Outline } from '../xml';
+import { checkXmlTextSize, childOutlines, escapeXml, type Outline, finish } from '../xml';
 import type { Version } from './elements';
 import { headerElementSplices, hasCredits } from './headerElement';
 import { impliedEnd, ORIGINAL_END } from './originalEnd';
@@ -67,7 +67,7 @@ function voiceSplices(source: SourceExtras, { measures }: Score, written: string
 export function writeMusil(score: Score): string {
   if (score.measures.length < LIMITS.measures.min) throw new Refusal(musilStrings.noMeasures);
   if (score.measures.length > LIMITS.measures.max) throw new Refusal(xmlStrings.tooManyMeasures);
-  const source = sourceExtrasOf(score) ?? { ...openSource(NEW_FILE), originalEnd: 0 };
+  const source = sourceExtrasOf(score) ?? { ...finish(openSource(NEW_FILE)), originalEnd: 0 };
   const { version, text: music } = writeMeasures(score.measures, {
     lineEnd: source.lineEnd,
     aligned: source.hasOtherVoices,
