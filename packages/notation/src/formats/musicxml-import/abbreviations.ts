@@ -39,7 +39,6 @@ function withRestMeasures(
 ): SourceMeasure[] {
   const { restMeasures: count = 1, meterTicks, shared } = measure;
   const first = labelNumber(measure);
-  if (count > 1) measure.losses.add('multiRest');
   if (count === 1 || count > room || first === undefined || hasNotes(measure)) return [measure];
   if (!next || labelNumber(next) !== first + count) return [measure];
   const added = Array.from({ length: count - 1 }, (_, index) => ({
