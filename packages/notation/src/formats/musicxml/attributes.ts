@@ -1,4 +1,5 @@
-// <attributes>: what a measure states of the written key, meter and clef. The first also has the transposition.
+// <attributes>: what a measure states of the written key, meter and clef. The first also has the transposition,
+// and the first of a multi-measure rest has its count.
 import { clefAtEnd, statesSetting, writtenFifths, type Measure, type Transposition } from '../../model';
 import { clefXml } from './markup';
 
@@ -20,6 +21,7 @@ export function attributesXml(
   statesMeter: boolean,
   transposition: Transposition,
   divisions: number,
+  restCount: number,
 ): string {
   const { key, meter, clef } = measure.settings;
   const fifths = writtenFifths(key, transposition);
@@ -36,5 +38,6 @@ export function attributesXml(
   }
   if (statesSetting('clef', measure, previous) || clef !== clefAtEnd(previous!)) xml += clefXml(clef);
   if (!previous) xml += transpose(transposition);
+  if (restCount > 1) xml += `<measure-style><multiple-rest>${restCount}</multiple-rest></measure-style>`;
   return xml && `<attributes>${xml}</attributes>`;
 }

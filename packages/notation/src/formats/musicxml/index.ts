@@ -33,7 +33,7 @@ export function writeMusicXml(score: Score): string {
   const { measures, parts } = musicXmlEnsembleOf(score);
   if (parts.length * measures.length > MAX_MEASURES)
     throw new Refusal(ENSEMBLE_TEXT.tooLargeForMusicXml(MAX_MEASURES));
-  const structure = structureOf(measures);
+  const structure = structureOf(measures, parts);
   return [
     HEAD,
     ...headerXml(score, parts),

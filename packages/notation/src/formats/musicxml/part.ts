@@ -114,13 +114,13 @@ export function measuresXml(
 
   return measures.map((measure, index) => {
     const [previous, next] = [measures[index - 1], measures[index + 1]];
-    const { number, startTag, print, statesMeter, leftBarline, opening, closing, rightBarline } =
+    const { number, startTag, print, statesMeter, restCount, leftBarline, opening, closing, rightBarline } =
       structure[index]!;
     const lines = [
       startTag,
       print,
       leftBarline,
-      attributesXml(measure, previous, statesMeter, instrument, divisions),
+      attributesXml(measure, previous, statesMeter, instrument, divisions, restCount),
     ];
     if (withDirections) lines.push(...opening);
 

@@ -1,9 +1,11 @@
 // What every part's measures share, and a metronome follows: numbers, tempos, rehearsal marks, repeats and jumps.
 import { isJump, measureNumbers, SIGN_EDGES, statesSetting, type Measure } from '../../model';
 import { journeyThrough, passagesByMeasure, routesOf } from '../../perform';
+import type { Part } from '../ensemble';
 import { escapeXml } from '../xml';
 import { leftBarline, rightBarline } from './barlines';
 import { direction } from './markup';
+import { restCountsOf } from './multiRests';
 import { signXml } from './signs';
 import { tempoXml } from './tempo';
 
@@ -13,6 +15,7 @@ export interface MeasureStructure {
   readonly startTag: string;
   readonly print: string;
   readonly statesMeter: boolean;
+  readonly restCount: number;
   readonly leftBarline: string;
   readonly opening: readonly string[];
   readonly closing: readonly string[];
@@ -24,7 +27,7 @@ const BREAK_ELEMENTS: Record<NonNullable<Measure['breakBefore']>, string> = {
   page: '<print new-page="yes"/>',
 };
 
-export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
+export function structureOf(measures: readonly Measure[], parts: readonly Part[]): MeasureStructure[] {
   const passages = passagesByMeasure(measures);
   const routes = routesOf(measures);
   // Only a jump that says more than D.C. or D.S. needs to be followed.
@@ -33,6 +36,7 @@ export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
   );
   const journey = journeyThrough(saysMore ? measures : [], routes);
   const numbers = measureNumbers(measures);
+  const restCounts = restCountsOf(measures, parts);
 
   return measures.map((measure, index) => {
     const { rehearsalMark, signs = [], breakBefore } = measure;
@@ -57,6 +61,7 @@ export function structureOf(measures: readonly Measure[]): MeasureStructure[] {
       startTag: `<measure number="${number}"${isUncounted ? ' implicit="yes"' : ''}>`,
       print: breakBefore ? BREAK_ELEMENTS[breakBefore] : '',
       statesMeter: statesSetting('meter', measure, previous),
+      restCount: restCounts[index]!,
       leftBarline: leftBarline(measure, previous, startsRepeat),
       opening: [
         rehearsalMark ? direction('above', [`<rehearsal>${escapeXml(rehearsalMark)}</rehearsal>`]) : '',
