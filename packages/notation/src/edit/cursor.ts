@@ -7,6 +7,7 @@ import {
   isSplit,
   lastMeasureWithMusic,
   LIMITS,
+  multiRestAt,
   type Carrier,
   type Cursor,
   type Measure,
@@ -152,8 +153,14 @@ export function afterRemoval(cursor: Cursor, removed: Position): Cursor {
   return follows ? { ...cursor, item: cursor.item - 1 } : cursor;
 }
 
-/** A tap selects an event; a second tap on it puts the caret after it. */
+/** A tap selects an event; a second tap on it puts the caret after it. A multi-measure rest counts as one. */
 export function cursorAfterTap(state: EditState, tapped: Cursor): Cursor {
+  const rest = multiRestAt(state.score.measures, tapped.measure);
+  const { measure, selected } = state.cursor;
+  if (rest && selected && measure >= rest.first && measure < rest.end) {
+    const last = rest.end - 1;
+    return caretAt({ measure: last, item: state.score.measures[last]!.items.length });
+  }
   const again = tapped.selected && selectedPositions(state).some((at) => comparePositions(at, tapped) === 0);
   if (!again) return validCursor(state.score, tapped);
   const leadsIn = (tapped.grace ?? 0) < 0;

@@ -1,6 +1,7 @@
 // The arrow keys: from note to note, and from gap to gap.
 import {
   comparePositions,
+  continuesRest,
   eventAt,
   isFull,
   placedCarriers,
@@ -49,6 +50,14 @@ const gapsIn: Stops = (measures, measure) =>
     .filter((at) => !continuesPiece(measures, at))
     .map((at) => caretAt(at.member === 0 ? { measure, item: at.item } : at));
 
+/** A multi-measure rest has one stop, at its start. */
+function allStops(measures: Measures, measure: number, stopsIn: Stops): Cursor[] {
+  if (!measures[measure]) return [startOfMeasure(measure)];
+  if (continuesRest(measures, measure, 'copying')) return [];
+  const stops = [...stopsIn(measures, measure), ...openingsIn(measures, measure)].sort(compareCursors);
+  return continuesRest(measures, measure + 1, 'copying') ? stops.slice(0, 1) : stops;
+}
+
 function nextStop(state: EditState, direction: Direction, stopsIn: Stops): Cursor {
   const { measures } = state.score;
   const from = state.cursor.selected ? selecting(selectedPositions(state)[0]!) : state.cursor;
@@ -58,9 +67,7 @@ function nextStop(state: EditState, direction: Direction, stopsIn: Stops): Curso
     direction * compareCursors(stop, from) > 0 && !(stopsIn === gapsIn && sameCursor(stop, twin));
   const last = measures.length - Number(!hasExtraMeasure({ measures }));
   for (let measure = from.measure; measure >= 0 && measure <= last; measure += direction) {
-    const stops = measures[measure]
-      ? [...stopsIn(measures, measure), ...openingsIn(measures, measure)].sort(compareCursors)
-      : [startOfMeasure(measure)];
+    const stops = allStops(measures, measure, stopsIn);
     const stop = direction === 1 ? stops.find(isBeyond) : stops.findLast(isBeyond);
     if (stop) return stop;
   }
