@@ -69,7 +69,7 @@ export const FONT_NAMES = { regular: 'NotoSansJP_400Regular', semibold: 'NotoSan
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
 export const fonts = { regular: family(FONT_NAMES.regular), semibold: family(FONT_NAMES.semibold) };
 
-export const typography = {
+export const textStyles = {
   display: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
   header: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 24 },
   row: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
@@ -80,4 +80,4 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
 } as const satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof typography;
+export type TextVariant = keyof typeof textStyles;

@@ -1,7 +1,7 @@
 // Text in the app's typeface, sizes and colours.
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useColors, type ColorName, type TextVariant } from '../../theme';
+import { textStyles, useColors, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +20,7 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[styles.text, typography[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles.text, textStyles[variant], { color: colors[color] }, centered && styles.centered, style]}
     />
   );
 }

@@ -30,11 +30,7 @@ export function Banner({ title, message, tone = 'tint', icon, onPress, testID }:
         <AppText variant={onPress ? 'cardTitle' : 'body'} color={onPress ? `${tone}Text` : 'text'}>
           {title}
         </AppText>
-        {message ? (
-          <AppText variant="secondary" numberOfLines={onPress ? 2 : undefined}>
-            {message}
-          </AppText>
-        ) : null}
+        {message ? <AppText variant="secondary">{message}</AppText> : null}
       </View>
       {onPress && <ChevronRightIcon size={iconSize.row} color={colors[tone]} />}
     </Frame>

@@ -2,7 +2,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { common } from '../../strings/common';
-import { fonts, radius, TOUCH_TARGET, typography, useColors, useScheme } from '../../theme';
+import { fonts, radius, TOUCH_TARGET, textStyles, useColors, useScheme } from '../../theme';
 
 export interface InputProps extends TextInputProps {
   /** Read by screen readers. */
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
     fontFamily: fonts.regular,
-    fontSize: typography.row.fontSize,
+    fontSize: textStyles.row.fontSize,
     includeFontPadding: false,
   },
 });
