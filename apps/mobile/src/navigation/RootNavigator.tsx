@@ -1,30 +1,33 @@
 // The one stack: Library, then Editor, with every sheet presented as a modal.
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import { EditorScreen } from '../screens/editor/EditorScreen';
-import { ExportScreen } from '../screens/export/ExportScreen';
-import { HelpScreen } from '../screens/help/HelpScreen';
-import { ImportScreen } from '../screens/import/ImportScreen';
-import { InstrumentScreen } from '../screens/instrument/InstrumentScreen';
-import { JumpScreen } from '../screens/jump/JumpScreen';
+import { useEffect, type ReactElement } from 'react';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
-import { MarksScreen } from '../screens/marks/MarksScreen';
-import { WordsScreen } from '../screens/marks/WordsScreen';
-import { MeasureSettingsScreen } from '../screens/measure-settings/MeasureSettingsScreen';
-import { NewScoreScreen } from '../screens/new-score/NewScoreScreen';
-import { LicensesScreen } from '../screens/settings/LicensesScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TupletScreen } from '../screens/tuplet/TupletScreen';
 import { useEditorStore } from '../stores/editor';
+import { useLibraryStore } from '../stores/library';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
+import { editorScreen, readingScreen, SHEETS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** Android mounts the app afresh when the text size or language changes, while the open score lives on. */
 const IN_EDITOR = { routes: [{ name: 'Library' }, { name: 'Editor' }] };
+
+/** Long enough for the Library's rows to be drawn, and shorter than it takes to tap one. */
+const EDITOR_READY_MS = 100;
+
+/** The start screen, which gets the Editor's code ready once it has something to show. */
+function StartScreen(): ReactElement {
+  const loading = useLibraryStore((state) => state.loading);
+  useEffect(() => {
+    if (loading) return;
+    const timer = setTimeout(editorScreen, EDITOR_READY_MS);
+    return () => clearTimeout(timer);
+  }, [loading]);
+  return <LibraryScreen />;
+}
 
 export function RootNavigator(): ReactElement {
   const { tint, page, card, text, line } = useColors();
@@ -45,22 +48,18 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A back swipe would take drags from the pad. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen name="Library" component={LibraryScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Library" component={StartScreen} />
+          <Stack.Screen name="Editor" getComponent={editorScreen} />
+          <Stack.Screen
+            name="Reading"
+            getComponent={readingScreen}
+            options={{ autoHideHomeIndicator: true }}
+          />
         </Stack.Group>
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="Tuplet" component={TupletScreen} />
-          <Stack.Screen name="NewScore" component={NewScoreScreen} />
-          <Stack.Screen name="MeasureSettings" component={MeasureSettingsScreen} />
-          <Stack.Screen name="Instrument" component={InstrumentScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="Jump" component={JumpScreen} />
-          <Stack.Screen name="Marks" component={MarksScreen} />
-          <Stack.Screen name="Words" component={WordsScreen} />
-          <Stack.Screen name="Help" component={HelpScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
+          {Object.entries(SHEETS).map(([name, screen]) => (
+            <Stack.Screen key={name} name={name as keyof Routes} getComponent={screen} />
+          ))}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

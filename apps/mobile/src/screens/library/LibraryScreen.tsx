@@ -1,6 +1,7 @@
 // The start screen: the scores on this device, newest first.
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, Platform, StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { ActivityIndicator, FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -24,12 +25,16 @@ import { useToday } from '../../hooks/useToday';
 import { importFromPicker } from '../../stores/importing';
 import { searchLibrary, useLibraryStore } from '../../stores/library';
 import { goTo } from '../../stores/routing';
+import { readAhead } from '../../stores/session';
 import { common } from '../../strings/common';
 import { library as words } from '../../strings/library';
 import { space, useColors } from '../../theme';
 import { Notices } from './Notices';
 import { timelineOf, twinsAmong, type TimelineItem } from './timeline';
 import { TimelineRow } from './TimelineRow';
+
+/** A card of one line, with the gap beneath it. */
+const LEAST_ROW_HEIGHT = 92;
 
 const startScore = (): void => goTo('NewScore');
 
@@ -67,6 +72,7 @@ function NothingListed({ searching }: { searching: boolean }): ReactElement {
 
 export function LibraryScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const entries = useLibraryStore((state) => state.entries);
   const query = useLibraryStore((state) => state.query);
   const today = useToday();
@@ -75,8 +81,10 @@ export function LibraryScreen(): ReactElement {
 
   // A score that has just come to the top should be in sight.
   const list = useRef<FlatList<TimelineItem>>(null);
-  const newest = entries[0]?.name;
+  const { name: newest, stamp } = entries[0] ?? {};
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
+
+  useFocusEffect(useCallback(() => (newest && stamp ? readAhead(newest) : undefined), [newest, stamp]));
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
@@ -103,7 +111,7 @@ export function LibraryScreen(): ReactElement {
         ref={list}
         data={items}
         renderItem={({ item }) => <TimelineRow item={item} />}
-        initialNumToRender={12}
+        initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT)}
         windowSize={5}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

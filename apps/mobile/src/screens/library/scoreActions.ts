@@ -2,8 +2,10 @@
 import { askText, choose, confirm } from '../../stores/dialogs';
 import { titleSchema } from '../../stores/fieldRules';
 import { deleteScore, duplicateScore, renameScore } from '../../stores/library';
+import { readLibraryScore } from '../../stores/reading';
 import { library as words } from '../../strings/library';
 import { fields } from '../../strings/music';
+import { readingText } from '../../strings/reading';
 import { rowName, type ScoreRow } from './timeline';
 
 async function rename({ entry: { name, title } }: ScoreRow): Promise<void> {
@@ -27,6 +29,7 @@ export async function confirmAndDelete(row: ScoreRow): Promise<void> {
 }
 
 const ACTIONS = [
+  { id: 'read', label: readingText.title, run: ({ entry }: ScoreRow) => readLibraryScore(entry.name) },
   { id: 'rename', label: words.rename, run: rename },
   { id: 'duplicate', label: words.duplicate, run: ({ entry }: ScoreRow) => duplicateScore(entry.name) },
   { id: 'delete', label: words.delete, run: confirmAndDelete, destructive: true },

@@ -1,6 +1,4 @@
 // Scores on their way from and to files.
-import { readMusil } from '@shafu/notation/formats/musil';
-import { decodeXml } from '@shafu/notation/formats/xml';
 import { Refusal, type Score } from '@shafu/notation/model';
 import dayjs from 'dayjs';
 import { scoreStore } from '../../platform/storage';
@@ -9,6 +7,7 @@ import { saveWork, type FileVersion, type Work } from '../../platform/storage/sc
 import { storageText } from '../../strings/storage';
 import { showToast } from '../dialogs';
 import { revealInLibrary } from '../library/listing';
+import { scoreIn } from './readAhead';
 
 export type Identity = Required<Pick<Score, 'id' | 'createdAt'>>;
 
@@ -28,7 +27,8 @@ export function asNew(score: Score): Score {
 export async function readScoreFile(name: string): Promise<{ score: Score; file: FileVersion }> {
   const bytes = await scoreStore.readBytes(name);
   if (!bytes) throw new Refusal(storageText.fileMissing);
-  return { score: readMusil(decodeXml(bytes)), file: { name, hash: await contentHash(bytes) } };
+  const hash = await contentHash(bytes);
+  return { score: scoreIn(bytes, hash), file: { name, hash } };
 }
 
 /** Saves work, and tells the user if it had to go under a new name. */
