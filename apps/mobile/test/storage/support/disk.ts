@@ -45,6 +45,14 @@ export class Disk {
     return Object.fromEntries(inside.map(([path, { bytes }]) => [decodeName(path).normalize('NFC'), bytes]));
   }
 
+  copy() {
+    const contents = {
+      files: new Map([...this.files].map(([path, file]) => [path, { ...file }])),
+      folders: new Set(this.folders),
+    };
+    return Object.assign(new Disk(this.os), contents, { clock: this.clock });
+  }
+
   private locate(uri) {
     if (uri.startsWith('content://')) return uri.replace(/\/$/, '');
     // Android hands the URI to java.net.URI.

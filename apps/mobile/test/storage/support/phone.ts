@@ -13,7 +13,9 @@ const FILE_SYSTEM_MODULE = join(require.resolve('expo-file-system'), '../ExpoFil
 /** These keep no state that matters, and loading them for every launch would take most of the time. */
 const LOADED_ONCE = [
   ...['model', 'edit'].map((folder) => `@shafu/notation/${folder}`),
-  ...['xml', 'musil', 'detect', 'musicxml-import'].map((format) => `@shafu/notation/formats/${format}`),
+  ...['xml', 'musil', 'detect', 'archive', 'musicxml-import'].map(
+    (format) => `@shafu/notation/formats/${format}`,
+  ),
   'zod',
   'zustand',
   'dayjs',

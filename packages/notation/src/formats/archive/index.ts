@@ -51,6 +51,9 @@ const baseName = (path: string): string => path.replace(/^.*[/\\]/s, '');
 /** macOS adds a hidden twin of each file that it zips. */
 const isScore = ({ name }: UnzipFileInfo): boolean => /^[^.].*\.musil$/is.test(baseName(name));
 
+/** An entry that is not compressed unpacks to its packed size, whatever it states. */
+const sizeOf = ({ size, originalSize }: UnzipFileInfo): number => Math.max(size, originalSize);
+
 /** Empty for what is no zip. */
 function directoryOf(archive: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
@@ -77,7 +80,7 @@ function* inBatches(archive: Uint8Array, scores: readonly UnzipFileInfo[]): Gene
   let size = 0;
   for (const score of scores) {
     paths.add(score.name);
-    size += score.originalSize;
+    size += sizeOf(score);
     if (size < BATCH_BYTES && score !== scores.at(-1)) continue;
     yield* unzipped(archive, paths);
     [paths, size] = [new Set(), 0];
@@ -87,7 +90,7 @@ function* inBatches(archive: Uint8Array, scores: readonly UnzipFileInfo[]): Gene
 /** The native files in a zip, from any of its folders. Null for another file, or a zip that has none. */
 export function archivedScores(archive: Uint8Array): Iterable<ArchivedFile> | null {
   const scores = directoryOf(archive).filter(isScore);
-  const sizes = scores.map(({ originalSize }) => originalSize);
+  const sizes = scores.map(sizeOf);
   checkArchiveSize(sizes);
   sizes.forEach(checkXmlSize);
   return scores.length > 0 ? inBatches(archive, scores) : null;
