@@ -69,7 +69,7 @@ const OUTPUTS = new Map<string, Output>([
   ['.mid', { write: writeMidi, leftOut: unfitParts }],
   ['.pdf', PDF],
   ['.svg', { write: (score) => writeSvg(score), leftOut: otherParts }],
-  ['.wav', { write: async (score) => writeWav(score, await loadSamples()), leftOut: otherParts }],
+  ['.wav', { write: async (score) => writeWav(score, await loadSamples(score.instrumentId)), leftOut: otherParts }],
 ]);
 
 function parseCommandLine(): {

@@ -1,11 +1,12 @@
-// The app's piano samples, for rendering sound under Node.
+// The app's samples, for rendering sound under Node.
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { readSamples } from '@shafu/notation/formats/wav';
-import type { Samples } from '@shafu/notation/perform';
+import { familyOf, type Family, type Samples } from '@shafu/notation/perform';
 
-export const SAMPLES_FOLDER = resolve(__dirname, '../apps/mobile/assets/samples');
+export const samplesPath = (family: Family): string =>
+  resolve(__dirname, `../apps/mobile/assets/samples/${family}.wav`);
 
-export function loadSamples(): Promise<Samples> {
-  return readSamples((pitch) => readFile(resolve(SAMPLES_FOLDER, `note-${pitch}.wav`)));
+export async function loadSamples(instrumentId: string): Promise<Samples> {
+  return readSamples(await readFile(samplesPath(familyOf(instrumentId))));
 }

@@ -10,7 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-haptics', () => ({ selectionAsync: async () => undefined }));
 
 const phone = new Phone(Platform.OS);
 const speaker = new Speaker(Platform.OS, phone.disk);

@@ -8,14 +8,6 @@ export async function launchWithSound(os, files = {}) {
   const speaker = new Speaker(os, phone.disk);
   speaker.install();
 
-  const { AppState } = jest.requireMock('react-native');
-  const subscribe = AppState.addEventListener;
-  AppState.addEventListener = (name, listener) => {
-    let removed = false;
-    subscribe(name, (state) => removed || listener(state));
-    return { remove: () => (removed = true) };
-  };
-
   /** Each opening of the share sheet. It stays open until `close()`. */
   const shares = [];
   jest.requireMock('expo-sharing').shareAsync = (uri, options) => {
@@ -25,10 +17,10 @@ export async function launchWithSound(os, files = {}) {
     return new Promise((close) => shares.push({ name, bytes, options, close }));
   };
 
-  const stores = ['session', 'editor', 'dialogs', 'playback', 'exporting'].map((name) =>
+  const stores = ['session', 'editor', 'dialogs', 'playback', 'settings', 'exporting'].map((name) =>
     load(`stores/${name}`),
   );
-  const app = Object.assign({}, load('platform/audio'), ...stores);
+  const app = Object.assign({}, load('platform/audio'), load('platform/haptics'), ...stores);
   await app.startApp();
   await pass();
   return { phone, speaker, shares, app, toast: () => app.useDialogStore.getState().toast };

@@ -1,28 +1,35 @@
-// expo-audio and expo-asset for tests. The players follow the library's Swift and Kotlin, on Jest's clock.
+// A phone's sound for tests: expo-audio's module, the files that it plays, and what a listener would hear.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { uriOf } from '../storage/support/disk';
+import { AndroidPlayer, frameNow, IosPlayer, Playlist, RATE } from './players';
 
 const SAMPLES = join(__dirname, '../../assets/samples');
-const ANDROID_PLAYER_LIMIT = 14;
-const SEEK_MS = 20;
 
 export class Speaker {
   /** The native objects that have not been released. */
   players = new Set();
-  /** `{ midi, rewound }` for each preview that was heard. */
-  previews = [];
   /** The sound of each playlist track that has begun. */
   tracks = [];
   /** How often a playlist ran out of tracks and was then given more. */
   underruns = 0;
-  silentSwitch = false;
+  /** The calls that, on Android, hold JavaScript until the main thread has run them. */
+  blockingCalls = [];
+  /** The bundled files that were read. */
+  assets = [];
+  /** The length of each vibration in ms, or the name of the system's own effect. */
+  vibrations = [];
+  wakeTags = new Set();
+  /** The silent switch on iOS; the ringer on vibrate on Android. */
+  silenced = false;
   mode = {};
   /** Names of calls that throw. */
   broken = new Set();
+  private hasFocus = false;
+  private tape = new Map();
 
   constructor(
-    private os,
+    public os,
     private disk,
   ) {}
 
@@ -30,138 +37,89 @@ export class Speaker {
     return [...this.players].filter((player) => player.playing);
   }
 
+  call(name, object?) {
+    if (this.broken.has(name)) throw new Error(`${name} failed`);
+    if (object && !this.players.has(object)) throw new Error('The shared object was released');
+  }
+
+  blockingCall(name, object?) {
+    this.call(name, object);
+    this.blockingCalls.push(name);
+  }
+
+  /** Whether `play()` makes a sound. On Android it also asks for audio focus, unless it mixes with others. */
+  admits() {
+    if (this.silenced && !this.mode.playsInSilentMode) return false;
+    this.hasFocus = this.mode.interruptionMode !== 'mixWithOthers';
+    return true;
+  }
+
+  soundOf({ uri }) {
+    const { bytes } = this.disk.files.get(decodeURIComponent(new URL(uri).pathname));
+    expect(bytes.readUInt32LE(24)).toBe(RATE);
+    return new Int16Array(Uint8Array.from(bytes.subarray(44)).buffer);
+  }
+
+  record(frame, value) {
+    this.tape.set(frame, (this.tape.get(frame) ?? 0) + value);
+  }
+
+  /** Notes the time. The result gives the players' sound since then, and `aheadMs` of what would follow. */
+  listen() {
+    const from = frameNow();
+    return (aheadMs = 0) => {
+      const until = frameNow() + Math.round((aheadMs * RATE) / 1000);
+      const coming = [...this.players].flatMap((player) => [...(player.ahead?.(until) ?? [])]);
+      const sound = Array.from({ length: until - from }, (_, frame) => this.tape.get(from + frame) ?? 0);
+      for (const [frame, value] of coming) sound[frame - from] += value;
+      return sound;
+    };
+  }
+
   /** The system pauses what plays, before the app hears of it, and starts it again on the way back. */
   suspend() {
     const paused = this.sounding;
-    for (const player of paused) player.pause();
-    return () => paused.filter((player) => this.players.has(player)).forEach((player) => player.play());
+    for (const player of paused) player.halt();
+    return () => paused.filter((player) => this.players.has(player)).forEach((player) => player.resume());
+  }
+
+  /** Android tells only an app that holds audio focus. The result ends the call. */
+  ring() {
+    return this.os === 'ios' || this.hasFocus ? this.suspend() : () => {};
+  }
+
+  /** Another app takes over for good. Android then pauses even the players that have ended. */
+  loseFocus() {
+    if (this.os === 'ios' || this.hasFocus) for (const player of this.players) player.halt();
   }
 
   install() {
-    const speaker = this;
     const { os, disk } = this;
-    const call = (name, object?) => {
-      if (speaker.broken.has(name)) throw new Error(`${name} failed`);
-      if (object && !speaker.players.has(object)) throw new Error('The shared object was released');
-    };
-    const audible = () => !speaker.silentSwitch || speaker.mode.playsInSilentMode;
-
-    class Playable {
-      playing = false;
-      constructor() {
-        call('create');
-        if (speaker.players.size >= ANDROID_PLAYER_LIMIT) throw new Error('Too many players');
-        speaker.players.add(this);
-      }
-      pause() {
-        call('pause', this);
-        this.playing = false;
-        clearTimeout(this.timer);
-      }
-      /** These two only take it off the module's list. */
-      remove() {}
-      destroy() {}
-      release() {
-        this.pause();
-        speaker.players.delete(this);
-      }
-    }
-
-    class Player extends Playable {
-      shouldCorrectPitch = true;
-      semitones = 0;
-      rewound = true;
-      playWhenReady = false;
-      replace(source) {
-        Object.assign(this, { source, rewound: true });
-        // On iOS the pitch algorithm belongs to the item, and only setPlaybackRate sets it.
-        if (os === 'ios') this.semitones = 0;
-      }
-      setPlaybackRate(rate) {
-        this.semitones = this.shouldCorrectPitch ? 0 : 12 * Math.log2(Math.min(rate, 2));
-      }
-      play() {
-        call('play', this);
-        if (!audible()) return;
-        const midi = Number(/preview-(\d+)/.exec(this.source)[1]) + Math.round(this.semitones);
-        speaker.previews.push({ midi, rewound: this.rewound });
-        Object.assign(this, { playing: true, playWhenReady: true, rewound: false });
-        this.timer = setTimeout(() => (this.playing = false), 700);
-      }
-      pause() {
-        super.pause();
-        this.playWhenReady = false;
-      }
-      async seekTo() {
-        call('seekTo', this);
-        const restarts = os === 'android' && this.playWhenReady;
-        await new Promise((done) => setTimeout(done, SEEK_MS));
-        this.rewound = true;
-        if (restarts) this.play();
-      }
-    }
-
-    class Playlist extends Playable {
-      listeners = new Set();
-      uris = [];
-      index = 0;
-      time = 0;
-      add({ uri }) {
-        call('add', this);
-        if (this.finished) speaker.underruns++;
-        this.uris.push(uri);
-      }
-      remove() {
-        throw new Error('On iOS this restarts the current track');
-      }
-      addListener(name, listener) {
-        if (name === 'playlistStatusUpdate') this.listeners.add(listener);
-        return { remove: () => this.listeners.delete(listener) };
-      }
-      play() {
-        call('play', this);
-        if (!audible()) return;
-        this.playing = true;
-        this.advance(0);
-      }
-      advance(seconds) {
-        const lengthOf = (index) => {
-          const { bytes } = disk.files.get(decodeURIComponent(new URL(this.uris[index]).pathname));
-          speaker.tracks[index] = new Int16Array(Uint8Array.from(bytes.subarray(44)).buffer);
-          return speaker.tracks[index].length / bytes.readUInt32LE(24);
-        };
-        this.time += seconds;
-        while (this.time >= lengthOf(this.index) && !this.finished) {
-          if (this.index + 1 < this.uris.length) this.time -= lengthOf(this.index++);
-          else Object.assign(this, { finished: true, playing: false, time: lengthOf(this.index) - 0.001 });
-        }
-        if (this.playing) this.timer = setTimeout(() => this.advance(this.interval / 1000), this.interval);
-        const status = {
-          currentIndex: this.index,
-          currentTime: this.time,
-          didJustFinish: Boolean(this.finished),
-        };
-        for (const listener of this.listeners) listener(status);
-      }
-    }
-
+    const Player = os === 'ios' ? IosPlayer : AndroidPlayer;
     jest.doMock('expo-audio', () => ({
-      setAudioModeAsync: async (mode) => (call('setAudioMode'), (speaker.mode = mode)),
-      createAudioPlayer: (source) => Object.assign(new Player(), { source }),
-      createAudioPlaylist: ({ sources, updateInterval }) =>
-        Object.assign(new Playlist(), { uris: sources.map(({ uri }) => uri), interval: updateInterval }),
+      setAudioModeAsync: async (mode) => (this.call('setAudioMode'), (this.mode = mode)),
+      createAudioPlayer: (source) => new Player(this).load(source),
+      createAudioPlaylist: (options) => new Playlist(this, options),
+    }));
+    jest.doMock('expo-haptics', () => ({
+      AndroidHaptics: { Clock_Tick: 'clock-tick' },
+      selectionAsync: async () => this.vibrations.push(os === 'ios' ? 'selection' : 50),
+      performAndroidHapticsAsync: async (effect) => os === 'android' && this.vibrations.push(effect),
+    }));
+    jest.doMock('expo-keep-awake', () => ({
+      activateKeepAwakeAsync: async (tag) => this.wakeTags.add(tag),
+      deactivateKeepAwake: async (tag) => this.wakeTags.delete(tag),
     }));
     // Metro makes each bundled file a number, which here is its name.
-    const named = (kind) => new Proxy({}, { get: (_, pitch) => `${kind}-${String(pitch)}.wav` });
     jest.doMock('../../src/platform/audio/sampleFiles', () => ({
-      NOTE_FILES: named('note'),
-      PREVIEW_FILES: named('preview'),
+      SAMPLE_FILES: new Proxy({}, { get: (_, family) => `${String(family)}.wav` }),
     }));
     jest.doMock('expo-asset', () => ({
       Asset: {
         fromModule: (name) => ({
-          async downloadAsync() {
-            call('asset');
+          downloadAsync: async () => {
+            this.call('asset');
+            this.assets.push(name);
             disk.put(`${disk.cache}/${name}`, readFileSync(join(SAMPLES, name)));
             return { localUri: uriOf(`${disk.cache}/${name}`) };
           },

@@ -1,43 +1,39 @@
-// What the Play button plays: the timeline from the cursor on, and the place in the score at each moment.
-import {
-  comparePositions,
-  markOf,
-  measureTicks,
-  placedEvents,
-  type Measure,
-  type Position,
-  type ScoreEvent,
-} from '../model';
-import { playingOrder } from './playingOrder';
-import {
-  BEGINNING,
-  momentIn,
-  TICK_ERROR,
-  ticksOf,
-  timelineOf,
-  type Moment,
-  type PlayedMeasure,
-} from './timeline';
+// What the Play button plays: a stretch of the timeline at the listener's pace, and the place in the score at each moment.
+import { placedEvents, type Measure, type Position } from '../model';
+import { clicksOf, countInTo, type Click } from './clicks';
+import { stretchFrom, stretchOver, type PlayedRange, type Stretch } from './stretch';
+import { momentIn, secondsOf, TICK_ERROR, ticksOf, type Moment, type Period } from './timeline';
 import { tonesOf, velocityWithin, type SwellPoint, type Tone } from './tones';
 
-/** Seconds count from the cursor. It can be played once. */
+export interface PlayOptions {
+  readonly click?: boolean;
+  readonly countIn?: boolean;
+  /** 1 is the score's own tempo. */
+  readonly speed?: number;
+  /** Played over and over, in place of the music from the cursor on. */
+  readonly loop?: PlayedRange;
+}
+
+/** Seconds count from the first sound. It can be played once. */
 export interface Rendition {
+  /** Infinite for a loop. */
   readonly seconds: number;
   readonly tones: Iterator<Tone>;
-  /** Never goes back, and gives the same object for as long as an event lasts. */
+  readonly clicks: Iterator<Click>;
+  /** Never goes back in time, and gives the same object for as long as an event lasts. */
   positionAt(seconds: number): Position;
 }
 
-const TOP: Position = { measure: 0, item: 0 };
-
-const sounds = (event: ScoreEvent): boolean => event.kind === 'note' && !markOf(event, 'cue');
-
-function hasSound({ items }: Measure): boolean {
-  return items.some((item) => (item.kind === 'tuplet' ? item.members.some(sounds) : sounds(item)));
+interface Place {
+  readonly seconds: number;
+  readonly position: Position;
 }
 
-function* placesOf(timeline: readonly PlayedMeasure[]): Generator<{ seconds: number; position: Position }> {
-  for (const played of timeline) {
+/** Times that are closer than this differ only by rounding. */
+const SECONDS_ERROR = 1e-6;
+
+function* placesOf({ timeline, first, last }: Stretch): Generator<Place> {
+  for (const played of timeline.slice(first, last + 1)) {
     const placed = placedEvents(played.measure);
     if (placed.length === 0)
       yield { seconds: played.start.seconds, position: { measure: played.index, item: 0 } };
@@ -48,66 +44,94 @@ function* placesOf(timeline: readonly PlayedMeasure[]): Generator<{ seconds: num
   }
 }
 
-/** What is left of a tone that began before the beginning. */
-function remainderOf(tone: Tone): Tone {
-  if (!tone.swell) return { ...tone, start: BEGINNING };
-  const missed = -tone.start.tick / ticksOf(tone);
-  const velocity = Math.round(velocityWithin(tone.swell, missed));
-  const later = tone.swell
-    .filter(([share]) => share > missed)
-    .map(([share, level]): SwellPoint => [(share - missed) / (1 - missed), level]);
-  return { ...tone, start: BEGINNING, velocity, swell: [[0, velocity], ...later] };
-}
-
-function* countedFrom(origin: Moment, tones: Iterable<Tone>): Generator<Tone> {
-  const since = ({ tick, seconds }: Moment): Moment => ({
-    tick: tick - origin.tick,
-    seconds: seconds - origin.seconds,
-  });
-  for (const whole of tones) {
-    const tone = { ...whole, start: since(whole.start), end: since(whole.end) };
-    if (tone.end.tick > TICK_ERROR) yield tone.start.tick < 0 ? remainderOf(tone) : tone;
+function* within<T extends { seconds: number }>({ start, end }: Period, points: Iterable<T>): Generator<T> {
+  for (const point of points) {
+    if (point.seconds > end.seconds - SECONDS_ERROR) return;
+    if (point.seconds > start.seconds - SECONDS_ERROR) yield point;
   }
 }
 
-function startingAt(
-  measures: readonly Measure[],
-  order: readonly number[],
-  from: Position,
-): Rendition | undefined {
-  const measure = measures[from.measure];
-  if (!measure) return undefined;
-  // A measure that the marks never reach can still be checked by ear, straight through.
-  const timeline = timelineOf(measures, order.includes(from.measure) ? order : [...measures.keys()]);
-  const first = timeline.findIndex(({ index }) => index === from.measure);
-  const last = timeline.findLastIndex((played) => hasSound(played.measure));
-  const ahead = placedEvents(measure).filter(
-    ({ item, member }) =>
-      comparePositions({ measure: from.measure, item, member, grace: from.grace }, from) >= 0,
-  );
-  if (last <= first && !ahead.some(({ event }) => sounds(event))) return undefined;
+/** The part of a tone that lies between `start` and `end`. */
+function partOf(tone: Tone, start: Moment, end: Moment): Tone {
+  const { swell } = tone;
+  if (!swell || (start === tone.start && end === tone.end)) return { ...tone, start, end };
+  const [from, to] = [start, end].map(({ tick }) => (tick - tone.start.tick) / ticksOf(tone)) as [
+    number,
+    number,
+  ];
+  const inside = swell
+    .filter(([share]) => share > from && share < to)
+    .map(([share, level]): SwellPoint => [(share - from) / (to - from), level]);
+  const velocity = Math.round(velocityWithin(swell, from));
+  return { ...tone, start, end, velocity, swell: [[0, velocity], ...inside, [1, velocityWithin(swell, to)]] };
+}
 
-  const isCaretAtEnd = ahead.length === 0 && measure.items.length > 0;
-  const origin = momentIn(timeline[first]!, isCaretAtEnd ? measureTicks(measure) : (ahead[0]?.onset ?? 0));
-  const places = placesOf(timeline.slice(first, last + 1));
+function* tonesWithin({ timeline, first, start, end }: Stretch): Generator<Tone> {
+  for (const tone of tonesOf(timeline, first)) {
+    if (tone.start.tick > end.tick - TICK_ERROR) return;
+    if (tone.end.tick > start.tick + TICK_ERROR)
+      yield partOf(
+        tone,
+        tone.start.tick < start.tick ? start : tone.start,
+        tone.end.tick > end.tick ? end : tone.end,
+      );
+  }
+}
+
+/** Each thing with its pass, from 0. A loop works its things out once, as they are first needed. */
+function* passesOf<T>(things: Iterable<T>, loops: boolean): Generator<[T, number]> {
+  const kept: T[] = [];
+  for (const thing of things) {
+    if (loops) kept.push(thing);
+    yield [thing, 0];
+  }
+  for (let pass = 1; kept.length > 0; pass++) for (const thing of kept) yield [thing, pass];
+}
+
+/** Undefined if nothing would be heard. */
+export function renditionFrom(
+  measures: readonly Measure[],
+  cursor: Position,
+  { click = false, countIn = false, speed = 1, loop }: PlayOptions = {},
+): Rendition | undefined {
+  const stretch = loop ? stretchOver(measures, loop) : stretchFrom(measures, cursor, click);
+  if (!stretch || (loop && !click && tonesWithin(stretch).next().done)) return undefined;
+  const { timeline, first, last, start, onset } = stretch;
+  const loops = loop !== undefined;
+  const count = countIn ? countInTo(measures, timeline[first]!.index, onset) : { clicks: [], seconds: 0 };
+
+  const heardAt = (seconds: number, pass: number): number =>
+    (count.seconds + seconds - start.seconds + pass * secondsOf(stretch)) / speed;
+  const momentAt = ({ tick, seconds }: Moment, pass: number): Moment => ({
+    tick: tick - start.tick + pass * ticksOf(stretch),
+    seconds: heardAt(seconds, pass),
+  });
+
+  function* tones(played: Iterable<Tone>): Generator<Tone> {
+    for (const [tone, pass] of passesOf(played, loops))
+      yield { ...tone, start: momentAt(tone.start, pass), end: momentAt(tone.end, pass) };
+  }
+
+  function* clicks(beats: Iterable<Click>): Generator<Click> {
+    for (const { seconds, accent } of count.clicks) yield { seconds: seconds / speed, accent };
+    for (const [{ seconds, accent }, pass] of passesOf(beats, loops))
+      yield { seconds: heardAt(seconds, pass), accent };
+  }
+
+  const places = passesOf(within(stretch, placesOf(stretch)), loops);
   let upcoming = places.next();
-  let position = from;
+  let { position } = (upcoming.value as [Place, number])[0];
   return {
-    seconds: timeline[last]!.end.seconds - origin.seconds,
-    tones: countedFrom(origin, tonesOf(timeline, first)),
+    seconds: loops ? Infinity : heardAt(stretch.end.seconds, 0),
+    tones: tones(tonesWithin(stretch)),
+    clicks: clicks(within(stretch, clicksOf(measures, click ? timeline.slice(first, last + 1) : []))),
     positionAt(now) {
-      for (; !upcoming.done && upcoming.value.seconds - origin.seconds <= now; upcoming = places.next())
-        position = upcoming.value.position;
+      for (; !upcoming.done; upcoming = places.next()) {
+        const [place, pass] = upcoming.value;
+        if (heardAt(place.seconds, pass) > now) break;
+        position = place.position;
+      }
       return position;
     },
   };
-}
-
-/**
- * Plays to the last measure that has a note. With no note after the cursor, which is where entry leaves it,
- * it starts at the top; with no note at all, there is nothing to play.
- */
-export function renditionFrom(measures: readonly Measure[], cursor: Position): Rendition | undefined {
-  const order = playingOrder(measures);
-  return startingAt(measures, order, cursor) ?? startingAt(measures, order, TOP);
 }

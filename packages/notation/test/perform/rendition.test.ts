@@ -86,7 +86,10 @@ test('the sound is the same however it is cut into chunks', () => {
   const { measures } = scoreOf('C4:8 r:8 (7:4 C4 D4 E4 F4 G4 A4 B4) C6:2', {
     marks: { 1: { tempo: tempo(283) } },
   });
-  const mixer = () => createMixer(renditionFrom(measures, TOP).tones, samples);
+  const mixer = () => {
+    const { tones, clicks } = renditionFrom(measures, TOP, { click: true, speed: 1.5 });
+    return createMixer(tones, samples, clicks);
+  };
   const whole = Buffer.from(mixer()(20_000).buffer);
   fc.assert(
     fc.property(fc.uniqueArray(fc.integer({ min: 1, max: 19_999 })), (cuts) => {

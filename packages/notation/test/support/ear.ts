@@ -45,3 +45,28 @@ export function notesHeard(sound, rate) {
     };
   });
 }
+
+/** How far a sound lies from `midi`, within a semitone, by its first two harmonics. YIN is too coarse for high notes. */
+export function centsOff(sound, rate, midi) {
+  const windowed = Float64Array.from(
+    sound,
+    (value, i) => value * (1 - Math.cos((2 * Math.PI * i) / sound.length)),
+  );
+  const powerAt = (pitch) => {
+    const feedback = 2 * Math.cos((2 * Math.PI * 440 * 2 ** ((pitch - 69) / 12)) / rate);
+    let last = 0;
+    let before = 0;
+    for (let i = 0; i < windowed.length; i++) {
+      const next = windowed[i] + feedback * last - before;
+      before = last;
+      last = next;
+    }
+    return last ** 2 + before ** 2 - feedback * last * before;
+  };
+  const strongest = (middle, step) => {
+    const tried = Array.from({ length: 21 }, (_, i) => middle + (i - 10) * step);
+    const powers = tried.map((cents) => powerAt(midi + cents / 100) + powerAt(midi + 12 + cents / 100));
+    return tried[powers.indexOf(Math.max(...powers))];
+  };
+  return strongest(strongest(0, 10), 0.5);
+}

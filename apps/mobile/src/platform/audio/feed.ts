@@ -8,16 +8,17 @@ export const STEP_MS = 30;
 const FIRST_CHUNK_FRAMES = SAMPLE_RATE;
 const CHUNK_FRAMES = 2 * SAMPLE_RATE;
 const AHEAD_FRAMES = 4 * SAMPLE_RATE;
-/** A player that a call or an unplugged headset has paused says nothing: its time just stands still. */
+/** How long time may stand still before playback ends. A player can call itself paused between two chunks. */
+const HELD_STEPS = 300 / STEP_MS;
 const STALLED_STEPS = 3000 / STEP_MS;
 
-/** The result is called every `STEP_MS`. It mixes one chunk at most, and gives the sounding place or, at the end, nothing. */
+/** The result is called every `STEP_MS`. It mixes one chunk at most, and gives the sounding place, or why there is none. */
 export function createFeed(
   rendition: Rendition,
   samples: Samples,
   stream: SoundStream,
-): () => Position | undefined {
-  const mix = createMixer(rendition.tones, samples);
+): () => Position | 'finished' | 'interrupted' {
+  const mix = createMixer(rendition.tones, samples, rendition.clicks);
   const total = Math.ceil(rendition.seconds * SAMPLE_RATE);
   let mixed = 0;
   let lastHeard = 0;
@@ -27,7 +28,8 @@ export function createFeed(
     const heard = stream.seconds();
     stillSteps = heard === lastHeard ? stillSteps + 1 : 0;
     lastHeard = heard;
-    if (heard >= rendition.seconds - 1 / SAMPLE_RATE || stillSteps > STALLED_STEPS) return undefined;
+    if (heard >= rendition.seconds - 1 / SAMPLE_RATE) return 'finished';
+    if (stillSteps > (stream.isHeld() ? HELD_STEPS : STALLED_STEPS)) return 'interrupted';
     if (mixed < total && mixed < heard * SAMPLE_RATE + AHEAD_FRAMES) {
       const frames = Math.min(mixed === 0 ? FIRST_CHUNK_FRAMES : CHUNK_FRAMES, total - mixed);
       stream.append(mix(frames));

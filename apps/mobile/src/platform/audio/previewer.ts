@@ -1,62 +1,58 @@
-// The pad's sound on a phone: a few expo-audio players, loaded and rewound before they are needed.
-import { sampleFor, type SamplePitch } from '@shafu/notation/perform';
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+// The pad's sound on a phone: a player for each recording that is in use.
+import { encodeWav } from '@shafu/notation/formats/wav';
+import { previewOf, SAMPLE_RATE, sampleFor, type SamplePitch, type Samples } from '@shafu/notation/perform';
+import { File } from 'expo-file-system';
+import { emptiedCacheFolder } from '../cacheFolder';
+import { writeWhole } from '../writeWhole';
 import { setAudioMode } from './audioMode';
 import { quietly } from './quietly';
-import { PREVIEW_FILES } from './sampleFiles';
 import type { Previewer } from './types';
+import { createVoice, type Voice } from './voice';
 
-/** Two for each common sample, so that one rewinds while the other sounds. Android fails from about 15. */
-const FIRST_LOADED: readonly SamplePitch[] = [48, 48, 59, 59, 81, 81, 70, 70];
+const SILENT_FRAMES = SAMPLE_RATE / 10;
+/** Making a player waits for Android's main thread, so they are made one at a time, once the screen is drawn. */
+const LOADING_GAP_MS = 150;
 
-interface Voice {
-  readonly player: AudioPlayer;
-  pitch: SamplePitch;
-}
-
-export function createPreviewer(): Previewer {
+export function createPreviewer(samples: Samples, likely: readonly SamplePitch[]): Previewer {
   quietly(() => setAudioMode('entry'));
-  /** The longest unused comes first. */
-  const idle: Voice[] = [];
+  const folder = emptiedCacheFolder('previews');
+  const voices = new Map<SamplePitch, Voice>();
   let sounding: Voice | undefined;
 
-  quietly(() => {
-    for (const pitch of FIRST_LOADED) {
-      const player = createAudioPlayer(PREVIEW_FILES[pitch], { keepAudioSessionActive: true });
-      idle.push({ player, pitch });
-      player.shouldCorrectPitch = false;
+  function voiceFor(pitch: SamplePitch): Voice {
+    if (!voices.has(pitch)) {
+      const note = previewOf(samples[pitch]);
+      const sound = new Int16Array(note.length + SILENT_FRAMES);
+      sound.set(note);
+      const file = new File(folder, `${pitch}.wav`);
+      writeWhole(file, encodeWav(sound));
+      voices.set(pitch, createVoice(file.uri, (note.length + SILENT_FRAMES / 2) / SAMPLE_RATE));
     }
-  });
+    return voices.get(pitch)!;
+  }
+
+  const loading = likely.map((pitch, turn) =>
+    setTimeout(() => quietly(() => voiceFor(pitch)), (turn + 1) * LOADING_GAP_MS),
+  );
 
   function silence(): void {
-    if (!sounding) return;
-    const { player } = sounding;
-    idle.push(sounding);
+    sounding?.hush();
     sounding = undefined;
-    // Even a player that has finished: on Android it would start again when rewound.
-    player.pause();
-    quietly(() => player.seekTo(0, 0, 0));
   }
 
   return {
     play(midi) {
       const { pitch, rate } = sampleFor(midi);
-      const loaded = idle.findIndex((voice) => voice.pitch === pitch);
-      silence();
-      sounding = idle.splice(Math.max(0, loaded), 1)[0];
-      if (!sounding) return;
-      if (sounding.pitch !== pitch) sounding.player.replace(PREVIEW_FILES[pitch]);
-      sounding.pitch = pitch;
-      sounding.player.setPlaybackRate(rate);
-      sounding.player.play();
+      if (sounding !== voices.get(pitch)) silence();
+      sounding = voiceFor(pitch);
+      sounding.sound(rate);
     },
     silence,
+    interrupted: () => voices.forEach((voice) => voice.interrupted()),
     release() {
+      loading.forEach(clearTimeout);
       quietly(silence);
-      for (const { player } of idle.splice(0)) {
-        player.remove();
-        player.release();
-      }
+      voices.forEach((voice) => voice.release());
     },
   };
 }

@@ -4,6 +4,7 @@ import { SAMPLE_RATE } from '@shafu/notation/perform';
 import { createAudioPlaylist, type AudioPlaylist, type AudioPlaylistStatus } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { emptiedCacheFolder } from '../cacheFolder';
+import { writeWhole } from '../writeWhole';
 import { setAudioMode } from './audioMode';
 import { quietly } from './quietly';
 import type { SoundStream } from './types';
@@ -21,11 +22,17 @@ export async function openStream(): Promise<SoundStream> {
   let chunks = 0;
   let appended = 0;
   let heard = 0;
+  let finished = 0;
+  let held = false;
 
-  function follow({ currentIndex, currentTime, didJustFinish }: AudioPlaylistStatus): void {
+  function follow(status: AudioPlaylistStatus): void {
+    const { currentIndex, currentTime, didJustFinish, playing, isBuffering } = status;
     const current = queued.get(currentIndex);
     if (!current) return;
-    heard = didJustFinish ? appended : current.start + currentTime;
+    // iOS follows the finish with a status whose time is 0.
+    if (didJustFinish) finished = appended;
+    heard = Math.max(finished, current.start + currentTime);
+    held = heard > finished && !playing && !isBuffering;
     // Only the file goes. On iOS, removing a played track rebuilds the queue and restarts the current one.
     for (const [index, { file }] of queued) {
       if (index >= currentIndex) break;
@@ -43,13 +50,14 @@ export async function openStream(): Promise<SoundStream> {
   return {
     append(chunk) {
       const file = new File(folder, `${chunks}.wav`);
-      file.write(encodeWav(chunk));
+      writeWhole(file, encodeWav(chunk));
       queued.set(chunks++, { file, start: appended });
       appended += chunk.length / SAMPLE_RATE;
       if (playlist) playlist.add({ uri: file.uri });
       else start(file.uri);
     },
     seconds: () => heard,
+    isHeld: () => held,
     close() {
       quietly(() => setAudioMode('entry'));
       if (!playlist) return;

@@ -3,6 +3,8 @@ export interface Previewer {
   /** Cuts off the pitch before. */
   play(midi: number): void;
   silence(): void;
+  /** Playback has held the audio focus, and losing that pauses every player on Android. */
+  interrupted?(): void;
   release(): void;
 }
 
@@ -11,5 +13,7 @@ export interface SoundStream {
   append(chunk: Int16Array): void;
   /** How much has been heard. */
   seconds(): number;
+  /** The system has paused it, as for a call or an unplugged headset. */
+  isHeld(): boolean;
   close(): void;
 }

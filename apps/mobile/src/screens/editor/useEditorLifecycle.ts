@@ -11,10 +11,14 @@ export function useEditorLifecycle(): void {
   const open = useEditorStore(({ score }) => score !== null);
 
   useEffect(() => {
-    audio.prepare();
     editorReady();
     return () => audio.release();
   }, []);
+
+  const instrumentId = useEditorStore(({ score }) => score?.instrumentId);
+  useEffect(() => {
+    if (instrumentId !== undefined) audio.prepare(instrumentId);
+  }, [instrumentId]);
 
   useFocusEffect(
     useCallback(

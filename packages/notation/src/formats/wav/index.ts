@@ -3,11 +3,11 @@ import { Refusal, type Score } from '../../model';
 import {
   createMixer,
   playingOrder,
+  RECORDING_FRAMES,
   SAMPLE_PITCHES,
   SAMPLE_RATE,
   timelineOf,
   tonesOf,
-  type SamplePitch,
   type Samples,
 } from '../../perform';
 import { PERFORM_TEXT } from '../../strings/perform';
@@ -17,9 +17,16 @@ export { encodeWav };
 
 const MAX_MINUTES = 180;
 
-export async function readSamples(readFile: (pitch: SamplePitch) => Promise<Uint8Array>): Promise<Samples> {
-  const entries = SAMPLE_PITCHES.map(async (pitch) => [pitch, decodeWav(await readFile(pitch))]);
-  return Object.fromEntries(await Promise.all(entries));
+/** A family's recordings, from its bundled file. */
+export function readSamples(file: Uint8Array): Samples {
+  const sound = decodeWav(file);
+  if (sound.length !== SAMPLE_PITCHES.length * RECORDING_FRAMES) throw new Error('Not a file of samples');
+  return Object.fromEntries(
+    SAMPLE_PITCHES.map((pitch, index) => [
+      pitch,
+      sound.subarray(index * RECORDING_FRAMES, (index + 1) * RECORDING_FRAMES),
+    ]),
+  ) as Samples;
 }
 
 export function writeWav({ measures }: Score, samples: Samples): Uint8Array {
