@@ -85,3 +85,61 @@ test('without its samples the app enters notes silently, and Play says that it c
   expect(problems.filter((problem) => !problem.includes('404'))).toEqual([]);
   expect(await savedMusic(page)).toBe('C5:4 D5:4');
 });
+
+const option = (page, name) => page.getByTestId(`playback-${name}`).click();
+
+async function openOptions(page) {
+  await page.getByTestId('song-menu').click();
+  await page.getByTestId('menu-playback').click();
+}
+
+test('the measure chip and a mark follow playback through empty measures', async ({ page }) => {
+  const hand = await openScore(page, 'C5:4 | | | | | | | | | | | C5:1', {
+    marks: { 1: { tempo: tempo(300) } },
+  });
+  await hand.tap('play');
+  await expect(page.getByTestId('jump')).toHaveText(/^[4-9]小節目$/);
+  await expect(page.getByTestId('staff-sounding-measure')).toBeInViewport();
+  await expect(sounding(page)).toHaveCount(0);
+});
+
+test('Stop offers the note that was sounding, and the pad puts it right', async ({ page }) => {
+  const marks = { 1: { tempo: tempo(300) }, 2: { tempo: tempo(20) } };
+  const hand = await openScore(page, 'C5:1 | F5:1 | E5:1', { marks });
+  await hand.tap('play');
+  await expect(page.getByTestId('jump')).toHaveText('2小節目');
+  await hand.tap('play');
+  await expect(page.getByTestId('select-stopped')).toContainText('ファ');
+  await page.getByTestId('select-stopped').click();
+  await hand.enter(-2);
+  await expect(page.getByTestId('select-stopped')).toHaveCount(0);
+  expect(await savedMusic(page)).toBe('C5:1 | D5:1 | E5:1');
+});
+
+test('a count-in, a speed and a loop are heard, and leave the score alone', async ({ page }) => {
+  const hand = await openScore(page, 'C5:2 D5:2 | E5:1', { marks: { 1: { tempo: tempo(200) } } });
+  await page.getByTestId('measure-1').click();
+  await openOptions(page);
+  for (const name of ['count-in', 'loop', 'faster', 'faster', 'faster', 'faster']) await option(page, name);
+  await expect(page.getByTestId('playback-speed')).toHaveText('120%');
+  await option(page, 'start');
+  await expect.poll(async () => (await sound.played()).length).toBeGreaterThan(8);
+  const heard = (await sound.played()).slice(0, 8);
+  expect(heard.map(({ onset }) => onset.toFixed(2)).join(' ')).toBe(
+    '0.00 0.25 0.50 0.75 1.00 1.50 2.00 2.50',
+  );
+  expect(heard.slice(4).map(({ midi }) => midi)).toEqual([72, 74, 72, 74]);
+  await expect(page.getByTestId('playback-practice')).toHaveText('120%・くり返し');
+  await hand.tap('play');
+  await expect(page.getByTestId('undo')).toBeDisabled();
+  expect(problems).toEqual([]);
+});
+
+test("only the instrument's own samples are loaded", async ({ page }) => {
+  const files = new Set();
+  page.on('request', (request) => files.add(/samples\/([a-z-]+)/.exec(request.url())?.[1]));
+  const hand = await openScore(page, 'C4:1', { instrumentId: 'trombone' });
+  await hand.tap('play');
+  await expect.poll(pitches).toEqual([60]);
+  expect([...files].filter(Boolean)).toEqual(['low-brass']);
+});

@@ -7,6 +7,7 @@ import {
   CircleQuestionMarkIcon,
   DownloadIcon,
   EllipsisIcon,
+  MetronomeIcon,
   PencilIcon,
   Redo2Icon,
   SettingsIcon,
@@ -21,6 +22,7 @@ import { goBack, goTo } from '../../stores/routing';
 import { renameOpenScore } from '../../stores/session';
 import { editorText } from '../../strings/editor';
 import { fields } from '../../strings/music';
+import { playbackText } from '../../strings/playback';
 import { space } from '../../theme';
 import { InstrumentChip } from './InstrumentChip';
 
@@ -49,6 +51,13 @@ const SONG_MENU: readonly MenuItem[] = [
     icon: ShareIcon,
     symbol: 'square.and.arrow.up',
     onSelect: () => void shareCurrentScore(),
+  },
+  {
+    id: 'menu-playback',
+    title: playbackText.title,
+    icon: MetronomeIcon,
+    symbol: 'metronome',
+    onSelect: () => goTo('Playback'),
   },
   {
     id: 'menu-rename',

@@ -13,6 +13,7 @@ import { digitsSchema } from '../../../stores/fieldRules';
 import { togglePlayback, usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
 import { editorText } from '../../../strings/editor';
+import { playbackText } from '../../../strings/playback';
 import { curveFace, glyphFace, iconFace } from './faces';
 import { Key } from './Key';
 import { LockBadge } from './PitchKeys';
@@ -93,6 +94,8 @@ export function PlayKey(): ReactElement {
       face={iconFace(playing ? SquareIcon : PlayIcon)}
       selected={playing}
       onPress={togglePlayback}
+      onLongPress={() => goTo('Playback')}
+      longPressLabel={playbackText.title}
       testID="play"
     />
   );

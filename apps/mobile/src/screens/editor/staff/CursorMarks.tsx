@@ -12,7 +12,7 @@ import type { Position } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Path } from 'react-native-svg';
-import { usePlaybackStore } from '../../../stores/playback';
+import { followed, usePlaybackStore } from '../../../stores/playback';
 import type { Colors } from '../../../theme';
 import { InkOverlay } from './InkOverlay';
 import { placeOf } from './placement';
@@ -27,7 +27,12 @@ function frame({ x, y, width, height }: Box, systemTop: number): ViewStyle {
 }
 
 /** On every line that the measure takes. */
-export function MeasureTint({ layout, colors, measure }: MarkProps & { measure: number }): ReactElement[] {
+export function MeasureTint({
+  layout,
+  colors,
+  measure,
+  heard,
+}: MarkProps & { measure: number; heard?: boolean }): ReactElement[] {
   const first = systemOfMeasure(layout, measure);
   return layout.systems
     .slice(first, systemOfMeasure(layout, measure, Infinity) + 1)
@@ -37,7 +42,14 @@ export function MeasureTint({ layout, colors, measure }: MarkProps & { measure: 
       return (
         <View
           key={line}
-          style={[styles.tint, frame(box, layout.tops[first + line]!), { backgroundColor: colors.tintFaint }]}
+          style={[
+            styles.tint,
+            frame(box, layout.tops[first + line]!),
+            heard
+              ? { backgroundColor: colors.success, opacity: 0.16 }
+              : { backgroundColor: colors.tintFaint },
+          ]}
+          testID={heard ? 'staff-sounding-measure' : undefined}
         />
       );
     });
@@ -77,10 +89,24 @@ export function CursorMark({ layout, colors, state }: MarkProps & { state: EditS
   return <View testID="staff-caret" style={style} />;
 }
 
+/** It shows in an empty measure too, where there is no note to colour. */
+export function SoundingTint(props: MarkProps): ReactElement | null {
+  const measure = usePlaybackStore((playback) => playback.sounding?.measure);
+  return measure === undefined ? null : <MeasureTint {...props} measure={measure} heard />;
+}
+
 export function SoundingMark({ layout, colors }: MarkProps): ReactElement | null {
   const sounding = usePlaybackStore((playback) => playback.sounding);
+  const at = usePlaybackStore(followed);
   return (
-    sounding && <Highlight layout={layout} at={sounding} color={colors.success} testID="staff-sounding" />
+    at && (
+      <Highlight
+        layout={layout}
+        at={at}
+        color={colors.success}
+        testID={sounding ? 'staff-sounding' : 'staff-stopped'}
+      />
+    )
   );
 }
 

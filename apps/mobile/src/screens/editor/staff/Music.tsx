@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditorStore } from '../../../stores/editor';
 import { useColors, type Colors } from '../../../theme';
-import { CursorMark, MeasureTint, SoundingMark } from './CursorMarks';
+import { CursorMark, MeasureTint, SoundingMark, SoundingTint } from './CursorMarks';
 import { Preview } from './Preview';
 import { SystemRow } from './SystemRow';
 import { useFollowing } from './useFollowing';
@@ -49,6 +49,7 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
   return (
     <View collapsable={false} style={{ height: layout.height }}>
       <MeasureTint layout={layout} colors={colors} measure={cursor.measure} />
+      <SoundingTint layout={layout} colors={colors} />
       <Systems viewport={viewport} height={height} layout={layout} colors={colors} />
       <CursorMark layout={layout} colors={colors} state={state} />
       <SoundingMark layout={layout} colors={colors} />

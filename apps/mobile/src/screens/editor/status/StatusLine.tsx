@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Chip } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
 import { offeredGap, useSuggestionStore } from '../../../stores/editor/repairs';
+import { usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
 import { useSessionStore } from '../../../stores/session';
 import { editorText } from '../../../strings/editor';
 import { space, TOUCH_TARGET } from '../../../theme';
+import { PlaybackOffer } from '../../playback/PlaybackOffer';
 import { Readout } from '../pad/Readout';
 import { Message } from './Message';
 import { AccidentalOffer, GapOffer } from './Offers';
 
 function MeasureChip(): ReactElement {
-  const number = useEditState(({ score, cursor }) => measureNumber(score.measures, cursor.measure)) ?? 1;
+  const heard = usePlaybackStore((playback) => playback.sounding?.measure);
+  const number =
+    useEditState(({ score, cursor }) => measureNumber(score.measures, heard ?? cursor.measure)) ?? 1;
   return (
     <Chip
       label={editorText.measure(number)}
@@ -52,6 +56,7 @@ export function StatusLine({ narrow }: StatusLineProps): ReactElement {
         <Message gap={gap} accidentalDropped={dropped !== undefined} />
         {!narrow && gap === undefined && !dropped && <SaveState />}
       </View>
+      <PlaybackOffer />
       {dropped && <AccidentalOffer written={dropped} />}
       {gap !== undefined && <GapOffer gap={gap} />}
       <Readout />
