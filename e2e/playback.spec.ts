@@ -109,7 +109,7 @@ test('Stop offers the note that was sounding, and the pad puts it right', async 
   await hand.tap('play');
   await expect(page.getByTestId('jump')).toHaveText('2小節目');
   await hand.tap('play');
-  await expect(page.getByTestId('select-stopped')).toContainText('ファ');
+  await expect(page.getByTestId('select-stopped')).toHaveText('2小節目のファを選ぶ');
   await page.getByTestId('select-stopped').click();
   await hand.enter(-2);
   await expect(page.getByTestId('select-stopped')).toHaveCount(0);
