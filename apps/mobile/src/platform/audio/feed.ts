@@ -29,7 +29,7 @@ export function createFeed(
     stillSteps = heard === lastHeard ? stillSteps + 1 : 0;
     lastHeard = heard;
     if (heard >= rendition.seconds - 1 / SAMPLE_RATE) return 'finished';
-    if (stillSteps > (stream.isHeld() ? HELD_STEPS : STALLED_STEPS)) return 'interrupted';
+    if (stillSteps > (heard > 0 && stream.isHeld() ? HELD_STEPS : STALLED_STEPS)) return 'interrupted';
     if (mixed < total && mixed < heard * SAMPLE_RATE + AHEAD_FRAMES) {
       const frames = Math.min(mixed === 0 ? FIRST_CHUNK_FRAMES : CHUNK_FRAMES, total - mixed);
       stream.append(mix(frames));

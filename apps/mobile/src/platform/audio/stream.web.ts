@@ -24,7 +24,7 @@ export async function openStream(): Promise<SoundStream> {
     },
     seconds: () =>
       firstFrame === undefined ? 0 : Math.max(0, context.currentTime - firstFrame / SAMPLE_RATE),
-    isHeld: () => context.currentTime > 0 && context.state !== 'running',
+    isHeld: () => context.state !== 'running',
     close: () => fadeOut(output),
   };
 }
