@@ -95,12 +95,9 @@ export const measureSettings = {
   insertAfter: (last: number): string => `${place(last)}の後ろに挿入`,
   inserted: (count: number): string => `${count}小節を挿入しました`,
 
-  copying: 'コピーと貼り付け',
-  copyingFooter: '音符と休符を写します。入力済みの小節は上書きせず、新しい小節を挿入します。',
-  copy: (measures: string): string => `${measures}をコピー`,
-  copied: (measures: string): string => `${measures}をコピーしました`,
-  copiedDetail: '写したい小節を選び、小節の設定から貼り付けます。',
-  paste: (count: number): string => (count > 0 ? `${count}小節を貼り付け` : '貼り付け'),
+  copying: 'コピー・貼り付け・移調',
+  copyingFooter: '選択すると、パネルでコピー・貼り付け・移調ができます。譜面の小節を長押ししても選べます。',
+  select: (measures: string): string => `${measures}を選択`,
   repeatPrevious: '前の小節と同じ音を入れる',
 
   delete: (measures: string): string => `${measures}を削除`,
@@ -123,6 +120,7 @@ export const measureSettings = {
   applyToo: '適用して続ける',
   discardAndGoOn: '破棄して続ける',
 
+  otherPartsStay: '小節の数が変わりました。ほかのパートはそのままです。',
   otherParts: {
     title: 'ほかのパートはそのままです',
     message:

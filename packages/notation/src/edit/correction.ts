@@ -1,8 +1,9 @@
 // Correcting what is selected: its pitch, whether it is a note or a rest, and its tie.
 import {
   diatonicOf,
+  enteredRange,
   eventAt,
-  LIMITS,
+  instrumentOf,
   marksForRest,
   patched,
   pitchAt,
@@ -47,7 +48,8 @@ export function setPitch(state: EditState, concert: TypedPitch): EditResult {
 }
 
 function setPitchInRange(state: EditState, concert: TypedPitch): EditResult {
-  if (!within(concert.midi, LIMITS.enteredMidi)) throw new Refusal(EDIT_TEXT.outOfRange);
+  if (!within(concert.midi, enteredRange(instrumentOf(state.score.instrumentId))))
+    throw new Refusal(EDIT_TEXT.outOfRange);
   return setPitch(state, concert);
 }
 
@@ -63,7 +65,7 @@ export function shiftOctave(state: EditState, octaves: number): EditResult {
   return setPitchInRange(state, { ...pitch, midi: pitch.midi + 12 * octaves, ownAccidental });
 }
 
-function silenced(note: Note): Rest {
+export function silenced(note: Note): Rest {
   const { gracesBefore = [], gracesAfter = [] } = note;
   const rest = patched(note, {
     pitch: undefined,

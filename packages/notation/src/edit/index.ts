@@ -1,4 +1,3 @@
-export { copyMeasures, type Clip } from './clip';
 export * from './correction';
 export * from './cursor';
 export * from './deletion';
@@ -8,6 +7,7 @@ export * from './keptAccidental';
 export * from './length';
 export * from './marks';
 export { enterMeasureRests } from './measureRests';
+export * from './multiRests';
 export * from './pad';
 export * from './passage';
 export { acceptLength, canAcceptLength, canCloseGap, closeGap } from './shortMeasure';

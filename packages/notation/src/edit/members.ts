@@ -3,6 +3,7 @@ import {
   fewestValues,
   patched,
   Refusal,
+  tiesOnward,
   tupletCount,
   tupletRatio,
   valueOfTicks,
@@ -93,10 +94,14 @@ export function withNewMember(tuplet: Tuplet, index: number, event: Note | Rest,
   return withMembers(tuplet, members);
 }
 
-/** Time that is freed goes behind the members that follow, as a measure's gap is at its end. */
-function giveRoom(members: Member[], from: number, units: number): void {
+/**
+ * Time that is freed goes behind the members that follow, as a measure's gap is at its end. Notes that are tied out
+ * of the group stay at its end.
+ */
+function giveRoom(members: Member[], from: number, units: number, leavesTied: boolean): void {
   const slot = members.findIndex((member, index) => index >= from && isSlot(member));
-  members.splice(slot < 0 ? members.length : slot, 0, { kind: 'slot', units });
+  const end = leavesTied ? members.findLastIndex((member) => !tiesOnward(member)) + 1 : members.length;
+  members.splice(slot < 0 ? end : slot, 0, { kind: 'slot', units });
 }
 
 export function withMemberValue(tuplet: Tuplet, index: number, value: NoteValue): Tuplet {
@@ -105,13 +110,14 @@ export function withMemberValue(tuplet: Tuplet, index: number, value: NoteValue)
   const growth = units - unitsOf(members[index]!);
   members[index] = withUnits(members[index]!, units);
   if (growth > 0) takeRoom(members, index, growth);
-  else giveRoom(members, index, -growth);
+  else giveRoom(members, index, -growth, tiesOnward(members.at(-1)));
   return withMembers(tuplet, members);
 }
 
 export function withoutMember(tuplet: Tuplet, index: number): Tuplet {
   const members = tuplet.members.slice();
-  giveRoom(members, index, unitsOf(members.splice(index, 1)[0]!));
+  const leavesTied = index < members.length - 1 && tiesOnward(members.at(-1));
+  giveRoom(members, index, unitsOf(members.splice(index, 1)[0]!), leavesTied);
   return withMembers(tuplet, members);
 }
 

@@ -2,10 +2,10 @@
 import {
   comparePositions,
   diatonicOf,
+  enteredRange,
   eventAt,
   instrumentOf,
   keyAlter,
-  LIMITS,
   middleLineOf,
   pitchAt,
   placedCarriers,
@@ -165,10 +165,11 @@ function pitchOnStep(state: EditState, choice: PadChoice): PadPitch {
 export function padPitch(state: EditState, choice: PadChoice): PadPitch {
   // A note from a file may lie outside the pad's range, and may stay where it is.
   const ownMidi = selectedNote(state)?.pitch.midi;
+  const range = enteredRange(instrumentOf(state.score.instrumentId));
   for (let { diatonic } = choice; ;) {
     const pitch = pitchOnStep(state, { ...choice, diatonic });
     const { midi } = pitch.concert;
-    if (within(midi, LIMITS.enteredMidi) || midi === ownMidi) return pitch;
-    diatonic += midi > LIMITS.enteredMidi.max ? -1 : 1;
+    if (within(midi, range) || midi === ownMidi) return pitch;
+    diatonic += midi > range.max ? -1 : 1;
   }
 }

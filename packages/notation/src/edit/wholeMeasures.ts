@@ -1,21 +1,12 @@
-// Entering whole measures at once: pasting, and repeating the previous measure.
-import {
-  filledTicks,
-  isFull,
-  measureNumber,
-  measureTicks,
-  openAfter,
-  Refusal,
-  type Measure,
-  type SpannerEnd,
-} from '../model';
+// 「前と同じ」: entering the previous measure again.
+import { filledTicks, isFull, measureNumber, measureTicks, Refusal, type Measure } from '../model';
 import { EDIT_TEXT } from '../strings/edit';
-import { copyMeasures, freshItems, under, withoutDirections, type Clip } from './clip';
+import { copyMeasures, freshItems, openSpannersFor, under, withoutDirections } from './clip';
 import { caretAt, measureAt, pastBarline, selecting } from './cursor';
 import { holdsEvents, isMeasureOfRest } from './events';
 import { resultOf } from './flow';
 import { selectedMeasureRest } from './opening';
-import { atHome } from './reflow';
+import { atHome, rehomeFrom } from './reflow';
 import { type EditResult, type EditState } from './state';
 import { openMeasures, withTieNotice } from './structure/measures';
 import { vacate } from './vacate';
@@ -33,33 +24,24 @@ function fits(source: Measure, target: Measure): boolean {
   return !holdsEvents(source) || (isFull(source) ? spare === 0 : spare >= 0);
 }
 
-/** Fills blank measures, and the rests that start at a selected one. The remainder is inserted. */
-export function pasteMeasures(state: EditState, clip: Clip): EditResult {
-  if (clip.length === 0) return state;
-  const first = firstTarget(state);
-  const measures = state.score.measures.map(atHome);
-  const overRests = selectedMeasureRest(state) !== undefined;
-  const isFree = (measure: Measure | undefined, source: Measure): boolean =>
-    measure?.items.length === 0 || (overRests && isMeasureOfRest(measure) && holdsEvents(source));
-  let free = 0;
-  while (free < clip.length && isFree(measures[first + free], clip[free]!)) free++;
-  if (free > 0) vacate(measures, { measure: first, item: 0 }, { measure: first + free - 1, item: 0 });
-  const tieCut = free < clip.length && openMeasures(measures, first + free, clip.length - free);
-  const open = measures.slice(0, first).reduce<readonly SpannerEnd[]>(openAfter, []);
-  under(open, clip).forEach((source, offset) => {
-    const target = measures[first + offset]!;
-    if (!fits(source, target))
-      throw new Refusal(EDIT_TEXT.meterDiffers(measureNumber(measures, first + offset)));
-    measures[first + offset] = { ...target, items: freshItems(source) };
-  });
-  const last = first + clip.length - 1;
-  const caret = pastBarline(measures, caretAt({ measure: last, item: measures[last]!.items.length }));
-  const runsOn = overRests && caret.measure > last && isMeasureOfRest(measures[caret.measure]);
-  return withTieNotice(resultOf(state.score, measures, runsOn ? selecting(caret) : caret), tieCut);
-}
-
+/** Fills a blank measure or a selected measure of rest, or else inserts one. */
 export function repeatPreviousMeasure(state: EditState): EditResult {
-  const previous = firstTarget(state) - 1;
-  if (!state.score.measures[previous]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
-  return pasteMeasures(state, withoutDirections(copyMeasures(state.score, previous, 1)));
+  const index = firstTarget(state);
+  if (!state.score.measures[index - 1]?.items.length) throw new Refusal(EDIT_TEXT.nothingToRepeat);
+  const clip = withoutDirections(copyMeasures(state.score, index - 1, 1));
+  const measures = state.score.measures.slice();
+  const start = { measure: index, item: 0 };
+  const overRest = selectedMeasureRest(state) !== undefined;
+  const isFree = measures[index]?.items.length === 0 || (overRest && holdsEvents(clip[0]));
+  rehomeFrom(measures, isFree ? index + 1 : index);
+  if (isFree) vacate(measures, start, start);
+  const tieCut = !isFree && openMeasures(measures, index, 1);
+  const [source] = under(openSpannersFor(measures, start, clip), clip);
+  if (!fits(source!, measures[index]!))
+    throw new Refusal(EDIT_TEXT.meterDiffers(measureNumber(measures, index)));
+  const items = freshItems(source!);
+  measures[index] = { ...atHome(measures[index]!), items };
+  const caret = pastBarline(measures, caretAt({ measure: index, item: items.length }));
+  const runsOn = overRest && caret.measure > index && isMeasureOfRest(measures[caret.measure]);
+  return withTieNotice(resultOf(state.score, measures, runsOn ? selecting(caret) : caret), tieCut);
 }

@@ -13,6 +13,8 @@ export interface Movable {
 }
 
 export interface Pushable {
+  /** The key before a transposition had to respell it, which transposing back restores. */
+  readonly formerKey?: { readonly fifths: number; readonly writtenFifths?: number };
   /** Added to take what overflowed, and removed again when it empties. */
   readonly appended?: true;
   /** Entry is writing over this measure's rest, and has not filled it yet. `marks` wait for the first event. */

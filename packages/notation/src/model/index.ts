@@ -20,6 +20,7 @@ export * from './patch';
 export * from './pieces';
 export * from './pitch';
 export * from './position';
+export * from './ranges';
 export * from './refusal';
 export * from './register';
 export * from './score';

@@ -3,7 +3,7 @@ import type { Inside, Mark } from './markKinds';
 import { excludes, markList, markRule, nonEmpty, offsetOf, withMark } from './marks';
 import { patched, sameElements, type Patch } from './patch';
 import type { Note } from './score';
-import { spannerRule, type SpannerEnd } from './spannerKinds';
+import { endsInOrder, spannerRule, type SpannerEnd } from './spannerKinds';
 import { sameSpanner } from './spanners';
 
 /** A rest's share is the same, without the grace notes and the tie. */
@@ -31,13 +31,13 @@ export function cutCarried(whole: Carried, ticks: number): [Patch<Carried>, Patc
   return [
     {
       marks: nonEmpty(marks.filter((mark) => !isLate(mark))),
-      spannerEnds: nonEmpty(ends.filter((end, index) => !endIsLate(end, index))),
+      spannerEnds: nonEmpty(endsInOrder(ends.filter((end, index) => !endIsLate(end, index)))),
       gracesAfter: undefined,
     },
     {
       marks: nonEmpty(lateMarks.map((mark) => (offsetOf(mark) > 0 ? movedBy(mark, -ticks) : mark))),
       spannerEnds: nonEmpty(
-        ends.filter(endIsLate).map((end) => (stopsAtEnd(end) ? end : movedBy(end, -ticks))),
+        endsInOrder(ends.filter(endIsLate).map((end) => (stopsAtEnd(end) ? end : movedBy(end, -ticks)))),
       ),
       gracesBefore: undefined,
       tiedIn: undefined,
@@ -59,7 +59,7 @@ function joinedEnds(head: Carried, tail: Carried, ticks: number): readonly Spann
     if (start >= 0 && end.edge === 'stop' && !spannerRule(end.kind).onOneEvent) ends.splice(start, 1);
     else ends.push(end);
   }
-  return sameElements(ends, head.spannerEnds ?? []) ? head.spannerEnds : nonEmpty(ends);
+  return sameElements(ends, head.spannerEnds ?? []) ? head.spannerEnds : nonEmpty(endsInOrder(ends));
 }
 
 /** A patch for the first piece, which lasts `ticks`, that gives it what both carry. */
@@ -85,6 +85,6 @@ export function fitCarried({ marks, spannerEnds }: Carried, ticks: number, short
   };
   return {
     marks: marks?.map(scaled).reduce<readonly Mark[]>(withMark, []),
-    spannerEnds: spannerEnds?.map(scaled),
+    spannerEnds: spannerEnds && endsInOrder(spannerEnds.map(scaled)),
   };
 }

@@ -1,5 +1,6 @@
 // Every kind of mark that runs from one note to another, and how its two ends are stored.
 import type { Inside, Placement } from './markKinds';
+import { sameElements } from './patch';
 
 export interface SpannerRule {
   /** Whether an end may stand on a rest. */
@@ -45,4 +46,30 @@ export interface SpannerEnd extends Inside {
   readonly lane: number;
   /** On the start of a hairpin or dashed line, which is otherwise below the staff. */
   readonly placement?: Extract<Placement, 'above'>;
+}
+
+/** One slur stops on the attack from which the next starts. */
+export const momentOfEnd = ({ kind, edge, offset }: SpannerEnd): number =>
+  offset ?? (edge === 'start' ? 0 : spannerRule(kind).onOneEvent ? Infinity : -1);
+
+/** Octave lines never overlap, so they all share one track. */
+const trackOf = ({ kind, lane }: SpannerEnd): string =>
+  spannerRule(kind).octaves ? 'octaves' : `${kind} ${lane}`;
+
+/** The one order in which an event stores these ends: by moment, stops first, then by kind and lane. A lane keeps its own. */
+export function endsInOrder(ends: readonly SpannerEnd[]): readonly SpannerEnd[] {
+  if (ends.length < 2) return ends;
+  const left = [...ends];
+  const onTrack = (end: SpannerEnd): SpannerEnd[] => left.filter((own) => trackOf(own) === trackOf(end));
+  const moment = (end: SpannerEnd): number => Math.min(...onTrack(end).map(momentOfEnd));
+  const compare = (a: SpannerEnd, b: SpannerEnd): number =>
+    moment(a) - moment(b) ||
+    Number(a.edge === 'start') - Number(b.edge === 'start') ||
+    SPANNER_KINDS.indexOf(a.kind) - SPANNER_KINDS.indexOf(b.kind) ||
+    a.lane - b.lane;
+  const ordered = ends.map(() => {
+    const [next] = left.filter((end) => onTrack(end)[0] === end).sort(compare);
+    return left.splice(left.indexOf(next!), 1)[0]!;
+  });
+  return sameElements(ordered, ends) ? ends : ordered;
 }

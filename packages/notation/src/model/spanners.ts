@@ -4,7 +4,7 @@ import { nonEmpty } from './marks';
 import { patched } from './patch';
 import { comparePositions, type Position } from './position';
 import type { Carrier, Item, Measure } from './score';
-import { spannerRule, type SpannerEnd, type SpannerKind } from './spannerKinds';
+import { endsInOrder, spannerRule, type SpannerEnd, type SpannerKind } from './spannerKinds';
 
 export interface PlacedEnd {
   readonly end: SpannerEnd;
@@ -103,7 +103,7 @@ export function changeEnds(
   change: (ends: readonly SpannerEnd[]) => readonly SpannerEnd[],
 ): void {
   changeCarrier(measures, at, (carrier) =>
-    patched(carrier, { spannerEnds: nonEmpty(change(carrier.spannerEnds ?? [])) }),
+    patched(carrier, { spannerEnds: nonEmpty(endsInOrder(change(carrier.spannerEnds ?? []))) }),
   );
 }
 
@@ -114,6 +114,16 @@ export function removeAnchor(measures: Measure[], { at, end }: Anchor): void {
 /** Drops each stop without a start, each start in a lane that is taken, and each start that nothing stops. */
 export function repairSpanners(measures: Measure[]): void {
   for (const anchor of pair(measures).loose) removeAnchor(measures, anchor);
+}
+
+/** Files list the ends on one event in any order. */
+export function withEndsInOrder(measure: Measure): Measure {
+  if (!measure.items.some(mayHoldEnds)) return measure;
+  return mapCarriers(measure, (carrier) =>
+    carrier.spannerEnds
+      ? (patched<Carrier>(carrier, { spannerEnds: endsInOrder(carrier.spannerEnds) }) as typeof carrier)
+      : carrier,
+  );
 }
 
 export function canAnchor(carrier: Carrier, kind: SpannerKind): boolean {

@@ -10,7 +10,7 @@ export interface Transposition {
 
 const ENHARMONIC_FIFTHS = 12;
 
-function fifthsMoved({ transposeSemitones, transposeSteps }: Transposition): number {
+export function fifthsMoved({ transposeSemitones, transposeSteps }: Transposition): number {
   return 7 * transposeSemitones - 12 * transposeSteps;
 }
 

@@ -15,7 +15,7 @@ export const EDIT_TEXT = {
   valueTooFine: 'この付点は128分音符より細かくなるため、つけられません。',
   blankHasMarks: (measure: number): string =>
     `${measure}小節目が空になりますが、その記号を隣の小節に移せないため、詰められません。先に小節の設定で記号を外してください。`,
-  outOfRange: '入力できる音域（実音でピアノの88鍵）を超えます。',
+  outOfRange: '入力できる音域を超えます。',
   nothingToTieFrom: 'タイでつなぐ音が直前にありません。',
   nothingToTieTo: '次の音が同じ高さではないため、タイでつなげません。',
   nothingToRepeat: '繰り返す小節が前にありません。',

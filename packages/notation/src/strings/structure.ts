@@ -12,6 +12,8 @@ export function signName(sign: Sign): string {
 export const STRUCTURE_TEXT = {
   lastMeasure: 'すべての小節は削除できません。1小節は残してください。',
   outOfRangeIn: (measure: number): string => `${measure}小節目の音が、入力できる音域を超えてしまいます。`,
+  unwritableIn: (measure: number): string =>
+    `${measure}小節目の音は、この楽器の譜面に書けない高さです。先に「8度上」か「8度下」で動かしてください。`,
   tieCut: '小節をまたぐタイを切りました。',
   endsShort: (measure: number): string => `${measure}小節目が、拍の足りない小節になりました。`,
   markIn: (measure: number, mark: string): string => `${measure}小節目の${mark}`,

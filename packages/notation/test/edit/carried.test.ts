@@ -1,10 +1,8 @@
 // What notes carry, through the edits that change the notes.
 import { describe, expect, test } from 'vitest';
 import {
-  copyMeasures,
   deleteEvent,
   enterTiedNote,
-  pasteMeasures,
   repeatPreviousMeasure,
   setAccidental,
   setLength,
@@ -15,6 +13,7 @@ import {
 } from '../../src/edit';
 import { spannersOf } from '../../src/model';
 import { caret, editing, eventOf, select, settingOf, shown, type } from '../support/editing';
+import { pastedAfter } from '../support/passages';
 import { grace, pitch, start, stop, value } from '../support/shorthand';
 
 const spans = ({ score }) =>
@@ -95,7 +94,7 @@ describe('pasting', () => {
       4: ends(stop('slur')),
     };
     const state = editing('C4:2 D4:2 | E4:1 | F4:1', { events });
-    const pasted = pasteMeasures(caret(state, 2), copyMeasures(state.score, 0, 1));
+    const pasted = pastedAfter(state, 0, 1);
     expect(spans(pasted)).toEqual(['slur 0.0 0.1', 'slur 2.0 2.1', 'slur 1.0 3.0']);
   });
 
@@ -106,7 +105,7 @@ describe('pasting', () => {
       2: ends(stop('slur'), stop('crescendo')),
     };
     const state = editing('C4:2 D4:2 |', { events });
-    expect(eventOf(pasteMeasures(state, copyMeasures(state.score, 0, 1)), 1, 0).marks).toEqual(marks);
+    expect(eventOf(pastedAfter(state, 0, 0), 1, 0).marks).toEqual(marks);
     const repeated = repeatPreviousMeasure(state);
     expect(eventOf(repeated, 1, 0).marks).toEqual([marks[0]]);
     expect(spans(repeated).slice(2)).toEqual(['slur 1.0 1.1']);

@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import {
   canAnchor,
+  endsInOrder,
   CLEFS,
   isJump,
   MARK_KINDS,
@@ -107,7 +108,9 @@ export function addSpanners(placed, lanes) {
   });
   const moment = ({ kind, edge, offset }) =>
     offset ?? (edge === 'stop' && spannerRule(kind).onOneEvent ? 1e6 : 0);
-  for (const { carrier } of placed) carrier.spannerEnds?.sort((a, b) => moment(a) - moment(b));
+  for (const { carrier } of placed.filter((own) => own.carrier.spannerEnds)) {
+    carrier.spannerEnds = endsInOrder(carrier.spannerEnds.sort((a, b) => moment(a) - moment(b)));
+  }
 }
 
 const signNumber = sometimes(fc.constantFrom(1, 2), 4);

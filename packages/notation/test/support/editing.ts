@@ -45,7 +45,7 @@ export function wholeEvents(score) {
   return whole;
 }
 
-const UNSAVED = ['drift', 'appended', 'replacedRest'];
+const UNSAVED = ['drift', 'appended', 'replacedRest', 'formerKey'];
 
 /** Without what entry and re-flow remember only until the score is closed. */
 export const asSaved = (measures) =>

@@ -6,6 +6,7 @@ import { NothingHere, Row, searched, SearchField, Section, Sheet, SwitchRow } fr
 import { SearchIcon } from '../../components/icons';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { applyEdit } from '../../stores/editor';
+import { selectedPassage } from '../../stores/editor/selecting';
 import { goTo } from '../../stores/routing';
 import { updateSettings } from '../../stores/settings';
 import { instrument as words } from '../../strings/instrument';
@@ -28,7 +29,8 @@ export function InstrumentScreen(): ReactElement {
   const families = [...new Set(found.map(familyOf))];
 
   function pick(id: string): void {
-    if (!applyEdit((state) => (correcting ? correctInstrument : changeInstrument)(state, id))) return;
+    const change = correcting ? correctInstrument : changeInstrument;
+    if (!applyEdit((state) => ({ ...change(state, id), passage: selectedPassage() }))) return;
     updateSettings({ lastInstrumentId: id });
     goTo('Editor');
   }

@@ -6,6 +6,7 @@ import { Row, Section, Sheet } from '../../components/common';
 import { ChevronLeftIcon, TrashIcon } from '../../components/icons';
 import { moveCursor, useEditorStore } from '../../stores/editor';
 import { changeListedLine, changeListedMark, removeListed, type Listed } from '../../stores/editor/marksList';
+import { useHasPassage } from '../../stores/editor/selecting';
 import { common } from '../../strings/common';
 import { marksText } from '../../strings/marks';
 import { AllMarks } from './AllMarks';
@@ -21,6 +22,7 @@ export function MarksScreen(): ReactElement | null {
   const [loadsAtOpening] = useState(loads);
   const [opened, setOpened] = useState<Listed>();
   const finish = useFinish();
+  const hasPassage = useHasPassage();
   // A shared file can replace the score while the sheet is up.
   if (!score || loads !== loadsAtOpening) return null;
 
@@ -69,7 +71,8 @@ export function MarksScreen(): ReactElement | null {
     );
   }
 
-  const at = markTarget({ score, cursor });
+  // A passage takes marks as a whole, and has no list of its own.
+  const at = hasPassage ? undefined : markTarget({ score, cursor });
   const selectGrace = (place: Position): void =>
     finish(() => {
       moveCursor({ ...place, selected: true });
@@ -77,7 +80,9 @@ export function MarksScreen(): ReactElement | null {
     });
   return (
     <Sheet key="list" title={marksText.title} testID="marks-sheet">
-      <OwnMarks state={{ score, cursor }} at={at} onOpen={setOpened} onSelectGrace={selectGrace} />
+      {!hasPassage && (
+        <OwnMarks state={{ score, cursor }} at={at} onOpen={setOpened} onSelectGrace={selectGrace} />
+      )}
       <AllMarks measures={score.measures} at={at} finish={finish} />
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { TextField } from '../../components/form/fields';
 import { useZodForm } from '../../components/form/useZodForm';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { pressMarks, rememberWords } from '../../stores/editor/marks';
+import { useHasPassage } from '../../stores/editor/selecting';
 import { useSettingsStore } from '../../stores/settings';
 import { marksText, WORD_PRESETS, wordsText } from '../../strings/marks';
 import { MomentRow, PLACEMENTS } from './choiceRows';
@@ -32,7 +33,7 @@ function Words({ state }: { state: EditState }): ReactElement {
   const [recent] = useState(() => useSettingsStore.getState().recentWords);
   const finish = useFinish();
   const { measures } = state.score;
-  const at = markTarget(state);
+  const at = useHasPassage() ? undefined : markTarget(state);
   const moments = at ? momentNames(measures, momentsIn(measures, at)) : [];
   const groups = [{ name: 'recent', title: wordsText.recent, words: recent }, ...PRESETS];
 

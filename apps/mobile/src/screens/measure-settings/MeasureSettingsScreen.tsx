@@ -1,26 +1,32 @@
-// The sheet that sets, inserts, copies and deletes measures, starting from the cursor's.
-import type { EditState } from '@shafu/notation/edit';
-import type { ReactElement } from 'react';
+// The sheet that sets, inserts and deletes measures: the selected ones, or else from the cursor's.
+import { measureCountOf, startOfMeasure, type EditState } from '@shafu/notation/edit';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Row, Section, Sheet } from '../../components/common';
 import { FieldRow, NumberBox, NumberField, Sign } from '../../components/form/fields';
 import {
   ArrowLeftToLineIcon,
   ArrowRightToLineIcon,
-  ClipboardPasteIcon,
-  CopyIcon,
   RepeatIcon,
+  SquareDashedTextIcon,
   TrashIcon,
 } from '../../components/icons';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
+import { useEditorStore } from '../../stores/editor';
 import { measureSettings as words } from '../../strings/measureSettings';
 import { MarksSections } from './MarksSections';
 import { RareSection } from './RareSection';
 import { SettingsSection } from './SettingsSection';
 import { useMeasureSheet } from './useMeasureSheet';
 
-function MeasureSettings({ state }: { state: EditState }): ReactElement {
-  const sheet = useMeasureSheet(state);
+function MeasureSettings({
+  state,
+  selectedCount,
+}: {
+  state: EditState;
+  selectedCount: number;
+}): ReactElement {
+  const sheet = useMeasureSheet(state, selectedCount);
   const { settingsForm, scopeForm, first, last, rangeCount } = sheet;
   const place = words.place(first, last);
   const total = state.score.measures.length;
@@ -70,19 +76,11 @@ function MeasureSettings({ state }: { state: EditState }): ReactElement {
       <Section title={words.copying} footer={words.copyingFooter}>
         <Row
           kind="action"
-          icon={CopyIcon}
-          title={words.copy(place)}
-          onPress={sheet.copy}
+          icon={SquareDashedTextIcon}
+          title={words.select(place)}
+          onPress={sheet.select}
           disabled={isFaintExtra}
-          testID="copy-measures"
-        />
-        <Row
-          kind="action"
-          icon={ClipboardPasteIcon}
-          title={words.paste(sheet.clipLength)}
-          onPress={sheet.paste}
-          disabled={sheet.clipLength === 0}
-          testID="paste-measures"
+          testID="select-measures"
         />
         <Row
           kind="action"
@@ -108,5 +106,11 @@ function MeasureSettings({ state }: { state: EditState }): ReactElement {
 
 export function MeasureSettingsScreen(): ReactElement | null {
   const state = useStateAtOpening();
-  return state && <MeasureSettings state={state} />;
+  const [opening] = useState(() => {
+    const { passage } = useEditorStore.getState();
+    if (!state || !passage) return state && { state, selectedCount: 1 };
+    const cursor = startOfMeasure(passage.first.measure);
+    return { state: { ...state, cursor }, selectedCount: measureCountOf(passage) };
+  });
+  return opening && <MeasureSettings {...opening} />;
 }

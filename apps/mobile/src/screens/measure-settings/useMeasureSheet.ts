@@ -1,13 +1,10 @@
 // The Measure Settings sheet's two forms, and what its buttons do with them.
 import {
-  copyMeasures,
   deleteMeasures,
   insertMeasures,
   marksDroppedWith,
-  pasteMeasures,
   repeatPreviousMeasure,
   setMeasure,
-  type Clip,
   type Edit,
   type EditState,
   type MeasureChanges,
@@ -16,11 +13,11 @@ import { LIMITS, measureNumber, measureNumbers } from '@shafu/notation/model';
 import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { z, type ZodType } from 'zod';
-import { create } from 'zustand';
 import { useZodForm } from '../../components/form/useZodForm';
 import { choose, confirm, showToast } from '../../stores/dialogs';
 import { applyEdit, useEditorStore } from '../../stores/editor';
 import { acceptsOtherPartsStaying } from '../../stores/editor/otherParts';
+import { selectMeasures } from '../../stores/editor/selecting';
 import { integerSchema } from '../../stores/fieldRules';
 import { goTo } from '../../stores/routing';
 import { measureSettings as words } from '../../strings/measureSettings';
@@ -29,9 +26,6 @@ import { changesOf, measureSchema, type CheckedMeasure } from './measureForm';
 import { measureValues, type MeasureValues } from './measureValues';
 import { useClosingFields } from './useClosingFields';
 
-/** Outlives the sheet and the score, so that measures can be copied from one score to another. */
-const useClipboard = create<{ clip: Clip }>(() => ({ clip: [] }));
-
 /** The fields that say which measures an action concerns, and set nothing themselves. */
 interface ScopeValues {
   rangeEnd: string;
@@ -39,10 +33,15 @@ interface ScopeValues {
 }
 
 /** From the printed number of the range's end to its length. `numbers` begins at the range's first measure. */
-function rangeSchema(numbers: readonly number[]): ZodType<number, string> {
-  return integerSchema({ min: Math.min(...numbers), max: Math.max(...numbers) })
-    .transform((number) => numbers.indexOf(number) + 1)
-    .refine((count) => count > 0, validation.noSuchMeasure);
+function rangeSchema(numbers: readonly number[], selectedCount: number): ZodType<number, string> {
+  return (
+    integerSchema({ min: Math.min(...numbers), max: Math.max(...numbers) })
+      // Two measures can have one number, and then the selection says which is meant.
+      .transform((number) =>
+        number === numbers[selectedCount - 1] ? selectedCount : numbers.indexOf(number) + 1,
+      )
+      .refine((count) => count > 0, validation.noSuchMeasure)
+  );
 }
 
 export interface MeasureSheet {
@@ -52,16 +51,14 @@ export interface MeasureSheet {
   first: number;
   last: number;
   rangeCount: number;
-  clipLength: number;
   apply: () => void;
   insert: (side: 'before' | 'after') => void;
   remove: () => void;
-  copy: () => void;
-  paste: () => void;
+  select: () => void;
   repeatPrevious: () => void;
 }
 
-export function useMeasureSheet(state: EditState): MeasureSheet {
+export function useMeasureSheet(state: EditState, selectedCount: number): MeasureSheet {
   const numbers = useMemo(() => {
     const { measures } = state.score;
     const ahead = measureNumbers(measures).slice(state.cursor.measure);
@@ -70,17 +67,20 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
   const first = numbers[0]!;
   const settingsForm = useZodForm(
     (values: MeasureValues) => measureSchema(state, values),
-    measureValues(state),
+    measureValues(state, selectedCount),
   );
   const scopeForm = useZodForm(
-    () => z.object({ rangeEnd: rangeSchema(numbers), insertCount: integerSchema(LIMITS.insertedMeasures) }),
-    { rangeEnd: String(first), insertCount: '1' },
+    () =>
+      z.object({
+        rangeEnd: rangeSchema(numbers, selectedCount),
+        insertCount: integerSchema(LIMITS.insertedMeasures),
+      }),
+    { rangeEnd: String(numbers[selectedCount - 1]), insertCount: '1' },
   );
   const rangeEnd = useWatch({ control: scopeForm.control, name: 'rangeEnd' });
-  const rangeCount = rangeSchema(numbers).safeParse(rangeEnd).data ?? 1;
+  const rangeCount = rangeSchema(numbers, selectedCount).safeParse(rangeEnd).data ?? 1;
   const last = numbers[rangeCount - 1]!;
   const place = words.place(first, last);
-  const clip = useClipboard((clipboard) => clipboard.clip);
   const { isDirty } = settingsForm.formState;
 
   useClosingFields(settingsForm, state, rangeCount);
@@ -96,8 +96,8 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
 
   /** One undo step, after which the sheet closes. A refused edit leaves it open, with all that was typed. */
   async function commit(changes: MeasureChanges, action: Edit = (same) => same): Promise<boolean> {
-    const edit: Edit = (current) => {
-      const set = Object.keys(changes).length > 0 ? setMeasure(current, changes, rangeCount) : current;
+    const edit: Edit = () => {
+      const set = Object.keys(changes).length > 0 ? setMeasure(state, changes, rangeCount) : state;
       return { ...set, ...action(set) };
     };
     if (!(await acceptsOtherPartsStaying(edit, changes.meter !== undefined))) return false;
@@ -128,7 +128,6 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
     first,
     last,
     rangeCount,
-    clipLength: clip.length,
 
     async apply() {
       const changes = (await scopeIsValid('rangeEnd')) && (await checkedChanges());
@@ -150,14 +149,12 @@ export function useMeasureSheet(state: EditState): MeasureSheet {
         showToast('success', words.deleted(place));
     },
 
-    async copy() {
-      if (!(await scopeIsValid('rangeEnd'))) return;
-      useClipboard.setState({ clip: copyMeasures(state.score, state.cursor.measure, rangeCount) });
-      showToast('success', words.copied(place), words.copiedDetail);
-      if (!isDirty) goTo('Editor');
+    async select() {
+      const changes = (await scopeIsValid('rangeEnd')) && (await unappliedChanges());
+      if (changes && (await commit(changes)))
+        selectMeasures(state.cursor.measure, state.cursor.measure + rangeCount - 1);
     },
 
-    paste: () => act((current) => pasteMeasures(current, clip)),
     repeatPrevious: () => act(repeatPreviousMeasure),
   };
 }

@@ -12,6 +12,7 @@ import { Refusal, type Cursor, type Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { editorText } from '../../strings/editor';
 import { askText, showToast, type TextQuestion } from '../dialogs';
+import { otherPartsNotice } from './otherPartsNotice';
 
 const UNDO_STEPS = 100;
 
@@ -98,10 +99,12 @@ export function applyEdit(edit: Edit): boolean {
   const before = editState();
   const result = before && unlessRefused(() => edit(before));
   if (!before || !result) return false;
-  const { score, cursor, notice, passage } = result;
+  const { score, cursor, passage } = result;
   if (score === before.score) {
     if (!passage) moveCursor(cursor);
   } else {
+    const notice =
+      [result.notice, otherPartsNotice(before.score, score)].filter(Boolean).join('') || undefined;
     useEditorStore.setState(({ done, gap, passage: selected }) => ({
       score,
       cursor,

@@ -1,10 +1,18 @@
-// The keys of marks. Each acts on the selected or last-entered note, or on the held one when it is entered.
-import { applyPress, isPressed, waitsForNote, type Press } from '@shafu/notation/edit';
+// The keys of marks. Each acts on the selected passage, the selected or last-entered note, or on the held one when it is entered.
+import {
+  applyPress,
+  isPressed,
+  isPressedOn,
+  markPassage,
+  waitsForNote,
+  type Press,
+} from '@shafu/notation/edit';
 import { excludes, spannerRule, type Mark, type Score } from '@shafu/notation/model';
 import { updateSettings, useSettingsStore } from '../settings';
-import { checkpoint, editState, useEditState } from './document';
+import { checkpoint, editState, useEditorStore, useEditState } from './document';
 import { isHeld, useHoldStore } from './entry';
 import { applyMarking, useMarksStore } from './marksPending';
+import { applyToPassage, selectedPassage } from './selecting';
 
 const RECENT_WORDS = 12;
 
@@ -24,6 +32,14 @@ export function keepsPlaces(press: Press): boolean {
 export function pressMarks(...presses: Press[]): boolean {
   const state = editState();
   if (!state) return false;
+  if (selectedPassage()) {
+    return applyToPassage((before, passage) =>
+      presses.reduce(
+        (marked, press) => markPassage(marked, passage, { ...press, keepsPlaces: keepsPlaces(press) }),
+        before,
+      ),
+    );
+  }
   const { open, waiting } = useMarksStore.getState();
   const callsOff = (press: Press): boolean => waiting.some((other) => signOf(other) === signOf(press));
   if (isHeld() || presses.some((press) => callsOff(press) || waitsForNote({ ...state, open }, press))) {
@@ -64,6 +80,7 @@ export function pressLockable(mark: Mark, isSecondTap: boolean): void {
   const { locked, waiting } = useMarksStore.getState();
   const first = firstTap;
   firstTap = undefined;
+  if (selectedPassage()) return void pressMarks({ mark });
   if (locked.some(({ kind }) => kind === mark.kind)) return void toggleLock(mark);
   // Two quick taps with a note entered between them are two marks.
   if (isSecondTap && first && first.score === editState()?.score) {
@@ -90,7 +107,11 @@ export function useIsOn(press: Press): boolean {
   );
   const held = useHoldStore(({ hold }) => hold !== null);
   const onNote = useEditState((state) => (!held || state.cursor.selected) && isPressed(state, press));
-  return useIsLocked(press) || pending || onNote === true;
+  const onPassage = useEditorStore(({ score, cursor, passage }) =>
+    score && passage ? isPressedOn({ score, cursor }, passage, press) : undefined,
+  );
+  const locked = useIsLocked(press);
+  return onPassage ?? (locked || pending || onNote === true);
 }
 
 export function rememberWords({ text, placement }: Extract<Mark, { kind: 'words' }>): void {

@@ -7,13 +7,16 @@ import {
   markTarget,
   removeGrace,
   requireGraceHolder,
+  selecting,
   toggleGraceSlur,
+  validCursor,
   type Edit,
   type GraceFields,
 } from '@shafu/notation/edit';
 import { carrierAt, type Grace } from '@shafu/notation/model';
 import { applyEdit, editState, moveCursor, unlessRefused } from './document';
 import { useMarksStore, type GraceEntry } from './marksPending';
+import { selectedPassage } from './selecting';
 
 const ALONE = { base: 'eighth', slash: true } as const;
 const IN_GROUP = { base: '16th', slash: false } as const;
@@ -32,7 +35,9 @@ const looksOf = ({
 
 /** A note that has grace notes on that side goes on in their style. False if there is no note. */
 export function armGraces(side: GraceEntry['side']): boolean {
-  const selected = editState();
+  const [now, passage] = [editState(), selectedPassage()];
+  const selected =
+    now && passage ? { ...now, cursor: validCursor(now.score, selecting(passage.first)) } : now;
   const state = selected && { ...selected, cursor: caretAfterTarget(selected) };
   const at = state && unlessRefused(() => requireGraceHolder(state));
   if (!state || !at) return false;

@@ -9,6 +9,7 @@ import {
 } from '@shafu/notation/edit';
 import { editState, moveCursor } from './document';
 import { sound } from './pad';
+import { extendTo, selectedPassage } from './selecting';
 
 /** Selects the next note and sounds it, so that a copy can be checked by ear with one key. */
 export function stepCursor(direction: 1 | -1): void {
@@ -30,9 +31,11 @@ export function goToEnd(): void {
   if (state) moveCursor(endOfMusic(state.score));
 }
 
+/** With a passage selected, going to a measure extends it that far. */
 export function goToMeasure(measure: number): void {
   const state = editState();
-  if (state) moveCursor(arrivalAt(state.score, measure));
+  if (selectedPassage()) extendTo(measure);
+  else if (state) moveCursor(arrivalAt(state.score, measure));
 }
 
 /** To the end of a short measure, where its missing beats go. */

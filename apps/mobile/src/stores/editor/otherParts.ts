@@ -1,11 +1,9 @@
-// Tells the user, once for each opened file, that its other parts do not follow a change of structure.
+// Asks before Measure Settings changes a structure that the file's other parts will not follow.
 import type { Edit, EditState } from '@shafu/notation/edit';
 import { measureSettings } from '../../strings/measureSettings';
 import { confirm } from '../dialogs';
 import { editState } from './document';
-import { useHoldStore } from './entry';
-
-const alreadyTold = new WeakSet<object>();
+import { alreadyTold } from './otherPartsNotice';
 
 function changesMeasureCount(state: EditState, edit: Edit): boolean {
   try {
@@ -22,7 +20,6 @@ export async function acceptsOtherPartsStaying(edit: Edit, changesMeter = false)
   const source = state?.score.sourceExtras;
   if (!state || !source?.hasOtherVoices || alreadyTold.has(source)) return true;
   if (!changesMeter && !changesMeasureCount(state, edit)) return true;
-  useHoldStore.setState({ hold: null });
   if (!(await confirm(measureSettings.otherParts))) return false;
   alreadyTold.add(source);
   return editState()?.score === state.score;

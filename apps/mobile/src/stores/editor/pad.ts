@@ -26,6 +26,7 @@ import { changeEntry, disarm, isHeld, useEntryStore, useHoldStore, type Hold } f
 import { enterArmedGrace, isGraceArmed } from './marksGraces';
 import { applyWithMarks, markOrigin } from './marksPending';
 import { offerDroppedAccidental } from './repairs';
+import { deselect } from './selecting';
 
 export function sound(midi: number): void {
   if (useSettingsStore.getState().audioPreview) audio.previewPitch(midi);
@@ -45,6 +46,7 @@ function pitchUnderFinger(state: EditState, diatonic: number, tied: boolean): Pa
 export function beginHold(): void {
   const state = editState();
   if (!state || isHeld()) return;
+  deselect();
   const diatonic = markOrigin(state) ?? padOrigin(state);
   const pitch = pitchUnderFinger(state, diatonic, false);
   sound(pitch.concert.midi);

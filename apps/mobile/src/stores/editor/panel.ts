@@ -17,7 +17,6 @@ import { applyEdit, editState } from './document';
 import { enter, entersTuplet, useShownValueStore } from './entering';
 import { changeEntry, disarm, isHeld, useEntryStore, useHoldStore } from './entry';
 import { chooseGrace, deleteArmedGrace, isGraceArmed } from './marksGraces';
-import { acceptsOtherPartsStaying } from './otherParts';
 import { updateHold } from './pad';
 import { endRunBetweenGroups } from './tuplets';
 
@@ -71,15 +70,15 @@ export function pressDelete(): void {
 }
 
 /** Ends a run of tuplets in the same undo step, so that no empty group is left behind. */
-async function enterMeasures(edit: Edit): Promise<void> {
+function enterMeasures(edit: Edit): void {
   const running = useEntryStore.getState().tupletRun !== undefined;
   const afterRun: Edit = (state) => edit(running ? removeUntouchedTuplet(state) : state);
-  if (!(await acceptsOtherPartsStaying(afterRun)) || !applyEdit(afterRun)) return;
+  if (!applyEdit(afterRun)) return;
   disarm();
   changeEntry({ tupletRun: undefined });
 }
 
-export const pressRepeatMeasure = (): Promise<void> => enterMeasures(repeatPreviousMeasure);
+export const pressRepeatMeasure = (): void => enterMeasures(repeatPreviousMeasure);
 
-export const enterRestMeasures = (count: number): Promise<void> =>
+export const enterRestMeasures = (count: number): void =>
   enterMeasures((state) => enterMeasureRests(state, count));

@@ -5,6 +5,7 @@ import {
   changeEnds,
   comparePositions,
   LIMITS,
+  momentOfEnd,
   patched,
   Refusal,
   removeAnchor,
@@ -37,13 +38,10 @@ export function spanOf({ start, stop }: Spanner): Span {
   return { kind: start.end.kind, start: pointOf(start), stop: pointOf(stop), placement: start.end.placement };
 }
 
-const momentOf = ({ kind, edge, offset }: SpannerEnd): number =>
-  offset ?? (edge === 'start' ? 0 : spannerRule(kind).onOneEvent ? Infinity : -1);
-
 function putAnchor(measures: Measure[], { at, end }: Anchor): void {
   changeEnds(measures, at, (ends) => {
-    const moment = momentOf(end);
-    const index = moment < 0 ? 0 : ends.findLastIndex((own) => momentOf(own) <= moment) + 1;
+    const moment = momentOfEnd(end);
+    const index = moment < 0 ? 0 : ends.findLastIndex((own) => momentOfEnd(own) <= moment) + 1;
     return [...ends.slice(0, index), end, ...ends.slice(index)];
   });
 }

@@ -12,10 +12,11 @@ import {
   type Measure,
   type Settings,
 } from '../../model';
+import { STRUCTURE_TEXT } from '../../strings/structure';
 import { resultOf } from '../flow';
 import type { EditResult, EditState } from '../state';
 import { adaptedLayout, clefLayoutsOf, sameLayout, withClefMarks, type ClefLayout } from './clefLayout';
-import { repitch } from './repitch';
+import { repitch, requireWritable } from './repitch';
 import { notStating, stating } from './statements';
 
 type Layouts = ReadonlyMap<string, ClefLayout>;
@@ -60,6 +61,7 @@ function withLayouts(measures: readonly Measure[], layouts: Layouts, shownId: st
 export function changeInstrument(state: EditState, instrumentId: string): EditResult {
   const { score, cursor } = state;
   if (instrumentId === score.instrumentId) return state;
+  requireWritable(score.measures, instrumentOf(instrumentId), STRUCTURE_TEXT.unwritableIn);
   const known = clefLayoutsOf(score.measures, score.instrumentId);
   const others = [...known.keys()].filter((id) => id !== instrumentId).sort();
   const layouts = new Map([
@@ -90,7 +92,7 @@ export function correctInstrument(state: EditState, instrumentId: string): EditR
     }
     return { ...measure, settings: corrected.get(settings)! };
   });
-  repitch(measures, (index) => ({ pitch }) => {
+  repitch(measures, right, (index) => ({ pitch }) => {
     const written = toWritten(pitch, score.measures[index]!.settings.key, wrong);
     return { pitch: toConcert(written, measures[index]!.settings.key, right) };
   });

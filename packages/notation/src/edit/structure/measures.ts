@@ -52,14 +52,14 @@ export function insertMeasures(
   return withTieNotice(resultOf(score, measures, startOfMeasure(index)), tieCut);
 }
 
-/** Deletes `count` measures from the cursor's. */
-export function deleteMeasures(state: EditState, count: number): EditResult {
-  const { score, cursor } = state;
-  const first = cursor.measure;
-  const measures = score.measures.map(atHome);
+/** Removes from an edit's own copy of the measures, and tells whether that cut a tie. */
+export function removeMeasures(
+  measures: Measure[],
+  first: number,
+  count: number,
+  instrumentId: string,
+): boolean {
   const going = measures.slice(first, first + count);
-  if (going.length === 0) return state;
-  if (going.length === measures.length) throw new Refusal(STRUCTURE_TEXT.lastMeasure);
   const last = first + going.length - 1;
   retreatSpanners(
     measures,
@@ -69,10 +69,21 @@ export function deleteMeasures(state: EditState, count: number): EditResult {
   );
   const tiesCut = [cutTieAfter(measures, first - 1), cutTieAfter(measures, last)];
   const next = measures[last + 1];
-  if (next) measures[last + 1] = inheriting(measures[first - 1], going, next, score.instrumentId);
+  if (next) measures[last + 1] = inheriting(measures[first - 1], going, next, instrumentId);
   measures.splice(first, going.length);
+  return tiesCut.includes(true);
+}
+
+/** Deletes `count` measures from the cursor's. */
+export function deleteMeasures(state: EditState, count: number): EditResult {
+  const { score, cursor } = state;
+  const first = cursor.measure;
+  const measures = score.measures.map(atHome);
+  if (first >= measures.length) return state;
+  if (first === 0 && count >= measures.length) throw new Refusal(STRUCTURE_TEXT.lastMeasure);
+  const tieCut = removeMeasures(measures, first, count, score.instrumentId);
   const caret = startOfMeasure(Math.min(first, measures.length - 1));
-  return withTieNotice(resultOf(score, measures, caret), tiesCut.includes(true));
+  return withTieNotice(resultOf(score, measures, caret), tieCut);
 }
 
 /** The marks that deleting these measures would drop, named for the warning. */

@@ -1,13 +1,17 @@
 // Rewrites the stored pitches of a score, and keeps tied notes together.
 import {
+  enteredRange,
   firstEventOf,
-  LIMITS,
   mapCarriers,
   measureNumber,
   patched,
+  placedCarriers,
   Refusal,
   tiesOnward,
   within,
+  writableRange,
+  type Instrument,
+  type PlaceInMeasure,
   type Grace,
   type Marked,
   type Measure,
@@ -20,7 +24,7 @@ import { STRUCTURE_TEXT } from '../../strings/structure';
 import { noteJumpingTo } from '../tiedIn';
 
 export type Repitched = Patch<Pitched & Marked> & Pick<Pitched, 'pitch'>;
-export type NoteReader = (note: Note | Grace) => Repitched;
+export type NoteReader = (note: Note | Grace, place: PlaceInMeasure) => Repitched;
 
 /** A note that is tied from `source` takes only a spelling from its own reading. */
 function heldPitch(own: Pitch, read: Pitch, source: Pitch): Pitch {
@@ -28,7 +32,12 @@ function heldPitch(own: Pitch, read: Pitch, source: Pitch): Pitch {
 }
 
 /** In an edit's own copy. A tied chain follows its first note, also into a measure that has no reader. */
-export function repitch(measures: Measure[], readerFor: (measure: number) => NoteReader | undefined): void {
+export function repitch(
+  measures: Measure[],
+  instrument: Instrument,
+  readerFor: (measure: number) => NoteReader | undefined,
+): void {
+  const range = enteredRange(instrument);
   /** By the pitch that a tie held: the one that it holds now. */
   const openTies = new Map<number, Pitch>();
   let next = readerFor(0);
@@ -44,10 +53,10 @@ export function repitch(measures: Measure[], readerFor: (measure: number) => Not
       const source = jumpsIn
         ? noteJumpingTo(measures, { measure: index, ...place })?.pitch
         : openTies.get(old.midi);
-      const own = read?.(carrier) ?? { pitch: old };
+      const own = read?.(carrier, place) ?? { pitch: old };
       const changes = source ? { pitch: heldPitch(old, own.pitch, source) } : own;
       const pitch = changes.pitch.midi === old.midi && changes.pitch.step === old.step ? old : changes.pitch;
-      if (pitch.midi !== old.midi && !within(pitch.midi, LIMITS.enteredMidi)) {
+      if (pitch.midi !== old.midi && !within(pitch.midi, range)) {
         throw new Refusal(STRUCTURE_TEXT.outOfRangeIn(measureNumber(measures, index)));
       }
       if (carrier.kind === 'note' ? tiesOnward(carrier) : carrier.tie) openTies.set(old.midi, pitch);
@@ -55,4 +64,17 @@ export function repitch(measures: Measure[], readerFor: (measure: number) => Not
       return patched<Pitched & Marked>(carrier, { ...changes, pitch }) as typeof carrier;
     });
   }
+}
+
+/** Refuses music with a note too low or too high to be written for the instrument. */
+export function requireWritable(
+  measures: readonly Measure[],
+  instrument: Instrument,
+  reason: (measure: number) => string,
+): void {
+  const range = writableRange(instrument);
+  const index = measures.findIndex((measure) =>
+    placedCarriers(measure).some(({ carrier }) => 'pitch' in carrier && !within(carrier.pitch.midi, range)),
+  );
+  if (index >= 0) throw new Refusal(reason(measureNumber(measures, index)));
 }

@@ -91,14 +91,14 @@ function readerOf(before: Measure, after: Measure, reading: Reading): NoteReader
   if (!notesFollow) return keepingSound;
 
   const [oldLines, lines] = sameClefs ? [] : [middleLines(before), middleLines(after)];
-  return (note) => {
+  return (note, place) => {
     const clefSteps = lines && oldLines ? lines.get(note.id)! - oldLines.get(note.id)! : 0;
-    if (clefSteps === 0 && (respelling !== 0 || oldFifths === fifths)) return keepingSound(note);
+    if (clefSteps === 0 && (respelling !== 0 || oldFifths === fifths)) return keepingSound(note, place);
     return following(note, { oldKey, key, instrument, clefSteps });
   };
 }
 
 /** Adjusts the notes of `after`, an edit's own copy, wherever its key or clef is not that of `before`. */
 export function rereadNotes(before: readonly Measure[], after: Measure[], reading: Reading): void {
-  repitch(after, (index) => readerOf(before[index]!, after[index]!, reading));
+  repitch(after, reading.instrument, (index) => readerOf(before[index]!, after[index]!, reading));
 }

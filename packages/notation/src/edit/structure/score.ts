@@ -8,6 +8,7 @@ import {
   measureTicks,
   repairSpanners,
   storableText,
+  withEndsInOrder,
   type Clef,
   type Meter,
   type Score,
@@ -49,5 +50,8 @@ export function normalizeScore(score: Score): Score {
   }
   carryForward(measures);
   repairTiesIn(measures, 0, measures.length);
-  return withMeasures(score, measures.map(atHome));
+  return withMeasures(
+    score,
+    measures.map((measure) => withEndsInOrder(atHome(measure))),
+  );
 }

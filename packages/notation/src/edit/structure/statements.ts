@@ -5,6 +5,7 @@ import {
   instrumentOf,
   patched,
   sameSetting,
+  SETTING_NAMES,
   type Measure,
   type Score,
   type SettingName,
@@ -83,4 +84,31 @@ export function applyStatement(
   const next = measures[last + 1];
   const removesChange = !states && !sameSetting(name, opening.settings, wanted);
   if (next) measures[last + 1] = resuming(next, statement, removesChange);
+}
+
+/**
+ * In an edit's own copy, gives the measures from `first` these values, after which the old one resumes. A measure
+ * states the setting where it now changes, and where it restated it before.
+ */
+export function setOver<Name extends SettingName>(
+  measures: Measure[],
+  first: number,
+  name: Name,
+  values: readonly Settings[Name][],
+): void {
+  const end = Math.min(first + values.length, measures.length - 1);
+  let formerly = measures[first - 1]?.settings;
+  for (let index = first; index <= end; index++) {
+    const [previous, measure] = [measures[index - 1], measures[index]!];
+    const wanted = { ...measure.settings, [name]: values[index - first] ?? measure.settings[name] };
+    const restated = measure.stated?.[name] && formerly && sameSetting(name, formerly, measure.settings);
+    const states = previous && (restated || !sameSetting(name, previous.settings, wanted));
+    formerly = measure.settings;
+    // Measures without a change share their settings, which keeps comparisons quick.
+    const shares = previous && SETTING_NAMES.every((own) => sameSetting(own, previous.settings, wanted));
+    const set = shares
+      ? patched(measure, { settings: previous.settings })
+      : withSetting(measure, name, wanted);
+    measures[index] = states ? stating(set, name, wanted) : notStating(set, name);
+  }
 }

@@ -13,9 +13,14 @@ interface MarkKeyProps {
   caption?: string;
   onLongPress?: () => void;
   longPressLabel?: string;
+  testID?: string;
 }
 
-export const MarkKey = memo(function MarkKey({ id, ...key }: MarkKeyProps): ReactElement {
+export const MarkKey = memo(function MarkKey({
+  id,
+  testID = `mark-${id}`,
+  ...key
+}: MarkKeyProps): ReactElement {
   const { press, label, face, lock } = markKey(id);
   const locked = useIsLocked(press);
   return (
@@ -29,7 +34,7 @@ export const MarkKey = memo(function MarkKey({ id, ...key }: MarkKeyProps): Reac
       selected={useIsOn(press)}
       badge={locked && <LockBadge />}
       onPress={(isSecondTap) => (lock ? pressLockable(lock, isSecondTap) : void pressMarks(press))}
-      testID={`mark-${id}`}
+      testID={testID}
     />
   );
 });

@@ -27,7 +27,7 @@ async function askForMeasureRests(): Promise<void> {
     schema: digitsSchema(LIMITS.restMeasures),
     numeric: true,
   });
-  if (count !== null) await enterRestMeasures(Number(count));
+  if (count !== null) enterRestMeasures(Number(count));
 }
 
 export function RestKey(): ReactElement {

@@ -1,14 +1,17 @@
 // The modifier panel: six rows of five keys, which never move.
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteIcon, RepeatIcon } from '../../../components/icons';
 import { pressDelete, pressRepeatMeasure } from '../../../stores/editor/panel';
+import { useHasPassage } from '../../../stores/editor/selecting';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
 import { SlurKey, StaccatoKey } from '../marks';
+import { PassageKeys } from '../passage/PassageKeys';
 import { PlayKey, RestKey, TieKey, TupletKey } from './ActionKeys';
 import { glyphFace, iconFace } from './faces';
 import { Key } from './Key';
+import { KeyRow } from './KeyRow';
 import { DotsKey, DurationKey } from './LengthKeys';
 import { EndKey, GapKey, StepKey } from './MoveKeys';
 import { AccidentalKey, OctaveKey } from './PitchKeys';
@@ -20,13 +23,9 @@ interface PanelProps {
   onToggleMarks: () => void;
 }
 
-function KeyRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
-}
-
-export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProps): ReactElement {
+function EntryKeys({ marksKey }: { marksKey: ReactElement }): ReactElement {
   return (
-    <View style={styles.panel}>
+    <>
       <KeyRow>
         {ALTERS.map((alter) => (
           <AccidentalKey key={alter} alter={alter} />
@@ -76,21 +75,32 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
         <StepKey direction={-1} />
         <StepKey direction={1} />
         <EndKey />
-        <Key
-          label={editorText.marks}
-          caption={editorText.marks}
-          face={glyphFace(['dynamicMezzo', 'dynamicForte'])}
-          selected={marksOpen}
-          onPress={onToggleMarks}
-          testID="marks"
-        />
+        {marksKey}
         <PlayKey />
       </KeyRow>
+    </>
+  );
+}
+
+export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProps): ReactElement {
+  const Keys = useHasPassage() ? PassageKeys : EntryKeys;
+  const marksKey = (
+    <Key
+      label={editorText.marks}
+      caption={editorText.marks}
+      face={glyphFace(['dynamicMezzo', 'dynamicForte'])}
+      selected={marksOpen}
+      onPress={onToggleMarks}
+      testID="marks"
+    />
+  );
+  return (
+    <View style={styles.panel}>
+      <Keys marksKey={marksKey} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: space.xs },
-  row: { flex: 1, flexDirection: 'row', gap: space.xs },
 });

@@ -3,7 +3,7 @@ import { selectedPositions, type EditState } from '@shafu/notation/edit';
 import {
   caretBox,
   drawEvent,
-  drawSystem,
+  measureBox,
   systemOfMeasure,
   type Box,
   type Layout,
@@ -37,7 +37,7 @@ export function MeasureTint({
   return layout.systems
     .slice(first, systemOfMeasure(layout, measure, Infinity) + 1)
     .flatMap((system, line) => {
-      const box = drawSystem(system).measures.find(({ index }) => index === measure);
+      const box = measureBox(system, measure);
       if (!box) return [];
       return (
         <View

@@ -7,9 +7,10 @@ import { useStore } from 'zustand';
 import { useEditorStore } from '../../../stores/editor';
 import { useColors, type Colors } from '../../../theme';
 import { CursorMark, MeasureTint, SoundingMark, SoundingTint } from './CursorMarks';
+import { PassageBand, PassageHandle } from './PassageBand';
 import { Preview } from './Preview';
 import { SystemRow } from './SystemRow';
-import { useFollowing } from './useFollowing';
+import { useFollowedCursor, useFollowing } from './useFollowing';
 import { SCROLL_STEP, type Viewport } from './viewport';
 
 /** Drawn ahead of the scrolling, above and below the view. */
@@ -41,19 +42,28 @@ function Systems({ viewport, height, layout, colors }: SystemsProps): ReactEleme
 function OpenMusic({ viewport, width, height, state }: MusicProps & { state: EditState }): ReactElement {
   const { score, cursor } = state;
   const colors = useColors();
+  const passage = useEditorStore((editor) => editor.passage);
+  const followed = useFollowedCursor(cursor, passage !== undefined);
   const layout = useMemo(
-    () => viewport.layOut(score, cursor, width, height),
-    [viewport, score, cursor, width, height],
+    () => viewport.layOut(score, followed, width, height),
+    [viewport, score, followed, width, height],
   );
-  useFollowing(viewport, state, layout, height);
+  useFollowing(viewport, state, followed, layout, height);
+  const selection = passage && { viewport, layout, measures: score.measures, passage, colors };
   return (
     <View collapsable={false} style={{ height: layout.height }}>
-      <MeasureTint layout={layout} colors={colors} measure={cursor.measure} />
+      {selection ? (
+        <PassageBand {...selection} height={height} />
+      ) : (
+        <MeasureTint layout={layout} colors={colors} measure={cursor.measure} />
+      )}
       <SoundingTint layout={layout} colors={colors} />
       <Systems viewport={viewport} height={height} layout={layout} colors={colors} />
-      <CursorMark layout={layout} colors={colors} state={state} />
+      {!selection && <CursorMark layout={layout} colors={colors} state={state} />}
       <SoundingMark layout={layout} colors={colors} />
       <Preview layout={layout} colors={colors} state={state} />
+      {selection && <PassageHandle {...selection} end="first" />}
+      {selection && <PassageHandle {...selection} end="last" />}
     </View>
   );
 }

@@ -1,15 +1,16 @@
 // The scrolling staff under its title. An edit redraws the music on it, and leaves the scroll view and gesture alone.
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../components/common';
+import { holdableRef } from '../../../platform/scrollHold';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
 import { Music } from './Music';
+import { staffGesture } from './selectionGestures';
 import { createViewport, LEDGER_ROOM } from './viewport';
 
 const TITLE_HEIGHT = 32;
-const TAP_SLOP = 12;
 
 interface ScrollingStaffProps {
   title: string;
@@ -24,14 +25,7 @@ export const ScrollingStaff = memo(function ScrollingStaff({
 }: ScrollingStaffProps): ReactElement {
   const [viewport] = useState(() => createViewport(TITLE_HEIGHT));
   const { attach, scrolledTo } = viewport;
-  const tap = useMemo(
-    () =>
-      Gesture.Tap()
-        .runOnJS(true)
-        .maxDistance(TAP_SLOP)
-        .onStart(({ x, y }) => viewport.tap(x, y)),
-    [viewport],
-  );
+  const gesture = useMemo(() => staffGesture(viewport), [viewport]);
 
   return (
     <ScrollView
@@ -56,8 +50,8 @@ export const ScrollingStaff = memo(function ScrollingStaff({
       >
         {title}
       </AppText>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View ref={holdableRef} collapsable={false}>
           <Music viewport={viewport} width={width} height={height} />
         </View>
       </GestureDetector>

@@ -3,12 +3,21 @@ import { startOfMeasure } from '@shafu/notation/edit';
 import { drawSystem, type MeasureBox, type System } from '@shafu/notation/engrave';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { moveCursor } from '../../../stores/editor';
+import { moveCursor, useEditorStore } from '../../../stores/editor';
+import { extendByTap, selectTouched } from '../../../stores/editor/selecting';
 import { editorText } from '../../../strings/editor';
+import { multiRestText } from '../../../strings/multiRests';
+import { passageText } from '../../../strings/passage';
 import type { Colors } from '../../../theme';
+import { OutOfRange } from './OutOfRange';
 import { SystemPicture } from './SystemPicture';
 
-const ACTIVATE = [{ name: 'activate' }];
+const ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: passageText.selectMeasure }];
+
+function perform(action: string, measure: number): void {
+  if (action === 'longpress') selectTouched(measure);
+  else if (!extendByTap(measure)) moveCursor(startOfMeasure(measure));
+}
 
 interface DrawnSystemProps {
   system: System;
@@ -17,14 +26,19 @@ interface DrawnSystemProps {
 }
 
 const MeasureTarget = memo(function MeasureTarget(props: MeasureBox): ReactElement {
-  const { index, number, extra, continued, x, y, width, height } = props;
+  const { index, count, number, extra, continued, x, y, width, height } = props;
+  const selected = useEditorStore(
+    ({ passage }) =>
+      passage !== undefined && index <= passage.last.measure && index + count > passage.first.measure,
+  );
+  const name = count > 1 ? multiRestText.spoken(number, number + count - 1) : editorText.measure(number);
   return (
     <View
       accessible
       role="group"
-      aria-label={editorText.measure(number)}
-      accessibilityActions={ACTIVATE}
-      onAccessibilityAction={() => moveCursor(startOfMeasure(index))}
+      aria-label={selected ? passageText.selected(name) : name}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName, index)}
       testID={extra ? 'staff-extra-measure' : `measure-${index + 1}${continued ? '-continued' : ''}`}
       style={[styles.placed, { left: x, top: y, width, height }]}
     />
@@ -35,6 +49,7 @@ const DrawnSystem = memo(function DrawnSystem({ system, top, colors }: DrawnSyst
   return (
     <View style={[styles.placed, { top, width: system.format.width, height: system.height }]}>
       <SystemPicture system={system} colors={colors} />
+      <OutOfRange system={system} color={colors.danger} />
       {drawSystem(system).measures.map((box) => (
         <MeasureTarget key={box.index} {...box} />
       ))}

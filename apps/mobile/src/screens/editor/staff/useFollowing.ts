@@ -1,19 +1,46 @@
-// Scrolling that follows the cursor, the held note and the sounding note.
-import { focusOf, type EditState } from '@shafu/notation/edit';
+// Scrolling that follows the cursor, the selection's ends, the held note and the sounding note.
+import { focusOf, type EditState, type Passage } from '@shafu/notation/edit';
 import type { Layout } from '@shafu/notation/engrave';
-import type { Position } from '@shafu/notation/model';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { comparePositions, type Cursor, type Position } from '@shafu/notation/model';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEditorStore } from '../../../stores/editor';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { followed, usePlaybackStore } from '../../../stores/playback';
+import { isSelectingByDrag } from './selectionGestures';
 import type { Viewport } from './viewport';
 
-export function useFollowing(viewport: Viewport, state: EditState, layout: Layout, height: number): void {
-  const reveal = useEffectEvent((at: Position) => viewport.reveal(at, height));
+/** The cursor waits out of sight during a selection, and the view does not go back to it until it moves. */
+export function useFollowedCursor(cursor: Cursor, hasPassage: boolean): Cursor | undefined {
+  const [waiting, setWaiting] = useState<Cursor>();
+  if (hasPassage && waiting !== cursor) setWaiting(cursor);
+  return hasPassage || waiting === cursor ? undefined : cursor;
+}
+
+/** The one end that a key or the Jump sheet has moved. */
+function movedEnd(now: Passage | undefined, before: Passage | undefined): Position | undefined {
+  if (!now || !before || isSelectingByDrag()) return undefined;
+  const moved = (['first', 'last'] as const).filter((end) => comparePositions(now[end], before[end]) !== 0);
+  return moved.length === 1 ? now[moved[0]!] : undefined;
+}
+
+export function useFollowing(
+  viewport: Viewport,
+  state: EditState,
+  cursor: Cursor | undefined,
+  layout: Layout,
+  height: number,
+): void {
+  const reveal = useEffectEvent((at: Position | undefined) => at && viewport.reveal(at, height));
   const revealEntry = useEffectEvent(() => reveal(focusOf(state)));
 
-  useLayoutEffect(
-    () => reveal(followed(usePlaybackStore.getState()) ?? state.cursor),
-    [state.cursor, layout, height],
+  useLayoutEffect(() => reveal(followed(usePlaybackStore.getState()) ?? cursor), [cursor, layout, height]);
+
+  useEffect(
+    () =>
+      useEditorStore.subscribe(({ score, passage }, before) => {
+        if (score === before.score) reveal(movedEnd(passage, before.passage));
+      }),
+    [],
   );
 
   useEffect(

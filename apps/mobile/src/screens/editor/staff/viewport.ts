@@ -1,6 +1,8 @@
 // The page's layout, and the part of it that is in view.
-import { cursorAfterTap, hasExtraMeasure } from '@shafu/notation/edit';
+import { hasExtraMeasure } from '@shafu/notation/edit';
 import {
+  caretBox,
+  drawEvent,
   fitSystems,
   hitTest,
   layoutScore,
@@ -8,11 +10,10 @@ import {
   systemOfMeasure,
   type Layout,
 } from '@shafu/notation/engrave';
-import type { Position, Score } from '@shafu/notation/model';
+import type { Cursor, Position, Score } from '@shafu/notation/model';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { scrollAtOnce } from '../../../platform/scrolling';
-import { editState, moveCursor } from '../../../stores/editor';
 import { placeOf } from './placement';
 
 /** What is drawn follows the scrolling in steps of this many points, so that most scroll events draw nothing. */
@@ -28,11 +29,16 @@ export interface Viewport {
   readonly top: StoreApi<number | undefined>;
   attach: (view: ScrollView | null) => void;
   scrolledTo: (offset: number) => void;
-  /** Keeps the layout, for the next one to build on and for taps to be read against. */
-  layOut: (score: Score, cursor: Position, width: number, height: number) => Layout;
+  /** Keeps the layout, for the next one to build on and for taps to be read against. With no cursor to follow, the view stays. */
+  layOut: (score: Score, cursor: Position | undefined, width: number, height: number) => Layout;
   /** Scrolls, if it must, so that the position's line shows in a view of this height. */
   reveal: (at: Position, height: number) => void;
-  tap: (x: number, y: number) => void;
+  /** The part of the layout that is in view. */
+  shown: () => { top: number; height: number };
+  scrollBy: (distance: number) => void;
+  /** What is at a point of the layout, and the middle of what is at a position. */
+  placeAt: (x: number, y: number) => Cursor;
+  pointOf: (at: Position) => { x: number; y: number };
 }
 
 /** `inset` is the height of what stands above the first system. */
@@ -77,17 +83,29 @@ export function createViewport(inset: number): Viewport {
       const current =
         laidOut?.score === score && laidOut.width === width ? layout! : layoutScore(score, options, layout);
       // The systems round the cursor take their exact heights when they change, or when the view moves anyway.
-      const index = systemOfMeasure(current, cursor.measure, cursor.item);
+      const index = cursor
+        ? systemOfMeasure(current, cursor.measure, cursor.item)
+        : systemAtY(current, offset - inset + height / 2);
       const inView = current.tops[index]! + inset - offset;
       const stays = laidOut?.height === height && inView > -current.systems[index]!.height && inView < height;
       const reach = Math.ceil(height / LEAST_SYSTEM / 2);
       laidOut = { score, width, height };
       return (layout = fitSystems(current, index - reach, index + reach, stays ? layout : undefined));
     },
-    tap(x, y) {
-      const state = editState();
-      if (!state || !layout) return;
-      moveCursor(cursorAfterTap(state, hitTest(layout.systems[systemAtY(layout, y)]!, x)));
+    shown: () => ({ top: offset - inset, height: laidOut!.height }),
+    scrollBy(distance) {
+      const y = Math.max(
+        0,
+        Math.min(offset + distance, layout!.height + inset + LEDGER_ROOM - laidOut!.height),
+      );
+      scrollAtOnce(view, y);
+      scrolledTo(y);
+    },
+    placeAt: (x, y) => hitTest(layout!.systems[systemAtY(layout!, y)]!, x),
+    pointOf(at) {
+      const { system, top: systemTop } = placeOf(layout!, at);
+      const { x, width } = drawEvent(system, at)?.box ?? caretBox(system, at);
+      return { x: x + width / 2, y: systemTop + system.height / 2 };
     },
   };
 }

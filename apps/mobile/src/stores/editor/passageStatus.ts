@@ -1,0 +1,13 @@
+// What the status line says of the selection and of the instrument's range.
+import { passageText, rangeText } from '../../strings/passage';
+import { useEditorStore } from './document';
+import { useRangeStore } from './outOfRange';
+import { passageName } from './passageKeys';
+
+export function usePassageStatus(): string | undefined {
+  const selected = useEditorStore(
+    ({ score, passage }) => score && passage && passageText.selected(passageName(score, passage)),
+  );
+  const outside = useRangeStore(({ report }) => report && rangeText.outside(report.outside.length));
+  return [selected, outside].filter(Boolean).join('。') || undefined;
+}
