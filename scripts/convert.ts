@@ -69,7 +69,10 @@ const OUTPUTS = new Map<string, Output>([
   ['.mid', { write: writeMidi, leftOut: unfitParts }],
   ['.pdf', PDF],
   ['.svg', { write: (score) => writeSvg(score), leftOut: otherParts }],
-  ['.wav', { write: async (score) => writeWav(score, await loadSamples(score.instrumentId)), leftOut: otherParts }],
+  [
+    '.wav',
+    { write: async (score) => writeWav(score, await loadSamples(score.instrumentId)), leftOut: otherParts },
+  ],
 ]);
 
 function parseCommandLine(): {

@@ -31,7 +31,7 @@ export function turnsAtRests({ measures }, { pages }) {
 
 /** Measures that are lost or out of order, and systems that overlap or leave the margins. */
 export function faultsOf({ measures }, { sheet, pages }) {
-  const faults = [];
+  const faults: string[] = [];
   let [last, next] = [-1, 0];
   pages.forEach(({ systems }, page) => {
     let above = sheet.top;

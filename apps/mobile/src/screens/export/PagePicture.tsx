@@ -42,11 +42,10 @@ export const PagePicture = memo(function PagePicture({ page, sheet, width }: Pag
       {page.systems.map(({ shapes, projection }, index) => (
         <Path key={index} d={mergedPath(shapes, projection)} fill="black" />
       ))}
-      {page.texts.map(({ text, x, y, size, face, anchor }, index) => (
+      {page.texts.map(({ text, x, y, size, face, anchor, narrowing }, index) => (
         <Text
           key={index}
-          x={x}
-          y={y}
+          transform={`matrix(${narrowing} 0 0 1 ${x} ${y})`}
           fontSize={size}
           fontFamily={FAMILIES[face]}
           textAnchor={anchor}

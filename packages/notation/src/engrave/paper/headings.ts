@@ -24,6 +24,8 @@ const RUNNING_HEAD: Style = { size: 9, leastSize: 7, weight: 400, anchor: 'middl
 const PAGE_NUMBER: Style = { size: 10, leastSize: 10, weight: 600, anchor: 'end' };
 
 const LINE_PITCH = 1.35;
+/** The bold serif, against the width that `textWidth` gives. */
+const WIDEST_FACE = 1.08;
 const BLOCK_GAP = 4;
 const PAGE_NUMBER_ROOM = 36;
 /** A credit with more lines than this has them joined, so that it cannot push the music off the page. */
@@ -38,14 +40,19 @@ function stacked(
   room: number,
 ): Heading {
   const { weight, anchor } = style;
+  const measure = room / WIDEST_FACE;
   const lines: Lettering[] = [];
   for (const typed of texts) {
     if (!typed?.trim()) continue;
     const typedLines = typed.trim().split(/\s*\n\s*/);
     for (const line of typedLines.length > MOST_TYPED_LINES ? [typedLines.join(' ')] : typedLines) {
-      const size = clamp(Math.floor((2 * room) / textWidth(line, 1)) / 2, style.leastSize, style.size);
-      for (const text of wrapText(line, size, room)) {
-        lines.push({ ...letteringOf({ text, x, y: top + TEXT_ASCENT * size, size, weight, anchor }), room });
+      const size = clamp(Math.floor((2 * measure) / textWidth(line, 1)) / 2, style.leastSize, style.size);
+      for (const text of wrapText(line, size, measure)) {
+        lines.push({
+          ...letteringOf({ text, x, y: top + TEXT_ASCENT * size, size, weight, anchor }),
+          narrowing: 1,
+          room,
+        });
         top += LINE_PITCH * size;
       }
     }

@@ -115,12 +115,15 @@ export class Typesetter {
     return spans;
   }
 
-  async operators({ text, x, y, size, anchor, face, room }: Lettering, pageHeight: number): Promise<string> {
+  async operators(
+    { text, x, y, size, anchor, face, narrowing, room }: Lettering,
+    pageHeight: number,
+  ): Promise<string> {
     const key = `${face} ${text}`;
     if (!this.spans.has(key)) this.spans.set(key, await this.spansOf(text, face));
     const spans = this.spans.get(key)!;
     const width = size * spans.reduce((sum, { ems }) => sum + ems, 0);
-    const condensed = width > room ? room / width : 1;
+    const condensed = width * narrowing > room ? room / width : narrowing;
     const left = x - width * condensed * ANCHOR_SHARE[anchor];
     const shown = spans.map((span) => `/${span.face} ${figure(size)} Tf ${span.operand} TJ`);
     return `BT ${figure(condensed)} 0 0 1 ${figure(left)} ${figure(pageHeight - y)} Tm ${shown.join(' ')} ET\n`;

@@ -6,6 +6,7 @@ import { keysSection } from './keys';
 import { marksSection } from './marks';
 import { measuresSection } from './measures';
 import { paperSection } from './paper';
+import { passagesSection } from './passages';
 import { playbackSection } from './playback';
 import { readingSection } from './reading';
 import { toolbarSection } from './toolbar';
@@ -15,6 +16,7 @@ export const HELP_SECTIONS = [
   keysSection,
   fixingSection,
   marksSection,
+  passagesSection,
   playbackSection,
   readingSection,
   toolbarSection,
