@@ -76,7 +76,8 @@ function respelled(old: Pitch, midi: number, diatonic: number): Pitch {
   const origin = origins.get(old);
   if (origin?.midi === midi) return origin;
   const pitch = spell(midi, diatonic);
-  if (diatonicOf(pitch) !== diatonic) origins.set(pitch, old);
+  const isUnchanged = midi === old.midi && pitch.step === old.step;
+  if (diatonicOf(pitch) !== diatonic) origins.set(isUnchanged ? old : pitch, old);
   return pitch;
 }
 

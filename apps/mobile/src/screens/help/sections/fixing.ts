@@ -15,6 +15,7 @@ import { helpSection } from '../helpSection';
 export const fixingSection = helpSection(fixingHelp, {
   select: [glyphFace('noteQuarterUp', 6)],
   measureRest: [glyphFace('restWhole', 14)],
+  multiRest: [glyphFace('restHBar')],
   delete: [iconFace(DeleteIcon)],
   step: [iconFace(ArrowLeftIcon), iconFace(ArrowRightIcon)],
   gap: [iconFace(BetweenHorizontalStartIcon), iconFace(BetweenHorizontalEndIcon)],
