@@ -167,7 +167,7 @@ describe('marks', () => {
       'word Presto, metronome half beat-unit-dot 108',
       '324',
     ],
-    [{ tempo: { ...tempo(60), tiedBeat: value('8') } }, 'metronome quarter eighth 60', '90'],
+    [{ tempo: { ...tempo(60), tiedBeat: value('8') } }, 'word ♩‿♪, word =, word 60', '90'],
     [{ tempo: { ...tempo(120), wording: 'c. 120' } }, 'metronome quarter c. 120', '120'],
     [
       { tempo: { ...tempo(120, '4.'), formerBeat: value('4') } },
@@ -191,7 +191,7 @@ describe('marks', () => {
     const document = parseXml(
       xmlOf('| |', { marks: { 1: cut, 3: { ...cut, key: { fifths: 0 }, clef: 'treble' } } }),
     );
-    expect(all(document, 'attributes').map(({ textContent }) => textContent)).toEqual(['1022G2', '022G2']);
+    expect(all(document, 'attributes').map(({ textContent }) => textContent)).toEqual(['1022G22', '022G2']);
     expect(all(document, 'time').map((time) => time.getAttribute('symbol'))).toEqual(['cut', 'cut']);
   });
 
@@ -253,7 +253,10 @@ describe('marks', () => {
         },
       },
     });
-    const texts = (name) => all(parseXml(xml), name).map(({ textContent }) => textContent);
+    const texts = (name) =>
+      all(parseXml(xml), name)
+        .filter((node) => !node.hasAttribute('color'))
+        .map(({ textContent }) => textContent.trimEnd());
     expect(['work-title', 'rehearsal', 'other-dynamics', 'words'].flatMap(texts)).toEqual(Array(7).fill(odd));
     expect(texts('credit-words')).toEqual([odd, ...CREDITS.map((name) => `${name}${odd}`)]);
     expect([...texts('creator'), ...texts('part-name')]).toEqual([

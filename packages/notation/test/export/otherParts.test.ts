@@ -124,7 +124,9 @@ test('no part of a large band is put on the drum channel, or shares a channel', 
 
 test('an empty part keeps its staff, unless there are so many that MusicXML would be huge', () => {
   expect(exported(fileOf(bars('CD'), '<measure/>'))).toEqual(['CD', '--']);
-  const score = fileOf(bars('C'.repeat(300)), ...Array(100).fill('<measure/>'), bars('E'));
+  const band = fileOf(bars('C'.repeat(600)), ...Array(40).fill('<measure/>'));
+  expect(musicXmlEnsembleOf(band).parts).toHaveLength(41);
+  const score = fileOf(bars('C'.repeat(2000)), ...Array(100).fill('<measure/>'), bars('E'));
   expect(musicXmlEnsembleOf(score).leftOut).toEqual([expect.stringContaining('100パート')]);
   expect(writeMusicXml(score).match(/<part /g)).toHaveLength(2);
   expect(readMidi(writeMidi(score)).tracks).toHaveLength(103);

@@ -8,7 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { writeMidi } from '../../src/formats/midi';
 import { writeMusicXml } from '../../src/formats/musicxml';
 import { measureTicks } from '../../src/model';
-import { impliedJumpEnds, playingOrder } from '../../src/perform';
+import { playingOrder } from '../../src/perform';
 import { readMidi } from '../export/readers/midi';
 import { sum } from '../export/readers/xml';
 import { hasSharedData } from '../support/sharedData';
@@ -26,21 +26,6 @@ const asRuns = (order) =>
     .join('')
     .trim();
 
-/**
- * MuseScore 3 ignores what <sound> says of a Fine or To Coda unless the jump's words are exactly "al Fine" or
- * "al Coda", so it plays past the Fine of "Minuetto D.C.". Such a part is given to it in the usual words.
- */
-function inUsualWords(score) {
-  const ends = impliedJumpEnds(score.measures);
-  const usual = ({ wording, ...sign }, index) =>
-    sign.kind === 'dc' || sign.kind === 'ds' ? { until: ends.get(index), ...sign } : sign;
-  const measures = score.measures.map((measure, index) => ({
-    ...measure,
-    signs: measure.signs?.map((sign) => usual(sign, index)),
-  }));
-  return { ...score, measures };
-}
-
 test.skipIf(!hasSharedData || !hasMuseScore)(
   'MuseScore plays the measures of real parts in the order of our MIDI file',
   () => {
@@ -51,7 +36,7 @@ test.skipIf(!hasSharedData || !hasMuseScore)(
       return [...file.parts.keys()].slice(process.env.EVERY_PART ? 0 : -1).map((index) => {
         const { score } = importOne(file, index);
         const path = join(folder, `${name}-${index + 1}`);
-        writeFileSync(`${path}.musicxml`, writeMusicXml(inUsualWords(score)));
+        writeFileSync(`${path}.musicxml`, writeMusicXml(score));
         return { label: `${name}, part ${index + 1}`, score, in: `${path}.musicxml`, out: `${path}.mpos` };
       });
     });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { writeMusicXml } from '../../src/formats/musicxml';
-import { playingOrder, signsLeadingNowhere } from '../../src/perform';
+import { playingOrder } from '../../src/perform';
 import { anyScore } from '../support/arbitraries';
 import { importText } from './support';
 
@@ -21,9 +21,6 @@ it("imports the app's own export as a score that plays in the same order and exp
   fc.assert(
     fc.property(anyScore, (original) => {
       const xml = writeMusicXml(original);
-      // A sign in words of its own that leads nowhere cannot say what it is, and returns as words.
-      const isWorded = original.measures.some(({ signs }) => signs?.some(({ wording }) => wording));
-      fc.pre(!isWorded || (!xml.includes('<sound/>') && signsLeadingNowhere(original.measures).length === 0));
       const { score } = importText(xml);
       expect(heading(score)).toEqual(heading(original));
       expect(playingOrder(score.measures)).toEqual(playingOrder(original.measures));

@@ -1,4 +1,5 @@
 // A MusicXML file's notes, numbers, tempos and playing order, by the standard alone. It shares no code with the app.
+import { printedMarksOf } from '../export/readers/printedMarks';
 import { parseXml } from '../export/readers/xml';
 
 const SEMITONES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };
@@ -35,7 +36,8 @@ function notesOf(part) {
         if (!has(node, 'chord')) [onset, time] = [time, time + length];
         if (!has(node, 'pitch') || has(node, 'cue')) continue;
         const written = 12 * numberIn(node, 'octave') + 12 + SEMITONES[textIn(node, 'step').trim()];
-        notes.push({ midi: written + numberIn(node, 'alter') + shift, onset, length });
+        const voice = textIn(node, 'voice') ?? '';
+        notes.push({ midi: written + numberIn(node, 'alter') + shift, onset, length, voice });
       }
     }
     return notes;
@@ -107,7 +109,7 @@ export function readSource(text) {
   const elements = all(parseXml(text), 'part').filter((part) => has(part, 'measure'));
   const bars = roadMapOf(elements);
   const parts = elements.map((element) => ({
-    element,
+    marks: printedMarksOf(element),
     notes: notesOf(element),
     labels: all(element, 'measure').map((measure) => measure.getAttribute('number')),
   }));

@@ -17,10 +17,12 @@ const joined = (elements: readonly XmlElement[], separator: string): string | un
   elements.flatMap((element) => textOf(element) ?? []).join(separator) || undefined;
 
 export function readCredits(header: XmlElement): FileCredits {
-  const credits = children(header, 'credit').map((credit) => ({
-    type: childText(credit, 'credit-type'),
-    text: joined(children(credit, 'credit-words'), ' '),
-  }));
+  const credits = children(header, 'credit').flatMap((credit) => {
+    const [types, lines] = [children(credit, 'credit-type'), children(credit, 'credit-words')];
+    return types.length === lines.length
+      ? lines.map((line, index) => ({ type: textOf(types[index]), text: textOf(line) }))
+      : { type: textOf(types[0]), text: joined(lines, ' ') };
+  });
   const identification = child(header, 'identification');
   const creators = children(identification, 'creator');
   const printed = (type: string): string | undefined => credits.find((credit) => credit.type === type)?.text;

@@ -1,6 +1,5 @@
 // A tempo as the page prints it. One that only playback has stays unprinted.
 import {
-  DURATION_BASES,
   LIMITS,
   patched,
   PLAIN_VALUES,
@@ -14,15 +13,15 @@ import {
   type NoteValue,
   type Tempo,
 } from '../../model';
+import { tempoText } from '../musicxml/tempoText';
 import { clamp, halfWidth, shortened } from './elements';
 import type { Losses } from './losses';
-import { NOTE_SYMBOLS, textMark } from './read/printedText';
+import { textMark } from './read/printedText';
 import type { SourceMeasure, SourceTempo } from './sourceMeasure';
 
 const QUARTER: NoteValue = { base: 'quarter', dots: 0 };
 /** Programs store tempos as fractions such as 79.9998. */
 const NOISE = 0.01;
-const BRACKETS = { round: '()', square: '[]' };
 
 const withoutNoise = (number: number): number =>
   Math.abs(Math.round(number) - number) < NOISE ? Math.round(number) : number;
@@ -90,10 +89,8 @@ export function spellOutInnerTempos({ shared, extent }: SourceMeasure): void {
       onset,
       marks: { tempo },
     } = change;
-    const symbol = tempo?.beat && !tempo.tiedBeat && NOTE_SYMBOLS[DURATION_BASES.indexOf(tempo.beat.base)];
-    if (!symbol || !tempo.isPrinted || !tempo.number || onset === 0 || onset >= extent) return change;
-    const [opening, closing] = tempo.brackets ? BRACKETS[tempo.brackets] : ['', ''];
-    const text = `${opening}${symbol}${'.'.repeat(tempo.beat!.dots)} = ${tempo.number}${closing}`;
+    if (!tempo?.beat || !tempo.isPrinted || !tempo.number || onset === 0 || onset >= extent) return change;
+    const text = tempoText({ ...tempo, beat: tempo.beat }, tempo.number);
     shared.directions.push({ onset, mark: textMark(text, 'above', shared.losses) });
     return { onset, marks: { tempo: { ...tempo, isPrinted: false } } };
   });

@@ -2,6 +2,7 @@
 import { CREDITS, type Credits, type Score } from '../../model';
 import { midiChannelOf, type Part } from '../ensemble';
 import { escapeXml } from '../xml';
+import { wrapped } from './markup';
 
 /** Declares that accidentals, beams and stems are as written, so that a reader does not choose its own. */
 const ENCODING = `    <encoding>
@@ -17,27 +18,34 @@ const PAGE = `  <defaults>
     <page-layout><page-height>1697</page-height><page-width>1200</page-width><page-margins type="both"><left-margin>80</left-margin><right-margin>80</right-margin><top-margin>80</top-margin><bottom-margin>80</bottom-margin></page-margins></page-layout>
   </defaults>`;
 
-const CREDIT_PLACES: Record<
-  'title' | keyof Credits,
-  [type: string, x: number, y: number, justify: string, size: number]
-> = {
-  title: ['title', 600, 1617, 'center', 22],
-  subtitle: ['subtitle', 600, 1557, 'center', 14],
-  composer: ['composer', 1120, 1517, 'right', 11],
-  arranger: ['arranger', 1120, 1487, 'right', 11],
-  partName: ['part name', 80, 1517, 'left', 12],
+type CreditName = 'title' | keyof Credits;
+
+const CREDIT_TYPES: Record<CreditName, [type: string, size: number]> = {
+  title: ['title', 22],
+  subtitle: ['subtitle', 14],
+  composer: ['composer', 11],
+  arranger: ['arranger', 11],
+  partName: ['part name', 12],
 };
+
+/** Lines at one place share a <credit>, or MuseScore 3 draws one over the other. */
+const CREDIT_BLOCKS: readonly [lines: CreditName[], x: number, y: number, justify: string][] = [
+  [['title', 'subtitle'], 600, 1617, 'center'],
+  [['composer', 'arranger'], 1120, 1517, 'right'],
+  [['partName'], 80, 1517, 'left'],
+];
 
 function creditsXml(score: Score): string[] {
   if (!CREDITS.some((name) => score[name])) return [];
-  const credits = (['title', ...CREDITS] as const).map((name) => {
-    const [type, x, y, justify, size] = CREDIT_PLACES[name];
-    const text = escapeXml(score[name] ?? '');
-    const place = `default-x="${x}" default-y="${y}" justify="${justify}" valign="top" font-size="${size}"`;
-    return (
-      text &&
-      `  <credit page="1"><credit-type>${type}</credit-type><credit-words ${place}>${text}</credit-words></credit>`
-    );
+  const credits = CREDIT_BLOCKS.map(([names, x, y, justify]) => {
+    const lines = names.filter((name) => score[name]);
+    const types = lines.map((name) => wrapped('credit-type', CREDIT_TYPES[name][0]));
+    const texts = lines.map((name, line) => {
+      const place = line === 0 ? ` default-x="${x}" default-y="${y}" justify="${justify}" valign="top"` : '';
+      const text = escapeXml(score[name]! + (line < lines.length - 1 ? '\n' : ''));
+      return `<credit-words${place} font-size="${CREDIT_TYPES[name][1]}">${text}</credit-words>`;
+    });
+    return lines.length > 0 ? `  <credit page="1">${[...types, ...texts].join('')}</credit>` : '';
   });
   return [PAGE, ...credits];
 }

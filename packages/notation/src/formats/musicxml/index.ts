@@ -11,7 +11,7 @@ const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <score-partwise version="4.0">`;
 
 // MusicXML spells out every measure of every part, so a small file could ask for more than a phone can hold.
-const MAX_MEASURES_OF_EMPTY_PARTS = 20_000;
+const MAX_MEASURES_WITH_EMPTY_PARTS = 200_000;
 const MAX_MEASURES = 500_000;
 
 const isEmpty = ({ music }: Part, index: number): boolean =>
@@ -21,7 +21,8 @@ const isEmpty = ({ music }: Part, index: number): boolean =>
 export function musicXmlEnsembleOf(score: Score): Ensemble {
   const ensemble = ensembleOf(score);
   const empty = ensemble.parts.filter(isEmpty).length;
-  if (empty * ensemble.measures.length <= MAX_MEASURES_OF_EMPTY_PARTS) return ensemble;
+  if (empty === 0 || ensemble.parts.length * ensemble.measures.length <= MAX_MEASURES_WITH_EMPTY_PARTS)
+    return ensemble;
   return {
     measures: ensemble.measures,
     parts: ensemble.parts.filter((part, index) => !isEmpty(part, index)),

@@ -1,6 +1,6 @@
 // What every part's measures share, and a metronome follows: numbers, tempos, rehearsal marks, repeats and jumps.
 import { isJump, measureNumbers, SIGN_EDGES, statesSetting, type Measure } from '../../model';
-import { journeyThrough, passagesByMeasure, routesOf } from '../../perform';
+import { impliedJumpEnds, journeyThrough, passagesByMeasure, routesOf } from '../../perform';
 import type { Part } from '../ensemble';
 import { escapeXml } from '../xml';
 import { leftBarline, rightBarline } from './barlines';
@@ -35,6 +35,7 @@ export function structureOf(measures: readonly Measure[], parts: readonly Part[]
     signs?.some((sign) => isJump(sign) && (sign.until || sign.repeats)),
   );
   const journey = journeyThrough(saysMore ? measures : [], routes);
+  const impliedEnds = impliedJumpEnds(measures);
   const numbers = measureNumbers(measures);
   const restCounts = restCountsOf(measures, parts);
 
@@ -52,6 +53,7 @@ export function structureOf(measures: readonly Measure[], parts: readonly Part[]
             index,
             routes.get(index)?.find((route) => route.sign === sign),
             journey,
+            impliedEnds.get(index),
           ),
         );
     // Programs disagree on where a repeat without a start sign goes, unless it is the top, so the sign is written.

@@ -1,23 +1,25 @@
 // A measure's tempo and heading as they are printed. The <sound> always counts quarter notes.
 import { quartersPerMinute, type Measure, type NoteValue, type Tempo } from '../../model';
 import { escapeXml } from '../xml';
-import { direction, words, wrapped } from './markup';
+import { direction, words } from './markup';
+import { tempoText } from './tempoText';
 
 const BOLD = 'font-weight="bold"';
 
 const beatUnit = ({ base, dots }: NoteValue): string =>
   `<beat-unit>${base}</beat-unit>${'<beat-unit-dot/>'.repeat(dots)}`;
 
-function metronomeXml({ beat, tiedBeat, formerBeat, perMinute, wording, brackets }: Tempo): string {
-  const own = beatUnit(beat) + (tiedBeat ? wrapped('beat-unit-tied', beatUnit(tiedBeat)) : '');
+function metronomeXml({ beat, formerBeat, perMinute, wording, brackets }: Tempo): string {
   const number = `<per-minute>${escapeXml(wording ?? `${perMinute}`)}</per-minute>`;
-  const content = formerBeat ? beatUnit(formerBeat) + own : own + number;
+  const content = formerBeat ? beatUnit(formerBeat) + beatUnit(beat) : beatUnit(beat) + number;
   return `<metronome${brackets === 'round' ? ' parentheses="yes"' : ''}>${content}</metronome>`;
 }
 
 /** MusicXML 4.0 has no attribute for square brackets, so they are words. */
 function printedTempo(tempo: Tempo): string[] {
   if (tempo.unprinted) return [];
+  // MuseScore 3 stops reading a part at <beat-unit-tied>.
+  if (tempo.tiedBeat) return [words(tempoText(tempo, tempo.wording ?? `${tempo.perMinute}`), BOLD)];
   const metronome = metronomeXml(tempo);
   return tempo.brackets === 'square' ? [words('[', BOLD), metronome, words(']', BOLD)] : [metronome];
 }

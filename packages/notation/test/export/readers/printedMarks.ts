@@ -5,7 +5,8 @@ const elements = (node, name?) =>
 const child = (node, name) => elements(node, name)[0];
 const text = (node) => node?.textContent.trim() ?? '';
 const attribute = (node, name) => node.getAttribute(name) ?? '';
-const isHidden = (node) => attribute(node, 'print-object') === 'no';
+const isHidden = (node) =>
+  attribute(node, 'print-object') === 'no' || /^#00.{6}$/.test(attribute(node, 'color'));
 const flat = (node) =>
   elements(node)
     .map((inner) => (elements(inner).length > 0 ? flat(inner) : text(inner) || inner.tagName))
@@ -81,57 +82,68 @@ function printsOnNote(note) {
   ];
 }
 
-function printsInAttributes(attributes, inForce) {
-  const signs = {
-    clef: flat,
-    key: (key) => text(child(key, 'fifths')),
-    time: (time) => `${flat(time)} ${attribute(time, 'symbol').replace('normal', '')}`,
-  };
-  return elements(attributes).flatMap((node) => {
-    const sign = signs[node.tagName]?.(node);
-    if (sign === undefined || sign === inForce[node.tagName]) return [];
-    inForce[node.tagName] = sign;
-    return isHidden(node) ? [] : [[`${node.tagName} ${sign}`]];
-  });
+const SETTINGS = {
+  clef: flat,
+  key: (key) => text(child(key, 'fifths')),
+  time: (time) => `${flat(time)} ${attribute(time, 'symbol').replace('normal', '')}`,
+};
+
+function printOfSetting(node, inForce) {
+  const sign = SETTINGS[node.tagName]?.(node);
+  const slot = node.tagName + (attribute(node, 'number') || 1);
+  if (sign === undefined || sign === inForce[slot]) return [];
+  inForce[slot] = sign;
+  return isHidden(node) ? [] : [`${node.tagName} ${sign}`];
 }
 
-/** Each mark as { measure, beat, tokens }. The measure counts from 0, and the beat is in quarters. */
+/**
+ * Each mark as { measure, beat, staff, tokens }. The measure counts from 0, and the beat is in quarters. One on a
+ * note also has its `voice` and its written `pitch`, which is empty for a rest.
+ */
 export function printedMarksOf(part) {
   const marks = [];
   const inForce = {};
   let divisions = 1;
   elements(part, 'measure').forEach((bar, measure) => {
-    let time = 0;
-    const add = (prints, beat = time) =>
-      marks.push(...prints.filter(({ length }) => length > 0).map((tokens) => ({ measure, beat, tokens })));
+    let [time, onset] = [0, 0];
     for (const node of elements(bar)) {
       const quarters = (name) => Number(text(child(node, name))) / divisions;
+      const staff = Number(text(child(node, 'staff')) || 1);
+      const add = (prints, place?) =>
+        marks.push(
+          ...prints
+            .filter(({ length }) => length > 0)
+            .map((tokens) => ({ measure, beat: time, staff, tokens, ...place })),
+        );
+      if (!child(node, 'chord')) onset = time;
       if (node.tagName === 'attributes') {
         divisions = Number(text(child(node, 'divisions'))) || divisions;
-        add(printsInAttributes(node, inForce));
+        for (const sign of elements(node))
+          add([printOfSetting(sign, inForce)], { staff: Number(attribute(sign, 'number') || 1) });
       } else if (node.tagName === 'direction') {
         const printed = elements(node, 'direction-type').flatMap((type) => elements(type));
-        add(printed.map(printOf), time + quarters('offset'));
+        add(printed.map(printOf), { beat: time + quarters('offset') });
       } else if (node.tagName === 'barline') {
         const repeats = child(node, 'repeat');
         add(
           elements(node).flatMap((sign) => (repeats && sign.tagName === 'bar-style' ? [] : [printOf(sign)])),
         );
       } else if (node.tagName === 'harmony') add([[`harmony ${flat(node)}`]]);
-      else if (node.tagName === 'note' && !isHidden(node)) add(printsOnNote(node));
+      else if (node.tagName === 'note' && !isHidden(node)) {
+        const pitch = flat(child(node, 'pitch') ?? child(node, 'unpitched'));
+        add(printsOnNote(node), { beat: onset, voice: text(child(node, 'voice')), pitch });
+      }
       if (!child(node, 'chord')) time += (node.tagName === 'backup' ? -1 : 1) * quarters('duration');
     }
   });
-  // The same dynamic or articulation twice at one moment is one instruction.
-  const seen = new Set();
-  return marks.filter(({ measure, beat, tokens }) => {
-    const key = `${measure} ${beat.toFixed(3)} ${tokens}`;
-    return !(
-      tokens.length === 1 &&
-      /^(dynamic|tenuto|staccat|accent|strong-accent)/.test(tokens[0]) &&
-      (seen.has(key) || !seen.add(key))
-    );
-  });
+  return marks;
+}
+
+/** Whether another mark prints the same at the same moment. */
+export function isDoubled(mark, marks) {
+  const isTwin = ({ measure, beat, tokens }) =>
+    measure === mark.measure && Math.abs(beat - mark.beat) < 0.001 && `${tokens}` === `${mark.tokens}`;
+  return marks.filter(isTwin).length > 1;
 }
 
 /** The marks of `source` that `copy` lacks in the place that `placeOf` names. Each token of the copy serves once. */

@@ -1,13 +1,12 @@
 // What a direction prints, as one line of ordinary Unicode, whichever music font its symbols were typed in.
 import { LIMITS, storableText, type Mark, type Placement } from '../../../model';
+import { NOTE_SYMBOLS } from '../../musicxml/tempoText';
 import type { XmlElement } from '../../xml';
 import { shortened } from '../elements';
 import { omission, type Losses } from '../losses';
 
 export const SEGNO = '\u{1D10B}';
 export const CODA = '\u{1D10C}';
-/** From the whole note to the 32nd. */
-export const NOTE_SYMBOLS = ['\u{1D15D}', '\u{1D15E}', '♩', '♪', '\u{1D161}', '\u{1D162}'] as const;
 /** No XML text can hold these two. The first stands on both sides of a dynamic's letters. */
 const LETTERS = '\x01';
 export const METRONOME = '\x02';

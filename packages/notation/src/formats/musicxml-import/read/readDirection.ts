@@ -1,5 +1,6 @@
 // <direction> and <sound>: tempos, signs, rehearsal marks, dynamics, words and lines.
 import { characterCount, LIMITS, spannerRule, type Placement } from '../../../model';
+import { TIE_SYMBOL } from '../../musicxml/tempoText';
 import type { XmlElement } from '../../xml';
 import { child, children, childText, isFirstStaff, shortened, textOf } from '../elements';
 import { omission, type Losses } from '../losses';
@@ -10,6 +11,9 @@ import { dynamicMark, hasDynamic, printedText, TEXT_ELEMENTS, textMark } from '.
 import { soundedSigns, takeSign } from './readSigns';
 import { takeTempo } from './readTempo';
 import { PLAYER_WORD, TEMPO_CHANGE, TEMPO_NAME } from './tempoWords';
+
+const isPrinted = ({ attributes }: XmlElement): boolean =>
+  attributes['print-object'] !== 'no' && !/^#00\w{6}$/.test(attributes.color ?? '');
 
 function readPlayback(sound: XmlElement | undefined, onset: number, shared: Shared): number | undefined {
   const { tempo, 'forward-repeat': repeats, 'time-only': times } = sound?.attributes ?? {};
@@ -81,9 +85,7 @@ export function readDirection(
   const { isOwnExport } = state;
   const { system = 'none', directive } = direction.attributes;
   const groups = children(direction, 'direction-type').map((type) =>
-    type.children.filter(
-      ({ name, attributes }) => attributes['print-object'] !== 'no' || name === 'metronome',
-    ),
+    type.children.filter((part) => isPrinted(part) || part.name === 'metronome'),
   );
   const parts = groups.flat();
   const named = (name: string): XmlElement | undefined => parts.find((part) => part.name === name);
@@ -100,7 +102,8 @@ export function readDirection(
   const printed = printedText(texts, isOwnExport, measure.losses);
   const isDynamic = named('dynamics') !== undefined || hasDynamic(printed);
   const played = readPlayback(sound, moment, shared);
-  const [mark, beside] = takeTempo(printed, named('metronome'), !isOwnExport, shared.losses);
+  const mayBeTyped = !isOwnExport || (played !== undefined && printed.includes(TIE_SYMBOL));
+  const [mark, beside] = takeTempo(printed, named('metronome'), mayBeTyped, shared.losses);
   const hasTempo = mark !== undefined || played !== undefined;
   if (hasTempo)
     shared.changes.push({ onset: moment, marks: { tempo: { isPrinted: false, ...mark, played } } });

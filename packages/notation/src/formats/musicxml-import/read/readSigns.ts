@@ -98,11 +98,12 @@ export function takeSign(
   const [sounded, ...more] = sound ? soundedSigns(sound.attributes, onset) : [];
   const symbol = [SEGNO, CODA].find((one) => text.startsWith(one) || text.endsWith(one));
   const ownsText = isWording || (sounded && sounded.kind !== 'segno' && sounded.kind !== 'coda');
-  const whole = text ? readSignWords(text) : undefined;
+  const played = (type: string): string | undefined =>
+    children(child(sound, 'play'), 'other-play').find(({ attributes }) => attributes.type === type)?.text;
+  const whole = text ? readSignWords(played('sign') ?? text) : undefined;
   const reading = whole ?? (symbol ? readSignWords(symbol) : undefined);
   const printed = { ...reading, text: (whole || ownsText ? text : symbol) || undefined };
-  if (children(child(sound, 'play'), 'other-play').some(({ attributes }) => attributes.type === 'repeats'))
-    printed.repeats = true;
+  if (played('repeats')) printed.repeats = true;
   if (sounded) shared.signs.push(joinSigns(sounded, printed), ...more);
   else if (reading) shared.signs.push({ ...reading, ...printed, onset });
   else return text;

@@ -1,11 +1,12 @@
 // Metronome marks, as a <metronome> or typed as text.
 import { DURATION_BASES, type NoteValue } from '../../../model';
+import { NOTE_SYMBOLS } from '../../musicxml/tempoText';
 import type { XmlElement } from '../../xml';
 import { child, children, childText, halfWidth, textOf } from '../elements';
 import type { Losses } from '../losses';
 import type { SourceTempo } from '../sourceMeasure';
 import { typeValue } from './noteTypes';
-import { METRONOME, NOTE_SYMBOLS, oneLine } from './printedText';
+import { METRONOME, oneLine } from './printedText';
 
 /** In the order of `NOTE_SYMBOLS`. The letters are the notes' keys in music fonts; scanning apps read ♩ as J. */
 const BEAT_SPELLINGS = [
@@ -15,15 +16,18 @@ const BEAT_SPELLINGS = [
   'e|[Ee]ighth(?: note)?|[Qq]uaver|[8八]分音符',
   'x|(?:16|十六)分音符',
   'y',
+  '64分音符',
+  '128分音符',
 ].map((spellings, index) => `${NOTE_SYMBOLS[index]}|(?<![A-Za-zÀ-ÿ])(?:${spellings})(?![A-Za-zÀ-ÿ])`);
 const BEAT_PATTERNS = BEAT_SPELLINGS.map((spellings) => new RegExp(spellings));
 
 const BEAT = `(?:[Dd]otted |付点)?(?:${BEAT_SPELLINGS.join('|')})(?: ?[.·]){0,2}`;
 const ABOUT = '(?:[Cc]a?|[Cc]irca|approx|about|env|etwa|約|~)\\.? ?';
 const NUMBER = `(?:${ABOUT})?\\d{1,3}(?:[.,]\\d+)?(?!\\d)(?: ?[-–—~〜] ?\\d{1,3})?(?: ?(?:ca\\b\\.?|くらい|位))?`;
+const TIE = ' ?[+‿⁀_~] ?';
 const MAELZEL = '\\bM\\.? ?M\\b\\.? ?';
 const TYPED_MARK = new RegExp(
-  `(?:${MAELZEL})?(?:← ?)?(?:(${BEAT})(?: ?[+‿⁀_~] ?(${BEAT}))?) ?[=≈≒] ?(?:(${NUMBER})|(${BEAT})(?: ?→)?)` +
+  `(?:${MAELZEL})?(?:← ?)?(?:(${BEAT})(?:${TIE}(${BEAT}))?) ?[=≈≒] ?(?:(${NUMBER})|(${BEAT})(?:${TIE}(${BEAT}))?(?: ?→)?)` +
     `|(?:(?:${MAELZEL}|\\b(?:BPM|bpm) ?|\\bTempo ?(?=[=:]))[=:]?|(?<=^|[([])=) ?(${NUMBER})|(${NUMBER}) ?(?:BPM|bpm)`,
 );
 
@@ -37,9 +41,14 @@ function typedBeat(text: string | undefined): NoteValue | undefined {
 function readTypedTempo(text: string): { tempo: SourceTempo; rest: string } | undefined {
   const match = /[=≈≒＝\d]/.test(text) && TYPED_MARK.exec(halfWidth(text));
   if (!match) return undefined;
-  const [whole, first, tied, number, second, ...bare] = match;
+  const [whole, first, tied, number, second, secondTied, ...bare] = match;
   const tempo: SourceTempo = second
-    ? { isPrinted: true, formerBeat: typedBeat(first), beat: typedBeat(second) }
+    ? {
+        isPrinted: true,
+        formerBeat: typedBeat(first),
+        beat: typedBeat(second),
+        tiedBeat: typedBeat(secondTied),
+      }
     : {
         isPrinted: true,
         beat: typedBeat(first),

@@ -73,13 +73,11 @@ export function addSigns(
   const placed = placeSigns(sources, isOwnExport);
   const signs = isOwnExport ? placed : withinMovements(placed, frames, sources);
   pairSigns(signs, sources, isOwnExport);
-  // In the app's own files, the usual wording says all about a jump, and a sign without an id is never obeyed.
-  settleJumpEnds(
-    signs,
-    (exit) => isOwnExport && exit.id === undefined,
-    (jump) => isOwnExport && !signOf(jump, new Set()).wording,
-  );
-  if (!isOwnExport) takeRepeatsAfterJumps(signs, sources);
+  // The app's own files say all about a jump.
+  if (!isOwnExport) {
+    settleJumpEnds(signs);
+    takeRepeatsAfterJumps(signs, sources);
+  }
   for (const sign of signs) {
     const [frame, { losses, directions }] = [frames[sign.measure]!, sources[sign.measure]!];
     if (isSectionName(sign, signs))

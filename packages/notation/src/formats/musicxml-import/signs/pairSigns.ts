@@ -68,11 +68,7 @@ function isNamedBy({ until, codaNumber }: PlacedSign, exit: PlacedSign): boolean
 }
 
 /** Gives a jump an end where the first Fine or To Coda that it meets is not its own. */
-export function settleJumpEnds(
-  signs: readonly PlacedSign[],
-  isIdle: (exit: PlacedSign) => boolean,
-  isSettled: (jump: PlacedSign) => boolean,
-): void {
+export function settleJumpEnds(signs: readonly PlacedSign[]): void {
   const exits = signs.filter(({ kind, target }) => kind === 'fine' || (kind === 'toCoda' && target));
   const allJumps = signs.filter(jumps);
   const passes = new Map(exits.map((exit) => [exit, Number(exit.measure <= (allJumps[0]?.measure ?? 0))]));
@@ -86,7 +82,7 @@ export function settleJumpEnds(
         ? later.length > 0 && times.every((time) => time > pass)
         : kind === 'fine' && !jump.until && later.some(({ until }) => until === 'fine');
     const due = (named.length > 0 ? named : ahead.filter(({ id }) => id !== undefined)).filter(
-      (exit) => !isIdle(exit) && !waits(exit, passes.get(exit)! + 1),
+      (exit) => !waits(exit, passes.get(exit)! + 1),
     );
     const leadsOn = ({ target }: PlacedSign): boolean =>
       target ? target.measure > jump.measure && !reached.has(target) : later.length === 0;
@@ -97,7 +93,7 @@ export function settleJumpEnds(
     reached.add(exit?.target);
     for (const met of ahead) if (met.measure <= (exit ?? jump).measure) passes.set(met, passes.get(met)! + 1);
 
-    if (isSettled(jump) || (exit === ahead[0] && !jump.until)) return;
+    if (exit === ahead[0] && !jump.until) return;
     if (exit) jump.until = exit.target ? 'coda' : 'fine';
     else jump.until ??= ahead[0]!.target ? 'fine' : 'coda';
     if (exit && (jump.codaNumber ?? 1) !== numberOf(exit)) jump.codaNumber = exit.number;

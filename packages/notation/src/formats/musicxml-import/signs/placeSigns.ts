@@ -39,7 +39,14 @@ function joined(a: PlacedSign, b: PlacedSign): PlacedSign {
   const sounded = a.id === undefined && b.id !== undefined ? b : a;
   const printed = (b.text?.length ?? 0) > (a.text?.length ?? 0) ? b : a;
   const { id, times } = sounded;
-  return { ...joinSigns(sounded, printed), id, times, number: a.number ?? b.number, measure: a.measure };
+  return {
+    ...joinSigns(sounded, printed),
+    id,
+    times,
+    number: a.number ?? b.number,
+    repeats: sounded.repeats ?? printed.repeats,
+    measure: a.measure,
+  };
 }
 
 /** In the order of their measures. */
