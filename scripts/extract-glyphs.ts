@@ -38,6 +38,8 @@ const RANGES: readonly (readonly [number, string])[] = [
   [0xe53e, 'dynamicCrescendoHairpin dynamicDiminuendoHairpin'],
   [0xe560, 'graceNoteAcciaccaturaStemUp - graceNoteAppoggiaturaStemUp'],
   [0xe566, 'ornamentTrill ornamentTurn ornamentTurnInverted - - - ornamentShortTrill ornamentMordent'],
+  [0xe5d0, 'brassScoop - - - brassDoitShort - - brassFallLipShort'],
+  [0xe5e0, 'brassPlop'],
   [0xe5e5, 'brassMuteClosed - brassMuteOpen'],
   [0xe610, 'stringsDownBow - stringsUpBow - stringsHarmonic'],
   [0xe880, [...'0123456789'].map((digit) => `tuplet${digit}`).join(' ')],

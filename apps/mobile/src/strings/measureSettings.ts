@@ -13,7 +13,13 @@ const SETTING_WORDS: Record<SettingName, string> = {
   clef: '音部記号',
 };
 
-const BARLINE_NAMES: Record<Barline, string> = { single: '縦線', double: '複縦線', final: '終止線' };
+const BARLINE_NAMES: Record<Barline, string> = {
+  single: '縦線',
+  double: '複縦線',
+  final: '終止線',
+  dashed: '点線',
+  hidden: '線なし',
+};
 
 const SIGN_PLACES: Record<SignKind, (measure: string) => string> = {
   segno: (measure) => `${measure}のはじめにつきます。D.S. でここに戻ります`,

@@ -16,8 +16,15 @@ import { GLYPHS } from './glyphs.generated';
 import { STAFF_EDGE, type Plate } from './plate';
 import { isExtra } from './system';
 
+/** The top and bottom of each stretch of ink in a barline. */
+type Strokes = readonly (readonly [number, number])[];
+
+const SOLID: Strokes = [[-STAFF_EDGE - 0.06, STAFF_EDGE + 0.06]];
+const DASHES: Strokes = [-1.5, -0.5, 0.5, 1.5].map((space) => [space - 0.28, space + 0.28]);
+
 type Part = { readonly x: number } & (
-  { readonly glyph: GlyphName; readonly y: number } | { readonly thickness: number }
+  | { readonly glyph: GlyphName; readonly y: number }
+  | { readonly thickness: number; readonly strokes: Strokes }
 );
 
 /** A row of signs. Each adder leaves the gap that its sign needs in front. */
@@ -31,8 +38,8 @@ export class StaffSigns {
     return this;
   }
 
-  addLine(gap: number, thickness: number): this {
-    this.parts.push({ x: this.width + gap, thickness });
+  addLine(gap: number, thickness: number, strokes = SOLID): this {
+    this.parts.push({ x: this.width + gap, thickness, strokes });
     this.width += gap + thickness;
     return this;
   }
@@ -41,7 +48,9 @@ export class StaffSigns {
     for (const part of this.parts) {
       const x = left + part.x;
       if ('glyph' in part) plate.glyph('sign', part.glyph, x, part.y);
-      else plate.rectangle('barline', x, -STAFF_EDGE - 0.06, x + part.thickness, STAFF_EDGE + 0.06);
+      else
+        for (const [top, bottom] of part.strokes)
+          plate.rectangle('barline', x, top, x + part.thickness, bottom);
     }
   }
 }
@@ -163,6 +172,8 @@ export function measureClosing(measure: Measure, next: Measure | undefined, ends
     signs.width += 0.5;
   }
   if (measure.repeatEnd) signs.add(0, 'repeatDot', -0.5, 0.5);
+  else if (barline === 'dashed' || barline === 'hidden')
+    return signs.addLine(0, THIN, barline === 'dashed' ? DASHES : []);
   signs.addLine(measure.repeatEnd ? DOT_GAP : 0, THIN);
   if (barline === 'final' || measure.repeatEnd) return signs.addLine(LINE_GAP, THICK);
   return barline === 'double' ? signs.addLine(LINE_GAP, THIN) : signs;

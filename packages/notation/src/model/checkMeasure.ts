@@ -32,6 +32,7 @@ function checkText(name: CheckedAttribute, text: string | undefined, length: Ran
 
 function checkMark(mark: Mark): void {
   if ('offset' in mark) checkRange('offset', mark.offset, OFFSETS);
+  if ('copies' in mark) checkRange('copies', mark.copies, LIMITS.markCopies);
   if ('semitonesAbove' in mark) checkRange('semitonesAbove', mark.semitonesAbove, AUXILIARY_SEMITONES);
   if ('semitonesBelow' in mark) checkRange('semitonesBelow', mark.semitonesBelow, AUXILIARY_SEMITONES);
   if (mark.kind === 'tremolo') checkRange('strokes', mark.strokes, LIMITS.tremoloStrokes);

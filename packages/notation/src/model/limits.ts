@@ -17,6 +17,7 @@ export const LIMITS = {
   measureNumber: { min: 0, max: 99_999 },
   signNumber: { min: 1, max: 9 },
   spannerLane: { min: 1, max: 16 },
+  markCopies: { min: 2, max: 8 },
   tremoloStrokes: { min: 1, max: 5 },
   /** On one side of a note. */
   graceNotes: { min: 1, max: 64 },

@@ -13,6 +13,7 @@ export interface MarkRule {
 
 const ATTACK = { piece: 'first', onRest: false } as const;
 const RELEASE = { piece: 'last', onRest: true } as const;
+const SLIDE_OUT = { piece: 'last', onRest: false, group: 'slideOut' } as const;
 const DIRECTION = { piece: 'first', onRest: true } as const;
 
 /** An event lists its marks in this order. */
@@ -28,6 +29,10 @@ export const MARK_RULES = {
   stopped: { ...ATTACK, group: 'stopping' },
   open: { ...ATTACK, group: 'stopping' },
   harmonic: { ...ATTACK, group: 'stopping' },
+  scoop: { ...ATTACK, group: 'slideIn' },
+  plop: { ...ATTACK, group: 'slideIn' },
+  doit: SLIDE_OUT,
+  fall: SLIDE_OUT,
   upBow: { ...ATTACK, group: 'bow' },
   downBow: { ...ATTACK, group: 'bow' },
   trill: ATTACK,
@@ -57,6 +62,11 @@ export interface Inside {
   readonly offset?: number;
 }
 
+interface Direction extends Inside {
+  /** How often an imported file has it in this one place. It is drawn and played once, and exported as it came. */
+  readonly copies?: number;
+}
+
 /** An ornament's printed accidentals, kept as intervals so that they follow a transposition. */
 export interface Auxiliaries {
   readonly semitonesAbove?: number;
@@ -75,13 +85,13 @@ interface MarkDetails {
   /** Prints the note's accidental although the rules need none. */
   courtesy: { readonly brackets?: true };
   /** `text` is the letters, such as "sfp"; "più f" has "più" `before`. Below the staff unless placed. */
-  dynamic: Inside & {
+  dynamic: Direction & {
     readonly text: string;
     readonly before?: string;
     readonly after?: string;
     readonly placement?: 'above';
   };
-  words: Inside & { readonly text: string; readonly placement: Placement };
+  words: Direction & { readonly text: string; readonly placement: Placement };
   /** A change of clef ahead of this event. */
   clef: { readonly clef: Clef };
   /** Another instrument's change of clef, which returns with that instrument. It is never shown. */

@@ -31,10 +31,10 @@ export function usualBeat(meter: Meter): NoteValue {
   return valueOfTicks(beatTicks(meter)) ?? { base: 'whole', dots: 0 };
 }
 
-/** The sign that can stand for a meter: C for 4/4, and ¢ for 2/2. */
+/** The sign that can stand for a meter: C for 4/4, and ¢ for 2/2 and 4/2. */
 export function symbolFor({ num, den }: Meter): Meter['symbol'] {
   if (num === 4 && den === 4) return 'common';
-  return num === 2 && den === 2 ? 'cut' : undefined;
+  return (num === 2 || num === 4) && den === 2 ? 'cut' : undefined;
 }
 
 export function measureTicks(measure: Measure): number {

@@ -127,7 +127,7 @@ export interface Settings {
 
 export type SettingName = keyof Settings;
 
-export const BARLINES = ['single', 'double', 'final'] as const;
+export const BARLINES = ['single', 'double', 'final', 'dashed', 'hidden'] as const;
 export type Barline = (typeof BARLINES)[number];
 
 export const BREAKS = ['line', 'page'] as const;

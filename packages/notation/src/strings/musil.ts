@@ -59,6 +59,7 @@ const ATTRIBUTE_NAMES = {
   text: '文字',
   offset: '記号の位置',
   placement: '記号の上下',
+  copies: '記号の個数',
   semitonesAbove: '装飾記号の臨時記号',
   semitonesBelow: '装飾記号の臨時記号',
   delayed: 'ターンの位置',

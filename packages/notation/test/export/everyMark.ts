@@ -33,6 +33,11 @@ export const MARKED_MEASURES = [
   ],
   [
     'C5:4 D5:4 E5:4 F5:4',
+    ['scoop', 'plop', 'doit', 'fall'].map((kind) => marked(kind)),
+    ['0: scoop', '1: plop', '2: doit', '3: falloff'],
+  ],
+  [
+    'C5:4 D5:4 E5:4 F5:4',
     [marked('stopped'), marked('open'), marked('harmonic', 'upBow'), marked('downBow')],
     ['0: stopped', '1: open-string', '2: harmonic', '2: up-bow', '3: down-bow'],
   ],

@@ -262,14 +262,11 @@ describe('title and report', () => {
   it('lists what changes the sound first and beams last, and names each mark', () => {
     const beamed =
       note('C5:8') + note('C5:8', '<beam>begin</beam>') + note('C5:8', '<beam>end</beam>') + note('C5:8');
-    const marked = note(
-      'C5:2',
-      '<notations><articulations><falloff/><new-mark/></articulations></notations>',
-    );
+    const marked = note('C5:2', '<notations><articulations><stress/><new-mark/></articulations></notations>');
     const file = partsFile({ Flute: [beamed + marked, WHOLE + note('E5:1', '<chord/>')] });
     expect(importOne(finish(openMusicXml(file)), 0).losses.map((loss) => describeLoss(loss))).toEqual([
       '和音はいちばん上の音だけになります（2小節目）',
-      'フォールは取り込みません（1小節目）',
+      '強勢の記号は取り込みません（1小節目）',
       '記号「new-mark」は取り込みません（1小節目）',
       '連桁（音符をつなぐ線）のまとめ方が変わります（1小節目）',
     ]);

@@ -5,11 +5,12 @@ import { GLYPHS } from '../glyphs.generated';
 import { glyphLabel } from '../labels';
 import type { Column } from '../line';
 import { HEAD_WIDTH } from '../noteSizes';
-import { ABOVE, STAFF_EDGE } from '../plate';
+import { ABOVE, BELOW, STAFF_EDGE, type Side } from '../plate';
 import { leadsTrillLine } from './lines';
 import type { Layer, Room, Scene } from './scene';
 import {
   drawAfter,
+  drawBeside,
   drawClef,
   drawInSpace,
   drawOutside,
@@ -81,6 +82,16 @@ const afterNote = (name: GlyphName, least: number): AnyMark => ({
   draw: (scene, column) => drawAfter(scene, column, name, 0.45, least),
 });
 
+/** A slide into the note or out of it, which lies above or below the head. */
+const slide = (name: GlyphName, edge: 'before' | 'after', side: Side): AnyMark => ({
+  layer: 'note',
+  room: always({
+    [edge]: GLYPHS[name].right + SYMBOL_GAP,
+    [side === ABOVE ? 'above' : 'below']: depthOf(name),
+  }),
+  draw: (scene, column) => drawBeside(scene, column, name, edge, side),
+});
+
 const inTheNote = (room: Room): AnyMark => ({ layer: 'note', room: always(room) });
 
 const MARK_TABLE: { readonly [Kind in MarkKind]: MarkEngraving<MarkOf<Kind>> } = {
@@ -95,6 +106,10 @@ const MARK_TABLE: { readonly [Kind in MarkKind]: MarkEngraving<MarkOf<Kind>> } =
   stopped: overNote(MARK_GLYPHS.stopped, 'ornament'),
   open: overNote(MARK_GLYPHS.open, 'ornament'),
   harmonic: overNote(MARK_GLYPHS.harmonic, 'ornament'),
+  scoop: slide(MARK_GLYPHS.scoop, 'before', BELOW),
+  plop: slide(MARK_GLYPHS.plop, 'before', ABOVE),
+  doit: slide(MARK_GLYPHS.doit, 'after', ABOVE),
+  fall: slide(MARK_GLYPHS.fall, 'after', BELOW),
   upBow: overNote(MARK_GLYPHS.upBow, 'ornament'),
   downBow: overNote(MARK_GLYPHS.downBow, 'ornament'),
   trill: ornament(MARK_GLYPHS.trill),

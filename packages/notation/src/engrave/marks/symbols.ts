@@ -4,7 +4,16 @@ import { ACCIDENTAL_GLYPHS, CLEF_GLYPHS, tremoloGlyph, type GlyphName } from '..
 import { GLYPHS } from '../glyphs.generated';
 import { baselineBeyond, glyphLabel, heightOf, inStack, type Label } from '../labels';
 import type { Column } from '../line';
-import { BEAM_PITCH, headSide, headY, STEM_THICKNESS, stemLeft, stemSide, STROKES_START } from '../noteSizes';
+import {
+  BEAM_PITCH,
+  headSide,
+  headY,
+  STEM_THICKNESS,
+  stemLeft,
+  stemSide,
+  STROKES_START,
+  widthBefore,
+} from '../noteSizes';
 import { ABOVE, clamp, STAFF_EDGE, type Side } from '../plate';
 import { clefY } from '../staffSigns';
 import type { Scene } from './scene';
@@ -64,6 +73,19 @@ export function drawAfter(
   least: number,
 ): void {
   drawOutside(scene, glyphLabel([name]), until - back - GLYPHS[name].right / 2, ABOVE, least);
+}
+
+/** Level with the head, and clear of its accidental, dots and ledger lines. */
+export function drawBeside(
+  { plate }: Scene,
+  { placed, x, right }: Column,
+  name: GlyphName,
+  edge: 'before' | 'after',
+  side: Side,
+): void {
+  const left =
+    edge === 'after' ? right + SYMBOL_GAP : x - widthBefore(placed) - SYMBOL_GAP - GLYPHS[name].right;
+  plate.glyph('sign', name, left, headY(placed.note!) + side * 0.2);
 }
 
 export const smallClef = (clef: Clef): GlyphName => `${CLEF_GLYPHS[clef]}Change`;

@@ -103,7 +103,7 @@ export function* importPart(
     const writing = { losses: source.losses, newId, pieces: [] };
     frames[index]!.items = itemsOf(lines[index]!, writing);
     const spots = spotsOf(writing, index);
-    placeDirections(source, lines[index]!, spots, file.isOwnExport, (spot, end) =>
+    placeDirections(source, lines[index]!, spots, (spot, end) =>
       ends.set(spot, [...(ends.get(spot) ?? []), end]),
     );
     return spots;

@@ -15,6 +15,10 @@ export const omission = (element: string): LossKind => `<${element}>`;
 /** The losses of one note, one measure or the whole part. */
 export type Losses = Set<LossKind>;
 
+/** Whether the measure's line was taken from among chords or voices. */
+export const isReduced = (losses: Losses): boolean =>
+  losses.has('chordTop') || losses.has('chordBottom') || losses.has('otherVoices');
+
 export interface Loss {
   readonly kind: LossKind;
   readonly weight: LossWeight;

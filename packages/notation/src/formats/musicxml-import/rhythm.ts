@@ -83,10 +83,12 @@ export function itemsOf({ sounds, ticks }: Line, writing: Writing): Item[] {
   for (let next = 0; next < sounds.length;) {
     const bracketed = bracketedRun(sounds, next);
     const run = bracketed ?? runBackToGrid(sounds, next);
-    const groups = run.length > 1 ? tupletItems(run, bracketed !== undefined, writing) : undefined;
+    const groups =
+      bracketed || run.length > 1 ? tupletItems(run, bracketed !== undefined, writing) : undefined;
     const { ratio, losses } = run[0]!.source ?? {};
     if (run.length > 1 && !groups) writing.losses.add('rhythmRounded');
-    if (run.length === 1 && ratio && !losses?.has('twoNoteTremolo')) writing.losses.add('tupletRewritten');
+    if (!groups && run.length === 1 && ratio && !losses?.has('twoNoteTremolo'))
+      writing.losses.add('tupletRewritten');
     for (const item of groups ?? run.flatMap((sound) => plainItems(sound, writing))) items.push(item);
     next += run.length;
   }

@@ -108,7 +108,12 @@ export function fitGroups(run: readonly Sound[], isBracketed: boolean): Group[] 
 /** The sounds under the bracket that opens at `first`, if they can be one group. */
 export function bracketedRun(sounds: readonly Sound[], first: number): Sound[] | undefined {
   const { source, onset } = sounds[first]!;
-  if (!source?.ratio || source.brackets <= 0) return undefined;
+  if (!source?.ratio || source.brackets < 0) return undefined;
+  // One note with tremolo strokes stands for a whole group of repeated ones.
+  if (source.brackets === 0) {
+    const alone = [sounds[first]!];
+    return source.marks.some(({ kind }) => kind === 'tremolo') && groupAsPrinted(alone) ? alone : undefined;
+  }
   const reach = sounds.slice(first, first + MAX_SOUNDS_UNDER_A_BRACKET);
   let depth = 0;
   const run = reach.slice(0, 1 + reach.findIndex((sound) => (depth += sound.source?.brackets ?? 0) <= 0));

@@ -1,7 +1,13 @@
 // <barline>: its style, and the endings, repeat signs and fermata that stand on it.
 import { barlineAfter, sameEnding, type Barline, type Measure } from '../../model';
 
-const STYLES: Record<Barline, string> = { single: 'regular', double: 'light-light', final: 'light-heavy' };
+const STYLES: Record<Barline, string> = {
+  single: 'regular',
+  double: 'light-light',
+  final: 'light-heavy',
+  dashed: 'dashed',
+  hidden: 'none',
+};
 
 /** A repeat may start in the course of a last ending. */
 const sharesBracket = (a: Measure | undefined, b: Measure | undefined): boolean =>

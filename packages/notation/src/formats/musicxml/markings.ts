@@ -68,13 +68,9 @@ export function markingsOf(
     if (element?.in === 'direction') {
       const offset = offsetOf(mark);
       const isLate = mark.kind === 'dynamic' && offset > 0 && offset >= ticks / 2;
-      directions.push({
-        placement: element.placement,
-        printed: element.printed,
-        offset,
-        isLate,
-        isWords: mark.kind === 'words',
-      });
+      const { placement, printed } = element;
+      for (let left = (('copies' in mark) && mark.copies) || 1; left > 0; left--)
+        directions.push({ placement, printed, offset, isLate, isWords: mark.kind === 'words' });
     } else if (element) xml[element.in] += element.xml;
   }
   // Spanners get their numbers in the order of the file.

@@ -58,6 +58,10 @@ const MARK_ELEMENTS: {
   // MuseScore reads and writes a brass player's circle as this, and does not know <open>.
   open: empty('technical', 'open-string'),
   harmonic: () => ({ in: 'technical', xml: '<harmonic><natural/></harmonic>' }),
+  scoop: empty('articulations', 'scoop'),
+  plop: empty('articulations', 'plop'),
+  doit: empty('articulations', 'doit'),
+  fall: empty('articulations', 'falloff'),
   upBow: empty('technical', 'up-bow'),
   downBow: empty('technical', 'down-bow'),
   trill: (mark, written) => ornament('trill-mark', mark, written),

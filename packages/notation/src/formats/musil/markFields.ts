@@ -5,6 +5,7 @@ import { integer } from './values';
 
 const AUXILIARIES = { semitonesAbove: integer, semitonesBelow: integer };
 const TURN = { ...AUXILIARIES, delayed: present };
+const DIRECTION = { offset: integer, copies: integer };
 const CLEF = { clef: needed(oneOf(CLEFS)) };
 
 export const MARK_FIELDS: { readonly [Kind in MarkKind]: Fields<Omit<MarkOf<Kind>, 'kind'>> } = {
@@ -19,6 +20,10 @@ export const MARK_FIELDS: { readonly [Kind in MarkKind]: Fields<Omit<MarkOf<Kind
   stopped: {},
   open: {},
   harmonic: {},
+  scoop: {},
+  plop: {},
+  doit: {},
+  fall: {},
   upBow: {},
   downBow: {},
   trill: AUXILIARIES,
@@ -32,8 +37,8 @@ export const MARK_FIELDS: { readonly [Kind in MarkKind]: Fields<Omit<MarkOf<Kind
   caesura: {},
   courtesy: { brackets: present },
   cue: {},
-  dynamic: { text: needed(text), before: text, after: text, placement: oneOf(['above']), offset: integer },
-  words: { text: needed(text), placement: needed(oneOf(['above', 'below'])), offset: integer },
+  dynamic: { text: needed(text), before: text, after: text, placement: oneOf(['above']), ...DIRECTION },
+  words: { text: needed(text), placement: needed(oneOf(['above', 'below'])), ...DIRECTION },
   clef: CLEF,
   shelvedClef: { ...CLEF, instrumentId: needed(text) },
 };

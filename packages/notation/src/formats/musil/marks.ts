@@ -82,7 +82,7 @@ export function writeMarks(carrier: Carrier, line: string): Markup {
   let added = '';
   for (const mark of marks) {
     const isPlainDynamic =
-      mark.kind === 'dynamic' && !(mark.before || mark.after || mark.placement || mark.offset);
+      mark.kind === 'dynamic' && !(mark.before || mark.after || mark.placement || mark.offset || mark.copies);
     if (kind === 'note' && ARTICULATIONS.some((name) => name === mark.kind)) articulations.add(mark.kind);
     else if (kind !== 'grace' && mark.kind === 'fermata') fermata = true;
     else if (kind !== 'grace' && isPlainDynamic && !dynamic) dynamic = mark.text;

@@ -1,7 +1,15 @@
 // Puts what the file places by time on the note or rest that sounds then. Nothing leaves its measure.
-import { excludes, GRID_TICKS, offsetOf, QUARTER_TICKS, type Mark } from '../../../model';
+import {
+  excludes,
+  GRID_TICKS,
+  LIMITS,
+  offsetOf,
+  QUARTER_TICKS,
+  type Mark,
+  type MarkOf,
+} from '../../../model';
 import { exactTime, type Line } from '../line';
-import type { Losses } from '../losses';
+import { isReduced } from '../losses';
 import { EPSILON, type Direction, type SourceEnd, type SourceMeasure } from '../sourceMeasure';
 import { addMarks, type Spot } from './spots';
 
@@ -32,13 +40,24 @@ function offsetIn({ onset, end }: Spot, time: number): number {
   return Math.max(0, Math.min(last, Math.round(ticks)));
 }
 
-const isSameMark = (a: Mark, b: Mark): boolean => JSON.stringify(a) === JSON.stringify(b);
+/** The two may stand on different sides of the staff. */
+const printOf = (mark: Mark): string => JSON.stringify({ ...mark, placement: undefined, copies: undefined });
+
+/** Two players on a staff may each have been given the mark. On one line, the file simply has it again. */
+function addCopy({ event, losses }: Spot, twin: MarkOf<'dynamic' | 'words'>): void {
+  const copies = (twin.copies ?? 1) + 1;
+  if (isReduced(losses) || copies > LIMITS.markCopies.max) losses.add('twinMarks');
+  else event.marks = event.marks!.map((mark) => (mark === twin ? { ...twin, copies } : mark));
+}
 
 function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   const placed = offset > 0 ? { ...mark, offset } : mark;
   const marks = spot.event.marks ?? [];
-  if (mark.kind !== 'words' && marks.some((other) => isSameMark(other, placed)))
-    return void spot.losses.add('twinMarks');
+  const twin = marks.find((other) => other.kind === mark.kind && printOf(other) === printOf(placed));
+  const isOpposite = twin?.kind === 'words' && mark.kind === 'words' && twin.placement !== mark.placement;
+  if (twin && (!isOpposite || isReduced(spot.losses))) {
+    return twin.kind === 'dynamic' || twin.kind === 'words' ? addCopy(spot, twin) : undefined;
+  }
   if (!marks.some((other) => excludes(other, placed))) return addMarks(spot.event, [placed]);
   // Two dynamics at one moment, as in "sf p", are read one after the other.
   const later = offsetOf(placed) + Math.min(SIXTEENTH, Math.floor((spot.end - spot.onset - offset) / 2));
@@ -46,27 +65,14 @@ function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   else spot.losses.add('rivalMarks');
 }
 
-/** Each of two players on a staff may have been given the same words. */
-function withoutTwinWords(directions: readonly Direction[], losses: Losses): Direction[] {
-  const seen = new Set<string>();
-  const kept = directions.filter(({ onset, mark }) => {
-    const key = mark?.kind === 'words' && `${onset} ${mark.text}`;
-    return !key || (!seen.has(key) && seen.add(key));
-  });
-  if (kept.length < directions.length) losses.add('twinMarks');
-  return kept;
-}
-
 /** Adds the marks, and gives each spanner's end to `found`. */
 export function placeDirections(
   source: SourceMeasure,
   line: Line,
   spots: readonly Spot[],
-  isOwnExport: boolean,
   found: (spot: Spot, end: FoundEnd) => void,
 ): void {
-  const all = [...source.shared.directions, ...source.directions];
-  const directions = isOwnExport ? all : withoutTwinWords(all, source.losses);
+  const directions = [...source.shared.directions, ...source.directions];
   if (directions.length === 0) return;
   const timed = spots.filter(({ event }) => event.kind !== 'grace');
   if (timed.length === 0) return void source.losses.add('markOnRest');

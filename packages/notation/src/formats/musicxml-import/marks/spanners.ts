@@ -1,5 +1,6 @@
 // Pairs the ends of slurs, hairpins and lines, gives each pair a lane, and writes the ends on their events.
 import { canAnchor, LIMITS, spannerRule, type SpannerEnd, type SpannerKind } from '../../../model';
+import { isReduced } from '../losses';
 import { BORROWED } from '../sourceMeasure';
 import type { FoundEnd } from './directions';
 import type { Spot } from './spots';
@@ -34,6 +35,8 @@ function endsOfNote({ source, isFirst, isLast }: Spot): FoundEnd[] {
 function pairEnds(spots: readonly Spot[], found: ReadonlyMap<Spot, FoundEnd[]>): Pair[] {
   const pairs: Pair[] = [];
   const open = new Map<string, Anchor[]>();
+  /** By `pair`, a stop that found nothing open. */
+  const early = new Map<string, Anchor>();
   let turn = 0;
 
   function closeAlone(start: Anchor): void {
@@ -50,14 +53,20 @@ function pairEnds(spots: readonly Spot[], found: ReadonlyMap<Spot, FoundEnd[]>):
     const started = open.get(pair) ?? [];
     const isStale = (start: Anchor): boolean =>
       spots[spot]!.measure - spots[start.spot]!.measure > MEASURES_OF_AN_OUTER_SPANNER;
-    if (starts) {
+    // MuseScore writes a line of no length with its stop first. Left open, it would run on to another's stop.
+    const stop = early.get(pair);
+    early.delete(pair);
+    if (starts && stop?.time === Infinity && stop.spot === spot - 1 && one.time === 0) closeAlone(anchor);
+    else if (starts) {
       while (started[0] && (started.length >= LIMITS.spannerLane.max || isStale(started[0])))
         closeAlone(started.shift()!);
       open.set(pair, [...started, anchor]);
     } else if (started.length > 0)
       pairs.push({ kind: started.at(-1)!.end.starts!, start: started.pop()!, stop: anchor });
-    else if (!pair.startsWith(BORROWED))
+    else if (!pair.startsWith(BORROWED)) {
+      early.set(pair, anchor);
       spots[spot]!.losses.add(pair.startsWith('slur') ? 'slur' : 'looseLine');
+    }
   }
 
   spots.forEach((spot, index) => {
@@ -103,10 +112,8 @@ function anchored({ kind, start, stop }: Pair, spots: readonly Spot[]): Pair | u
 
 /** Each note of a chord may have its own slur, and each voice its own hairpin. One line needs one. */
 function withoutTwins(pairs: readonly Pair[], spots: readonly Spot[]): Pair[] {
-  const isReduced = ({ losses }: Spot): boolean =>
-    losses.has('chordTop') || losses.has('chordBottom') || losses.has('otherVoices');
   const keyOf = ({ kind, start, stop }: Pair): string =>
-    isReduced(spots[start.spot]!)
+    isReduced(spots[start.spot]!.losses)
       ? [kind, start.spot, start.offset, stop.spot, stop.offset].join()
       : String(start.turn);
   return [...new Map(pairs.map((pair) => [keyOf(pair), pair])).values()];

@@ -1,4 +1,5 @@
 // The MusicXML elements that each kind of mark and spanner is read from.
+import { MARK_GLYPHS } from '../../../engrave/glyphs';
 import { MARK_KINDS, SPANNER_KINDS, type MarkKind, type SpannerKind } from '../../../model';
 import type { XmlElement } from '../../xml';
 import type { SourceEnd } from '../sourceMeasure';
@@ -16,6 +17,10 @@ const MARK_ELEMENTS: Record<MarkKind, readonly string[] | 'note' | 'direction' |
   stopped: ['stopped'],
   open: ['open', 'open-string'],
   harmonic: ['harmonic'],
+  scoop: ['scoop'],
+  plop: ['plop'],
+  doit: ['doit'],
+  fall: ['falloff'],
   upBow: ['up-bow'],
   downBow: ['down-bow'],
   trill: ['trill-mark'],
@@ -35,12 +40,25 @@ const MARK_ELEMENTS: Record<MarkKind, readonly string[] | 'note' | 'direction' |
   shelvedClef: 'nowhere',
 };
 
-export const MARK_OF_ELEMENT: ReadonlyMap<string, MarkKind> = new Map(
+const MARK_OF_ELEMENT: ReadonlyMap<string, MarkKind> = new Map(
   MARK_KINDS.flatMap((kind) => {
     const names = MARK_ELEMENTS[kind];
     return typeof names === 'string' ? [] : names.map((name) => [name, kind] as const);
   }),
 );
+
+const eitherSide = (glyph = ''): string => glyph.replace(/(?:Above|Below)$/, '');
+
+const MARK_OF_GLYPH: ReadonlyMap<string, MarkKind> = new Map(
+  [...MARK_OF_ELEMENT.values()].map((kind) => [eitherSide(MARK_GLYPHS[kind]), kind]),
+);
+
+/** MuseScore 4 writes many a trill and mordent as an <other-articulation> that only names its glyph. */
+export function markKindOf({ name, attributes }: XmlElement): MarkKind | undefined {
+  return name.startsWith('other-')
+    ? MARK_OF_GLYPH.get(eitherSide(attributes.smufl))
+    : MARK_OF_ELEMENT.get(name);
+}
 
 interface SpannerElement {
   readonly names: readonly string[];

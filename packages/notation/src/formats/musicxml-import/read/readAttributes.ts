@@ -5,6 +5,7 @@ import {
   METER_DENOMINATORS,
   meterTicks,
   QUARTER_TICKS,
+  symbolFor,
   usableFifths,
   WHOLE_TICKS,
   within,
@@ -48,8 +49,6 @@ function positiveInteger(name: string, text: string | undefined): number {
   return Number(text);
 }
 
-const SYMBOL_BEATS = { common: 4, cut: 2 };
-
 /** 3+2/8, or 3/8 + 2/4, becomes one fraction of the same length. */
 function readMeter(time: XmlElement, losses: Losses): StatedMeter {
   const dens = children(time, 'beat-type').map((type) => positiveInteger('beat-type', textOf(type)));
@@ -66,8 +65,9 @@ function readMeter(time: XmlElement, losses: Losses): StatedMeter {
     .findLast(({ num }) => Number.isInteger(num) && within(num, LIMITS.meterNum));
   if (terms.length !== 1 || shown?.den !== finest) losses.add('meter');
   const { symbol = 'normal' } = time.attributes;
-  const isSymbol = (symbol === 'common' || symbol === 'cut') && shown?.den === SYMBOL_BEATS[symbol];
-  if (isSymbol && shown.num === shown.den) return { shown: { ...shown, symbol }, ticks };
+  // Scores also print ¢ over four quarters, and C over two halves.
+  if ((symbol === 'common' || symbol === 'cut') && shown && symbolFor(shown))
+    return { shown: { ...shown, symbol }, ticks };
   if (symbol !== 'normal') losses.add('meterSymbol');
   return { shown, ticks };
 }

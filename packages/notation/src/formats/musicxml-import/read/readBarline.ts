@@ -8,9 +8,16 @@ import { CODA, SEGNO } from './printedText';
 import { soundedSigns } from './readSigns';
 
 const STYLES = new Map<string | undefined, Barline>([
-  ['regular', 'single'],
   ['light-light', 'double'],
   ['light-heavy', 'final'],
+]);
+
+/** Elsewhere these divide a long measure for the eye, or open a line, and close nothing. */
+const CLOSING_STYLES = new Map<string | undefined, Barline>([
+  ['regular', 'single'],
+  ['dashed', 'dashed'],
+  ['dotted', 'dashed'],
+  ['none', 'hidden'],
 ]);
 
 function readRepeat({ attributes }: XmlElement, onset: number, shared: Shared): void {
@@ -64,8 +71,7 @@ export function readBarline(barline: XmlElement, position: number, { shared, los
     } else if (!['bar-style', 'wavy-line', 'footnote', 'level'].includes(name)) losses.add(omission(name));
   }
   const style = repeat ? undefined : childText(barline, 'bar-style');
-  const drawn = STYLES.get(style);
-  if (drawn && (drawn !== 'single' || onset === Infinity))
-    shared.closings.push({ onset, marks: { barline: drawn } });
-  else if (style && !drawn) losses.add('barline');
+  const drawn = STYLES.get(style) ?? (onset === Infinity && CLOSING_STYLES.get(style));
+  if (drawn) shared.closings.push({ onset, marks: { barline: drawn } });
+  if (style === 'dotted' || (style && style !== 'regular' && !drawn)) losses.add('barline');
 }

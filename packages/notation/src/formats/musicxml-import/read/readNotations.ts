@@ -15,7 +15,7 @@ import type { XmlElement } from '../../xml';
 import { clamp, textOf } from '../elements';
 import { omission } from '../losses';
 import type { SourceNote } from '../sourceMeasure';
-import { MARK_OF_ELEMENT, readEnd, SPANNER_NAMES } from './markElements';
+import { markKindOf, readEnd, SPANNER_NAMES } from './markElements';
 import { textMark } from './printedText';
 
 const GROUPS = new Set(['articulations', 'ornaments', 'technical']);
@@ -71,7 +71,7 @@ function readTie({ attributes: { type } }: XmlElement, note: SourceNote): void {
 
 function readPrinted(element: XmlElement, note: SourceNote, written: Pitch | undefined): void {
   const { name, attributes } = element;
-  const kind = MARK_OF_ELEMENT.get(name);
+  const kind = markKindOf(element);
   const text = PRINTED_AS_TEXT.has(name) && textOf(element);
   if (name === 'fermata' && (textOf(element) ?? 'normal') !== 'normal') note.losses.add('fermataShape');
   if (name === 'slide' || (name === 'glissando' && textOf(element))) note.losses.add('slide');
