@@ -88,10 +88,17 @@ test('without its samples the app enters notes silently, and Play says that it c
 
 const option = (page, name) => page.getByTestId(`playback-${name}`).click();
 
-async function openOptions(page) {
-  await page.getByTestId('song-menu').click();
-  await page.getByTestId('menu-playback').click();
-}
+test('a long press on Play opens its options without playing, and the click is remembered', async ({
+  page,
+}) => {
+  const hand = await openScore(page, 'R | R');
+  await hand.longPress('play', page.getByTestId('playback-click'));
+  expect(await sound.chunks()).toEqual([]);
+  await option(page, 'click');
+  await option(page, 'start');
+  await expect.poll(async () => (await sound.played()).length).toBe(8);
+  expect(await page.evaluate(() => JSON.parse(localStorage.settings).click)).toBe(true);
+});
 
 test('the measure chip and a mark follow playback through empty measures', async ({ page }) => {
   const hand = await openScore(page, 'C5:4 | | | | | | | | | | | C5:1', {
@@ -119,7 +126,8 @@ test('Stop offers the note that was sounding, and the pad puts it right', async 
 test('a count-in, a speed and a loop are heard, and leave the score alone', async ({ page }) => {
   const hand = await openScore(page, 'C5:2 D5:2 | E5:1', { marks: { 1: { tempo: tempo(200) } } });
   await page.getByTestId('measure-1').click();
-  await openOptions(page);
+  await page.getByTestId('song-menu').click();
+  await page.getByTestId('menu-playback').click();
   for (const name of ['count-in', 'loop', 'faster', 'faster', 'faster', 'faster']) await option(page, name);
   await expect(page.getByTestId('playback-speed')).toHaveText('120%');
   await option(page, 'start');
