@@ -3,6 +3,7 @@ import { decodeXml } from '@shafu/notation/formats/xml';
 import { createStore, promisifyRequest } from 'idb-keyval';
 import { isInUse } from '../slices';
 import type { PrivateStore, ScoreStore, StoredFile } from './contract';
+import { withLastWrites } from './lastWrites';
 
 // Keys are `['score', name]`, `['listing', name]` (so that `list` reads no score) and `['private', key, piece]`.
 const database = createStore('shafu-pad', 'files');
@@ -71,7 +72,7 @@ function putPieces(store: IDBObjectStore, key: string, text: string, start: numb
   else putPieces(store, key, text, end);
 }
 
-export const privateStore: PrivateStore = {
+export const privateStore: PrivateStore = withLastWrites({
   async keys() {
     const keys = await request((store) => store.getAllKeys(startingWith('private')));
     return [...new Set((keys as [kind: string, key: string, piece: number][]).map(([, key]) => key))];
@@ -86,4 +87,4 @@ export const privateStore: PrivateStore = {
       putPieces(store, key, text, 0);
     }),
   remove: (key) => change((store) => store.delete(startingWith('private', key))),
-};
+});
