@@ -14,6 +14,7 @@ export const SHEETS: { readonly [name in keyof Routes]?: LazyScreen } = {
   Import: () => require('../screens/import/ImportScreen').ImportScreen,
   Instrument: () => require('../screens/instrument/InstrumentScreen').InstrumentScreen,
   Jump: () => require('../screens/jump/JumpScreen').JumpScreen,
+  Transpose: () => require('../screens/transpose/TransposeScreen').TransposeScreen,
   Playback: () => require('../screens/playback/PlaybackScreen').PlaybackScreen,
   Credits: () => require('../screens/credits/CreditsScreen').CreditsScreen,
   Marks: () => require('../screens/marks/MarksScreen').MarksScreen,

@@ -7,7 +7,7 @@ export const websiteText = {
   atRisk: '楽譜の控えを保存',
   atRiskDetail: 'ブラウザが楽譜を消すことがあります。',
   atRiskExplained:
-    '空き容量が少ないときや、しばらく開かなかったときに、ブラウザが楽譜を消すことがあります。すべての楽譜をzipで保存しておくと、「ファイルを読み込む」で戻せます。',
+    '容量不足や長い放置で、楽譜が消えることがあります。zipにしておけば、「ファイルを読み込む」で戻せます。',
   saveZip: 'zipで保存',
   offline: 'オフラインでの利用',
   offlineStates: {

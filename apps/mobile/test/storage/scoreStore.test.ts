@@ -2,10 +2,19 @@ import { IDBFactory, IDBKeyRange } from 'fake-indexeddb';
 import { MemoryScoreStore } from './support/MemoryScoreStore';
 import { Phone } from './support/phone';
 
+function webStorage() {
+  const items = Object.create({
+    getItem: (key) => items[key] ?? null,
+    setItem: (key, value) => (items[key] = value),
+    removeItem: (key) => delete items[key],
+  });
+  return items;
+}
+
 function inBrowser() {
   jest.resetModules();
   jest.doMock('react-native', () => ({ AppState: { currentState: 'active' } }));
-  Object.assign(globalThis, { indexedDB: new IDBFactory(), IDBKeyRange });
+  Object.assign(globalThis, { indexedDB: new IDBFactory(), IDBKeyRange, localStorage: webStorage() });
   return jest.requireActual('../../src/platform/storage/index.web');
 }
 const onPhone = (os) => () => new Phone(os).boot().load('platform/storage');
@@ -97,3 +106,17 @@ test.each([
     expect([await privateStore.keys(), await privateStore.read('a')]).toEqual([['ab'], null]);
   },
 );
+
+test('a write that a closing page never finished is read at the next launch, until a later one replaces it', async () => {
+  const { privateStore } = inBrowser();
+  const { withLastWrites } = jest.requireActual('../../src/platform/storage/lastWrites');
+  const { AppState } = jest.requireMock('react-native');
+  AppState.currentState = 'background';
+  for (const key of ['a', 'b'])
+    void withLastWrites({ write: () => new Promise(() => {}) }).write(key, 'last');
+
+  AppState.currentState = 'active';
+  expect([await privateStore.keys(), await privateStore.read('a')]).toEqual([['a', 'b'], 'last']);
+  await Promise.all([privateStore.write('a', 'later'), privateStore.remove('b')]);
+  expect([await privateStore.keys(), await privateStore.read('a')]).toEqual([['a'], 'later']);
+});

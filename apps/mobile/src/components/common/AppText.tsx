@@ -28,5 +28,9 @@ export function AppText({
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
   // A browser can break Japanese between phrases, which keeps a centred line from ending on a stray kana.
-  centered: { textAlign: 'center', ...(Platform.OS === 'web' && { wordBreak: 'auto-phrase' }) },
+  centered: {
+    maxWidth: '100%',
+    textAlign: 'center',
+    ...(Platform.OS === 'web' && { wordBreak: 'auto-phrase' }),
+  },
 });
