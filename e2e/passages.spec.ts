@@ -57,11 +57,10 @@ test('the oboe solo of the Pastoral goes to alto sax and down an octave in four 
   await page.getByTestId('import-part-3').tap();
   await page.getByTestId('import-create').tap();
   const hand = await inEditor(page);
-  await jumpTo(page, 91);
-  const bar = (number) => page.getByRole('group', { name: new RegExp(`^${number}小節`) });
-  const positionOf = async (number) =>
-    Number((await bar(number).getAttribute('data-testid')).slice('measure-'.length));
-  const first = await positionOf(91);
+  // The file counts its upbeat as bar 1, so bars 91–122 of the printed score are its 92–123.
+  const [first, last] = [92, 123];
+  await jumpTo(page, first);
+  const closing = page.getByTestId(`measure-${last}`);
 
   // One: press on the solo and drag to its end, which scrolls into view while the finger waits at the edge.
   const staff = await page.getByTestId('staff').boundingBox();
@@ -69,30 +68,30 @@ test('the oboe solo of the Pastoral goes to alto sax and down an octave in four 
   const edge = { x: from.x, y: staff.y + staff.height - 20 };
   await slide(hand, from, edge);
   await expect
-    .poll(async () => (await bar(122).count()) && (await bar(122).boundingBox()).y < edge.y - 60, {
+    .poll(async () => (await closing.count()) && (await closing.boundingBox()).y < edge.y - 60, {
       intervals: [30],
     })
     .toBe(true);
   await hand.move(FINGER, { x: from.x, y: staff.y + staff.height / 2 });
   await page.waitForTimeout(200);
-  await hand.move(FINGER, await middleOf(page, `measure-${first + 31}`));
+  await hand.move(FINGER, await middleOf(page, `measure-${last}`));
   await hand.raise(FINGER);
-  await expect(status(page)).toHaveText('91〜122小節目を選択中');
+  await expect(status(page)).toHaveText('92〜123小節目を選択中');
   // Two and three: the instrument.
   await page.getByTestId('instrument').tap();
   await page.getByTestId('instrument-alto-sax').tap();
-  await expect(status(page)).toContainText(/91〜122小節目を選択中。音域外の音が\d+個/);
+  await expect(status(page)).toContainText(/92〜123小節目を選択中。音域外の音が\d+個/);
   await expect(page.getByTestId('staff-out-of-range').first()).toBeVisible();
   await expect(page.getByTestId('range-fit')).toHaveText('1オクターブ下げる');
   // Four.
   await page.getByTestId('range-fit').tap();
-  await expect(status(page)).toHaveText('91〜122小節目を選択中');
+  await expect(status(page)).toHaveText('92〜123小節目を選択中');
 
   await page.waitForTimeout(500);
   await openExportSheet(page);
   const exported = (await exportAs(page, 'musicxml')).bytes.toString();
   const source = readMusicXmlParts(musicXmlText(bytes))[2].notes;
-  const inSolo = ({ measure }) => measure >= first - 1 && measure <= first + 30;
+  const inSolo = ({ measure }) => measure + 1 >= first && measure + 1 <= last;
   const { notes } = readMusicXmlParts(exported)[0];
   expect(source.filter(inSolo).length).toBeGreaterThan(60);
   expect(notes.map(({ measure, midi }) => [measure, midi])).toEqual(

@@ -28,7 +28,7 @@ export const passageText = {
   cut: 'カット',
   paste: '貼り付け',
   duplicate: '曲の最後に複製',
-  duplicateCaption: '最後に複製',
+  duplicateCaption: '複製',
   settings: 'この範囲の小節の設定',
   settingsCaption: '小節設定',
   transpose: '移調',

@@ -4,7 +4,7 @@ import { comparePositions, type Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { applyEdit, editState, moveCursor, useEditorStore } from './document';
 import { useHoldStore } from './entry';
-import { selectedPassage } from './selecting';
+import { selectedPassage, useDraggingStore } from './selecting';
 
 export const useRangeStore = create<{ report: RangeReport | undefined }>(() => ({ report: undefined }));
 
@@ -13,6 +13,7 @@ let watchesPiece = false;
 const offeredOn = new WeakSet<Score>();
 
 function refresh(): void {
+  if (useDraggingStore.getState()) return;
   const { score, passage } = useEditorStore.getState();
   const counted = score && (passage ?? watchesPiece) ? rangeReport(score, passage) : undefined;
   const report = counted?.outside.length ? counted : undefined;
@@ -46,6 +47,8 @@ useEditorStore.subscribe(({ score, passage, loads }, before) => {
   else if (score && score !== before.score && offeredOn.has(score)) watchesPiece = true;
   refresh();
 });
+
+useDraggingStore.subscribe(refresh);
 
 useHoldStore.subscribe(({ hold }) => {
   if (!watchesPiece || !hold || hold.corrects) return;

@@ -13,11 +13,15 @@ import {
   type PassageEnd,
 } from '@shafu/notation/edit';
 import { lastMeasureWithMusic, multiRestAt, type Measure, type Position } from '@shafu/notation/model';
+import { create } from 'zustand';
 import { applyEdit, editState, useEditorStore } from './document';
 import { useHoldStore } from './entry';
 import { useMarksStore } from './marksPending';
 
 type Measures = readonly Measure[];
+
+/** While a finger drags the selection, nothing may scroll or resize the staff beneath it. */
+export const useDraggingStore = create<boolean>(() => false);
 
 export const selectedPassage = (): Passage | undefined => useEditorStore.getState().passage;
 

@@ -2,7 +2,9 @@
 import {
   eventAt,
   markRule,
+  partnerOf,
   Refusal,
+  spannerEndsIn,
   spannerRule,
   tiesOnward,
   type Mark,
@@ -19,7 +21,6 @@ import { editMeasures, findMark, putMark, takeMark } from '../marks/marks';
 import { applyPress, isPressed, type Press } from '../marks/presses';
 import { keepPlaces } from '../marks/register';
 import { addSpanner, isHairpin } from '../marks/spanners';
-import { spannersAcross } from '../marks/spannerSearch';
 import { takeSpanner } from '../marks/spans';
 import type { EditResult, EditState } from '../state';
 import { carriersOf, holds, type Passage } from './passage';
@@ -64,27 +65,29 @@ function allAre(places: Iterable<Position>, accepts: (at: Position) => boolean):
   return any;
 }
 
-/** The lines that lie wholly inside the passage. */
-function linesIn(measures: Measures, passage: Passage, accepts: (kind: SpannerKind) => boolean): Spanner[] {
+/** The lines that lie wholly inside the passage. A grace note's slur belongs to the ornament, and is not one of them. */
+function* linesIn(
+  measures: Measures,
+  passage: Passage,
+  accepts: (kind: SpannerKind) => boolean,
+): Generator<Spanner> {
   const { first, last } = passage;
-  const [from, through] = [
-    { ...first, grace: -Infinity },
-    eventAt(measures, last) ? piecesAt(measures, last).at(-1)! : last,
-  ];
-  return spannersAcross(measures, from, through, 0).filter(
-    ({ start, stop }) =>
-      accepts(start.end.kind) &&
-      holds({ first, last: through }, start.at) &&
-      holds({ first, last: through }, stop.at) &&
-      // A grace note's slur belongs to the ornament.
-      (spannerRule(start.end.kind).onOneEvent || (start.at.grace ?? stop.at.grace) === undefined),
-  );
+  const whole = { first, last: eventAt(measures, last) ? piecesAt(measures, last).at(-1)! : last };
+  for (let measure = first.measure; measure <= last.measure; measure++) {
+    for (const { end, place } of spannerEndsIn(measures[measure]!)) {
+      const start = { end, at: { measure, ...place } };
+      if (end.edge !== 'start' || !accepts(end.kind) || !holds(whole, start.at)) continue;
+      const stop = partnerOf(measures, start)!;
+      const isOrnament = !spannerRule(end.kind).onOneEvent && (place.grace ?? stop.at.grace) !== undefined;
+      if (holds(whole, stop.at) && !isOrnament) yield { start, stop };
+    }
+  }
 }
 
 /** Whether a tap on the key would take its mark off. */
 export function isPressedOn(state: EditState, passage: Passage, press: Press): boolean {
   const { measures } = state.score;
-  if ('line' in press) return linesIn(measures, passage, (kind) => kind === press.line).length > 0;
+  if ('line' in press) return !linesIn(measures, passage, (kind) => kind === press.line).next().done;
   if ('stem' in press) {
     return allAre(
       events(measures, passage, false),
@@ -108,7 +111,7 @@ function pressLine(
   const { measures } = state.score;
   const removing = (accepts: (own: SpannerKind) => boolean): EditResult =>
     editMeasures(state, (own) =>
-      linesIn(measures, passage, accepts).forEach((line) => takeSpanner(own, line)),
+      [...linesIn(measures, passage, accepts)].forEach((line) => takeSpanner(own, line)),
     );
   if (!adds && isPressedOn(state, passage, press)) return removing((own) => own === kind);
   const notes = [...events(measures, passage, false)];

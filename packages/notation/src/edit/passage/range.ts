@@ -2,42 +2,47 @@
 import {
   enteredRange,
   instrumentOf,
+  isSplit,
   placedCarriers,
   playableRange,
   within,
   type Measure,
+  type PlaceInMeasure,
   type Position,
   type Range,
   type Score,
 } from '../../model';
-import { continuesPiece } from '../cursor';
-import { carriersOf, wholePiece, type Passage } from './passage';
+import { holds, wholePiece, type Passage } from './passage';
 import { withTiedNotes } from './pitches';
 
-const spans = new WeakMap<Measure['items'], Range>();
-
-/** The lowest and highest pitch of a measure, which clear most measures at a glance. */
-function spanOf(measure: Measure): Range {
-  let span = spans.get(measure.items);
-  if (!span) {
-    const pitches = placedCarriers(measure).flatMap(({ carrier }) =>
-      'pitch' in carrier ? carrier.pitch.midi : [],
-    );
-    spans.set(measure.items, (span = { min: Math.min(...pitches), max: Math.max(...pitches) }));
-  }
-  return span;
+interface Sounded {
+  readonly midi: number;
+  readonly place: PlaceInMeasure;
+  /** A note that barlines have cut counts once, by its last piece. */
+  readonly counts: boolean;
 }
 
-export function placesOutOfRange(measure: Measure, range: Range): Omit<Position, 'measure'>[] {
-  const { min, max } = spanOf(measure);
-  if (min >= range.min && max <= range.max) return [];
-  return placedCarriers(measure).flatMap(({ carrier, place }) =>
-    'pitch' in carrier && !within(carrier.pitch.midi, range) ? [place] : [],
-  );
+const soundedByItems = new WeakMap<Measure['items'], readonly Sounded[]>();
+
+function soundedIn(measure: Measure): readonly Sounded[] {
+  let sounded = soundedByItems.get(measure.items);
+  if (!sounded) {
+    sounded = placedCarriers(measure).flatMap(({ carrier, place }) =>
+      'pitch' in carrier
+        ? [{ midi: carrier.pitch.midi, place, counts: carrier.kind === 'grace' || !isSplit(carrier) }]
+        : [],
+    );
+    soundedByItems.set(measure.items, sounded);
+  }
+  return sounded;
+}
+
+export function placesOutOfRange(measure: Measure, range: Range): PlaceInMeasure[] {
+  return soundedIn(measure).flatMap(({ midi, place }) => (within(midi, range) ? [] : [place]));
 }
 
 export interface RangeReport {
-  /** In order. A note that barlines have cut counts once. */
+  /** In order. */
   readonly outside: readonly Position[];
   /** The nearest shift that leaves the fewest notes outside, if it is better than none. */
   readonly fix?: { readonly octaves: number; readonly remaining: number };
@@ -45,24 +50,32 @@ export interface RangeReport {
 
 const SHIFTS = [-1, 1, -2, 2, -3, 3, -4, 4];
 
+/** It counts the notes that a shift of the passage would move. */
 export function rangeReport(
   { measures, instrumentId }: Score,
   passage: Passage = wholePiece(measures),
 ): RangeReport {
   const instrument = instrumentOf(instrumentId);
   const range = playableRange(instrument);
-  const pitchesIn = (own: Passage): { midi: number; at: Position }[] =>
-    [...carriersOf(measures, own)].flatMap(({ carrier, at }) =>
-      'pitch' in carrier && (at.grace !== undefined || !continuesPiece(measures, at))
-        ? [{ midi: carrier.pitch.midi, at }]
-        : [],
-    );
-  const notes = pitchesIn(withTiedNotes(measures, passage));
-  const outside = notes.filter(({ midi }) => !within(midi, range)).map(({ at }) => at);
+  const moving = withTiedNotes(measures, passage);
+  const { first, last } = moving;
+  const outside: Position[] = [];
+  const notesByMidi = new Map<number, number>();
+  for (let measure = first.measure; measure <= last.measure; measure++) {
+    const isInner = measure > first.measure && measure < last.measure;
+    for (const { midi, place, counts } of soundedIn(measures[measure]!)) {
+      if (!counts || !(isInner || holds(moving, { measure, ...place }))) continue;
+      notesByMidi.set(midi, (notesByMidi.get(midi) ?? 0) + 1);
+      if (!within(midi, range)) outside.push({ measure, ...place });
+    }
+  }
   let fix: RangeReport['fix'];
-  for (const octaves of outside.length > 0 ? SHIFTS : []) {
+  for (const octaves of SHIFTS) {
     const misses = (limits: Range): number =>
-      notes.filter(({ midi }) => !within(midi + 12 * octaves, limits)).length;
+      [...notesByMidi].reduce(
+        (sum, [midi, count]) => (within(midi + 12 * octaves, limits) ? sum : sum + count),
+        0,
+      );
     const remaining = misses(range);
     if (remaining < (fix?.remaining ?? outside.length) && misses(enteredRange(instrument)) === 0)
       fix = { octaves, remaining };

@@ -227,7 +227,7 @@ describe('range', () => {
   test('the offer is the nearest octave that leaves the fewest notes outside', () => {
     const report = (text) => edit.rangeReport(editing(text, { instrumentId: 'alto-sax' }).score);
     expect(report('A5:2 D6:2+ | D6:2 C5:2')).toEqual({
-      outside: [{ measure: 0, item: 1 }],
+      outside: [{ measure: 1, item: 0 }],
       fix: { octaves: -1, remaining: 0 },
     });
     expect(report('D3:2 D6:2').fix).toBeUndefined();

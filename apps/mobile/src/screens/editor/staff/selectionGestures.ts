@@ -5,7 +5,13 @@ import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-ges
 import { tick } from '../../../platform/haptics';
 import { holdScrolling } from '../../../platform/scrollHold';
 import { editState, moveCursor } from '../../../stores/editor';
-import { extendByTap, moveEnd, selectedPassage, selectTouched } from '../../../stores/editor/selecting';
+import {
+  extendByTap,
+  moveEnd,
+  selectedPassage,
+  selectTouched,
+  useDraggingStore,
+} from '../../../stores/editor/selecting';
 import type { Viewport } from './viewport';
 
 const TAP_SLOP = 12;
@@ -15,10 +21,8 @@ const EDGE = 28;
 const FRAME_MS = 32;
 const FASTEST = 48;
 
-let dragging = false;
-
 /** The view must not jump under the finger. */
-export const isSelectingByDrag = (): boolean => dragging;
+export const isSelectingByDrag = (): boolean => useDraggingStore.getState();
 
 interface Point {
   readonly x: number;
@@ -37,6 +41,8 @@ function selectingDrag(
     .runOnJS(true)
     .shouldCancelWhenOutside(false)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
+      useDraggingStore.setState(true);
+      holdScrolling(true);
       const { from, reach } = begin({ x, y });
       const startInView = from.y - viewport.shown().top;
       let moved: Point | undefined;
@@ -61,14 +67,14 @@ function selectingDrag(
         viewport.scrollBy(Math.max(-FASTEST, Math.min(past / 2, FASTEST)));
         update();
       }, FRAME_MS);
-      holdScrolling((dragging = true));
     })
     .onUpdate(({ absoluteX, absoluteY }) => follow?.({ x: absoluteX, y: absoluteY }))
     .onFinalize(() => {
       if (!follow) return;
       follow = undefined;
       clearInterval(timer);
-      holdScrolling((dragging = false));
+      holdScrolling(false);
+      useDraggingStore.setState(false);
     });
 }
 
