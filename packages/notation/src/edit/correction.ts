@@ -9,7 +9,6 @@ import {
   pitchAt,
   Refusal,
   retreatSpanners,
-  tiesOnward,
   within,
   type Alter,
   type Grace,
@@ -19,14 +18,14 @@ import {
 import { EDIT_TEXT } from '../strings/edit';
 import { selectedCarrier, selectedPositions } from './cursor';
 import { pitchFields } from './entry';
-import { adjacentEvent, chainAt, patchEvent, putEvent } from './events';
+import { adjacentEvent, patchEvent, putEvent } from './events';
 import { resultOf } from './flow';
 import { selectedValue, setLength } from './length';
 import { changeGrace } from './marks/graces';
 import { isWhole } from './measureRests';
 import { selectedNote, selectedWrittenPitch, typedPitch, type TypedPitch } from './pad';
 import { type EditResult, type EditState } from './state';
-import { canTieIn } from './tiedIn';
+import { canTieIn, chainsOfOnePitch } from './tiedIn';
 import { continuesPitch, repairTies } from './ties';
 import { withClefsOf } from './vacate';
 
@@ -40,10 +39,10 @@ export function setPitch(state: EditState, concert: TypedPitch): EditResult {
   }
   if (carrier.kind === 'grace') return changeGrace(state, state.cursor, fields);
   const measures = state.score.measures.slice();
-  const chain =
-    carrier.kind === 'note' ? chainAt(measures, state.cursor, tiesOnward) : selectedPositions(state);
-  for (const at of chain) patchEvent(measures, at, { kind: 'note', ...fields });
-  repairTies(measures, chain[0]!.measure, chain.at(-1)!.measure);
+  const chains =
+    carrier.kind === 'note' ? chainsOfOnePitch(measures, state.cursor) : [selectedPositions(state)];
+  for (const at of chains.flat()) patchEvent(measures, at, { kind: 'note', ...fields });
+  for (const chain of chains) repairTies(measures, chain[0]!.measure, chain.at(-1)!.measure);
   return resultOf(state.score, measures, state.cursor);
 }
 

@@ -1,15 +1,18 @@
 // Ties into a later ending or a coda, from the note that is played before it and stands elsewhere on the page.
 import {
+  eventAt,
   lastEventOf,
   mapCarriers,
   patched,
   sameEnding,
+  tiesOnward,
   type Item,
   type Measure,
   type Note,
   type Position,
   type Sign,
 } from '../model';
+import { adjacentEvent, chainAt, eventPositions } from './events';
 
 type Measures = readonly Measure[];
 
@@ -46,6 +49,36 @@ const holdsTieIn = (item: Item): boolean =>
   item.kind === 'tuplet' ? item.members.some(isTiedIn) : isTiedIn(item);
 
 export const takesPartInJump = ({ ending, signs }: Measure): boolean => (ending ?? signs) !== undefined;
+
+/** The notes that open a later ending or a coda, tied from the one at `at`. */
+function tiedAcrossJump(measures: Measures, at: Position): Position[] {
+  const mayJump = measures.slice(at.measure, at.measure + 2).some(takesPartInJump);
+  if (!mayJump || adjacentEvent(measures, at, 1)?.measure === at.measure) return [];
+  return measures.flatMap(({ items }, index) =>
+    items.some(holdsTieIn) && measureTiedFrom(measures, index) === at.measure
+      ? eventPositions(measures, index)[0]!
+      : [],
+  );
+}
+
+function chainsFrom(measures: Measures, chain: Position[]): Position[][] {
+  const branches = chain.flatMap((at) => tiedAcrossJump(measures, at));
+  return [
+    chain,
+    ...branches
+      .filter(({ measure }) => measure > chain.at(-1)!.measure)
+      .flatMap((at) => chainsFrom(measures, chainAt(measures, at, tiesOnward))),
+  ];
+}
+
+/** The chains of tied notes that must share the pitch of the one at `at`: its own, and those joined over a jump. */
+export function chainsOfOnePitch(measures: Measures, at: Position): Position[][] {
+  const chain = chainAt(measures, at, tiesOnward);
+  const head = chain[0]!;
+  const origin = isTiedIn(eventAt(measures, head)) ? measureTiedFrom(measures, head.measure) : undefined;
+  const source = origin === undefined ? undefined : eventPositions(measures, origin).at(-1);
+  return source ? [chain, ...chainsOfOnePitch(measures, source)] : chainsFrom(measures, chain);
+}
 
 /** Drops each such tie in the measures `first` to `last` that no longer fits. */
 export function repairTiesIn(measures: Measure[], first: number, last: number): void {
