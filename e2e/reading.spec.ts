@@ -11,7 +11,7 @@ const etude = (measures) => writeMusil(scoreOf(Array(measures).fill(BUSY).join('
 
 async function readFromLibrary(page) {
   await page.getByTestId('library-row-menu').tap();
-  await page.getByText('譜面台で見る').tap();
+  await page.getByTestId('choice-read').tap();
   await expect(page.getByTestId('reading-line').first()).toBeVisible();
   await expect(page.getByTestId('tap-shield')).toHaveCount(0);
 }

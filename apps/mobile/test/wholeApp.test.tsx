@@ -19,12 +19,13 @@ phone.preferences.set('mirror-offered', 'true');
 phone.start();
 speaker.install();
 // Loaded only now, so that they find the phone's modules.
-const { readMusil } = jest.requireActual('@shafu/notation/formats/musil');
+const { readMusil, writeMusil } = jest.requireActual('@shafu/notation/formats/musil');
 const { App } = jest.requireActual('../src/App');
 const { Staff } = jest.requireActual('../src/screens/editor/staff/Staff');
 const { moveCursor, useEditorStore } = jest.requireActual('../src/stores/editor');
+const { readLibraryScore } = jest.requireActual('../src/stores/reading');
 const { goTo, navigationRef } = jest.requireActual('../src/stores/routing');
-const { textOf } = jest.requireActual('../../../packages/notation/test/support/shorthand');
+const { scoreOf, textOf } = jest.requireActual('../../../packages/notation/test/support/shorthand');
 
 const wait = (ms = 100) => act(() => pass(ms));
 const route = () => navigationRef.getCurrentRoute().name;
@@ -47,8 +48,9 @@ async function launch() {
   await wait();
 }
 
+const size = (width, height) => ({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+
 function layOutEditor() {
-  const size = (width, height) => ({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
   fireEvent(screen.UNSAFE_getByType(Staff).children[0], 'layout', size(390, 320));
   fireEvent(screen.getByTestId('pad'), 'layout', size(110, 336));
 }
@@ -146,6 +148,26 @@ test('the staff follows the cursor, and on Android again once the content has it
     Array(Platform.OS === 'android' ? 2 : 1).fill([{ y, animated: false }]),
   );
   await goBack();
+});
+
+test('the reading view turns pages, plays, and lets the screen sleep only once it is left', async () => {
+  phone.putScore('Stand.musil', writeMusil(scoreOf(Array(80).fill('C5:4 D5:4 E5:4 F5:4').join(' | '))));
+  const files = { ...phone.library };
+  await launch();
+  void readLibraryScore('Stand.musil');
+  await wait();
+  fireEvent(screen.getByTestId('reading'), 'layout', size(390, 760));
+  expect(speaker.wakeTags.size).toBe(1);
+
+  await press('reading-next');
+  expect(screen.getByTestId('reading-jump')).toHaveTextContent(/^2\//);
+  await press('reading-play');
+  await wait(1000);
+  expect(screen.getByTestId('reading-sounding')).toBeOnTheScreen();
+
+  await (Platform.OS === 'ios' ? press('reading-close') : goBack());
+  expect([route(), speaker.wakeTags.size, speaker.sounding]).toEqual(['Library', 0, []]);
+  expect(phone.library).toEqual(files);
 });
 
 test('mounted afresh while a score is open, the app returns to the editor', async () => {

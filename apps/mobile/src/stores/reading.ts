@@ -4,6 +4,7 @@ import type { Position, Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { useEditorStore } from './editor';
 import { attempt, explanationOf } from './fileTasks';
+import { setPractice, SPEED } from './playback';
 import { showRefusedFiles } from './refusedFiles';
 import { goTo } from './routing';
 import { draftsOfFile } from './session/recovery';
@@ -39,6 +40,7 @@ export function readLibraryScore(name: string): Promise<boolean> {
     async () => {
       const [draft] = await draftsOfFile(name);
       read(draft ? readMusil(draft.text) : (await readScoreFile(name)).score);
+      setPractice({ speed: SPEED.usual });
       return true;
     },
     (error) => showRefusedFiles([{ name, cause: explanationOf(error) }]),

@@ -12,5 +12,4 @@ export const readingText = {
   page: (page: number, pages: number, first: number, last: number): string =>
     `${pages}ページ中の${page}ページ目、${first === last ? first : `${first}〜${last}`}小節目`,
   jump: (page: string): string => `${page}。タップで別の小節へ移動`,
-  hint: '譜面をタップすると次のページ、左端をタップすると前のページです',
 };

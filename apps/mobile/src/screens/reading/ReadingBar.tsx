@@ -5,14 +5,24 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Touchable } from '../../components/common';
-import { PlayIcon, SkipBackIcon, SquareIcon, XIcon, ZoomInIcon, ZoomOutIcon } from '../../components/icons';
+import {
+  MetronomeIcon,
+  PlayIcon,
+  SkipBackIcon,
+  SquareIcon,
+  XIcon,
+  ZoomInIcon,
+  ZoomOutIcon,
+} from '../../components/icons';
 import { askText } from '../../stores/dialogs';
 import { digitsSchema } from '../../stores/fieldRules';
 import { stopPlayback, togglePlaybackOf, usePlaybackStore } from '../../stores/playback';
 import { turnTo, useReadingStore } from '../../stores/reading';
+import { goTo } from '../../stores/routing';
 import { updateSettings, useSettingsStore } from '../../stores/settings';
 import { common } from '../../strings/common';
 import { jumpText } from '../../strings/editor';
+import { playbackText } from '../../strings/playback';
 import { readingText } from '../../strings/reading';
 import { TOUCH_TARGET } from '../../theme';
 import { pageName } from './pageName';
@@ -101,6 +111,12 @@ export function ReadingBar({ score, pages, index, upright }: ReadingBarProps): R
         </AppText>
       </Touchable>
       <SizeButtons />
+      <IconButton
+        icon={MetronomeIcon}
+        label={playbackText.title}
+        onPress={() => goTo('Playback')}
+        testID="reading-playback"
+      />
       <IconButton
         icon={playing ? SquareIcon : PlayIcon}
         label={playing ? readingText.stop : readingText.play}

@@ -11,8 +11,8 @@ import { useSettingsStore } from '../../stores/settings';
 import { useColors } from '../../theme';
 import { BAR_THICKNESS, ReadingBar } from './ReadingBar';
 import { ReadingPage } from './ReadingPage';
-import { StayAwake } from './StayAwake';
 import { usePlaying } from './usePlaying';
+import { useStayingAwake } from './useStayingAwake';
 
 function Stand({ score, area }: { score: Score; area: LayoutRectangle }): ReactElement {
   const staffSpace = useSettingsStore(({ readingSpace }) => readingSpace);
@@ -40,10 +40,10 @@ export function ReadingScreen(): ReactElement {
   const colors = useColors();
   const score = useReadingStore((reading) => reading.score);
   const [area, setArea] = useState<LayoutRectangle>();
+  useStayingAwake();
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.card }]}>
       <StatusBar hidden />
-      <StayAwake />
       <View
         testID="reading"
         // A browser hides the screen beneath a sheet, and reports it as having no size.

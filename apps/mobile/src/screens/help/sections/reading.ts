@@ -2,6 +2,7 @@ import {
   BookOpenIcon,
   ChevronLeftIcon,
   ChevronRightIcon,
+  MetronomeIcon,
   PlayIcon,
   ZoomInIcon,
   ZoomOutIcon,
@@ -14,5 +15,5 @@ export const readingSection = helpSection(readingHelp, {
   open: [iconFace(BookOpenIcon)],
   turning: [iconFace(ChevronLeftIcon), iconFace(ChevronRightIcon)],
   size: [iconFace(ZoomOutIcon), iconFace(ZoomInIcon)],
-  play: [iconFace(PlayIcon)],
+  play: [iconFace(MetronomeIcon), iconFace(PlayIcon)],
 });
