@@ -23,6 +23,7 @@ export * from './position';
 export * from './ranges';
 export * from './refusal';
 export * from './register';
+export * from './restGrouping';
 export * from './score';
 export * from './signs';
 export * from './spannerKinds';
