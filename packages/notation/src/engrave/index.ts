@@ -23,6 +23,7 @@ export {
 } from './layout';
 export { caretBox, drawEvent, hitTest, type Overlay } from './overlay';
 export { fitSystems } from './fitting';
+export { drawGhost } from './ghost';
 export { drawPreview, type PendingEvent, type Preview } from './preview';
 export type { Ink, TextRun } from './plate';
 export type { System } from './system';
