@@ -91,7 +91,7 @@ test('the faint extra measure stays unreal through every sheet, until something 
     await shown(page, 'sheet-close').tap();
   }
   await hand.tap('cursor-next', 'duration-half', 'measure-settings');
-  for (const row of ['insert-after', 'copy-measures', 'delete-measures'])
+  for (const row of ['insert-after', 'select-measures', 'delete-measures'])
     await expect(page.getByTestId(row)).toBeDisabled();
   await page.getByTestId('measure-apply').tap();
   await expect(page.getByTestId('undo')).toBeDisabled();

@@ -89,11 +89,11 @@ test('a dropped accidental is offered back without stopping entry, with a way to
 }) => {
   const hand = await openScore(page, 'F#4:4');
   await hand.enter(0, 1);
-  await expect(page.getByTestId('suggestion')).toHaveText('ファ♯にする');
-  await page.getByTestId('suggestion-setting').tap();
+  await expect(page.getByTestId('keep-accidental')).toHaveText('ファ♯にする');
+  await page.getByTestId('keep-accidental-setting').tap();
   await expect(page.getByText('臨時記号を小節線まで保つ', { exact: true })).toBeVisible();
   await page.getByTestId('sheet-close').tap();
-  await page.getByTestId('suggestion').tap();
+  await page.getByTestId('keep-accidental').tap();
   await hand.enter(1);
   expect(await savedMusic(page)).toBe('F#4:4 F#4:4 G4:4 A4:4');
 });

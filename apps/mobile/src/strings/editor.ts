@@ -1,7 +1,5 @@
 // The words of the Editor, and of its Tuplet and Jump sheets.
-import { octaveOf, type Alter, type Pitch, type Step } from '@shafu/notation/model';
-
-const SOLFEGE: Record<Step, string> = { C: 'ド', D: 'レ', E: 'ミ', F: 'ファ', G: 'ソ', A: 'ラ', B: 'シ' };
+import type { Alter } from '@shafu/notation/model';
 
 export const accidentalNames: Record<Alter, string> = {
   [-2]: 'ダブルフラット',
@@ -10,15 +8,6 @@ export const accidentalNames: Record<Alter, string> = {
   1: 'シャープ',
   2: 'ダブルシャープ',
 };
-
-/** In Japanese bands a bare "B" means B♭, so pitches are never named by letter. */
-export function pitchName({ step, alter }: Pitch): string {
-  return SOLFEGE[step] + (alter < 0 ? '♭' : '♯').repeat(Math.abs(alter));
-}
-
-export function spokenPitch(pitch: Pitch): string {
-  return `${SOLFEGE[pitch.step]}${pitch.alter ? `の${accidentalNames[pitch.alter]}` : ''} ${octaveOf(pitch)}`;
-}
 
 const SIGN_NAMES = { segno: 'セーニョ', coda: 'コーダ', toCoda: 'To Coda', fine: 'Fine' };
 
@@ -52,7 +41,7 @@ export const editorText = {
   closeGap: '後ろを詰める',
   acceptLength: 'この長さで確定',
   accidentalDropped: '臨時記号が外れています。',
-  keepAccidental: (pitch: Pitch): string => `${pitchName(pitch)}${pitch.alter === 0 ? '♮' : ''}にする`,
+  keepAccidental: (name: string, alter: Alter): string => `${name}${alter === 0 ? '♮' : ''}にする`,
   alwaysKeep: 'いつも保つ…',
   alwaysKeepLabel: '臨時記号を小節線まで保つ設定を開く',
   tieWaits: '次に同じ高さの音を入れると、タイでつながります。',
@@ -77,6 +66,11 @@ export const editorText = {
   measureRests: '何小節休みますか',
   measureRestCount: '小節数',
   measureRestAction: '休みの小節をまとめて入力',
+  fillRests: '小節の残りを休符で埋める',
+  fillRestsCaption: '残り休み',
+  suggestionCaption: '候補',
+  enterSuggestion: (notes: string): string => `候補を入力：${notes}`,
+  noSuggestion: '候補はありません',
   tie: 'タイ',
   tuplet: '連符',
   repeatMeasure: '前の小節を繰り返す',

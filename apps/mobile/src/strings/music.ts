@@ -1,4 +1,4 @@
-// The names of clefs, keys, note values and transpositions, and the labels of the fields that take them.
+// The names of clefs, note values and transpositions, and the labels of the fields that take them.
 import type { Clef, DurationBase, Instrument, NoteValue, Tempo, Transposition } from '@shafu/notation/model';
 
 export const clefNames: Record<Clef, string> = {
@@ -30,16 +30,6 @@ export function tempoInWords({ beat, tiedBeat, perMinute, wording, formerBeat }:
   return `${beats}＝${wording ?? Number(perMinute.toFixed(2))}`;
 }
 
-/** The circle of fifths, from the major key of seven flats to the minor key of seven sharps. */
-const TONICS = '変ハ 変ト 変ニ 変イ 変ホ 変ロ ヘ ハ ト ニ イ ホ ロ 嬰ヘ 嬰ハ 嬰ト 嬰ニ 嬰イ'.split(' ');
-
-const tonalities = (fifths: number): string => `${TONICS[fifths + 7]}長調・${TONICS[fifths + 10]}短調`;
-
-export function keyName(fifths: number): string {
-  const signs = fifths === 0 ? 'なし' : `${fifths > 0 ? '♯' : '♭'}${Math.abs(fifths)}`;
-  return `${signs} ${tonalities(fifths)}`;
-}
-
 /** By staff steps, then by semitones. */
 const INTERVALS: readonly Record<number, string>[] = [
   { 0: '' },
@@ -69,7 +59,7 @@ export const fields = {
   meterDen: '拍子の分母',
   meterSymbols: { common: '拍子を C で書く', cut: '拍子を ¢ で書く' },
   key: '調号',
-  concertKey: (fifths: number): string => `実音では${tonalities(fifths)}`,
+  concertKey: (tonalities: string): string => `実音では${tonalities}`,
   tempo: 'テンポ',
   tempoBeat: 'テンポの基準の音符',
   lengthUnit: '長さの単位の音符',

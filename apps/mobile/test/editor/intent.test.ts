@@ -11,7 +11,7 @@ import { armGraces } from '../../src/stores/editor/marksGraces';
 import { goToEnd, goToMeasure, stepCursor, stepToGap } from '../../src/stores/editor/moves';
 import { beginHold, cancelHold, stepHold } from '../../src/stores/editor/pad';
 import { pressDelete, pressDots, pressDuration, pressRest, pressTie } from '../../src/stores/editor/panel';
-import { offeredGap, takeSuggestion, useSuggestionStore } from '../../src/stores/editor/repairs';
+import { offeredGap, keepDroppedAccidental, useDroppedStore } from '../../src/stores/editor/repairs';
 import { createTuplet } from '../../src/stores/editor/tuplets';
 import { heard, lock, music, note, select } from './player';
 
@@ -300,14 +300,14 @@ test('a selected grace note is re-pitched, resized and deleted, and its note is 
 });
 
 describe('a note that cancels an earlier accidental', () => {
-  const offered = () => useSuggestionStore.getState().dropped?.written;
+  const offered = () => useDroppedStore.getState().dropped?.written;
 
   test('is offered it, still after the next notes, and one tap mends all of them', () => {
     open('F#4:8 G4:8');
     pressDuration('eighth');
     notes(-1, 0, 2);
     expect(pitchText(offered())).toBe('F#4');
-    takeSuggestion();
+    keepDroppedAccidental();
     note();
     expect([music(), offered()]).toEqual(['F#4:8 G4:8 F#4:8 F#4:8 A4:8 A4:8', undefined]);
   });
@@ -316,7 +316,7 @@ describe('a note that cancels an earlier accidental', () => {
     open('Eb4:4', { instrumentId: 'clarinet-bb' });
     note();
     expect([music(), pitchText(offered())]).toEqual(['Eb4:4 E4:4', 'F4']);
-    takeSuggestion();
+    keepDroppedAccidental();
     expect(music()).toBe('Eb4:4 Eb4:4');
   });
 
@@ -324,7 +324,7 @@ describe('a note that cancels an earlier accidental', () => {
     open('F#4:4 G4:4');
     armGraces('before');
     note(-1);
-    takeSuggestion();
+    keepDroppedAccidental();
     expect([music(), pitchText(events()[1].gracesBefore[0].pitch)]).toEqual(['F#4:4 G4:4', 'F#4']);
   });
 
@@ -332,7 +332,7 @@ describe('a note that cancels an earlier accidental', () => {
     open('F4:4 F4:4');
     select(0);
     pressAccidental(1);
-    takeSuggestion();
+    keepDroppedAccidental();
     expect(music()).toBe('F#4:4 F#4:4');
   });
 

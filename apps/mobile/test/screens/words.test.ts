@@ -1,6 +1,8 @@
 import { instrumentOf, INSTRUMENTS } from '@shafu/notation/model';
 import { searched } from '../../src/components/common/searchText';
-import { keyName, searchableNames, transpositionInWords } from '../../src/strings/music';
+import { pitch } from '../../../../packages/notation/test/support/shorthand';
+import { searchableNames, transpositionInWords } from '../../src/strings/music';
+import { keyName, pitchName, spokenPitch } from '../../src/strings/noteNames';
 
 test.each([
   ['flute', '記譜どおりに鳴る'],
@@ -21,13 +23,36 @@ test('every transposition that is not in octaves names its interval', () => {
 });
 
 test('keys are named by their signs, major and minor', () => {
-  expect([-7, -2, 0, 3, 7].map(keyName)).toEqual([
+  expect([-7, -2, 0, 3, 7].map((fifths) => keyName(fifths, 'solfege'))).toEqual([
     '♭7 変ハ長調・変イ短調',
     '♭2 変ロ長調・ト短調',
     'なし ハ長調・イ短調',
     '♯3 イ長調・嬰ヘ短調',
     '♯7 嬰ハ長調・嬰イ短調',
   ]);
+});
+
+test.each([
+  [
+    'solfege',
+    'シ♭ シ ミ♭ ラ♭ ファ♯ ド♭ シ♭♭ ソ♯♯',
+    'シのフラット 4',
+    '♭2 変ロ長調・ト短調',
+    '♯5 ロ長調・嬰ト短調',
+  ],
+  ['german', 'B H Es As Fis Ces Heses Gisis', 'ベー 4', '♭2 B dur・g moll', '♯5 H dur・gis moll'],
+  [
+    'english',
+    'B♭ B E♭ A♭ F♯ C♭ B♭♭ G♯♯',
+    'Bのフラット 4',
+    '♭2 B♭メジャー・Gマイナー',
+    '♯5 Bメジャー・G♯マイナー',
+  ],
+])('notes and keys are named in %s', (naming, names, spoken, ...keys) => {
+  const notes = 'Bb4 B4 Eb4 Ab4 F#4 Cb5 Bbb4 G##4'.split(' ').map(pitch);
+  expect(notes.map((note) => pitchName(note, naming)).join(' ')).toBe(names);
+  expect(spokenPitch(notes[0], naming)).toBe(spoken);
+  expect([-2, 5].map((fifths) => keyName(fifths, naming))).toEqual(keys);
 });
 
 test.each([

@@ -13,14 +13,16 @@ import { textOf } from '../../../../packages/notation/test/support/shorthand';
 import { useDialogStore } from '../../src/stores/dialogs';
 import { applyEdit, editState, loadIntoEditor, moveCursor, redo, undo } from '../../src/stores/editor';
 import { pressAccidental, pressOctave } from '../../src/stores/editor/accidentals';
+import { pressRestFill } from '../../src/stores/editor/finishing';
 import { pressMarks } from '../../src/stores/editor/marks';
 import * as moves from '../../src/stores/editor/moves';
 import { takeFittingOctave } from '../../src/stores/editor/outOfRange';
 import { beginHold, cancelHold, commitHold, stepHold } from '../../src/stores/editor/pad';
 import * as panel from '../../src/stores/editor/panel';
 import * as keys from '../../src/stores/editor/passageKeys';
-import { offeredGap, takeSuggestion } from '../../src/stores/editor/repairs';
+import { offeredGap, keepDroppedAccidental } from '../../src/stores/editor/repairs';
 import * as selecting from '../../src/stores/editor/selecting';
+import { pressSuggestion } from '../../src/stores/editor/suggestion';
 import { createTuplet, endTupletRun } from '../../src/stores/editor/tuplets';
 import { diceFor, seeds } from './dice';
 import { tap } from './hands';
@@ -56,6 +58,8 @@ const TOUCHES = {
   rests: [1, (dice) => panel.enterRestMeasures(1 + dice.below(3))],
   tie: [2, panel.pressTie],
   delete: [4, panel.pressDelete],
+  fillRests: [1, pressRestFill],
+  suggestion: [3, pressSuggestion],
   repeat: [1, panel.pressRepeatMeasure],
   tuplet: [2, (dice) => createTuplet(2 + dice.below(6), dice.oneIn(2))],
   endRun: [1, endTupletRun],
@@ -66,7 +70,7 @@ const TOUCHES = {
   end: [1, moves.goToEnd],
   closeGap: [3, atGap(edit.closeGap)],
   acceptLength: [1, atGap(edit.acceptLength)],
-  keepAccidental: [1, takeSuggestion],
+  keepAccidental: [1, keepDroppedAccidental],
   select: [3, (dice) => selecting.selectTouched(anyPlace(dice).measure, anyPlace(dice).measure)],
   instrument: [1, (dice) => applyEdit((now) => edit.changeInstrument(now, dice.pick(EXTREMES)))],
   correctInstrument: [1, (dice) => applyEdit((now) => edit.correctInstrument(now, dice.pick(EXTREMES)))],

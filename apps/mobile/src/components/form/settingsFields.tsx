@@ -15,7 +15,9 @@ import {
 } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { clefNames, fields, keyName, noteValueName } from '../../strings/music';
+import { useNoteNaming } from '../../stores/noteNaming';
+import { clefNames, fields, noteValueName } from '../../strings/music';
+import { keyName, tonalities } from '../../strings/noteNames';
 import type { Option } from '../common';
 import { FieldRow, NumberBox, SelectBox, SelectField, Sign, SwitchField } from './fields';
 import { beatOption, numbersIn, typedLengthUnit, typedMeter, type SettingsValues } from './settingsRules';
@@ -29,9 +31,7 @@ interface SettingProps {
 const DENOMINATORS = METER_DENOMINATORS.map(String).map((value) => ({ value, label: value }));
 const CLEF_OPTIONS = CLEFS.map((value) => ({ value, label: clefNames[value] }));
 const LENGTH_UNITS = PLAIN_VALUES.map((value) => ({ value: value.base, label: noteValueName(value) }));
-const KEYS = numbersIn(LIMITS.keyFifths)
-  .reverse()
-  .map((fifths) => ({ value: String(fifths), label: keyName(fifths) }));
+const KEYS = numbersIn(LIMITS.keyFifths).reverse();
 
 export function MeterField({ form, subtitle }: SettingProps): ReactElement {
   return (
@@ -58,6 +58,7 @@ interface KeyFieldProps extends SettingProps {
 
 export function KeyField({ form, subtitle, instrumentId, standing }: KeyFieldProps): ReactElement {
   const written = Number(useWatch<SettingsValues>({ name: 'key' }));
+  const naming = useNoteNaming();
   const instrument = instrumentOf(instrumentId);
   const concert = (standing ? retypedKey(standing, written, instrument) : keyFromWritten(written, instrument))
     .fifths;
@@ -66,8 +67,8 @@ export function KeyField({ form, subtitle, instrumentId, standing }: KeyFieldPro
       name="key"
       title={fields.key}
       subtitle={subtitle}
-      options={KEYS}
-      note={concert === written ? undefined : fields.concertKey(concert)}
+      options={KEYS.map((fifths) => ({ value: String(fifths), label: keyName(fifths, naming) }))}
+      note={concert === written ? undefined : fields.concertKey(tonalities(concert, naming))}
       testID={`${form}-key`}
     />
   );

@@ -1,7 +1,8 @@
-// The Editor: staff above, pad at bottom left and panel at bottom right. In landscape the staff lies between them.
+// The Editor: staff above, pad and panel below, on the sides that suit the user's hands. In landscape the staff lies between them.
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettingsStore } from '../../stores/settings';
 import { space, useColors } from '../../theme';
 import { editorLayout } from './editorLayout';
 import { MarksBoard } from './marks';
@@ -14,7 +15,9 @@ import { useEditorLifecycle } from './useEditorLifecycle';
 
 export function EditorScreen(): ReactElement {
   const colors = useColors();
-  const layout = editorLayout(useWindowDimensions(), useSafeAreaInsets());
+  const padOnRight = useSettingsStore((settings) => settings.padOnRight);
+  const layout = editorLayout(useWindowDimensions(), useSafeAreaInsets(), padOnRight);
+  const row: ViewStyle = { flexDirection: padOnRight ? 'row-reverse' : 'row', gap: layout.gap };
   const { sideBySide, marksPlace } = layout;
   const [marksOpen, setMarksOpen] = useState(false);
   const toggleMarks = useCallback(() => setMarksOpen((open) => !open), []);
@@ -27,22 +30,22 @@ export function EditorScreen(): ReactElement {
     </View>
   );
   const panel = (
-    <View style={[styles.panel, { width: layout.panelWidth }, sideBySide && styles.sidePanel]}>
+    <View style={[layout.panel, sideBySide && styles.sidePanel]}>
       <Panel marksOpen={marksOpen} onToggleMarks={toggleMarks} />
     </View>
   );
 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
-      <View style={[styles.body, sideBySide && styles.row]}>
+      <View style={[styles.body, sideBySide && row]}>
         <View style={styles.fill}>
           <Toolbar />
-          <View style={[styles.fill, styles.row]}>
+          <View style={[styles.fill, row]}>
             {sideBySide && pad}
             <View style={styles.fill}>
               <Staff />
               {/* The status line can grow, so it stays above every key. */}
-              <StatusLine narrow={layout.cramped} />
+              <StatusLine narrow={layout.cramped} mirrored={padOnRight} />
               {marksPlace === 'strip' && <View style={marksOpen && styles.strip}>{marks}</View>}
             </View>
           </View>
@@ -50,7 +53,7 @@ export function EditorScreen(): ReactElement {
         {sideBySide ? (
           panel
         ) : (
-          <View style={[styles.row, styles.controls, { height: layout.controlsHeight }]}>
+          <View style={[row, styles.controls, { height: layout.controlsHeight }]}>
             {pad}
             {marksPlace === 'column' && <View style={styles.fill}>{marks}</View>}
             {panel}
@@ -65,9 +68,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, userSelect: 'none' },
   body: { flex: 1, paddingBottom: space.xs },
   fill: { flex: 1 },
-  row: { flexDirection: 'row', gap: space.sm },
   controls: { justifyContent: 'space-between' },
   strip: { marginBottom: space.xs },
-  panel: { marginRight: space.xs },
   sidePanel: { marginTop: space.xs },
 });

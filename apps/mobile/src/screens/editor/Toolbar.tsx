@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Menu, type MenuItem } from '../../components/common';
 import {
+  ArrowUpDownIcon,
+  BookOpenIcon,
   ChevronLeftIcon,
   CircleQuestionMarkIcon,
   DownloadIcon,
@@ -18,12 +20,16 @@ import {
 import { askAboutOpenScore, redo, undo, useEditorStore } from '../../stores/editor';
 import { shareCurrentScore } from '../../stores/exporting';
 import { titleSchema } from '../../stores/fieldRules';
+import { readOpenScore } from '../../stores/reading';
 import { goBack, goTo } from '../../stores/routing';
 import { renameOpenScore } from '../../stores/session';
 import { editorText } from '../../strings/editor';
 import { fields } from '../../strings/music';
+import { passageText } from '../../strings/passage';
 import { playbackText } from '../../strings/playback';
+import { readingText } from '../../strings/reading';
 import { space } from '../../theme';
+import { CREDITS_MENU_ITEM } from '../credits/menuItem';
 import { InstrumentChip } from './InstrumentChip';
 
 async function rename(): Promise<void> {
@@ -38,6 +44,13 @@ async function rename(): Promise<void> {
 }
 
 const SONG_MENU: readonly MenuItem[] = [
+  {
+    id: 'menu-reading',
+    title: readingText.title,
+    icon: BookOpenIcon,
+    symbol: 'book',
+    onSelect: readOpenScore,
+  },
   {
     id: 'menu-export',
     title: editorText.export,
@@ -60,12 +73,20 @@ const SONG_MENU: readonly MenuItem[] = [
     onSelect: () => goTo('Playback'),
   },
   {
+    id: 'menu-transpose',
+    title: passageText.transpose,
+    icon: ArrowUpDownIcon,
+    symbol: 'arrow.up.arrow.down',
+    onSelect: () => goTo('Transpose'),
+  },
+  {
     id: 'menu-rename',
     title: editorText.rename,
     icon: PencilIcon,
     symbol: 'pencil',
     onSelect: () => void rename(),
   },
+  CREDITS_MENU_ITEM,
   {
     id: 'menu-settings',
     title: editorText.settings,

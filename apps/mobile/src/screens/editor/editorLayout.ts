@@ -1,5 +1,5 @@
 // Where the Editor's pad, panel and marks go on a screen of any size.
-import { Platform } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { space, TOUCH_TARGET } from '../../theme';
 import { STEP_HEIGHT } from './pad/padTouches';
@@ -7,7 +7,8 @@ import { STEP_HEIGHT } from './pad/padTouches';
 const keysAndGaps = (keys: number): number => keys * TOUCH_TARGET + (keys - 1) * space.xs;
 const LEAST_PANEL = { width: keysAndGaps(5), height: keysAndGaps(6) };
 const WIDEST_PANEL = 380;
-const PAD = { leastWidth: 60, mostWidth: 200, fullHeight: 14 * STEP_HEIGHT };
+const PAD = { leastWidth: 54, mostWidth: 200, fullHeight: 14 * STEP_HEIGHT };
+const TIGHT_WIDTH = 340;
 const LEAST_MARKS_COLUMN = 140;
 
 /** A drag that starts this near the screen's edge can be taken for Back. The iOS app has no such gesture here. */
@@ -21,23 +22,33 @@ export interface EditorLayout {
   /** Side by side on a small phone, which leaves the staff little width. */
   readonly cramped: boolean;
   readonly controlsHeight: number;
-  readonly panelWidth: number;
-  readonly pad: { readonly width: number; readonly marginLeft: number; readonly marginBottom: number };
+  /** Between pad, staff or marks, and panel. */
+  readonly gap: number;
+  readonly panel: ViewStyle;
+  readonly pad: ViewStyle;
   readonly marksPlace: 'strip' | 'column';
 }
 
 const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(least, value), most);
 
-export function editorLayout(window: { width: number; height: number }, insets: EdgeInsets): EditorLayout {
+export function editorLayout(
+  window: { width: number; height: number },
+  insets: EdgeInsets,
+  padOnRight: boolean,
+): EditorLayout {
   const width = window.width - insets.left - insets.right;
   const sideBySide = window.width > window.height && window.height < 600;
   const cramped = sideBySide && width < 640;
   const panelWidth = sideBySide ? LEAST_PANEL.width : clamp(width * 0.63, LEAST_PANEL.width, WIDEST_PANEL);
-  const besidePanel = width - panelWidth - space.sm - space.xs;
-  const marginLeft = clamp(BACK_ZONE - insets.left, space.xs, besidePanel - PAD.leastWidth);
+  // On the narrowest phones the gaps give way, so that the pad stays clear of the edge.
+  const isTight = width < TIGHT_WIDTH;
+  const [gap, panelMargin] = isTight ? [space.xs, 2] : [space.sm, space.xs];
+  const besidePanel = width - panelWidth - gap - panelMargin;
+  const padInset = padOnRight ? insets.right : insets.left;
+  const margin = clamp(BACK_ZONE - padInset, space.xs, besidePanel - PAD.leastWidth);
   const marginBottom = insets.bottom > 0 ? Math.max(0, HOME_ZONE - insets.bottom - space.xs) : 0;
-  const padWidth = Math.min(besidePanel - marginLeft, sideBySide ? (cramped ? 80 : 100) : PAD.mostWidth);
-  const between = besidePanel - marginLeft - padWidth - space.sm;
+  const padWidth = Math.min(besidePanel - margin, sideBySide ? (cramped ? 80 : 100) : PAD.mostWidth);
+  const between = besidePanel - margin - padWidth - gap;
   return {
     sideBySide,
     cramped,
@@ -46,8 +57,9 @@ export function editorLayout(window: { width: number; height: number }, insets: 
       LEAST_PANEL.height,
       PAD.fullHeight,
     ),
-    panelWidth,
-    pad: { width: padWidth, marginLeft, marginBottom },
+    gap,
+    panel: { width: panelWidth, [padOnRight ? 'marginLeft' : 'marginRight']: panelMargin },
+    pad: { width: padWidth, [padOnRight ? 'marginRight' : 'marginLeft']: margin, marginBottom },
     marksPlace: !sideBySide && between >= LEAST_MARKS_COLUMN ? 'column' : 'strip',
   };
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { audio } from '../../platform/audio';
 import { useEditorStore } from '../../stores/editor';
 import { cancelHold } from '../../stores/editor/pad';
+import { watchForSuggestions } from '../../stores/editor/suggestion';
 import { stopPlayback } from '../../stores/playback';
 import { editorReady, leaveEditor } from '../../stores/session';
 
@@ -14,6 +15,8 @@ export function useEditorLifecycle(): void {
     editorReady();
     return () => audio.release();
   }, []);
+
+  useEffect(() => watchForSuggestions(), []);
 
   const instrumentId = useEditorStore(({ score }) => score?.instrumentId);
   useEffect(() => {

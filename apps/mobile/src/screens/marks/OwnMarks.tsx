@@ -16,9 +16,10 @@ import { IconButton, Row, Section } from '../../components/common';
 import { PencilIcon, TrashIcon } from '../../components/icons';
 import { applyEdit } from '../../stores/editor';
 import { removeListed, type Listed } from '../../stores/editor/marksList';
-import { pitchName } from '../../strings/editor';
+import { useNoteNaming } from '../../stores/noteNaming';
 import { graceText, lineNames, markName, marksText } from '../../strings/marks';
 import { noteValueName } from '../../strings/music';
+import { pitchName, type NoteNaming } from '../../strings/noteNames';
 import { iconSize, space, useColors } from '../../theme';
 import { MARK_ENTRIES } from '../editor/marks/kinds';
 import { lineFace, markFace } from '../editor/marks/markFaces';
@@ -41,7 +42,11 @@ interface OwnMarksProps {
   onSelectGrace: (at: Position) => void;
 }
 
-function entriesOf({ state: { score }, onOpen, onSelectGrace }: OwnMarksProps, at: Position): Entry[] {
+function entriesOf(
+  { state: { score }, onOpen, onSelectGrace }: OwnMarksProps,
+  at: Position,
+  naming: NoteNaming,
+): Entry[] {
   const { measures } = score;
   const marks = marksOn(measures, at).map((placed): Entry => {
     const { mark } = placed;
@@ -72,7 +77,7 @@ function entriesOf({ state: { score }, onOpen, onSelectGrace }: OwnMarksProps, a
       const { slash, value } = carrierAt(measures, place) as Grace;
       return {
         kind: 'grace',
-        title: `${graceText.sides[side]} ${pitchName(writtenPitchAt(score, place))}`,
+        title: `${graceText.sides[side]} ${pitchName(writtenPitchAt(score, place), naming)}`,
         subtitle: noteValueName(value),
         face: glyphFace(GRACE_GLYPHS[slash ? 'slashed' : 'plain']),
         change: () => onSelectGrace(place),
@@ -85,7 +90,8 @@ function entriesOf({ state: { score }, onOpen, onSelectGrace }: OwnMarksProps, a
 
 export function OwnMarks(props: OwnMarksProps): ReactElement {
   const colors = useColors();
-  const entries = props.at ? entriesOf(props, props.at) : [];
+  const naming = useNoteNaming();
+  const entries = props.at ? entriesOf(props, props.at, naming) : [];
   return (
     <Section title={marksText.own}>
       {entries.length === 0 && (

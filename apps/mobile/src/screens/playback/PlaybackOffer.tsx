@@ -5,15 +5,19 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../components/common';
 import { raiseTapShield } from '../../components/overlays/TapShield';
 import { useEditState } from '../../stores/editor';
+import { useNoteNaming } from '../../stores/noteNaming';
 import { selectStoppedNote, SPEED, usePlaybackStore } from '../../stores/playback';
 import { goTo } from '../../stores/routing';
-import { pitchName } from '../../strings/editor';
+import { pitchName } from '../../strings/noteNames';
 import { playbackText as words } from '../../strings/playback';
 
 function StoppedNote({ at }: { at: Position }): ReactElement | null {
+  const naming = useNoteNaming();
   const label = useEditState(({ score }) => {
     const written = selectedWrittenPitch({ score, cursor: selecting(at) });
-    return written && words.selectStopped(measureNumber(score.measures, at.measure), pitchName(written));
+    return (
+      written && words.selectStopped(measureNumber(score.measures, at.measure), pitchName(written, naming))
+    );
   });
   // The chip goes, and another offer or the staff comes under the finger.
   const select = (): void => {

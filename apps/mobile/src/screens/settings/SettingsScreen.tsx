@@ -8,7 +8,9 @@ import {
   CircleQuestionMarkIcon,
   DownloadIcon,
   FolderIcon,
+  HandIcon,
   InfoIcon,
+  LanguagesIcon,
   MusicGlyph,
   MusicIcon,
   PaletteIcon,
@@ -16,11 +18,12 @@ import {
   ShareIcon,
   ShieldCheckIcon,
   Volume2Icon,
+  WandSparklesIcon,
 } from '../../components/icons';
 import { exportLibrary, useLibraryStore } from '../../stores/library';
 import { chooseMirrorFolder, useMirrorStore } from '../../stores/mirror';
 import { goTo } from '../../stores/routing';
-import { THEME_CHOICES, updateSettings, useSettingsStore } from '../../stores/settings';
+import { NOTE_NAMINGS, THEME_CHOICES, updateSettings, useSettingsStore } from '../../stores/settings';
 import { useWebsiteStore } from '../../stores/website';
 import { settings as words } from '../../strings/settings';
 import { storageText } from '../../strings/storage';
@@ -28,6 +31,7 @@ import { websiteText } from '../../strings/website';
 import { iconSize, useColors } from '../../theme';
 
 const THEME_OPTIONS = THEME_CHOICES.map((value) => ({ value, label: words.themes[value] }));
+const NAMING_OPTIONS = NOTE_NAMINGS.map((value) => ({ value, label: words.namings[value] }));
 
 export function SettingsScreen(): ReactElement {
   const colors = useColors();
@@ -58,6 +62,22 @@ export function SettingsScreen(): ReactElement {
           onChange={(accidentalsLast) => updateSettings({ accidentalsLast })}
           testID="settings-accidentals-last"
         />
+        <SwitchRow
+          icon={WandSparklesIcon}
+          title={words.suggestions}
+          subtitle={words.suggestionsDetail}
+          value={preferences.suggestions}
+          onChange={(suggestions) => updateSettings({ suggestions })}
+          testID="settings-suggestions"
+        />
+        <SwitchRow
+          icon={HandIcon}
+          title={words.padOnRight}
+          subtitle={words.padOnRightDetail}
+          value={preferences.padOnRight}
+          onChange={(padOnRight) => updateSettings({ padOnRight })}
+          testID="settings-pad-on-right"
+        />
         <SelectRow
           icon={MusicIcon}
           title={words.instrument}
@@ -75,6 +95,14 @@ export function SettingsScreen(): ReactElement {
           value={preferences.theme}
           onChange={(theme) => updateSettings({ theme })}
           testID="settings-theme"
+        />
+        <SelectRow
+          icon={LanguagesIcon}
+          title={words.noteNames}
+          options={NAMING_OPTIONS}
+          value={preferences.noteNames}
+          onChange={(noteNames) => updateSettings({ noteNames })}
+          testID="settings-note-names"
         />
       </Section>
       <Section title={words.files} footer={mirror.applies ? words.folderFooter : undefined}>

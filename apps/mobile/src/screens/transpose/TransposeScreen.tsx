@@ -16,8 +16,9 @@ import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { applyEdit, editState } from '../../stores/editor';
 import { passageName } from '../../stores/editor/passageKeys';
 import { selectedPassage } from '../../stores/editor/selecting';
+import { useNoteNaming } from '../../stores/noteNaming';
 import { goTo } from '../../stores/routing';
-import { keyName } from '../../strings/music';
+import { keyName } from '../../strings/noteNames';
 import { intervalName, NAMED_INTERVALS, transposeText as words } from '../../strings/transposing';
 
 const { min, max } = LIMITS.keyFifths;
@@ -28,6 +29,7 @@ function Transpose({ score, selected }: { score: Score; selected: Passage | unde
   const passage = selected ?? wholePiece(score.measures);
   const present = writtenKeyAt(score, passage.first.measure);
   const canMoveKeys = isWholeMeasures(score.measures, passage);
+  const naming = useNoteNaming();
   const [byKey, setByKey] = useState(false);
   const [direction, setDirection] = useState<1 | -1>(1);
   const [interval, chooseInterval] = useState(words.usualInterval);
@@ -76,7 +78,7 @@ function Transpose({ score, selected }: { score: Score; selected: Passage | unde
         {byKey ? (
           <SelectRow
             title={words.key}
-            options={KEYS.map((fifths) => ({ value: String(fifths), label: keyName(fifths) }))}
+            options={KEYS.map((fifths) => ({ value: String(fifths), label: keyName(fifths, naming) }))}
             value={String(target)}
             onChange={(value) => chooseKey(Number(value))}
             note={target === present ? undefined : intervalName(how)}
@@ -104,10 +106,10 @@ function Transpose({ score, selected }: { score: Score; selected: Passage | unde
         {canMoveKeys && (
           <SwitchRow title={words.withKeys} value={keysToo} onChange={setKeysToo} testID="transpose-keys" />
         )}
-        <Row title={words.from} value={keyName(present)} />
+        <Row title={words.from} value={keyName(present, naming)} />
         <Row
           title={words.to}
-          value={keyName(withKeys ? transposedOpeningKey(score, passage, how) : present)}
+          value={keyName(withKeys ? transposedOpeningKey(score, passage, how) : present, naming)}
           testID="transpose-result"
         />
       </Section>

@@ -7,7 +7,7 @@ import {
   markTarget,
   sameCursor,
   writtenPitchAt,
-  type Edit,
+  type EditResult,
   type EditState,
   type GraceSide,
   type Marking,
@@ -22,6 +22,7 @@ import {
   type Clef,
   type DurationBase,
   type Mark,
+  type Position,
 } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { graceText, lineNames, marksText, pressName } from '../../strings/marks';
@@ -72,15 +73,18 @@ export function applyMarking(change: (state: Marking) => Marking): boolean {
   return applied;
 }
 
-/** Enters or corrects a note, with the marks that are locked or waiting for it, as one undo step. */
-export function applyWithMarks(edit: Edit): boolean {
+/**
+ * Enters or corrects a note, with the marks that are locked or waiting for it, as one undo step. An edit that
+ * enters several names the `first`, which takes the waiting marks, and sees to the locked ones itself.
+ */
+export function applyWithMarks(edit: (state: Marking) => EditResult, first?: Position): boolean {
   const { locked, waiting } = useMarksStore.getState();
   const stillWaiting: Press[] = [];
   const applied = applyMarking((state) => {
     const entered = edit(state);
-    const at = markTarget(entered);
-    let marked: Marking = { ...entered, open: state.open };
-    const locks = isNewAttack(state, entered) ? locked.map((mark) => ({ mark, adds: true })) : [];
+    const at = first ?? markTarget(entered);
+    let marked: Marking = { open: state.open, ...entered };
+    const locks = !first && isNewAttack(state, entered) ? locked.map((mark) => ({ mark, adds: true })) : [];
     for (const press of [...locks, ...waiting]) {
       try {
         marked = { ...marked, ...applyPress(marked, press, at) };

@@ -19,17 +19,17 @@ export function offeredGap({ score, cursor, gap } = useEditorStore.getState()): 
   return gap !== undefined && hasGap(score.measures, gap) ? gap : gapNear({ score, cursor });
 }
 
-export const useSuggestionStore = create<{ dropped: DroppedAccidental | undefined }>(() => ({
+export const useDroppedStore = create<{ dropped: DroppedAccidental | undefined }>(() => ({
   dropped: undefined,
 }));
 
 /** The offer outlasts the next few notes, because the user's eyes are on the paper. */
 let watched: { measure: number; id: string } | undefined;
 
-function refreshSuggestion(): void {
+function refreshOffer(): void {
   const { score } = useEditorStore.getState();
   const dropped = score && watched ? droppedAccidental(score, watched.measure, watched.id) : undefined;
-  if (dropped || useSuggestionStore.getState().dropped) useSuggestionStore.setState({ dropped });
+  if (dropped || useDroppedStore.getState().dropped) useDroppedStore.setState({ dropped });
 }
 
 /** Call after an edit that put a note on the staff position of `written`. */
@@ -38,11 +38,11 @@ export function offerDroppedAccidental(before: EditState, written: Pitch): void 
   const id = newlyDropped(before.score, useEditorStore.getState().score!, measure, diatonicOf(written));
   if (id !== undefined) watched = { measure, id };
   else if (watched?.measure !== measure) watched = undefined;
-  refreshSuggestion();
+  refreshOffer();
 }
 
-export function takeSuggestion(): void {
-  const { dropped } = useSuggestionStore.getState();
+export function keepDroppedAccidental(): void {
+  const { dropped } = useDroppedStore.getState();
   if (dropped) applyEdit((state) => keepAccidental(state, dropped));
 }
 
@@ -50,5 +50,5 @@ useEditorStore.subscribe(({ loads, cursor }, before) => {
   if (!watched) return;
   const measuresOn = cursor.measure - watched.measure;
   if (loads !== before.loads || measuresOn < 0 || measuresOn > 1) watched = undefined;
-  refreshSuggestion();
+  refreshOffer();
 });

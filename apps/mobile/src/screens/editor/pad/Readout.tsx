@@ -4,7 +4,9 @@ import { memo, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useHoldStore } from '../../../stores/editor/entry';
-import { editorText, pitchName, spokenPitch } from '../../../strings/editor';
+import { useNoteNaming } from '../../../stores/noteNaming';
+import { editorText } from '../../../strings/editor';
+import { pitchName, spokenPitch } from '../../../strings/noteNames';
 import { space, useColors } from '../../../theme';
 
 const Octave = memo(function Octave({ octave }: { octave: number }): ReactElement {
@@ -14,7 +16,8 @@ const Octave = memo(function Octave({ octave }: { octave: number }): ReactElemen
 /** The only part that a step redraws. */
 function HeldName(): ReactElement {
   const written = useHoldStore(({ hold }) => (hold && !hold.asRest ? hold.pitch.written : undefined));
-  const spoken = written && spokenPitch(written);
+  const naming = useNoteNaming();
+  const spoken = written && spokenPitch(written, naming);
 
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
@@ -28,7 +31,7 @@ function HeldName(): ReactElement {
       testID="pad-pitch"
       style={styles.name}
     >
-      {written ? pitchName(written) : editorText.rest}
+      {written ? pitchName(written, naming) : editorText.rest}
       {written && <Octave octave={octaveOf(written)} />}
     </AppText>
   );
@@ -50,7 +53,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     justifyContent: 'center',
-    paddingLeft: space.lg,
+    paddingLeft: space.md,
     pointerEvents: 'none',
   },
   name: { fontSize: 30, lineHeight: 42 },

@@ -8,7 +8,8 @@ import { raiseTapShield } from '../../../components/overlays/TapShield';
 import { applyEdit, useEditorStore } from '../../../stores/editor';
 import { showNextOutside, takeFittingOctave, useRangeStore } from '../../../stores/editor/outOfRange';
 import { useHasPassage } from '../../../stores/editor/selecting';
-import { pitchName, spokenPitch } from '../../../strings/editor';
+import { useNoteNaming } from '../../../stores/noteNaming';
+import { pitchName, spokenPitch } from '../../../strings/noteNames';
 import { passageText, rangeText } from '../../../strings/passage';
 import { space } from '../../../theme';
 
@@ -51,6 +52,7 @@ function RangeOffer(): ReactElement | null {
 
 /** For a sharp or flat. A natural is respelled as a passage of one note. */
 function RespellOffer(): ReactElement | null {
+  const naming = useNoteNaming();
   const other = useEditorStore(
     useShallow(({ score, cursor }) => {
       const written = score && selectedWrittenPitch({ score, cursor });
@@ -61,8 +63,8 @@ function RespellOffer(): ReactElement | null {
   return (
     <Chip
       compact
-      label={passageText.respellAs(pitchName(other))}
-      accessibilityLabel={passageText.respellAsLabel(spokenPitch(other))}
+      label={passageText.respellAs(pitchName(other, naming))}
+      accessibilityLabel={passageText.respellAsLabel(spokenPitch(other, naming))}
       onPress={() => applyEdit(respellNote)}
       testID="respell-note"
     />

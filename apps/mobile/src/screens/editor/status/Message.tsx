@@ -1,6 +1,7 @@
 // The status line's one sentence: the most pressing thing that there is to say.
 import {
   selectedCarrier,
+  selectedMultiRest,
   selectedValue,
   selectedWrittenPitch,
   signName,
@@ -8,24 +9,30 @@ import {
 } from '@shafu/notation/edit';
 import { isKnownInstrument, measureNumber } from '@shafu/notation/model';
 import { signsLeadingNowhere } from '@shafu/notation/perform';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
 import { useEntryStore } from '../../../stores/editor/entry';
 import { useMarksStatus } from '../../../stores/editor/marksPending';
+import { usePassageStatus } from '../../../stores/editor/passageStatus';
+import { useNoteNaming } from '../../../stores/noteNaming';
 import { useSessionStore } from '../../../stores/session';
-import { editorText, pitchName, tupletText } from '../../../strings/editor';
+import { editorText, tupletText } from '../../../strings/editor';
+import { multiRestText } from '../../../strings/multiRests';
 import { noteValueName } from '../../../strings/music';
+import { pitchName, type NoteNaming } from '../../../strings/noteNames';
 
-function selectionText(state: EditState): string | undefined {
+function selectionText(state: EditState, naming: NoteNaming): string | undefined {
   const kind = selectedCarrier(state)?.kind;
   if (!kind) return undefined;
+  if (selectedMultiRest(state))
+    return multiRestText.selected(measureNumber(state.score.measures, state.cursor.measure));
   if (kind === 'measureRest') return editorText.measureRestSelected;
   const written = selectedWrittenPitch(state);
   if (!written) return editorText.selected(editorText.rest);
   const length = kind === 'grace' ? editorText.grace : noteValueName(selectedValue(state)!);
-  return editorText.selected(`${pitchName(written)}（${length}）`);
+  return editorText.selected(`${pitchName(written, naming)}（${length}）`);
 }
 
 function scoreText({ score: { measures, instrumentId, sourceExtras } }: EditState): string {
@@ -47,11 +54,14 @@ function scoreText({ score: { measures, instrumentId, sourceExtras } }: EditStat
 interface MessageProps {
   gap: number | undefined;
   accidentalDropped: boolean;
+  /** Shown beneath it while it has nothing to say about the moment. */
+  children?: ReactNode;
 }
 
-export function Message({ gap, accidentalDropped }: MessageProps): ReactElement {
+export function Message({ gap, accidentalDropped, children }: MessageProps): ReactElement {
   const failure = useSessionStore(({ saveFailed }) => saveFailed && editorText.saveFailed);
   const notice = useEditorStore((editor) => editor.notice);
+  const passage = usePassageStatus();
   const marks = useMarksStatus();
   const entry = useEntryStore(({ tieWaits, tupletRun }) =>
     tieWaits ? editorText.tieWaits : tupletRun && tupletText.running(tupletRun.count),
@@ -61,21 +71,25 @@ export function Message({ gap, accidentalDropped }: MessageProps): ReactElement 
       ? accidentalDropped && editorText.accidentalDropped
       : editorText.shortMeasure(measureNumber(score.measures, gap)),
   );
-  const standing = useEditState((state) => selectionText(state) ?? scoreText(state));
+  const naming = useNoteNaming();
+  const standing = useEditState((state) => selectionText(state, naming) ?? scoreText(state));
+  const passing = failure || notice || passage || marks || offer || entry;
   return (
-    <AppText
-      variant="caption"
-      color={failure ? 'dangerText' : 'secondary'}
-      role="status"
-      maxFontSizeMultiplier={1.2}
-      testID="status"
-      style={styles.message}
-    >
-      {failure || notice || marks || offer || entry || standing}
-    </AppText>
+    <View style={styles.message}>
+      <AppText
+        variant="caption"
+        color={failure ? 'dangerText' : 'secondary'}
+        role="status"
+        maxFontSizeMultiplier={1.2}
+        testID="status"
+      >
+        {passing || standing}
+      </AppText>
+      {(failure || !passing) && children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/common';
 import { raiseTapShield } from '../../../components/overlays/TapShield';
 import { applyEdit, useEditState } from '../../../stores/editor';
-import { takeSuggestion } from '../../../stores/editor/repairs';
+import { keepDroppedAccidental } from '../../../stores/editor/repairs';
+import { useNoteNaming } from '../../../stores/noteNaming';
 import { goTo } from '../../../stores/routing';
 import { editorText } from '../../../strings/editor';
+import { pitchName } from '../../../strings/noteNames';
 import { space } from '../../../theme';
 
 /** A repair takes its chip away, and another offer or the staff comes under the finger. */
@@ -45,21 +47,22 @@ export function GapOffer({ gap }: { gap: number }): ReactElement {
 }
 
 export function AccidentalOffer({ written }: { written: Pitch }): ReactElement {
+  const naming = useNoteNaming();
   return (
     <View style={styles.offer}>
       <Chip
         compact
         tone="warning"
-        label={editorText.keepAccidental(written)}
-        onPress={once(takeSuggestion)}
-        testID="suggestion"
+        label={editorText.keepAccidental(pitchName(written, naming), written.alter)}
+        onPress={once(keepDroppedAccidental)}
+        testID="keep-accidental"
       />
       <Chip
         compact
         label={editorText.alwaysKeep}
         accessibilityLabel={editorText.alwaysKeepLabel}
         onPress={() => goTo('Settings')}
-        testID="suggestion-setting"
+        testID="keep-accidental-setting"
       />
     </View>
   );

@@ -1,10 +1,10 @@
-// The quiet line under the staff: where the cursor is, what the music needs, and whether it is saved.
+// The quiet line under the staff: where the cursor is, what the music needs, whether it is saved, and two keys.
 import { measureNumber } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
-import { offeredGap, useSuggestionStore } from '../../../stores/editor/repairs';
+import { offeredGap, useDroppedStore } from '../../../stores/editor/repairs';
 import { usePlaybackStore } from '../../../stores/playback';
 import { goTo } from '../../../stores/routing';
 import { useSessionStore } from '../../../stores/session';
@@ -12,13 +12,18 @@ import { editorText } from '../../../strings/editor';
 import { space, TOUCH_TARGET } from '../../../theme';
 import { PlaybackOffer } from '../../playback/PlaybackOffer';
 import { Readout } from '../pad/Readout';
+import { PassageOffers } from '../passage/PassageOffers';
+import { FinishKeys } from './FinishKeys';
 import { Message } from './Message';
+import { MultiRestOffer } from './MultiRestOffer';
 import { AccidentalOffer, GapOffer } from './Offers';
 
 function MeasureChip(): ReactElement {
   const heard = usePlaybackStore((playback) => playback.sounding?.measure);
+  const selected = useEditorStore(({ passage }) => passage?.last.measure);
   const number =
-    useEditState(({ score, cursor }) => measureNumber(score.measures, heard ?? cursor.measure)) ?? 1;
+    useEditState(({ score, cursor }) => measureNumber(score.measures, heard ?? selected ?? cursor.measure)) ??
+    1;
   return (
     <Chip
       label={editorText.measure(number)}
@@ -42,45 +47,50 @@ function SaveState(): ReactElement {
 }
 
 interface StatusLineProps {
-  /** There is no room for the save state. A failed save is still told by the message. */
+  /** The message goes above the line, and there is no room for the save state. A failed save is still told. */
   narrow: boolean;
+  /** The keys are at the left, over the panel. */
+  mirrored: boolean;
 }
 
-export function StatusLine({ narrow }: StatusLineProps): ReactElement {
-  const gap = useEditorStore(offeredGap);
-  const dropped = useSuggestionStore((suggestion) => suggestion.dropped?.written);
+/** Offers go above the line, so that its chip and keys never move. */
+export function StatusLine({ narrow, mirrored }: StatusLineProps): ReactElement {
+  const gap = useEditorStore((editor) => (editor.passage ? undefined : offeredGap(editor)));
+  const dropped = useDroppedStore((offer) => offer.dropped?.written);
+  const message = (
+    <Message gap={gap} accidentalDropped={dropped !== undefined}>
+      {!narrow && <SaveState />}
+    </Message>
+  );
   return (
-    <View style={[styles.lines, narrow && styles.narrow]}>
-      <View style={styles.line}>
-        <MeasureChip />
-        <Message gap={gap} accidentalDropped={dropped !== undefined} />
-        {!narrow && gap === undefined && !dropped && <SaveState />}
+    <View style={!narrow && styles.inset}>
+      <View style={styles.offers}>
+        <PlaybackOffer />
+        {dropped && <AccidentalOffer written={dropped} />}
+        {gap !== undefined && <GapOffer gap={gap} />}
+        <MultiRestOffer />
+        <PassageOffers />
       </View>
-      <PlaybackOffer />
-      {dropped && <AccidentalOffer written={dropped} />}
-      {gap !== undefined && <GapOffer gap={gap} />}
-      <Readout />
+      {narrow && message}
+      <View style={[styles.line, mirrored && styles.mirrored]}>
+        <View style={styles.words}>
+          <View style={styles.chip}>
+            <MeasureChip />
+          </View>
+          {!narrow && message}
+          <Readout />
+        </View>
+        <FinishKeys mirrored={mirrored} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // What does not fit beside the message goes above it, so the measure chip never moves.
-  lines: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.xs,
-    paddingHorizontal: space.sm,
-  },
-  narrow: { paddingHorizontal: 0 },
-  line: {
-    flexGrow: 1,
-    flexBasis: 170,
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  inset: { paddingHorizontal: space.xs },
+  offers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xs },
+  line: { flexDirection: 'row', gap: space.xs, paddingTop: 2 },
+  mirrored: { flexDirection: 'row-reverse' },
+  words: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  chip: { alignSelf: 'flex-end' },
 });

@@ -1,0 +1,37 @@
+// The suggested rest of the measure, in faint tint after the caret. A held note's grey preview takes its place.
+import { shownMeasure } from '@shafu/notation/edit';
+import { drawGhost, type Layout } from '@shafu/notation/engrave';
+import type { Score } from '@shafu/notation/model';
+import { useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { useHoldStore } from '../../../stores/editor/entry';
+import { useSuggestionStore } from '../../../stores/editor/suggestion';
+import type { Colors } from '../../../theme';
+import { InkOverlay } from './InkOverlay';
+import { placeOf } from './placement';
+
+const FAINT = 0.5;
+
+interface SuggestedNotesProps {
+  layout: Layout;
+  score: Score;
+  colors: Colors;
+}
+
+export function SuggestedNotes({ layout, score, colors }: SuggestedNotesProps): ReactElement | null {
+  const suggestion = useSuggestionStore((store) => (store.score === score ? store.suggestion : undefined));
+  const held = useHoldStore(({ hold }) => hold !== null);
+  const { system, top = 0 } = suggestion ? placeOf(layout, suggestion.first) : {};
+  const ghost = useMemo(
+    () => suggestion && system && drawGhost(system, suggestion.first, shownMeasure(suggestion)),
+    [system, suggestion],
+  );
+  if (!ghost || held) return null;
+  return (
+    <InkOverlay box={ghost.box} systemTop={top} testID="staff-suggestion">
+      {ghost.veil !== '' && <Path d={ghost.veil} fill={colors.card} fillOpacity={0.85} />}
+      {ghost.staff !== '' && <Path d={ghost.staff} fill={colors.secondary} />}
+      <Path d={ghost.path} fill={colors.tint} fillOpacity={FAINT} />
+    </InkOverlay>
+  );
+}
