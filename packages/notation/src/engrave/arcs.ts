@@ -32,29 +32,39 @@ export function drawArc(
   role: Role,
   { side, left, right, leftHeight, rightHeight, bow }: Arc,
 ): void {
-  const pointAt = (share: number, offset: number): [number, number] => [
-    left + (right - left) * share,
-    side * (leftHeight + (rightHeight - leftHeight) * share + offset),
-  ];
-  const edge = (from: 0 | 1, outer: boolean): number[] => {
+  const [length, rise] = [right - left, rightHeight - leftHeight];
+  const xAt = (share: number): number => left + length * share;
+  const yAt = (share: number, offset: number): number => side * (leftHeight + rise * share + offset);
+  const points: number[] = [];
+  const add = (share: number, offset: number): void => void points.push(xAt(share), yAt(share, offset));
+  const addEdge = (from: 0 | 1, outer: boolean): void => {
     const end = outer ? END_THICKNESS : 0;
     const control = outer ? bow + CONTROL_THICKNESS : bow;
-    return [
-      ...pointAt(from, end),
-      ...pointAt(Math.abs(from - SHOULDER), control),
-      ...pointAt(1 - Math.abs(from - SHOULDER), control),
-      ...pointAt(1 - from, end),
-    ];
+    add(from, end);
+    add(Math.abs(from - SHOULDER), control);
+    add(1 - Math.abs(from - SHOULDER), control);
+    add(1 - from, end);
   };
-  const lower = edge(0, side > 0);
-  const upper = edge(1, side < 0);
-  const tip = [...lower.slice(-2), ...upper.slice(0, 2)];
-  plate.shapes.push({ kind: 'curve', ink: plate.ink, points: [...lower, ...tip, ...upper] });
+  // Along the lower edge, straight across the tip, and back along the upper one.
+  addEdge(0, side > 0);
+  add(1, side > 0 ? END_THICKNESS : 0);
+  add(1, side < 0 ? END_THICKNESS : 0);
+  addEdge(1, side < 0);
+  plate.shapes.push({ kind: 'curve', ink: plate.ink, points });
+
   // The slices are finest at the ends, where the arc is steepest and nearest to the notes.
-  plate.occupyAlong(role, 2 * Math.ceil(Math.min(right - left, 30) / 2) + 4, 0.1, (along) => {
+  const slices = 2 * Math.ceil(Math.min(length, 30) / 2) + 4;
+  let [x, y] = [left, yAt(0, 0.04)];
+  for (let slice = 1; slice <= slices; slice++) {
+    const along = slice / slices;
     const t = along * along * (3 - 2 * along);
-    return pointAt(shareAt(t), 0.04 + 3 * t * (1 - t) * (bow + 0.08));
-  });
+    const share = shareAt(t);
+    const nextX = xAt(share);
+    const nextY = yAt(share, 0.04 + 3 * t * (1 - t) * (bow + 0.08));
+    plate.occupySlice(role, x, y, nextX, nextY, 0.1);
+    x = nextX;
+    y = nextY;
+  }
 }
 
 /** Bows the arc until it clears everything under it, and lifts its ends when bowing is not enough. */

@@ -1,16 +1,18 @@
 // Breaks a run of measures into systems. Each takes as many as fit, so an edit never moves an earlier line's start.
 import { isFull, measureNumbers, spannerEndsIn, type Measure } from '../model';
-import { estimateOf } from './estimate';
-import { reachOf, type MeasureOnLine } from './heights';
-import { reservedForLabels } from './measureLabels';
-import { drawnMeasureAt, spanOf } from './multiRests';
+import { estimateOf, type Estimate } from './estimate';
+import { mayHaveLabels, reservedForLabels } from './measureLabels';
+import { drawnMeasureAt, spanOf, type DrawnMeasure } from './multiRests';
+import type { Reach } from './plate';
 import { slicesOf } from './slices';
 import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './staffSigns';
 import {
   frameOf,
+  isAheadOf,
   lineWidth,
   openThrough,
   type Carry,
+  type Cut,
   type LineFormat,
   type Slice,
   type System,
@@ -24,8 +26,11 @@ export interface Run {
   readonly lastMusic: number;
 }
 
-/** For what the estimate misses, and for air between systems. */
-const HEIGHT_PLAY = 1.2;
+/** What a row of labels, or an ending's bracket, adds to a measure's height. */
+const LABEL_ROW = 2.8;
+/** For the clef, and for air between systems. */
+const LEAST_REACH = 4.5;
+const HEIGHT_PLAY = 0.4;
 /** Ahead of a line's first note, and the least for unfilled time. */
 const LINE_LEAD = 1.8;
 const FREE_ROD = 2.6;
@@ -33,7 +38,12 @@ const FREE_ROD = 2.6;
 const NEARLY_FULL = 0.8;
 
 /** A drawn measure with its place in the score, and its widths at its closest. */
-interface Bar extends Omit<MeasureOnLine, 'open'> {
+interface Bar {
+  readonly measure: DrawnMeasure;
+  readonly estimate: Estimate;
+  /** Of the key, meter or repeat sign after its first barline, and of the rest. */
+  readonly opening: number;
+  readonly width: number;
   readonly first: number;
   readonly end: number;
 }
@@ -94,19 +104,29 @@ function slicedIfTooWide(whole: System, width: number): System[] {
     courtesyWidth(changeSigns(next, measure, format.transposition));
   const room = lineWidth(format) - signs - LINE_LEAD - (isFull(measure) ? 0 : FREE_ROD);
   const slices = width < NEARLY_FULL * room ? undefined : slicesOf(measure, format.transposition, room);
-  const carryAt = (item: number): Carry => {
-    if (item === measure.items.length) return carriedOut;
-    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (place.item < item ? end : []));
+  const carryAt = (cut: Cut): Carry => {
+    if (cut.item === measure.items.length) return carriedOut;
+    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (isAheadOf(place, cut) ? end : []));
     return { open: openThrough(carriedIn.open, ends), number: carriedIn.number };
   };
-  const lineOf = (slice: Slice): System => ({
+  const lineOf = (slice: Slice, line: number): System => ({
     ...whole,
-    key: slice.from > 0 ? `${whole.key}:${slice.from}` : whole.key,
+    key: line > 0 ? `${whole.key}:${slice.from.item}.${slice.from.member}` : whole.key,
     slice,
     carriedIn: carryAt(slice.from),
     carriedOut: carryAt(slice.end),
   });
   return slices?.map(lineOf) ?? [whole];
+}
+
+function guessedReach(measures: readonly Measure[], line: readonly Bar[]): Reach {
+  let [above, below] = [LEAST_REACH, LEAST_REACH];
+  for (const { first, measure, estimate } of line) {
+    const rows = Number(mayHaveLabels(measure, measures[first - 1])) + Number(!!measure.ending);
+    above = Math.max(above, estimate.above + rows * LABEL_ROW);
+    below = Math.max(below, estimate.below);
+  }
+  return { above: above + HEIGHT_PLAY, below: below + HEIGHT_PLAY };
 }
 
 /** The run's printed numbers, counted on from the one that it is handed. */
@@ -138,16 +158,8 @@ export function breakRun(
     const numbers = allNumbers.slice(first - run.first, end - run.first);
     const previous = measures[first - 1];
     let { open } = carriedIn;
-    const content = own.map(({ measure, estimate, opening, width }, offset): MeasureOnLine => {
-      const placed = { measure, estimate, opening: offset > 0 ? opening : 0, width, open };
-      open = openThrough(open, estimate.ends);
-      return placed;
-    });
-    const { above, below } = reachOf(content, previous, lineWidth(format));
-    const { height, middleLine } = frameOf(
-      { above: above + HEIGHT_PLAY / 2, below: below + HEIGHT_PLAY / 2 },
-      format,
-    );
+    for (const { estimate } of own) open = openThrough(open, estimate.ends);
+    const { height, middleLine } = frameOf(guessedReach(measures, own), format);
     const system: System = {
       key: String(first),
       first,
@@ -163,10 +175,10 @@ export function breakRun(
       next: measures[end],
       carriedIn,
       carriedOut: { open, number: numbers.at(-1)! },
-      shortBeforeMusic: run.lastMusic >= end && content.some(({ estimate }) => estimate.short),
+      shortBeforeMusic: run.lastMusic >= end && own.some(({ estimate }) => estimate.short),
     };
     if (own.length > 1) systems.push(system);
-    else systems.push(...slicedIfTooWide(system, content[0]!.width));
+    else systems.push(...slicedIfTooWide(system, own[0]!.width));
     carriedIn = system.carriedOut;
   }
   return systems;

@@ -20,7 +20,9 @@ import {
 import {
   carriesNoteLine,
   closesHere,
+  cutAsPlace,
   endsWithTie,
+  isOnLine,
   measureAt,
   opensHere,
   type Neighbourhood,
@@ -56,7 +58,7 @@ function openingOf(
   if (opensHere(system)) return systemOpening(measure, previous, transposition);
   return clefAndKey(
     measure,
-    registerAt(measure, { item: system.slice!.from, selected: false }).clef,
+    registerAt(measure, { ...cutAsPlace(measure, system.slice!.from), selected: false }).clef,
     transposition,
   );
 }
@@ -65,7 +67,7 @@ export function planOf(system: Neighbourhood, measure: Measure, offset: number):
   const { slice, format, carriedIn, measures } = system;
   const previous = measureAt(system, offset - 1);
   const figures = figuresOf(measure, previous, format.transposition);
-  const shown = slice ? figures.filter(({ item }) => item >= slice.from && item < slice.end) : figures;
+  const shown = slice ? figures.filter((figure) => isOnLine(system, figure)) : figures;
   const opening = openingOf(system, offset, measure, previous);
 
   const first = shown.find((figure) => !isGrace(figure));
@@ -92,7 +94,7 @@ export function planOf(system: Neighbourhood, measure: Measure, offset: number):
   };
 }
 
-function columnAt(placed: Figure, start: number, end: number, next: Figure | undefined): Column {
+export function columnAt(placed: Figure, start: number, end: number, next: Figure | undefined): Column {
   if (placed.restCount) {
     const right = end - LEAD_IN;
     const left = start - leadOf(placed);

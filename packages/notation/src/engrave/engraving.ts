@@ -33,7 +33,7 @@ export function drawColumn(plate: Plate, { placed, x, right }: Column, beamY: nu
   else drawNoteOrRest(plate, x, placed, beamY);
 }
 
-function drawEvents(plate: Plate, columns: readonly Column[], beamYs: Map<Column, number>): void {
+export function drawEvents(plate: Plate, columns: readonly Column[], beamYs: Map<Column, number>): void {
   for (const graces of [true, false]) {
     const own = columns.filter(({ placed }) => isGrace(placed) === graces);
     if (own.length > 0) drawBeams(plate, own, beamYs);

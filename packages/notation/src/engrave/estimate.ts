@@ -1,6 +1,6 @@
-// How much room a measure will want, judged in one quick pass without engraving it.
+// How much room a measure will want, judged in one quick pass without engraving it. Lines are broken by its width.
+// Its reach is rough, since a system gets its exact height before it is shown.
 import {
-  beatTicks,
   diatonicOf,
   drawnMemberValue,
   flagCount,
@@ -8,36 +8,23 @@ import {
   markOf,
   measureTicks,
   middleLineOf,
-  movesRegister,
-  QUARTER_TICKS,
-  registerReader,
   stepsMoved,
   tupletCount,
   tupletRatio,
   valueTicks,
   type Carrier,
   type Grace,
-  type Measure,
   type Note,
   type NoteValue,
-  type RegisterReader,
   type ScoreEvent,
   type SpannerEnd,
   type Transposition,
 } from '../model';
-import { Contour } from './contour';
-import { roomOf, type EventRoom } from './marks/rooms';
+import { roomOf } from './marks/rooms';
 import { spannerRoom } from './marks/spannerTable';
-import { COUNT_REACH, NUMBERS_REACH, multiRestGap, type DrawnMeasure } from './multiRests';
-import {
-  beamedStemLength,
-  freeStemLength,
-  GRACE_SIZE,
-  HEAD_WIDTH,
-  LEDGER_OVERHANG,
-  STAFF_STEPS,
-  STEM_LENGTH,
-} from './noteSizes';
+import { multiRestGap, type DrawnMeasure } from './multiRests';
+import { GRACE_SIZE, HEAD_WIDTH, LEDGER_OVERHANG, STAFF_STEPS, STEM_LENGTH } from './noteSizes';
+import { ABOVE, type Reach, type Side } from './plate';
 import { freeGap, LEAD_IN, MEASURE_REST_GAP, NOTE_CLEARANCE, springOf, TIE_ROD } from './spacing';
 
 /** The room that each kind of thing usually takes, in staff spaces. Marks have theirs in their tables. */
@@ -48,174 +35,143 @@ const ROOM = {
   slot: 0.6,
   barline: 0.2,
   grace: 1.6,
-  head: 0.7,
-  aroundHead: 1.5,
+  head: 1,
+  row: 2.3,
 } as const;
 /** The share of its own width that a dynamic or a hairpin usually adds to its note. */
 const DYNAMIC_SHARE = 0.2;
 const HAIRPIN_SHARE = 0.75;
 /** Springs may be pressed a little, which is better than a much looser line. */
 const SQUEEZE = 0.94;
-/** A beam is set a little beyond its stems, to meet a staff line. */
-const BEAM_PLAY = 0.25;
-const NOTHING: readonly never[] = [];
+const NO_ENDS: readonly SpannerEnd[] = [];
 
-export class Estimate extends Contour {
+export interface Estimate extends Reach {
+  /** The staff steps from concert to written pitch that it was made for. */
+  readonly moved: number;
   /** Of the notes and the unfilled time, at their closest. */
-  width = LEAD_IN + ROOM.barline;
-  short = false;
+  readonly width: number;
+  readonly short: boolean;
   /** The spanner ends in the measure, in order. */
-  ends: readonly SpannerEnd[] = NOTHING;
-  /** Dynamics and words, with the x of their notes. */
-  directions: readonly { readonly x: number; readonly texts: EventRoom['texts'] }[] = NOTHING;
-  private openArcs = 0;
-  private openLines = 0;
-  /** The x up to which words run on. */
-  private wordsEnd = 0;
-  private onset = 0;
-  /** Those of the event before, if it was a note. */
-  private lastFlags = 0;
+  readonly ends: readonly SpannerEnd[];
+}
+
+/** What has been seen of a measure so far. */
+class Tally {
+  width = LEAD_IN + ROOM.barline;
+  ticks = 0;
+  ends: SpannerEnd[] | undefined = undefined;
+  /** The highest and lowest heads, in staff steps above the middle line. */
+  high = 0;
+  low = 0;
+  /** Beyond the notes: symbols and slurs, and then rows of dynamics and words. */
+  over = 0;
+  arc = 0;
+  rowsAbove = 0;
+  rowsBelow = 0;
   /** One bit for each letter that stands altered from the key. */
   private altered = 0;
-  private registers: RegisterReader | undefined = undefined;
-  private middleLine: number;
 
-  /** `moved` is the staff steps from concert to written pitch. */
+  /** `middleLine` is the concert pitch that is written on it. */
   constructor(
-    private readonly measure: DrawnMeasure,
-    readonly moved: number,
-  ) {
-    super();
-    this.middleLine = middleLineOf({ clef: measure.settings.clef, octaves: measure.openOctaves ?? 0 });
-    for (const item of measure.items) {
-      if (item.kind === 'measureRest') {
-        const marks = this.addCarrier(item);
-        const { restCount } = measure;
-        if (restCount) this.addInk(COUNT_REACH, NUMBERS_REACH);
-        this.width += restCount
-          ? marks + multiRestGap(restCount).spring
-          : 2 * marks + MEASURE_REST_GAP.spring;
-        this.onset = Infinity;
-      } else if (item.kind === 'tuplet') {
-        const count = tupletCount(item);
-        const ratio = tupletRatio(count, item.value);
-        const unit = valueTicks(item.value) / count;
-        for (const member of item.members)
-          this.add(member, drawnMemberValue(ratio, member)!, unit * (member.units ?? 1), true);
-      } else this.add(item, item.value, valueTicks(item.value), false);
-    }
-    this.endGroup();
-    const free = Math.round(measureTicks(measure) - this.onset);
-    if (free > 0) this.width += freeGap(free).spring * SQUEEZE;
-    this.short = free > 0 && measure.items.length > 0;
-    this.registers = undefined;
+    private readonly fifths: number,
+    private readonly middleLine: number,
+  ) {}
+
+  private addRows(side: Side, rows = 1): void {
+    if (side === ABOVE) this.rowsAbove = Math.max(this.rowsAbove, rows);
+    else this.rowsBelow = Math.max(this.rowsBelow, rows);
   }
 
-  /** Returns the width that they add. */
-  private addSpannerEnds(ends: readonly SpannerEnd[], hasText: boolean): number {
-    this.ends = this.ends.concat(ends);
-    let width = 0;
-    for (const end of ends) {
-      const { arc = 0, direction } = spannerRoom(end);
-      const change = end.edge === 'start' ? 1 : -1;
-      this.openArcs = Math.max(0, this.openArcs + change * arc);
-      if (direction) this.openLines = Math.max(0, this.openLines + change);
-      if (direction && change > 0) width += direction.width * (hasText ? 1 : HAIRPIN_SHARE);
+  /** Returns the width that its marks add. */
+  addMarks(event: Carrier): number {
+    if (!event.marks && !event.spannerEnds) return 0;
+    const { before, after, byHead, above, texts } = roomOf(event);
+    let width = before + after;
+    this.over = Math.max(this.over, above + byHead);
+    for (const text of texts) {
+      this.addRows(text.side, text.lines);
+      if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
+    }
+    for (const end of event.spannerEnds ?? NO_ENDS) {
+      (this.ends ??= []).push(end);
+      const { arc = 0, above: over = 0, below, direction } = spannerRoom(end);
+      this.arc = Math.max(this.arc, arc);
+      this.over = Math.max(this.over, over, below ?? 0);
+      if (direction) this.addRows(direction.side);
+      if (direction && end.edge === 'start')
+        width += direction.width * (texts.length > 0 ? 1 : HAIRPIN_SHARE);
     }
     return width;
   }
 
-  /** Returns the width that its marks, accidental and ledger lines add. */
-  private addCarrier(event: Carrier): number {
-    const { before, after, byHead, above, texts } = roomOf(event);
-    let { middleLine, openArcs: arcs } = this;
-    let width = before + after;
-    let directed = this.openLines > 0 || this.width < this.wordsEnd;
-    if (event.spannerEnds) {
-      width += this.addSpannerEnds(event.spannerEnds, texts.length > 0);
-      // A grace note's slur lies under the heads, and takes no room from the system.
-      if (event.kind !== 'grace') arcs = Math.max(arcs, this.openArcs);
-      directed ||= this.openLines > 0;
-    }
-    if (movesRegister(event)) {
-      this.registers ??= registerReader(this.measure);
-      middleLine = middleLineOf(this.registers.next(event));
-      this.middleLine = middleLineOf(this.registers.now());
-    }
-    if (texts.length > 0) this.directions = [...this.directions, { x: this.width, texts }];
-    for (const text of texts) {
-      this.wordsEnd = Math.max(this.wordsEnd, this.width + text.width);
-      if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
-    }
-    this.addMarks(above, arcs, directed || texts.length > 0);
-    return event.kind === 'note' || event.kind === 'grace'
-      ? width + this.addPitch(event, middleLine, byHead)
-      : width;
-  }
-
-  private addPitch(note: Note | Grace, middleLine: number, byHead: number): number {
+  /** Returns the width that its accidental, ledger lines and marks add. */
+  private addNote(note: Note | Grace): number {
     const diatonic = diatonicOf(note.pitch);
     const letter = 1 << ((diatonic + 14) % 7);
-    const altered = note.pitch.alter !== keyAlter(this.measure.settings.key.fifths, diatonic);
+    const altered = note.pitch.alter !== keyAlter(this.fifths, diatonic);
     const changes = altered !== ((this.altered & letter) !== 0);
     if (changes) this.altered ^= letter;
     const courtesy = note.marks && markOf(note, 'courtesy');
     const signs = courtesy?.brackets ? 2 : changes || courtesy ? 1 : 0;
-    const step = diatonic + this.moved - middleLine;
-    this.addHead(step / 2, signs > 0 || note.tie ? ROOM.aroundHead : ROOM.head, byHead);
-    return signs * ROOM.accidental + (Math.abs(step) > STAFF_STEPS ? 2 * LEDGER_OVERHANG : 0);
+    const step = diatonic - this.middleLine;
+    if (step > this.high) this.high = step;
+    if (step < this.low) this.low = step;
+    const ledgers = Math.abs(step) > STAFF_STEPS ? 2 * LEDGER_OVERHANG : 0;
+    return signs * ROOM.accidental + ledgers + this.addMarks(note);
   }
 
   private addGraces(graces: readonly Grace[]): void {
-    this.endGroup();
-    for (const grace of graces) {
-      const added = this.addCarrier(grace);
-      this.width += ROOM.grace + added * GRACE_SIZE;
-      this.addStem(beamedStemLength(flagCount(grace.value.base), 0) * GRACE_SIZE + 0.4, 'up', false);
-    }
-    this.endGroup();
+    for (const grace of graces) this.width += ROOM.grace + this.addNote(grace) * GRACE_SIZE;
   }
 
-  /** Within a beat, and in a run of eighths also beyond it. */
-  private sharesBeam(flags: number): boolean {
-    if (flags === 0 || this.lastFlags === 0) return false;
-    const { meter } = this.measure.settings;
-    const inRun = flags === 1 && this.lastFlags === 1 && meter.den <= 4 && meter.num > 2;
-    const period = inRun
-      ? (meter.num % 3 === 0 ? 3 : 2) * QUARTER_TICKS
-      : Math.max(QUARTER_TICKS, beatTicks(meter));
-    return Math.round(this.onset) % period !== 0;
-  }
-
-  private add(event: ScoreEvent, value: NoteValue, ticks: number, inTuplet: boolean): void {
-    const note = event.kind === 'note' ? event : undefined;
-    const flags = flagCount(value.base);
-    if (note?.gracesBefore) this.addGraces(note.gracesBefore);
-    else if (this.onset > 0 && !(note && this.sharesBeam(flags))) this.endGroup();
-    const strokes = (note?.marks && markOf(note, 'tremolo')?.strokes) ?? 0;
-    const stem = strokes ? freeStemLength(flags, strokes) : STEM_LENGTH;
-    this.addStem(
-      flags > 0 ? Math.max(stem, beamedStemLength(flags, strokes)) + BEAM_PLAY : stem,
-      note?.stemDir,
-      inTuplet,
-    );
+  add(event: ScoreEvent, value: NoteValue, ticks: number): void {
     let rod = HEAD_WIDTH + NOTE_CLEARANCE + value.dots * ROOM.dot;
-    rod += event.kind === 'slot' ? ROOM.slot : this.addCarrier(event);
-    if (note?.tie) rod = Math.max(rod, TIE_ROD);
+    if (event.kind === 'note') {
+      if (event.gracesBefore) this.addGraces(event.gracesBefore);
+      rod = Math.max(rod + this.addNote(event), event.tie ? TIE_ROD : 0);
+      if (event.gracesAfter) this.addGraces(event.gracesAfter);
+    } else if (event.kind === 'slot') rod += ROOM.slot;
     // A short rest ends a beam, and leaves the note beside it with a flag.
-    if (event.kind === 'rest' && flags > 1) rod += ROOM.flag;
+    else rod += this.addMarks(event) + (flagCount(value.base) > 1 ? ROOM.flag : 0);
     this.width += Math.max(rod, springOf(ticks) * SQUEEZE);
-    this.onset += ticks;
-    this.lastFlags = note ? flags : 0;
-    if (note?.gracesAfter) this.addGraces(note.gracesAfter);
+    this.ticks += ticks;
   }
 }
 
-const estimates = new WeakMap<Measure, Estimate>();
+function estimated(measure: DrawnMeasure, moved: number): Estimate {
+  const { settings, items, restCount } = measure;
+  const middleLine = middleLineOf({ clef: settings.clef, octaves: measure.openOctaves ?? 0 });
+  const tally = new Tally(settings.key.fifths, middleLine - moved);
+  for (const item of items) {
+    if (item.kind === 'measureRest') {
+      const marks = tally.addMarks(item);
+      tally.width += restCount ? marks + multiRestGap(restCount).spring : 2 * marks + MEASURE_REST_GAP.spring;
+      tally.ticks = measureTicks(measure);
+    } else if (item.kind === 'tuplet') {
+      const count = tupletCount(item);
+      const ratio = tupletRatio(count, item.value);
+      const unit = valueTicks(item.value) / count;
+      for (const member of item.members)
+        tally.add(member, drawnMemberValue(ratio, member)!, unit * (member.units ?? 1));
+    } else tally.add(item, item.value, valueTicks(item.value));
+  }
+  const free = Math.round(measureTicks(measure) - tally.ticks);
+  const { high, low, over, arc, rowsAbove, rowsBelow } = tally;
+  return {
+    moved,
+    width: tally.width + (free > 0 ? freeGap(free).spring * SQUEEZE : 0),
+    short: free > 0 && items.length > 0,
+    ends: tally.ends ?? NO_ENDS,
+    above: Math.max(high / 2 + ROOM.head + arc, STEM_LENGTH) + over + rowsAbove * ROOM.row,
+    below: Math.max(ROOM.head - low / 2 + arc, STEM_LENGTH) + rowsBelow * ROOM.row,
+  };
+}
 
-export function estimateOf(measure: Measure, transposition: Transposition): Estimate {
+const estimates = new WeakMap<DrawnMeasure, Estimate>();
+
+export function estimateOf(measure: DrawnMeasure, transposition: Transposition): Estimate {
   const moved = stepsMoved(measure.settings.key, transposition);
   let estimate = estimates.get(measure);
-  if (estimate?.moved !== moved) estimates.set(measure, (estimate = new Estimate(measure, moved)));
+  if (estimate?.moved !== moved) estimates.set(measure, (estimate = estimated(measure, moved)));
   return estimate;
 }

@@ -26,5 +26,5 @@ export { fitSystems } from './fitting';
 export { drawGhost } from './ghost';
 export { drawPreview, type PendingEvent, type Preview } from './preview';
 export type { Ink, TextRun } from './plate';
-export type { System } from './system';
+export { isOnLine, type System } from './system';
 export { italicTransform, textWidth } from './text';

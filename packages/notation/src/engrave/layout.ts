@@ -2,7 +2,15 @@
 import { endOfRest, instrumentOf, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
 import { breakRun, type Run } from './breaking';
 import { clamp } from './plate';
-import { drawsAlike, extraMeasureAfter, sameCarry, type Carry, type LineFormat, type System } from './system';
+import {
+  drawsAlike,
+  extraMeasureAfter,
+  isAheadOf,
+  sameCarry,
+  type Carry,
+  type LineFormat,
+  type System,
+} from './system';
 
 interface LineSize {
   /** In points, with a staff space of margin at each side. */
@@ -76,7 +84,9 @@ function rebuilt(
   const byKey = new Map(earlier.map((system) => [system.key, system]));
   const systems = breakRun(measures, run, format).map((system) => {
     const old = byKey.get(system.key);
-    return old && drawsAlike(old, system) ? old : system;
+    if (old && drawsAlike(old, system)) return old;
+    // The best guess at a changed system's height is the one that it had, and then no other has to move.
+    return old?.fitted ? { ...system, height: old.height, middleLine: old.middleLine } : system;
   });
   return { ...run, systems };
 }
@@ -176,11 +186,11 @@ function lastWhere(count: number, holds: (index: number) => boolean): number {
   return low;
 }
 
-/** The index in `layout.systems` of the system that holds an item of a measure, or of the nearest one. */
-export function systemOfMeasure({ systems }: Layout, measure: number, item = 0): number {
+/** The index in `layout.systems` of the system that holds a place in a measure, or of the nearest one. */
+export function systemOfMeasure({ systems }: Layout, measure: number, item = 0, member = 0): number {
   return lastWhere(systems.length, (index) => {
     const { first, slice } = systems[index]!;
-    return first < measure || (first === measure && (slice?.from ?? 0) <= item);
+    return first < measure || (first === measure && !(slice && isAheadOf({ item, member }, slice.from)));
   });
 }
 

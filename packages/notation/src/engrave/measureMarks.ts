@@ -1,5 +1,5 @@
 // Places the marks of measures above the staff. Endings lie nearest; labels stand in a row, just clear of the rest.
-import { sameEnding } from '../model';
+import { isFull, sameEnding } from '../model';
 import { MARK_GLYPHS } from './glyphs';
 import { glyphLabel, inRow, type Label } from './labels';
 import type { SpacedMeasure } from './line';
@@ -16,13 +16,17 @@ import { ABOVE, clamp, STAFF_EDGE, type Plate } from './plate';
 import { measureAt, type System } from './system';
 import { textWidth } from './text';
 
-export const LABEL_CLEARANCE = 0.5;
-export const ENDING_HEIGHT = 2;
+const LABEL_CLEARANCE = 0.5;
+const ENDING_HEIGHT = 2;
 const NUMBER_SIZE = 1.4;
+
+/** Over a measure that is still being filled, marks leave room for stems, so that entry does not move them. */
+const leastReach = ({ measure }: SpacedMeasure): number => STAFF_EDGE + (isFull(measure) ? 0.5 : 2.7);
 
 /** Labels that fit on the line together share a baseline. `wanted` gives a label's left edge from its width. */
 function drawLabels(
   plate: Plate,
+  bar: SpacedMeasure,
   labels: readonly Label[],
   wanted: (width: number) => number,
   lineWidth: number,
@@ -30,7 +34,7 @@ function drawLabels(
   const rows = labels.length > 1 && rowWidth(labels) <= lineWidth ? [inRow(labels, LABEL_GAP)] : labels;
   for (const row of rows) {
     const left = clamp(wanted(row.width), 0, lineWidth - row.width);
-    const reach = plate.reach(ABOVE, left - 0.2, left + row.width + 0.2, STAFF_EDGE + 0.5);
+    const reach = plate.reach(ABOVE, left - 0.2, left + row.width + 0.2, leastReach(bar));
     row.draw(plate, left, -reach - LABEL_CLEARANCE - row.descent);
   }
 }
@@ -49,7 +53,7 @@ function drawEndings(plate: Plate, bars: readonly SpacedMeasure[], system: Syste
   const inEnding = bars.filter(({ measure }) => measure.ending);
   if (inEnding.length === 0) return;
   const reach = Math.max(
-    ...inEnding.map((bar) => plate.reach(ABOVE, markStart(bar), bar.right, STAFF_EDGE + 0.5)),
+    ...inEnding.map((bar) => plate.reach(ABOVE, markStart(bar), bar.right, leastReach(bar))),
   );
   const bottom = -reach - 0.4;
   const top = bottom - ENDING_HEIGHT;
@@ -94,8 +98,8 @@ export function drawMeasureMarks(
     const previous = measureAt(system, offset - 1);
     if (!mayHaveLabels(bar.measure, previous)) return;
     if (bar.opens)
-      drawLabels(plate, openingLabels(bar.measure, previous, width), () => markStart(bar), width);
+      drawLabels(plate, bar, openingLabels(bar.measure, previous, width), () => markStart(bar), width);
     if (bar.closes)
-      drawLabels(plate, closingLabels(bar.measure, width), (own) => bar.right - 0.3 - own, width);
+      drawLabels(plate, bar, closingLabels(bar.measure, width), (own) => bar.right - 0.3 - own, width);
   });
 }

@@ -17,9 +17,7 @@ const HALF_THICKNESS = 0.4;
 const SERIF_THICKNESS = 0.16;
 /** The count is set in a meter's digits, which are two spaces high, a space clear of the staff. */
 const COUNT_MIDDLE = STAFF_EDGE + 1.7;
-export const COUNT_REACH = COUNT_MIDDLE + 1.05;
 const NUMBERS_SIZE = 1.3;
-export const NUMBERS_REACH = STAFF_EDGE + 0.6 + NUMBERS_SIZE;
 
 /** It grows only with the count's digits, so that one more measure of rest moves nothing. */
 export function multiRestGap(count: number): Gap {

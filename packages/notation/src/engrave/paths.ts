@@ -1,6 +1,6 @@
 // Turns shapes into SVG path text, in points.
-import type { Box, GlyphName } from './glyphs';
-import { GLYPHS, UNITS_PER_SPACE } from './glyphs.generated';
+import type { Box } from './glyphs';
+import { gridFor } from './grid';
 import { STAFF_EDGE, type Bounds, type Ink, type Shape } from './plate';
 
 /** Where a plate lies in its system: the points in a staff space, and the place of its origin. */
@@ -14,17 +14,6 @@ const STAFF_LINE_THICKNESS = 0.12;
 
 export const rounded = (points: number): number => Math.round(points * 100) / 100;
 
-const outlinesBySize = new Map<number, Partial<Record<GlyphName, string>>>();
-
-function outlineAt(name: GlyphName, space: number): string {
-  let outlines = outlinesBySize.get(space);
-  if (!outlines) outlinesBySize.set(space, (outlines = {}));
-  return (outlines[name] ??= GLYPHS[name].outline
-    .replace(/-?\d+/g, (units) => String(rounded((Number(units) * space) / UNITS_PER_SPACE)))
-    .replace(/ -/g, '-')
-    .replace(/(\D)0\./g, '$1.'));
-}
-
 export function boxOf({ left, top, right, bottom }: Bounds, { space, x, y }: Projection): Box {
   return {
     x: rounded(x + left * space),
@@ -34,21 +23,22 @@ export function boxOf({ left, top, right, bottom }: Bounds, { space, x, y }: Pro
   };
 }
 
-export function shapePath(shape: Shape, projection: Projection): string {
-  const { space, x, y } = projection;
+export function shapePath(shape: Shape, { space, x, y }: Projection): string {
+  const grid = gridFor(space);
   if (shape.kind === 'glyph') {
-    const outline = outlineAt(shape.name, space * shape.scale);
-    return `M${rounded(x + shape.x * space)} ${rounded(y + shape.y * space)}${outline}`;
+    const outline = grid.outline(shape.name, space * shape.scale);
+    return `M${grid.text(x + shape.x * space)} ${grid.text(y + shape.y * space)}${outline}`;
   }
   if (shape.kind === 'rectangle') {
-    const box = boxOf(shape.bounds, projection);
-    return `M${box.x} ${box.y}v${box.height}h${box.width}v-${box.height}z`;
+    const { left, top, right, bottom } = shape.bounds;
+    const height = grid.text((bottom - top) * space);
+    return `M${grid.text(x + left * space)} ${grid.text(y + top * space)}v${height}h${grid.text((right - left) * space)}v-${height}z`;
   }
   const { points } = shape;
   let path = '';
   for (let index = 0; index < points.length; index += 2) {
     const command = index === 0 ? 'M' : index === 2 && shape.kind === 'curve' ? 'C' : ' ';
-    path += `${command}${rounded(x + points[index]! * space)} ${rounded(y + points[index + 1]! * space)}`;
+    path += `${command}${grid.text(x + points[index]! * space)} ${grid.text(y + points[index + 1]! * space)}`;
   }
   return `${path}z`;
 }

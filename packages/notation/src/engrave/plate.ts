@@ -39,6 +39,12 @@ export interface Bounds {
   readonly bottom: number;
 }
 
+/** How far things reach from the middle line. */
+export interface Reach {
+  readonly above: number;
+  readonly below: number;
+}
+
 export interface Obstacle extends Bounds {
   readonly role: Role;
 }
@@ -135,18 +141,18 @@ export class Plate {
     const points = [left, leftY - half, left, leftY + half, right, rightY + half, right, rightY - half];
     this.shapes.push({ kind: 'polygon', ink: this.ink, points });
     const slices = leftY === rightY ? 1 : Math.ceil(right - left);
-    this.occupyAlong(role, slices, half, (t) => [left + (right - left) * t, leftY + (rightY - leftY) * t]);
+    const run = (right - left) / slices;
+    const rise = (rightY - leftY) / slices;
+    for (let slice = 0; slice < slices; slice++) {
+      const x = left + run * slice;
+      const y = leftY + rise * slice;
+      this.occupySlice(role, x, y, x + run, y + rise, half);
+    }
   }
 
-  /** Follows a line in slices, since one box round a slope or a curve would keep marks too far away. */
-  occupyAlong(role: Role, slices: number, half: number, pointAt: (t: number) => [number, number]): void {
-    let [x, y] = pointAt(0);
-    for (let slice = 1; slice <= slices; slice++) {
-      const [nextX, nextY] = pointAt(slice / slices);
-      this.occupy(role, x, Math.min(y, nextY) - half, nextX, Math.max(y, nextY) + half);
-      x = nextX;
-      y = nextY;
-    }
+  /** A slope or a curve is followed in slices, since one box round it would keep marks too far away. */
+  occupySlice(role: Role, left: number, leftY: number, right: number, rightY: number, half: number): void {
+    this.occupy(role, left, Math.min(leftY, rightY) - half, right, Math.max(leftY, rightY) + half);
   }
 
   text(run: Omit<TextRun, 'ink'>): void {

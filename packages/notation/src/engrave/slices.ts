@@ -1,44 +1,47 @@
 // A measure that is too wide for any line goes on over several, so that its notes keep their size. It is cut
-// between beams and on a beat where it can be, into shares that are about equal.
+// between tuplets, between beams and on a beat where it can be, into shares that are about equal.
 import { beatTicks, type Measure, type Transposition } from '../model';
 import { figuresOf, isGrace } from './figures';
 import { gapsOf, leadOf } from './gaps';
-import type { Slice } from './system';
+import type { Cut, Slice } from './system';
 
-/** A place to cut, ahead of an item. */
-interface Cut {
+interface Candidate {
+  readonly cut: Cut;
   /** From the measure's first ink, with the notes at their closest. */
   readonly x: number;
   /** What cutting here costs, in staff spaces of unevenness. */
   readonly cost: number;
 }
 
+const THROUGH_A_TUPLET = 300;
 const THROUGH_A_BEAM = 100;
 const OFF_THE_BEAT = 6;
 /** A measure that lacks no more than this share of the line is drawn that much smaller, which no one sees. */
 const TOLERANCE = 1.03;
 
-const cutsByMeasure = new WeakMap<Measure, { transposition: Transposition; cuts: readonly Cut[] }>();
+const cutsByMeasure = new WeakMap<Measure, { transposition: Transposition; cuts: readonly Candidate[] }>();
 
-/** One for each item, and one for the measure's end. */
-function cutsOf(measure: Measure, transposition: Transposition): readonly Cut[] {
+/** One for each note or rest, and one for the measure's end. */
+function cutsOf(measure: Measure, transposition: Transposition): readonly Candidate[] {
   const known = cutsByMeasure.get(measure);
   if (known?.transposition === transposition) return known.cuts;
   const figures = figuresOf(measure, undefined, transposition);
   const gaps = gapsOf(figures);
-  const cuts: Cut[] = [];
+  const cuts: Candidate[] = [];
   let x = leadOf(figures[0]);
   let underBeam = false;
   figures.forEach((figure, index) => {
     const offBeat = figure.onset % beatTicks(measure.settings.meter) !== 0;
-    cuts[figure.item] ??= {
-      x: x - leadOf(figure),
-      cost: (underBeam ? THROUGH_A_BEAM : 0) + (offBeat ? OFF_THE_BEAT : 0),
-    };
+    const { item, member = 0 } = figure;
+    const last = cuts.at(-1)?.cut;
+    const cost =
+      (member > 0 ? THROUGH_A_TUPLET : 0) + (underBeam ? THROUGH_A_BEAM : 0) + (offBeat ? OFF_THE_BEAT : 0);
+    if (last?.item !== item || last.member !== member)
+      cuts.push({ cut: { item, member }, x: x - leadOf(figure), cost });
     x += gaps[index]!.rod;
     if (!isGrace(figure)) underBeam = figure.beamed && figure.note!.beams[0] !== 'end';
   });
-  cuts.push({ x, cost: 0 });
+  cuts.push({ cut: { item: measure.items.length, member: 0 }, x, cost: 0 });
   cutsByMeasure.set(measure, { transposition, cuts });
   return cuts;
 }
@@ -49,14 +52,15 @@ export function slicesOf(measure: Measure, transposition: Transposition, room: n
   const last = cuts.length - 1;
   if (cuts[last]!.x <= room * TOLERANCE || room <= 0) return undefined;
   const slices: Slice[] = [];
-  for (let from = 0; from < last; from = slices.at(-1)!.end) {
+  for (let from = 0; from < last;) {
     const widthTo = (end: number): number => cuts[end]!.x - cuts[from]!.x;
     const share = widthTo(last) / Math.ceil(widthTo(last) / room);
     const costAt = (end: number): number => cuts[end]!.cost + Math.abs(widthTo(end) - share);
     let best = from + 1;
     for (let end = best + 1; end <= last && widthTo(end) <= room; end++)
       if (costAt(end) < costAt(best)) best = end;
-    slices.push({ from, end: best });
+    slices.push({ from: cuts[from]!.cut, end: cuts[best]!.cut });
+    from = best;
   }
   return slices.length > 1 ? slices : undefined;
 }

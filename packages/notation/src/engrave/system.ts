@@ -1,6 +1,7 @@
 // A system: one line of music, with everything that its picture depends on.
 import {
   clefAtEnd,
+  eventAt,
   firstEventOf,
   lastEventOf,
   patched,
@@ -12,14 +13,13 @@ import {
   type Clef,
   type Marked,
   type Measure,
+  type PlaceInMeasure,
   type Settings,
   type SpannerEnd,
   type Transposition,
 } from '../model';
-
-import type { Reach } from './contour';
 import type { DrawnMeasure } from './multiRests';
-import { clamp } from './plate';
+import { clamp, type Reach } from './plate';
 
 /** What all the systems of a layout share. */
 export interface LineFormat {
@@ -38,10 +38,20 @@ export interface Carry {
   readonly number: number;
 }
 
-/** The items that one line shows of a measure that is too wide for any. */
+/** A place in a measure, ahead of an item or of a tuplet's member. */
+export interface Cut {
+  readonly item: number;
+  readonly member: number;
+}
+
+/** What one line shows of a measure that is too wide for any. */
 export interface Slice {
-  readonly from: number;
-  readonly end: number;
+  readonly from: Cut;
+  readonly end: Cut;
+}
+
+export function isAheadOf({ item, member = 0 }: PlaceInMeasure, cut: Cut): boolean {
+  return item < cut.item || (item === cut.item && member < cut.member);
 }
 
 export interface System {
@@ -55,7 +65,7 @@ export interface System {
   /** In points, as is `middleLine`, which is where the staff goes unless its marks need it elsewhere. */
   readonly height: number;
   readonly middleLine: number;
-  /** Those two are exact, and no longer estimates. */
+  /** Those two are exact, and no longer guesses. */
   readonly fitted: boolean;
   readonly format: LineFormat;
   /** As they are drawn, so a multi-measure rest is one. */
@@ -81,24 +91,29 @@ export function lineWidth({ width, staffSpace }: LineFormat, space = staffSpace)
   return (width - 2 * SIDE_MARGIN * staffSpace) / space;
 }
 
-/** Room for two ledger lines, stems and a slur on each side, so that most systems are equally high. */
-const USUAL_REACH = 6;
+/** Room for two ledger lines and the stems on each side, so that entering ordinary notes does not move the staff. */
+const USUAL_REACH = 5.6;
 
 /** The height of a system whose ink reaches so far, and the place of its staff. */
 export function frameOf(
   { above, below }: Reach,
   { staffSpace }: LineFormat,
 ): Pick<System, 'height' | 'middleLine'> {
-  const height = Math.max(2 * USUAL_REACH, Math.ceil(2 * (above + below)) / 2);
+  const height = Math.max(2 * USUAL_REACH, above + below);
   return {
     height: Math.ceil(height * staffSpace),
     middleLine: Math.round(clamp(USUAL_REACH, above, height - below) * staffSpace),
   };
 }
 
-export const opensHere = ({ slice }: Neighbourhood): boolean => !slice || slice.from === 0;
+/** Whether a place in one of the system's measures lies on this line. */
+export const isOnLine = ({ slice }: Neighbourhood, place: PlaceInMeasure): boolean =>
+  !slice || (!isAheadOf(place, slice.from) && isAheadOf(place, slice.end));
+
+export const opensHere = ({ slice }: Neighbourhood): boolean =>
+  !slice || slice.from.item + slice.from.member === 0;
 export const closesHere = ({ slice, measures }: Neighbourhood): boolean =>
-  !slice || slice.end === measures[0]!.items.length;
+  !slice || slice.end.item === measures[0]!.items.length;
 
 const extraMeasures = new WeakMap<Settings, Partial<Record<Clef, Measure>>>();
 const NO_ITEMS: Measure['items'] = [];
@@ -122,10 +137,18 @@ export function measureAt({ measures, previous, next }: Neighbourhood, offset: n
   return offset < 0 ? previous : (measures[offset] ?? next);
 }
 
+/** A cut as the model names places, where only a tuplet has members. */
+export function cutAsPlace({ items }: Measure, { item, member }: Cut): PlaceInMeasure {
+  return items[item]?.kind === 'tuplet' ? { item, member } : { item };
+}
+
 /** The marks of the event that opens the next line. */
 export function eventAfter(system: System): Marked | undefined {
-  const item = closesHere(system) ? system.next?.items[0] : system.measures[0]!.items[system.slice!.end];
-  return firstEventOf(item) as Marked | undefined;
+  if (closesHere(system)) return firstEventOf(system.next?.items[0]) as Marked | undefined;
+  return eventAt(system.measures, {
+    measure: 0,
+    ...cutAsPlace(system.measures[0]!, system.slice!.end),
+  }) as Marked;
 }
 
 export function endsWithTie(measure: Measure | undefined): boolean {
@@ -175,10 +198,10 @@ export function drawsAlike(a: System, b: System): boolean {
   return (
     a.count === b.count &&
     a.measures.length === b.measures.length &&
-    a.slice?.end === b.slice?.end &&
+    a.slice?.end.item === b.slice?.end.item &&
+    a.slice?.end.member === b.slice?.end.member &&
     a.measures.every((measure, offset) => measure === b.measures[offset]) &&
     a.shortBeforeMusic === b.shortBeforeMusic &&
-    (a.fitted || (a.height === b.height && a.middleLine === b.middleLine)) &&
     sameCarry(a.carriedIn, b.carriedIn) &&
     (a.carriedOut.open.length === 0 || sameMarks(eventAfter(a), eventAfter(b))) &&
     sameNeighbour(

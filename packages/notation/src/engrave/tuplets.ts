@@ -51,5 +51,7 @@ export function drawTuplet(plate: Plate, members: readonly Column[], onPaper: bo
   ] as const) {
     if (to > from) plate.band('tuplet', from, yAt(from), to, yAt(to), LINE);
   }
-  for (const x of [left, right - LINE]) plate.rectangle('tuplet', x, yAt(x), x + LINE, yAt(x) - side * HOOK);
+  const hook = (x: number): void => plate.rectangle('tuplet', x, yAt(x), x + LINE, yAt(x) - side * HOOK);
+  if (first.placed.member === 0) hook(left);
+  if (last.placed.member === last.placed.tuplet!.members.length - 1) hook(right - LINE);
 }

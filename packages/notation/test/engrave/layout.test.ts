@@ -4,7 +4,7 @@ import { drawSystem, fitSystems, layoutScore, systemAtY, systemOfMeasure } from 
 import { engravingOf } from '../../src/engrave/engraving';
 import { anyInstrumentId, anyScore } from '../support/arbitraries';
 import { scoreOf, start, stop } from '../support/shorthand';
-import { clipped, PHONE, systemsOf } from './support';
+import { clipped, collisions, PHONE, systemsOf } from './support';
 
 const EIGHTHS = 'C5:8 D5:8 E5:8 F5:8 G4:8 A4:8 B4:8 C5:8';
 const repeated = (bar, count) => scoreOf(Array(count).fill(bar).join('|'));
@@ -12,11 +12,15 @@ const withBar = (score, index, bar) => ({
   ...score,
   measures: score.measures.with(index, scoreOf(bar).measures[0]),
 });
-const picture = ({ systems, tops, height }) => ({
-  tops,
-  height,
-  systems: systems.map((system) => [system.key, system.count, system.height, drawSystem(system)]),
-});
+const fitAll = (layout) => fitSystems(layout, 0, 0, Infinity);
+function picture(layout) {
+  const { systems, tops, height } = fitAll(layout);
+  return {
+    tops,
+    height,
+    systems: systems.map((system) => [system.key, system.count, system.height, drawSystem(system)]),
+  };
+}
 
 /** The first measures of the systems that an edit makes anew. */
 function redrawn(before, after) {
@@ -42,7 +46,7 @@ describe('laying out again', () => {
         let score = { ...scores[0], measures: stock };
         let layout = layoutScore(score, PHONE);
         for (const { at, removed, added, instrumentId } of edits) {
-          layout.systems.forEach(drawSystem);
+          layout = fitSystems(layout, at % layout.systems.length, 200, 600);
           const inserted = added.map((index) => stock[index % stock.length]);
           const measures = score.measures.toSpliced(at % (score.measures.length + 1), removed, ...inserted);
           if (measures.length > 0) score = { ...score, measures };
@@ -97,15 +101,17 @@ test('systems hold every measure once, and are found by measure and by height', 
   fc.assert(
     fc.property(anyScore, (score) => {
       const layout = layoutScore(score, { ...PHONE, extraMeasure: false });
-      expect(layout.systems.flatMap(({ measures, slice }) => (slice?.from ? [] : measures))).toEqual(
-        score.measures,
-      );
+      expect(
+        layout.systems.flatMap(({ measures, slice }) =>
+          slice?.from.item || slice?.from.member ? [] : measures,
+        ),
+      ).toEqual(score.measures);
       layout.systems.forEach(({ first, count, slice, height }, index) => {
         const top = layout.tops[index];
         expect(top + height).toBe(layout.tops[index + 1] ?? layout.height);
         expect([
-          systemOfMeasure(layout, first, slice?.from),
-          systemOfMeasure(layout, first + count - 1, slice && slice.end - 1),
+          systemOfMeasure(layout, first, slice?.from.item, slice?.from.member),
+          systemOfMeasure(layout, first + count - 1, slice?.end.item, slice && slice.end.member - 1),
         ]).toEqual([index, index]);
         expect([systemAtY(layout, top), systemAtY(layout, top + height - 1)]).toEqual([index, index]);
       });
@@ -114,8 +120,6 @@ test('systems hold every measure once, and are found by measure and by height', 
 });
 
 describe('fitting systems', () => {
-  const fitAll = (layout, shown?) => fitSystems(layout, 0, Infinity, shown);
-
   test('leaves none clipped or smaller for its height, and a later layout keeps them', () => {
     fc.assert(
       fc.property(anyScore, (score) => {
@@ -132,16 +136,11 @@ describe('fitting systems', () => {
     );
   });
 
-  test('takes spare room away, but not from what is shown already or is still being filled', () => {
-    const events = {
-      1: { marks: [{ kind: 'dynamic', text: 'p' }], spannerEnds: [start('slur')] },
-      2: { spannerEnds: [stop('slur')] },
-    };
-    const layoutOf = (music) => layoutScore(scoreOf(music, { events }), { ...PHONE, extraMeasure: false });
-    const [full, begun] = ['G3:2 C5:2', 'G3:2 C5:4'].map(layoutOf);
-    expect(fitAll(full).height).toBeLessThan(full.height);
-    expect(fitAll(full, full)).toBe(full);
-    expect(fitAll(begun)).toBe(begun);
+  test('engraves only the systems within reach, and changes nothing a second time', () => {
+    const layout = fitSystems(layoutScore(repeated(EIGHTHS, 2000), PHONE), 500, 100, 300);
+    const fitted = layout.systems.flatMap((system, index) => (system.fitted ? index : []));
+    expect(fitted).toEqual([498, 499, 500, 501, 502, 503]);
+    expect(fitSystems(layout, 500, 100, 300)).toBe(layout);
   });
 });
 
@@ -155,8 +154,24 @@ test('a faint extra measure follows the last one only when that is full', () => 
 
 test('a measure of 32 32nds goes on over two lines, cut on a beat', () => {
   const systems = systemsOf(scoreOf(`${'C5:32 '.repeat(32)} | C5:1`), { width: 390 });
-  expect(systems.map(({ slice }) => slice)).toEqual([{ from: 0, end: 16 }, { from: 16, end: 32 }, undefined]);
+  expect(systems.map(({ slice }) => slice && [slice.from.item, slice.end.item])).toEqual([
+    [0, 16],
+    [16, 32],
+    undefined,
+  ]);
   expect(systems.map((system) => drawSystem(system).measures[0].continued)).toEqual([false, true, false]);
+});
+
+test('a tuplet that is wider than a line goes on over two, at full size and with every note', () => {
+  const cadenza = 'C#5 Db5 D#5 Eb5 E5 F#5 Gb5 G#5 Ab5 A#5 Bb5 B5 C#6 Db6 D#6 Eb6'
+    .replaceAll('#', '##')
+    .replace(/b(\d)/g, 'bb$1');
+  const layout = fitAll(layoutScore(scoreOf(`(16:2. ${cadenza}) C5:4`), PHONE));
+  const lines = layout.systems.filter(({ slice }) => slice).map(engravingOf);
+  expect(lines.map(({ projection }) => projection.space)).toEqual([7.5, 7.5]);
+  expect(lines.flatMap(({ bars }) => bars[0].columns)).toHaveLength(17);
+  expect(lines.flatMap(collisions)).toEqual([]);
+  expect([0, 15].map((member) => systemOfMeasure(layout, 0, 0, member))).toEqual([0, 1]);
 });
 
 test('a width of 0 and the longest measure of the shortest notes still give a picture', () => {

@@ -1,10 +1,12 @@
 import { layoutScore } from '../../src/engrave';
 import { engravingOf } from '../../src/engrave/engraving';
+import { fittedSystem } from '../../src/engrave/fitting';
 import { scoreOf } from '../support/shorthand';
 
 export const PHONE = { width: 360, staffSpace: 7.5, extraMeasure: true };
 
-export const systemsOf = (score, options) => layoutScore(score, { ...PHONE, ...options }).systems;
+export const systemsOf = (score, options) =>
+  layoutScore(score, { ...PHONE, ...options }).systems.map(fittedSystem);
 
 /** The first system of some shorthand on a wide page, in staff spaces, with y pointing down from the middle line. */
 export function engraved(music, fields) {

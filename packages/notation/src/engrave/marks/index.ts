@@ -1,5 +1,5 @@
 // Draws every mark and spanner of a line, layer by layer, with the notes, ties and tuplet brackets among them.
-import type { Marked } from '../../model';
+import type { Marked, Tuplet } from '../../model';
 import { isGrace } from '../figures';
 import type { Column } from '../line';
 import { drawTies } from '../ties';
@@ -18,12 +18,20 @@ interface Bracket {
 /** A slur that passes over a whole tuplet goes outside its bracket; one that ends within it goes inside. */
 function bracketsOf(columns: readonly Column[], segments: readonly Segment[]): Bracket[] {
   const brackets: Bracket[] = [];
+  const isMember = (index: number, tuplet: Tuplet): boolean =>
+    columns[index]!.placed.tuplet === tuplet && !isGrace(columns[index]!.placed);
   columns.forEach(({ placed }, first) => {
-    if (!placed.tuplet || placed.member !== 0 || isGrace(placed)) return;
+    const { tuplet } = placed;
+    if (!tuplet || isGrace(placed) || (placed.member! > 0 && brackets.length > 0)) return;
+    // A group that is wider than a line has a part of its bracket on each.
     const members: Column[] = [];
-    let last = first - 1;
-    while (members.length < placed.tuplet.members.length) {
-      if (!isGrace(columns[++last]!.placed)) members.push(columns[last]!);
+    let last = first;
+    for (
+      let index = first;
+      index < columns.length && placed.member! + members.length < tuplet.members.length;
+      index++
+    ) {
+      if (isMember(index, tuplet)) members.push(columns[(last = index)]!);
     }
     const endsWithin = ({ start, from = -1, to = Infinity }: Segment): boolean =>
       start.kind === 'slur' &&

@@ -1,8 +1,9 @@
-// Breaks a layout into pages of a screen's height, which turn at rests as printed ones do. Nothing is engraved,
-// so a long piece is ready at once.
+// Breaks a layout into pages of a screen's height, which turn at rests as printed ones do. Only a page that is
+// read is engraved, so a long piece is ready at once.
 import type { Position } from '../../model';
+import { fittedSystem } from '../fitting';
 import { systemOfMeasure, type Layout } from '../layout';
-import type { System } from '../system';
+import { cutAsPlace, opensHere, type System } from '../system';
 import { cheapestPages } from './pageBreaks';
 import { easeOfTurn } from './turns';
 
@@ -17,19 +18,27 @@ export interface ScreenPage {
 /** The most that is added between two systems to fill a page, in staff spaces. */
 const WIDEST_GAP = 4;
 
-function pageOf(layout: Layout, firstSystem: number, end: number, room: number): ScreenPage {
-  // A system that is given less height than it needs is engraved smaller.
-  const systems = layout.systems
-    .slice(firstSystem, end)
-    .map((system) => (system.height > room ? { ...system, height: Math.floor(room) } : system));
+/** Systems that are given less height than they need are engraved smaller. */
+function linesOf(guessed: readonly System[], room: number, staffSpace: number): ScreenPage['lines'] {
+  const exact = guessed.map(fittedSystem);
+  const share = room / exact.reduce((sum, { height }) => sum + height, 0);
+  const systems =
+    share < 1 ? exact.map((system) => ({ ...system, height: Math.floor(system.height * share) })) : exact;
   const spare = systems.reduce((left, { height }) => left - height, room);
-  const gap = Math.floor(Math.min(spare / systems.length, WIDEST_GAP * layout.format.staffSpace));
+  const gap = Math.floor(Math.min(spare / systems.length, WIDEST_GAP * staffSpace));
   let bottom = -Math.ceil(gap / 2);
-  const { first, slice } = systems[0]!;
+  return systems.map((system) => ({ system, top: (bottom += gap + system.height) - system.height }));
+}
+
+function pageOf(layout: Layout, firstSystem: number, end: number, room: number): ScreenPage {
+  const { first, slice, measures } = layout.systems[firstSystem]!;
+  let lines: ScreenPage['lines'] | undefined;
   return {
     firstSystem,
-    start: { measure: first, item: slice?.from ?? 0 },
-    lines: systems.map((system) => ({ system, top: (bottom += gap + system.height) - system.height })),
+    start: { measure: first, item: 0, ...(slice && cutAsPlace(measures[0]!, slice.from)) },
+    get lines() {
+      return (lines ??= linesOf(layout.systems.slice(firstSystem, end), room, layout.format.staffSpace));
+    },
   };
 }
 
@@ -38,7 +47,7 @@ export function screenPages(layout: Layout, room: number): ScreenPage[] {
   const search = cheapestPages({
     places: systems.length,
     linesFrom: (place) => [{ end: place + 1, cost: 0, height: systems[place]!.height }],
-    easeOfTurn: (place) => (systems[place]!.slice?.from ? 0 : easeOfTurn(measures, systems[place]!.first)),
+    easeOfTurn: (place) => (opensHere(systems[place]!) ? easeOfTurn(measures, systems[place]!.first) : 0),
     mustTurn: () => false,
     firstRoom: room,
     laterRoom: room,
@@ -50,6 +59,6 @@ export function screenPages(layout: Layout, room: number): ScreenPage[] {
 
 /** The index of the page that shows a position. */
 export function screenPageOf(layout: Layout, pages: readonly ScreenPage[], at: Position): number {
-  const system = systemOfMeasure(layout, at.measure, at.item);
+  const system = systemOfMeasure(layout, at.measure, at.item, at.member);
   return pages.findLastIndex(({ firstSystem }) => firstSystem <= system);
 }

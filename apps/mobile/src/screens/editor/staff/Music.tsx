@@ -1,7 +1,7 @@
 // The music on the page, with the cursor's marks. Only the systems in and near the view are drawn.
 import type { EditState } from '@shafu/notation/edit';
 import { systemAtY, type Layout } from '@shafu/notation/engrave';
-import { useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditorStore } from '../../../stores/editor';
@@ -11,10 +11,7 @@ import { PassageBand, PassageHandle } from './PassageBand';
 import { Preview } from './Preview';
 import { SystemRow } from './SystemRow';
 import { useFollowedCursor, useFollowing } from './useFollowing';
-import { SCROLL_STEP, type Viewport } from './viewport';
-
-/** Drawn ahead of the scrolling, above and below the view. */
-const MARGIN = 3 * SCROLL_STEP;
+import { DRAWN_AHEAD, type Viewport } from './viewport';
 
 interface MusicProps {
   viewport: Viewport;
@@ -30,8 +27,8 @@ interface SystemsProps extends Omit<MusicProps, 'width'> {
 function Systems({ viewport, height, layout, colors }: SystemsProps): ReactElement[] {
   const viewTop = useStore(viewport.top);
   if (viewTop === undefined) return [];
-  const first = systemAtY(layout, viewTop - MARGIN);
-  const last = systemAtY(layout, viewTop + height + MARGIN);
+  const first = systemAtY(layout, viewTop - DRAWN_AHEAD);
+  const last = systemAtY(layout, viewTop + height + DRAWN_AHEAD);
   return layout.systems.slice(first, last + 1).map((system, index) => {
     const top = layout.tops[first + index]!;
     const inView = top + system.height > viewTop && top < viewTop + height;
@@ -44,14 +41,13 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
   const colors = useColors();
   const passage = useEditorStore((editor) => editor.passage);
   const followed = useFollowedCursor(cursor, passage !== undefined);
-  const layout = useMemo(
-    () => viewport.layOut(score, followed, width, height),
-    [viewport, score, followed, width, height],
-  );
-  useFollowing(viewport, state, followed, layout, height);
+  useStore(viewport.revision);
+  const { layout, shift } = viewport.layOut(score, width, height);
+  useLayoutEffect(viewport.rendered);
+  useFollowing(viewport, state, followed, width, height);
   const selection = passage && { viewport, layout, measures: score.measures, passage, colors };
   return (
-    <View collapsable={false} style={{ height: layout.height }}>
+    <View collapsable={false} style={{ height: layout.height, marginTop: shift }}>
       {selection ? (
         <PassageBand {...selection} height={height} />
       ) : (

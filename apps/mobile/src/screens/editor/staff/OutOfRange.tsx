@@ -1,6 +1,6 @@
 // A system's notes that the instrument cannot play, in red over their ink. Nothing that is printed or exported has it.
 import { placesOutOfRange } from '@shafu/notation/edit';
-import { drawEvent, drawSystem, type System } from '@shafu/notation/engrave';
+import { drawEvent, drawSystem, isOnLine, type System } from '@shafu/notation/engrave';
 import { instrumentOf, playableRange } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -10,10 +10,9 @@ import { InkOverlay } from './InkOverlay';
 export function OutOfRange({ system, color }: { system: System; color: string }): ReactElement | null {
   const instrumentId = useEditorStore(({ score }) => score?.instrumentId ?? '');
   const range = playableRange(instrumentOf(instrumentId));
-  const { from = 0, end = Infinity } = system.slice ?? {};
   const inks = system.measures.flatMap((own, bar) =>
     placesOutOfRange(own, range)
-      .filter(({ item }) => item >= from && item < end)
+      .filter((place) => isOnLine(system, place))
       .flatMap(
         (place) => drawEvent(system, { measure: drawSystem(system).measures[bar]!.index, ...place }) ?? [],
       ),

@@ -1,13 +1,6 @@
 // The selected passage: a band over each of its lines that is near the view, and a handle at each end.
 import { passageOfMeasures, type Passage, type PassageEnd } from '@shafu/notation/edit';
-import {
-  drawEvent,
-  drawSystem,
-  measureBox,
-  systemAtY,
-  systemOfMeasure,
-  type Layout,
-} from '@shafu/notation/engrave';
+import { drawEvent, drawSystem, measureBox, systemAtY, type Layout } from '@shafu/notation/engrave';
 import { comparePositions, type Measure } from '@shafu/notation/model';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,9 +42,7 @@ function edgeOf(
 export function PassageBand(props: PassageProps & { height: number }): ReactElement[] {
   const { viewport, layout, passage, colors, height } = props;
   const viewTop = useStore(viewport.top) ?? 0;
-  const [first, last] = [passage.first, passage.last].map(({ measure, item }) =>
-    systemOfMeasure(layout, measure, item),
-  ) as [number, number];
+  const [first, last] = [placeOf(layout, passage.first).index, placeOf(layout, passage.last).index];
   const from = Math.max(first, systemAtY(layout, viewTop - 2 * SCROLL_STEP));
   const through = Math.min(last, systemAtY(layout, viewTop + height + 2 * SCROLL_STEP));
   return layout.systems.slice(from, through + 1).map((system, offset) => {

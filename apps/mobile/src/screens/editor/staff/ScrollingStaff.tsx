@@ -7,8 +7,9 @@ import { holdableRef } from '../../../platform/scrollHold';
 import { editorText } from '../../../strings/editor';
 import { space } from '../../../theme';
 import { Music } from './Music';
+import { LEDGER_ROOM } from './placement';
 import { staffGesture } from './selectionGestures';
-import { createViewport, LEDGER_ROOM } from './viewport';
+import { createViewport } from './viewport';
 
 const TITLE_HEIGHT = 32;
 

@@ -1,6 +1,5 @@
 // Scrolling that follows the cursor, the selection's ends, the held note and the sounding note.
 import { focusOf, type EditState, type Passage } from '@shafu/notation/edit';
-import type { Layout } from '@shafu/notation/engrave';
 import { comparePositions, type Cursor, type Position } from '@shafu/notation/model';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useEditorStore } from '../../../stores/editor';
@@ -27,13 +26,16 @@ export function useFollowing(
   viewport: Viewport,
   state: EditState,
   cursor: Cursor | undefined,
-  layout: Layout,
+  width: number,
   height: number,
 ): void {
-  const reveal = useEffectEvent((at: Position | undefined) => at && viewport.reveal(at, height));
+  const reveal = useEffectEvent((at: Position | undefined) => at && viewport.reveal(at));
   const revealEntry = useEffectEvent(() => reveal(focusOf(state)));
 
-  useLayoutEffect(() => reveal(followed(usePlaybackStore.getState()) ?? cursor), [cursor, layout, height]);
+  useLayoutEffect(
+    () => reveal(followed(usePlaybackStore.getState()) ?? cursor),
+    [cursor, state.score, width, height],
+  );
 
   useEffect(
     () =>

@@ -1,4 +1,5 @@
-// The page's layout, and the part of it that is in view.
+// The page's layout, and the part of it that is in view. Systems take their exact heights as they come near. When that
+// happens above the view, the page is shifted to make up for it, since scrolling instead would stop a fling.
 import { hasExtraMeasure } from '@shafu/notation/edit';
 import {
   caretBox,
@@ -7,36 +8,44 @@ import {
   hitTest,
   layoutScore,
   systemAtY,
-  systemOfMeasure,
   type Layout,
 } from '@shafu/notation/engrave';
 import type { Cursor, Position, Score } from '@shafu/notation/model';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { scrollAtOnce } from '../../../platform/scrolling';
-import { placeOf } from './placement';
+import { leadFor, LEDGER_ROOM, placeOf, showsWhole } from './placement';
 
 /** What is drawn follows the scrolling in steps of this many points, so that most scroll events draw nothing. */
 export const SCROLL_STEP = 60;
-/** Kept in sight above and below the cursor's system, for a preview that goes beyond it. */
-export const LEDGER_ROOM = 32;
+/** Drawn ahead of the scrolling, above and below the view. */
+export const DRAWN_AHEAD = 3 * SCROLL_STEP;
+/** Without a scroll event for this long, the view is at rest, and a shift can be turned into scrolling. */
+const AT_REST_MS = 200;
 
-/** The least height of a system, which bounds how many can be in view. */
-const LEAST_SYSTEM = 90;
+export interface Page {
+  readonly layout: Layout;
+  /** How far below its usual place the layout lies. */
+  readonly shift: number;
+}
 
 export interface Viewport {
   /** The y in the layout at the top of the view, to within a step. Undefined until a measure is revealed. */
   readonly top: StoreApi<number | undefined>;
+  /** Counts the changes that scrolling makes to the page. */
+  readonly revision: StoreApi<number>;
   attach: (view: ScrollView | null) => void;
   scrolledTo: (offset: number) => void;
-  /** Keeps the layout, for the next one to build on and for taps to be read against. With no cursor to follow, the view stays. */
-  layOut: (score: Score, cursor: Position | undefined, width: number, height: number) => Layout;
-  /** Scrolls, if it must, so that the position's line shows in a view of this height. */
-  reveal: (at: Position, height: number) => void;
-  /** The part of the layout that is in view. */
+  /** Keeps the page, for the next one to build on and for touches to be read against. */
+  layOut: (score: Score, width: number, height: number) => Page;
+  /** To be called once the page is on the screen. */
+  rendered: () => void;
+  /** Scrolls, if it must, so that the position's line shows. */
+  reveal: (at: Position) => void;
+  /** The part of the staff that is in view. It and the points below are as a touch gives them. */
   shown: () => { top: number; height: number };
   scrollBy: (distance: number) => void;
-  /** What is at a point of the layout, and the middle of what is at a position. */
+  /** What is at a point, and the middle of what is at a position. */
   placeAt: (x: number, y: number) => Cursor;
   pointOf: (at: Position) => { x: number; y: number };
 }
@@ -44,68 +53,97 @@ export interface Viewport {
 /** `inset` is the height of what stands above the first system. */
 export function createViewport(inset: number): Viewport {
   const top = createStore<number | undefined>(() => undefined);
+  const revision = createStore(() => 0);
   const view: { current: ScrollView | null } = { current: null };
-  let layout: Layout | undefined;
-  let laidOut: { score: Score; width: number; height: number } | undefined;
+  let layout: Layout;
+  let laidOut: (Page & { score: Score; width: number; height: number }) | undefined;
   let offset = 0;
+  let shift = 0;
+  let scrollWaits = false;
+  let resting: ReturnType<typeof setTimeout> | undefined;
 
-  function scrolledTo(y: number): void {
-    offset = y;
-    if (Math.abs(y - inset - (top.getState() ?? Infinity)) >= SCROLL_STEP) top.setState(y - inset);
+  const viewTop = (): number => offset - inset - shift;
+  const isRendered = (): boolean => laidOut?.layout === layout && laidOut.shift === shift;
+  const withinPage = (y: number): number =>
+    Math.max(0, Math.min(y, layout.height + shift + inset + LEDGER_ROOM - laidOut!.height));
+
+  function fitRound(y: number, height: number): void {
+    const index = systemAtY(layout, y);
+    const start = layout.tops[index]!;
+    layout = fitSystems(layout, index, start - y + DRAWN_AHEAD, y - start + height + DRAWN_AHEAD);
+    shift += start - layout.tops[index]!;
   }
 
-  function reveal(at: Position, height: number): void {
-    if (!layout) return;
-    const { system, top: systemTop } = placeOf(layout, at);
-    const start = systemTop + inset;
-    const spare = height - system.height;
-    const margin = Math.min(LEDGER_ROOM, spare / 2);
-    const above = start - offset;
-    if (above >= Math.min(margin, start) && above <= spare - margin) return scrolledTo(offset);
-    // The line before stays in sight if there is room for both.
-    const lead = Math.max(spare / 2, Math.min(system.height, spare - margin));
-    const y = Math.max(0, Math.min(start - lead, layout.height + inset + LEDGER_ROOM - height));
-    scrollAtOnce(view, y);
-    scrolledTo(y);
+  function publish(): void {
+    top.setState(viewTop());
+    if (!isRendered()) revision.setState((count) => count + 1);
+  }
+
+  /** Puts a y of the layout at the top of the view, with no shift. A changed page must be on the screen first. */
+  function jumpTo(y: number): void {
+    shift = 0;
+    offset = withinPage(y + inset);
+    fitRound(viewTop(), laidOut!.height);
+    offset = Math.max(0, offset - shift);
+    shift = 0;
+    scrollWaits = !isRendered();
+    if (!scrollWaits) scrollAtOnce(view, offset);
+    publish();
+  }
+
+  function scrolledTo(y: number): void {
+    if (!laidOut || scrollWaits) return;
+    offset = y;
+    if (Math.abs(viewTop() - (top.getState() ?? Infinity)) >= SCROLL_STEP) {
+      fitRound(viewTop(), laidOut.height);
+      publish();
+    }
+    clearTimeout(resting);
+    if (shift !== 0) resting = setTimeout(() => shift !== 0 && jumpTo(viewTop()), AT_REST_MS);
   }
 
   return {
     top,
+    revision,
     scrolledTo,
-    reveal,
     // The first measure is revealed before the view is attached.
     attach(mounted) {
       view.current = mounted;
-      if (offset > 0) scrollAtOnce(view, offset);
+      if (!mounted) clearTimeout(resting);
+      else if (offset > 0) scrollAtOnce(view, offset);
     },
-    layOut(score, cursor, width, height) {
-      const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
-      const current =
-        laidOut?.score === score && laidOut.width === width ? layout! : layoutScore(score, options, layout);
-      // The systems round the cursor take their exact heights when they change, or when the view moves anyway.
-      const index = cursor
-        ? systemOfMeasure(current, cursor.measure, cursor.item)
-        : systemAtY(current, offset - inset + height / 2);
-      const inView = current.tops[index]! + inset - offset;
-      const stays = laidOut?.height === height && inView > -current.systems[index]!.height && inView < height;
-      const reach = Math.ceil(height / LEAST_SYSTEM / 2);
-      laidOut = { score, width, height };
-      return (layout = fitSystems(current, index - reach, index + reach, stays ? layout : undefined));
+    layOut(score, width, height) {
+      if (laidOut?.score !== score || laidOut.width !== width) {
+        const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
+        layout = layoutScore(score, options, laidOut && layout);
+      }
+      const drawnFrom = top.getState();
+      if (drawnFrom !== undefined) fitRound(drawnFrom, height);
+      return (laidOut = { score, width, height, layout, shift });
+    },
+    rendered() {
+      if (!scrollWaits || !isRendered()) return;
+      scrollWaits = false;
+      scrollAtOnce(view, offset);
+    },
+    reveal(at) {
+      const { height } = laidOut!;
+      const { index } = placeOf(layout, at);
+      if (layout.systems[index]!.fitted && showsWhole(layout, index, viewTop(), height)) return;
+      layout = fitSystems(layout, index, height, height);
+      jumpTo(layout.tops[index]! - leadFor(layout, index, height));
     },
     shown: () => ({ top: offset - inset, height: laidOut!.height }),
     scrollBy(distance) {
-      const y = Math.max(
-        0,
-        Math.min(offset + distance, layout!.height + inset + LEDGER_ROOM - laidOut!.height),
-      );
+      const y = withinPage(offset + distance);
       scrollAtOnce(view, y);
       scrolledTo(y);
     },
-    placeAt: (x, y) => hitTest(layout!.systems[systemAtY(layout!, y)]!, x),
+    placeAt: (x, y) => hitTest(layout.systems[systemAtY(layout, y - shift)]!, x),
     pointOf(at) {
-      const { system, top: systemTop } = placeOf(layout!, at);
+      const { system, top: systemTop } = placeOf(layout, at);
       const { x, width } = drawEvent(system, at)?.box ?? caretBox(system, at);
-      return { x: x + width / 2, y: systemTop + system.height / 2 };
+      return { x: x + width / 2, y: shift + systemTop + system.height / 2 };
     },
   };
 }
