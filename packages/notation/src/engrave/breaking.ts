@@ -1,20 +1,16 @@
-// Breaks a run of measures into systems. Each takes as many as fit, so an edit never moves an earlier line's start.
-import { isFull, measureNumbers, spannerEndsIn, type Measure } from '../model';
-import { estimateOf, type Estimate } from './estimate';
-import { mayHaveLabels, reservedForLabels } from './measureLabels';
-import { drawnMeasureAt, spanOf, type DrawnMeasure } from './multiRests';
+// Makes the systems of a run of measures, and keeps those of an earlier run that an edit has not reached.
+import { measureNumbers, type Measure } from '../model';
+import { breaksOf, sizedMeasureAt, type SizedMeasure } from './lineBreaks';
+import { mayHaveLabels } from './measureLabels';
 import type { Reach } from './plate';
-import { slicesOf } from './slices';
-import { changeSigns, courtesyWidth, measureClosing, measureOpening, systemOpening } from './staffSigns';
+import { slicedIfTooWide } from './slices';
 import {
+  drawsAlike,
   frameOf,
-  isAheadOf,
-  lineWidth,
   openThrough,
+  sameCarry,
   type Carry,
-  type Cut,
   type LineFormat,
-  type Slice,
   type System,
 } from './system';
 
@@ -26,100 +22,24 @@ export interface Run {
   readonly lastMusic: number;
 }
 
+export interface Block extends Run {
+  readonly sized: readonly SizedMeasure[];
+  readonly systems: readonly System[];
+}
+
+/** A block of an earlier layout, with the measures that it was made from. */
+interface Earlier {
+  readonly block: Block;
+  readonly measures: readonly Measure[];
+}
+
 /** What a row of labels, or an ending's bracket, adds to a measure's height. */
 const LABEL_ROW = 2.8;
 /** For the clef, and for air between systems. */
 const LEAST_REACH = 4.5;
 const HEIGHT_PLAY = 0.4;
-/** Ahead of a line's first note, and the least for unfilled time. */
-const LINE_LEAD = 1.8;
-const FREE_ROD = 2.6;
-/** A measure that is estimated at this share of a line is measured exactly. */
-const NEARLY_FULL = 0.8;
 
-/** A drawn measure with its place in the score, and its widths at its closest. */
-interface Bar {
-  readonly measure: DrawnMeasure;
-  readonly estimate: Estimate;
-  /** Of the key, meter or repeat sign after its first barline, and of the rest. */
-  readonly opening: number;
-  readonly width: number;
-  readonly first: number;
-  readonly end: number;
-}
-
-function barsOf(measures: readonly Measure[], run: Run, { transposition, onPaper }: LineFormat): Bar[] {
-  const bars: Bar[] = [];
-  for (let first = run.first; first < run.end;) {
-    const measure = drawnMeasureAt(measures, first, onPaper);
-    const previous = measures[first - 1];
-    const end = first + spanOf(measure);
-    const estimate = estimateOf(measure, transposition);
-    const inner = Math.max(estimate.width, reservedForLabels(measure, previous));
-    const opening = previous ? measureOpening(measure, previous, transposition).width : 0;
-    const width = inner + measureClosing(measure, measures[end]).width;
-    bars.push({ first, end, measure, estimate, opening, width });
-    first = end;
-  }
-  return bars;
-}
-
-/** The index in `bars` of each system's first, and then their number. */
-function breaksOf(measures: readonly Measure[], bars: readonly Bar[], format: LineFormat): number[] {
-  const { transposition } = format;
-  const room = lineWidth(format);
-
-  const breaks = [0];
-  for (let start = 0; start < bars.length;) {
-    const first = bars[start]!;
-    let filled = systemOpening(first.measure, measures[first.first - 1], transposition).width + first.width;
-    for (start++; start < bars.length; start++) {
-      const { measure, end, opening, width } = bars[start]!;
-      filled += opening + width;
-      if (filled + courtesyWidth(changeSigns(measures[end], measure, transposition)) > room) break;
-    }
-    breaks.push(start);
-  }
-
-  // A run that ends in mid-score must not leave a thin last line, which therefore takes from the one before.
-  const last = breaks.length - 2;
-  if (bars.at(-1)!.end < measures.length && last > 0) {
-    const total = (from: number, to?: number): number =>
-      bars.slice(from, to).reduce((sum, { width }) => sum + width, 0);
-    const start = breaks[last - 1]!;
-    const full = total(start, breaks[last]!);
-    const evensOut = (at: number): boolean => total(start, at) > total(at + 1) && total(at) <= full;
-    while (evensOut(breaks[last]! - 1)) breaks[last]!--;
-  }
-  return breaks;
-}
-
-/** The lines of a system that has one measure, if that is too wide for one. */
-function slicedIfTooWide(whole: System, width: number): System[] {
-  const { format, previous, next, carriedIn, carriedOut } = whole;
-  const measure = whole.measures[0]!;
-  const signs =
-    systemOpening(measure, previous, format.transposition).width +
-    measureClosing(measure, next, true).width +
-    courtesyWidth(changeSigns(next, measure, format.transposition));
-  const room = lineWidth(format) - signs - LINE_LEAD - (isFull(measure) ? 0 : FREE_ROD);
-  const slices = width < NEARLY_FULL * room ? undefined : slicesOf(measure, format.transposition, room);
-  const carryAt = (cut: Cut): Carry => {
-    if (cut.item === measure.items.length) return carriedOut;
-    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (isAheadOf(place, cut) ? end : []));
-    return { open: openThrough(carriedIn.open, ends), number: carriedIn.number };
-  };
-  const lineOf = (slice: Slice, line: number): System => ({
-    ...whole,
-    key: line > 0 ? `${whole.key}:${slice.from.item}.${slice.from.member}` : whole.key,
-    slice,
-    carriedIn: carryAt(slice.from),
-    carriedOut: carryAt(slice.end),
-  });
-  return slices?.map(lineOf) ?? [whole];
-}
-
-function guessedReach(measures: readonly Measure[], line: readonly Bar[]): Reach {
+function guessedReach(measures: readonly Measure[], line: readonly SizedMeasure[]): Reach {
   let [above, below] = [LEAST_REACH, LEAST_REACH];
   for (const { first, measure, estimate } of line) {
     const rows = Number(mayHaveLabels(measure, measures[first - 1])) + Number(!!measure.ending);
@@ -138,48 +58,98 @@ function numbersOf(measures: readonly Measure[], { first, end, carriedIn }: Run)
   );
 }
 
-/** `chosen` are breaks that were decided elsewhere: each system's first measure, and then the run's end. */
-export function breakRun(
+/** A run that is one line. It has several systems only if it is one measure, and too wide. */
+export function systemsOfLine(
   measures: readonly Measure[],
   run: Run,
   format: LineFormat,
-  chosen?: readonly number[],
+  line = sizedRun(measures, run, format),
 ): System[] {
-  const bars = barsOf(measures, run, format);
-  const allNumbers = numbersOf(measures, run);
-  const breaks =
-    chosen?.map((measure) => bars.findLastIndex(({ first }) => first < measure) + 1) ??
-    breaksOf(measures, bars, format);
+  const { first, end, carriedIn, lastMusic } = run;
+  const numbers = numbersOf(measures, run);
+  let { open } = carriedIn;
+  for (const { estimate } of line) open = openThrough(open, estimate.ends);
+  const { height, middleLine } = frameOf(guessedReach(measures, line), format);
+  const system: System = {
+    key: String(first),
+    first,
+    count: end - first,
+    slice: undefined,
+    height,
+    middleLine,
+    fitted: false,
+    format,
+    measures: line.map(({ measure }) => measure),
+    numbers,
+    previous: measures[first - 1],
+    next: measures[end],
+    carriedIn,
+    carriedOut: { open, number: numbers.at(-1)! },
+    shortBeforeMusic: lastMusic >= end && line.some(({ estimate }) => estimate.short),
+  };
+  return line.length > 1 ? [system] : slicedIfTooWide(system, line[0]!.width);
+}
+
+/** Whether those measures are as they were, and the one at each side of them. */
+function isUntouched(measures: readonly Measure[], earlier: Earlier, first: number, end: number): boolean {
+  for (let index = Math.max(0, first - 1); index <= end; index++) {
+    if (measures[index] !== earlier.measures[index]) return false;
+  }
+  return true;
+}
+
+function sizedRun(
+  measures: readonly Measure[],
+  run: Run,
+  format: LineFormat,
+  earlier?: Earlier,
+): SizedMeasure[] {
+  const sized: SizedMeasure[] = [];
+  for (let first = run.first; first < run.end; first = sized[sized.length - 1]!.end) {
+    const old = earlier?.block.sized[sized.length];
+    const kept = old?.first === first && isUntouched(measures, earlier!, first, old.end);
+    sized.push(kept ? old : sizedMeasureAt(measures, first, format));
+  }
+  return sized;
+}
+
+function inPlaceOf(old: System | undefined, system: System): System {
+  if (old && drawsAlike(old, system)) return old;
+  // The best guess at a changed system's height is the one that it had, and then no other has to move.
+  return old?.fitted ? { ...system, height: old.height, middleLine: old.middleLine } : system;
+}
+
+export function blockOf(
+  measures: readonly Measure[],
+  run: Run,
+  format: LineFormat,
+  earlier?: Earlier,
+): Block {
+  const sized = sizedRun(measures, run, format, earlier);
+  const breaks = breaksOf(measures, sized, format);
+  const { lastMusic } = run;
   const systems: System[] = [];
   let { carriedIn } = run;
   for (let line = 1; line < breaks.length; line++) {
-    const own = bars.slice(breaks[line - 1], breaks[line]);
-    const [first, end] = [own[0]!.first, own.at(-1)!.end];
-    const numbers = allNumbers.slice(first - run.first, end - run.first);
-    const previous = measures[first - 1];
-    let { open } = carriedIn;
-    for (const { estimate } of own) open = openThrough(open, estimate.ends);
-    const { height, middleLine } = frameOf(guessedReach(measures, own), format);
-    const system: System = {
-      key: String(first),
-      first,
-      count: end - first,
-      slice: undefined,
-      height,
-      middleLine,
-      fitted: false,
-      format,
-      measures: own.map(({ measure }) => measure),
-      numbers,
-      previous,
-      next: measures[end],
-      carriedIn,
-      carriedOut: { open, number: numbers.at(-1)! },
-      shortBeforeMusic: run.lastMusic >= end && own.some(({ estimate }) => estimate.short),
-    };
-    if (own.length > 1) systems.push(system);
-    else systems.push(...slicedIfTooWide(system, own[0]!.width));
-    carriedIn = system.carriedOut;
+    const [{ first }, { end }] = [sized[breaks[line - 1]!]!, sized[breaks[line]! - 1]!];
+    const old = earlier?.block.systems.filter((system) => system.first === first) ?? [];
+    const kept =
+      old[0]?.count === end - first &&
+      earlier!.block.lastMusic === lastMusic &&
+      isUntouched(measures, earlier!, first, end) &&
+      sameCarry(old[0].carriedIn, carriedIn);
+    if (kept) systems.push(...old);
+    else {
+      const own = sized.slice(breaks[line - 1], breaks[line]);
+      for (const system of systemsOfLine(measures, { first, end, carriedIn, lastMusic }, format, own))
+        systems.push(
+          inPlaceOf(
+            old.find(({ key }) => key === system.key),
+            system,
+          ),
+        );
+    }
+    carriedIn = systems[systems.length - 1]!.carriedOut;
   }
-  return systems;
+  return { ...run, sized, systems };
 }

@@ -1,16 +1,8 @@
 // Lays a score out as systems, reusing whatever an earlier layout has that is still right.
 import { endOfRest, instrumentOf, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
-import { breakRun, type Run } from './breaking';
+import { blockOf, type Block } from './breaking';
 import { clamp } from './plate';
-import {
-  drawsAlike,
-  extraMeasureAfter,
-  isAheadOf,
-  sameCarry,
-  type Carry,
-  type LineFormat,
-  type System,
-} from './system';
+import { extraMeasureAfter, isAheadOf, sameCarry, type Carry, type LineFormat, type System } from './system';
 
 interface LineSize {
   /** In points, with a staff space of margin at each side. */
@@ -24,10 +16,6 @@ export interface LayoutOptions extends LineSize {
   readonly extraMeasure: boolean;
   /** Draws the part as a finished one, as on paper. */
   readonly onPaper?: boolean;
-}
-
-interface Block extends Run {
-  readonly systems: readonly System[];
 }
 
 export interface Layout {
@@ -75,22 +63,6 @@ function firstDifference(a: readonly Measure[], b: readonly Measure[], start: nu
   return a.length === b.length ? Infinity : Math.max(start, shared);
 }
 
-function rebuilt(
-  run: Run,
-  measures: readonly Measure[],
-  format: LineFormat,
-  earlier: readonly System[],
-): Block {
-  const byKey = new Map(earlier.map((system) => [system.key, system]));
-  const systems = breakRun(measures, run, format).map((system) => {
-    const old = byKey.get(system.key);
-    if (old && drawsAlike(old, system)) return old;
-    // The best guess at a changed system's height is the one that it had, and then no other has to move.
-    return old?.fitted ? { ...system, height: old.height, middleLine: old.middleLine } : system;
-  });
-  return { ...run, systems };
-}
-
 /**
  * A block has at least `BLOCK_MEASURES` drawn measures, and ends where the score's own count reaches a multiple of
  * that. So the blocks after a long rest stay as they are when a measure joins or leaves it.
@@ -123,7 +95,12 @@ function blocksOf(measures: readonly Measure[], format: LineFormat, earlier: Lay
     const block =
       unchanged && old.lastMusic === ownLastMusic && sameCarry(old.carriedIn, carriedIn)
         ? old
-        : rebuilt({ first, end, carriedIn, lastMusic: ownLastMusic }, measures, format, old?.systems ?? []);
+        : blockOf(
+            measures,
+            { first, end, carriedIn, lastMusic: ownLastMusic },
+            format,
+            old && { block: old, measures: earlier!.measures },
+          );
     blocks.push(block);
     carriedIn = block.systems[block.systems.length - 1]!.carriedOut;
   }
@@ -166,13 +143,13 @@ export function layoutOfBlocks(
 }
 
 /** The systems of a score on paper, which will not be edited and so needs no forced breaks. */
-export function layoutForPrint(score: Score, size: LineSize): System[] {
+export function layoutForPrint(score: Score, size: LineSize): readonly System[] {
   const end = score.measures.length;
-  return breakRun(
+  return blockOf(
     score.measures,
     { first: 0, end, carriedIn: NOTHING_OPEN, lastMusic: end },
     formatOf(score, size, true),
-  );
+  ).systems;
 }
 
 /** The last index of `count` at which `holds`, or 0. */

@@ -1,9 +1,10 @@
 // A measure that is too wide for any line goes on over several, so that its notes keep their size. It is cut
 // between tuplets, between beams and on a beat where it can be, into shares that are about equal.
-import { beatTicks, type Measure, type Transposition } from '../model';
+import { beatTicks, isFull, spannerEndsIn, type Measure, type Transposition } from '../model';
 import { figuresOf, isGrace } from './figures';
 import { gapsOf, leadOf } from './gaps';
-import type { Cut, Slice } from './system';
+import { changeSigns, courtesyWidth, measureClosing, systemOpening } from './staffSigns';
+import { isAheadOf, lineWidth, openThrough, type Carry, type Cut, type Slice, type System } from './system';
 
 interface Candidate {
   readonly cut: Cut;
@@ -18,6 +19,12 @@ const THROUGH_A_BEAM = 100;
 const OFF_THE_BEAT = 6;
 /** A measure that lacks no more than this share of the line is drawn that much smaller, which no one sees. */
 const TOLERANCE = 1.03;
+
+/** Ahead of a line's first note, and the least for unfilled time. */
+const LINE_LEAD = 1.8;
+const FREE_ROD = 2.6;
+/** A measure that is estimated at this share of a line is measured exactly. */
+const NEARLY_FULL = 0.8;
 
 const cutsByMeasure = new WeakMap<Measure, { transposition: Transposition; cuts: readonly Candidate[] }>();
 
@@ -47,7 +54,7 @@ function cutsOf(measure: Measure, transposition: Transposition): readonly Candid
 }
 
 /** `room` is what a line has for notes. A measure that fits, or cannot be cut, has no slices. */
-export function slicesOf(measure: Measure, transposition: Transposition, room: number): Slice[] | undefined {
+function slicesOf(measure: Measure, transposition: Transposition, room: number): Slice[] | undefined {
   const cuts = cutsOf(measure, transposition);
   const last = cuts.length - 1;
   if (cuts[last]!.x <= room * TOLERANCE || room <= 0) return undefined;
@@ -63,4 +70,29 @@ export function slicesOf(measure: Measure, transposition: Transposition, room: n
     from = best;
   }
   return slices.length > 1 ? slices : undefined;
+}
+
+/** The lines of a system that has one measure, if that is too wide for one. */
+export function slicedIfTooWide(whole: System, width: number): System[] {
+  const { format, previous, next, carriedIn, carriedOut } = whole;
+  const measure = whole.measures[0]!;
+  const signs =
+    systemOpening(measure, previous, format.transposition).width +
+    measureClosing(measure, next, true).width +
+    courtesyWidth(changeSigns(next, measure, format.transposition));
+  const room = lineWidth(format) - signs - LINE_LEAD - (isFull(measure) ? 0 : FREE_ROD);
+  const slices = width < NEARLY_FULL * room ? undefined : slicesOf(measure, format.transposition, room);
+  const carryAt = (cut: Cut): Carry => {
+    if (cut.item === measure.items.length) return carriedOut;
+    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (isAheadOf(place, cut) ? end : []));
+    return { open: openThrough(carriedIn.open, ends), number: carriedIn.number };
+  };
+  const lineOf = (slice: Slice, line: number): System => ({
+    ...whole,
+    key: line > 0 ? `${whole.key}:${slice.from.item}.${slice.from.member}` : whole.key,
+    slice,
+    carriedIn: carryAt(slice.from),
+    carriedOut: carryAt(slice.end),
+  });
+  return slices?.map(lineOf) ?? [whole];
 }

@@ -1,7 +1,7 @@
 // Lays a part out on pages. Lines are first broken for even spacing alone and engraved, which shows how high each
 // bar is. They are then broken again together with the pages, and last the pages are settled by exact heights.
 import type { Measure, Score } from '../../model';
-import type { Reach } from '../contour';
+import type { Reach } from '../plate';
 import { formatOf } from '../layout';
 import { lineWidth, SIDE_MARGIN } from '../system';
 import { barsOf, type Bar } from './bars';

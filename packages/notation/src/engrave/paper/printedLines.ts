@@ -1,12 +1,11 @@
 // Engraves the lines that were chosen, and keeps of each system only what a page needs.
 import type { Measure } from '../../model';
-import { breakRun } from '../breaking';
+import { systemsOfLine } from '../breaking';
 import { engraveAtFullHeight } from '../engraving';
 import { NOTHING_OPEN } from '../layout';
 import { staffLines } from '../paths';
-import { ABOVE, BELOW, type Shape, type TextRun } from '../plate';
+import { ABOVE, BELOW, type Reach, type Shape, type TextRun } from '../plate';
 import { opensHere, type Carry, type LineFormat, type System } from '../system';
-import type { Reach } from '../contour';
 import type { Bar } from './bars';
 
 /** Its ink is in its own staff spaces, and its reach in the sheet's. */
@@ -64,7 +63,7 @@ export function lineEngraver(
       const [first, end] = [bars[breaks[index - 1]!]!.first, bars[breaks[index]! - 1]!.end];
       const key = `${first}-${end}`;
       if (!known.has(key)) {
-        const systems = breakRun(measures, { first, end, carriedIn, lastMusic: first }, format, [first, end]);
+        const systems = systemsOfLine(measures, { first, end, carriedIn, lastMusic: first }, format);
         known.set(key, { systems: systems.map(engraved), carriedOut: systems.at(-1)!.carriedOut });
       }
       const line = known.get(key)!;

@@ -1,5 +1,5 @@
 // Places a page's systems under one another, with their staves as equally far apart as their ink allows.
-import type { Reach } from '../contour';
+import type { Reach } from '../plate';
 import type { Projection } from '../paths';
 import type { Shape } from '../plate';
 import { gapWidth, stretchToFill } from '../spacing';
