@@ -1,10 +1,13 @@
 // Writes the Bravura outlines that the engraver and the buttons use. Run: npx tsx scripts/extract-glyphs.ts
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import opentype from 'opentype.js';
+import { simplified, type Point, type Segment } from './simplify-outline';
 
 const FONT_FOLDER = 'node_modules/@vexflow-fonts/bravura';
 const OUTPUT = 'packages/notation/src/engrave/glyphs.generated.ts';
 const UNITS_PER_SPACE = 250;
+/** How far a sketch may stray from its outline, in font units: about a quarter of a pixel on a phone. */
+const TOLERANCE = 3;
 
 /** SMuFL names, each list on consecutive code points. A dash skips one. */
 const RANGES: readonly (readonly [number, string])[] = [
@@ -51,28 +54,37 @@ const RANGES: readonly (readonly [number, string])[] = [
 const font = opentype.parse(new Uint8Array(readFileSync(`${FONT_FOLDER}/bravura.otf`)).buffer);
 const metadata = JSON.parse(readFileSync(`${FONT_FOLDER}/metadata.json`, 'utf8'));
 
-/** Relative commands only, so that one "M x y" in front places the glyph. */
-function relativeOutline(codePoint: number): string {
+function contoursOf(codePoint: number): Segment[][] {
   const { commands } = font.charToGlyph(String.fromCodePoint(codePoint)).getPath(0, 0, 4 * UNITS_PER_SPACE);
-  let pen = { x: 0, y: 0 };
-  let start = pen;
-  let outline = '';
+  const contours: Segment[][] = [];
+  let pen: Point = [0, 0];
   for (const command of commands) {
     if (command.type === 'Z') continue;
-    if (command.type === 'M' && outline) {
-      outline += 'z';
-      pen = start;
-    }
-    const end = { x: Math.round(command.x), y: Math.round(command.y) };
-    const controls = command.type === 'C' ? [command.x1, command.y1, command.x2, command.y2] : [];
-    const offsets = [...controls, end.x, end.y].map(
-      (at, index) => Math.round(at) - (index % 2 ? pen.y : pen.x),
-    );
-    outline += command.type.toLowerCase() + offsets.join(' ');
+    const end: Point = [command.x, command.y];
+    if (command.type === 'M') contours.push([]);
+    else if (command.type !== 'C') contours.at(-1)!.push([pen, end]);
+    else contours.at(-1)!.push([pen, [command.x1, command.y1], [command.x2, command.y2], end]);
     pen = end;
-    if (command.type === 'M') start = end;
   }
-  return `${outline}z`;
+  return contours;
+}
+
+const offsets = (from: Point, points: readonly Point[]): string =>
+  points.flatMap((point) => point.map((at, axis) => Math.round(at) - Math.round(from[axis]!))).join(' ');
+
+/** Relative commands only, so that one "M x y" in front places the glyph. */
+function relativeOutline(contours: readonly Segment[][]): string {
+  let pen: Point = [0, 0];
+  let outline = '';
+  for (const contour of contours) {
+    const start = contour[0]![0]!;
+    const drawn = contour.map(
+      ([from, ...points]) => (points.length > 1 ? 'c' : 'l') + offsets(from!, points),
+    );
+    outline += `m${offsets(pen, [start])}${drawn.join('')}z`;
+    pen = start;
+  }
+  return outline;
 }
 
 function glyphLine(name: string, codePoint: number): string {
@@ -80,11 +92,13 @@ function glyphLine(name: string, codePoint: number): string {
   const [left, bottom, right, top] = [...bBoxSW, ...bBoxNE].map((edge: number) => Number(edge.toFixed(3)));
   const anchors = metadata.glyphsWithAnchors[name] ?? {};
   const stem = anchors.stemUpSE ?? anchors.stemUpNW ?? anchors.stemDownSW;
+  const contours = contoursOf(codePoint);
   const fields = [
     `left: ${left}, top: ${-top!}, right: ${right}, bottom: ${-bottom!}`,
     `advance: ${metadata.glyphAdvanceWidths[name]}`,
     ...(stem ? [`stemY: ${-stem[1]}`] : []),
-    `outline: '${relativeOutline(codePoint)}'`,
+    `outline: '${relativeOutline(contours)}'`,
+    `sketch: '${relativeOutline(contours.map((contour) => simplified(contour, TOLERANCE)))}'`,
   ];
   return `  ${name}: { ${fields.join(', ')} },\n`;
 }
@@ -96,6 +110,7 @@ writeFileSync(
   OUTPUT,
   `// Written by scripts/extract-glyphs.ts from Bravura ${metadata.fontVersion} (licenses/Bravura.txt). Do not edit.
 // Boxes and anchors are in staff spaces and outlines in font units, all with y pointing down.
+// A sketch is the outline in fewer segments.
 export const UNITS_PER_SPACE = ${UNITS_PER_SPACE};
 
 export const GLYPHS = {

@@ -4,23 +4,15 @@ import { GLYPHS, UNITS_PER_SPACE } from './glyphs.generated';
 
 type Point = readonly [x: number, y: number];
 
-/** A curve that strays from its chord by less than this many grid steps is drawn straight. */
-const FLATNESS = 0.6;
-
-function isFlat([x0, y0]: Point, controls: readonly Point[], [x1, y1]: Point): boolean {
-  const length = Math.hypot(x1 - x0, y1 - y0);
-  const offChord = ([x, y]: Point): number =>
-    length < 1 ? Math.hypot(x - x0, y - y0) : Math.abs((x - x0) * (y1 - y0) - (y - y0) * (x1 - x0)) / length;
-  // A curve goes at most three quarters of the way to its control points.
-  return controls.every((control) => 0.75 * offChord(control) < FLATNESS);
-}
-
 export class Grid {
   private readonly numerals = new Map<number, string>();
   private readonly outlines = new Map<number, Partial<Record<GlyphName, string>>>();
 
   /** `steps` make one point. */
-  constructor(private readonly steps: number) {}
+  constructor(
+    private readonly steps: number,
+    private readonly detail: 'sketch' | 'outline',
+  ) {}
 
   text(points: number): string {
     const onGrid = Math.round(points * this.steps) | 0;
@@ -38,7 +30,7 @@ export class Grid {
     let outlines = this.outlines.get(size);
     if (!outlines) this.outlines.set(size, (outlines = {}));
     return (outlines[name] ??= this.scaled(
-      GLYPHS[name].outline,
+      GLYPHS[name][this.detail],
       (size / 1000 / UNITS_PER_SPACE) * this.steps,
     ));
   }
@@ -66,8 +58,7 @@ export class Grid {
         pen[1] + Number(y) * scale,
       ]);
       const end = points.at(-1) ?? start;
-      if (command === 'c' && isFlat(pen, points.slice(0, 2), end)) write('l', [end]);
-      else write(command!, points);
+      write(command!, points);
       pen = end;
       if (command === 'm') start = end;
     }
@@ -75,8 +66,8 @@ export class Grid {
   }
 }
 
-const COARSE = new Grid(10);
-const FINE = new Grid(100);
+const COARSE = new Grid(10, 'sketch');
+const FINE = new Grid(100, 'outline');
 
-/** Its step is at most a sixtieth of a staff space, unless the staff is too small to be read. */
-export const gridFor = (space: number): Grid => (space >= 6 ? COARSE : FINE);
+/** The coarse one suits a staff of about the editor's size. A smaller one would be distorted, and a larger look rough. */
+export const gridFor = (space: number): Grid => (space >= 6 && space <= 10 ? COARSE : FINE);
