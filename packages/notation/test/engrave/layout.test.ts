@@ -101,11 +101,12 @@ test('systems hold every measure once, and are found by measure and by height', 
   fc.assert(
     fc.property(anyScore, (score) => {
       const layout = layoutScore(score, { ...PHONE, extraMeasure: false });
-      expect(
-        layout.systems.flatMap(({ measures, slice }) =>
-          slice?.from.item || slice?.from.member ? [] : measures,
-        ),
-      ).toEqual(score.measures);
+      const shown = layout.systems
+        .flatMap((system) => drawSystem(system).measures)
+        .flatMap(({ index, count, continued }) =>
+          continued ? [] : score.measures.slice(index, index + count),
+        );
+      expect(shown).toEqual(score.measures);
       layout.systems.forEach(({ first, count, slice, height }, index) => {
         const top = layout.tops[index];
         expect(top + height).toBe(layout.tops[index + 1] ?? layout.height);

@@ -9,6 +9,7 @@ import { useColors, type Colors } from '../../../theme';
 import { CursorMark, MeasureTint, SoundingMark, SoundingTint } from './CursorMarks';
 import { PassageBand, PassageHandle } from './PassageBand';
 import { Preview } from './Preview';
+import { SuggestedNotes } from './SuggestedNotes';
 import { SystemRow } from './SystemRow';
 import { useFollowedCursor, useFollowing } from './useFollowing';
 import { DRAWN_AHEAD, type Viewport } from './viewport';
@@ -57,6 +58,7 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
       <Systems viewport={viewport} height={height} layout={layout} colors={colors} />
       {!selection && <CursorMark layout={layout} colors={colors} state={state} />}
       <SoundingMark layout={layout} colors={colors} />
+      <SuggestedNotes layout={layout} colors={colors} score={score} />
       <Preview layout={layout} colors={colors} state={state} />
       {selection && <PassageHandle {...selection} end="first" />}
       {selection && <PassageHandle {...selection} end="last" />}
