@@ -27,6 +27,16 @@ describe('lines', () => {
     expect(starts(pages[1].systems)).toContain(24);
   });
 
+  test('a long tempo heading is not left at the end of a line, where it would be pushed off its measure', () => {
+    for (let at = 2; at <= 14; at++) {
+      const marks = { [at]: { rehearsalMark: 'K', tempoHeading: 'Allegro molto e con brio' } };
+      const [{ systems, texts }] = pagesOf(tune(bars(24), { marks })).pages;
+      const { first, count } = systems.findLast((system) => system.first < at);
+      expect(texts.map(({ text }) => text)).toContain('K');
+      expect(first + count - at).toBeGreaterThan(0);
+    }
+  });
+
   test('a break ahead of the first measure leaves no empty page', () => {
     expect(pagesOf(tune(bars(4), { marks: { 1: { breakBefore: 'page' } } })).pages).toHaveLength(1);
   });

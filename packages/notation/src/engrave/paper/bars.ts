@@ -24,7 +24,7 @@ export interface Bar {
 
 /** Gives a quarter note about 3.6 spaces. */
 const NATURAL_STRETCH = 1.12;
-const CLOSEST_STRETCH = 0.8;
+const CLOSEST_STRETCH = 0.7;
 /** The most that the first note of a line stands further in, for half a tie or slur. */
 const ARRIVAL = 1.4;
 

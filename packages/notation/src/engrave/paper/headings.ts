@@ -31,6 +31,13 @@ const PAGE_NUMBER_ROOM = 36;
 /** A credit with more lines than this has them joined, so that it cannot push the music off the page. */
 const MOST_TYPED_LINES = 4;
 
+/** In as few lines as fit, with no short one at the end. */
+function evenlyWrapped(text: string, size: number, width: number): string[] {
+  const lines = wrapText(text, size, width);
+  const even = wrapText(text, size, Math.min(width, textWidth(text, size) / lines.length + 3 * size));
+  return even.length === lines.length ? even : lines;
+}
+
 /** Lines of text under one another, from `top` down. */
 function stacked(
   texts: readonly (string | undefined)[],
@@ -47,7 +54,7 @@ function stacked(
     const typedLines = typed.trim().split(/\s*\n\s*/);
     for (const line of typedLines.length > MOST_TYPED_LINES ? [typedLines.join(' ')] : typedLines) {
       const size = clamp(Math.floor((2 * measure) / textWidth(line, 1)) / 2, style.leastSize, style.size);
-      for (const text of wrapText(line, size, measure)) {
+      for (const text of evenlyWrapped(line, size, measure)) {
         lines.push({
           ...letteringOf({ text, x, y: top + TEXT_ASCENT * size, size, weight, anchor }),
           narrowing: 1,

@@ -1,7 +1,6 @@
 // Line breaks for the whole piece at once. A line costs the square of how far it is from natural spacing, so the
 // cheapest set of lines is evenly spaced, and its last line is as full as the rest.
 import type { Measure } from '../../model';
-import { clamp } from '../plate';
 import type { Bar } from './bars';
 
 /** A possible line, up to the bar `end`. */
@@ -17,8 +16,8 @@ const LOOSEST = 2.2;
 /** Players find their place more easily when a section starts a line. */
 const IN_MID_SECTION = 0.8;
 /** Labels that reach past the line's end are pushed back over the wrong measure. For each staff space, and at most. */
-const OVERHANG = 3;
-const WORST_OVERHANG = 25;
+const OVERHANG = 12;
+const WORST_OVERHANG = 150;
 
 function startsSection(measure: Measure | undefined, previous: Measure): boolean {
   if (!measure) return true;
@@ -42,18 +41,22 @@ export function lineChoices(
   const choices: LineChoice[] = [];
   let least = bars[start]!.toOpen;
   let natural = least;
-  let overhang = 0;
+  const labelled: { from: number; width: number }[] = [];
   let longest: LineChoice = { end: start + 1, cost: 0 };
   for (let end = start + 1; end <= bars.length && least <= room; end++) {
     const bar = bars[end - 1]!;
     const next = measures[bar.end];
+    if (bar.labels > 0) labelled.push({ from: natural, width: Math.min(bar.labels, room / 2) });
     least += bar.least;
     natural += bar.natural;
-    overhang = Math.max(overhang, bar.labels) - bar.natural;
     if (least + bar.toClose <= room) {
       const looseness = room / (natural + bar.toClose);
       const place = startsSection(next, measures[bar.end - 1]!) ? 0 : IN_MID_SECTION;
-      const pushedBack = clamp(OVERHANG * overhang, 0, WORST_OVERHANG);
+      const reach = labelled.reduce(
+        (most, { from, width }) => Math.max(most, from * looseness + width),
+        room,
+      );
+      const pushedBack = Math.min(OVERHANG * (reach - room), WORST_OVERHANG);
       longest = { end, cost: UNEVENNESS * Math.log(looseness) ** 2 + place + pushedBack };
       if (looseness <= LOOSEST) choices.push(longest);
     }

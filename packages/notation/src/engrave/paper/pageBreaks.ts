@@ -19,7 +19,7 @@ export interface PageProblem {
 }
 
 /** On the scale of a line's cost. A page costs more than the turns that it could mend. */
-const PAGE = 90;
+const PAGE = 140;
 const HARD_TURN = 45;
 /** Times the square of the share that is left empty. */
 const EMPTY_PAGE = 160;

@@ -19,7 +19,7 @@ export interface Pagination {
 }
 
 /** A line that is broken anew may come out a little higher than its bars were. In staff spaces. */
-const HEIGHT_PLAY = 0.5;
+const HEIGHT_PLAY = 0.35;
 
 /** Gathers `items`, and yields a share that runs from `from` to `to` over `count` of them. */
 function* gathered<Item>(

@@ -1,7 +1,7 @@
 // Places a page's systems under one another, with their staves as equally far apart as their ink allows.
 import type { Reach } from '../plate';
 import type { Projection } from '../paths';
-import type { Shape } from '../plate';
+import { clamp, type Shape } from '../plate';
 import { gapWidth, stretchToFill } from '../spacing';
 import type { Heading } from './headings';
 import { letteringOf, type Lettering } from './lettering';
@@ -27,11 +27,14 @@ export interface Page {
 }
 
 /** In staff spaces: the least that a system takes on each side of its middle line, and the air beyond its ink. */
-const LEAST_REACH = 5;
-const AIR = 0.5;
+const LEAST_REACH = 4.6;
+const AIR = 0.3;
+/** Spare room goes first to every gap alike, up to this. */
+const MORE_AIR = 1.5;
 /** From one middle line to the next, on a page that is not full. */
-const USUAL_PITCH = 13.5;
-const WIDEST_PITCH = 17;
+const USUAL_PITCH = 14;
+/** A page is filled to its foot unless that would take more than this. */
+const WIDEST_PITCH = 20;
 
 const padded = (reach: number): number => Math.max(LEAST_REACH, reach + AIR);
 
@@ -45,17 +48,19 @@ export function stackPage(systems: readonly EngravedSystem[], heading: Heading, 
   const room = roomUnder(heading, sheet);
   const least = systems.reduce((sum, system) => sum + heightOf(system), 0);
   const staffSpace = sheet.staffSpace * Math.min(1, room / least);
+  const air = clamp((room - least) / systems.length, 0, MORE_AIR);
+  const lead = padded(systems[0]!.above) + air;
   const gaps = systems
     .slice(1)
-    .map((system, index) => ({ spring: 1, rod: padded(systems[index]!.below) + padded(system.above) }));
-  const filling = stretchToFill(gaps, room - padded(systems[0]!.above) - padded(systems.at(-1)!.below));
+    .map((system, index) => ({ spring: 1, rod: padded(systems[index]!.below) + air + padded(system.above) }));
+  const filling = stretchToFill(gaps, room - lead - padded(systems.at(-1)!.below));
   const pitch = filling <= WIDEST_PITCH ? filling : USUAL_PITCH;
 
   const texts = [...heading.texts];
   let y = heading.bottom;
   const placed = systems.map(
     ({ first, count, shapes, scale, above, below, texts: runs }, index): PlacedSystem => {
-      y += staffSpace * (index === 0 ? padded(above) : gapWidth(gaps[index - 1]!, pitch));
+      y += staffSpace * (index === 0 ? lead : gapWidth(gaps[index - 1]!, pitch));
       const space = staffSpace * scale;
       for (const run of runs)
         texts.push(
