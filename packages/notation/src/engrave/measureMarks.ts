@@ -23,15 +23,16 @@ const NUMBER_SIZE = 1.4;
 /** Over a measure that is still being filled, marks leave room for stems, so that entry does not move them. */
 const leastReach = ({ measure }: SpacedMeasure): number => STAFF_EDGE + (isFull(measure) ? 0.5 : 2.7);
 
-/** Labels that fit on the line together share a baseline. `wanted` gives a label's left edge from its width. */
+/** Labels that fit in `rowRoom` together share a baseline. `wanted` gives a label's left edge from its width. */
 function drawLabels(
   plate: Plate,
   bar: SpacedMeasure,
   labels: readonly Label[],
   wanted: (width: number) => number,
   lineWidth: number,
+  rowRoom = lineWidth,
 ): void {
-  const rows = labels.length > 1 && rowWidth(labels) <= lineWidth ? [inRow(labels, LABEL_GAP)] : labels;
+  const rows = labels.length > 1 && rowWidth(labels) <= rowRoom ? [inRow(labels, LABEL_GAP)] : labels;
   for (const row of rows) {
     const left = clamp(wanted(row.width), 0, lineWidth - row.width);
     const reach = plate.reach(ABOVE, left - 0.2, left + row.width + 0.2, leastReach(bar));
@@ -97,8 +98,17 @@ export function drawMeasureMarks(
   bars.forEach((bar, offset) => {
     const previous = measureAt(system, offset - 1);
     if (!mayHaveLabels(bar.measure, previous)) return;
+    // Paper has the height to stack labels, so that a long tempo never drags a rehearsal mark off its measure.
+    const rowRoom = system.format.onPaper ? width - markStart(bar) : width;
     if (bar.opens)
-      drawLabels(plate, bar, openingLabels(bar.measure, previous, width), () => markStart(bar), width);
+      drawLabels(
+        plate,
+        bar,
+        openingLabels(bar.measure, previous, width),
+        () => markStart(bar),
+        width,
+        rowRoom,
+      );
     if (bar.closes)
       drawLabels(plate, bar, closingLabels(bar.measure, width), (own) => bar.right - 0.3 - own, width);
   });

@@ -16,8 +16,8 @@ const LOOSEST = 2.2;
 /** Players find their place more easily when a section starts a line. */
 const IN_MID_SECTION = 0.8;
 /** Labels that reach past the line's end are pushed back over the wrong measure. For each staff space, and at most. */
-const OVERHANG = 12;
-const WORST_OVERHANG = 150;
+const OVERHANG = 3;
+const WORST_OVERHANG = 30;
 
 function startsSection(measure: Measure | undefined, previous: Measure): boolean {
   if (!measure) return true;
