@@ -29,52 +29,69 @@ interface Point {
   readonly y: number;
 }
 
-/** Calls `reach` with the place under a point that moves with the finger, also while the view scrolls beneath it. */
-function selectingDrag(
+/** Where in the layout a drag begins, and what to do with each place that it reaches. */
+interface Drag {
+  readonly from: Point;
+  readonly reach: (place: Cursor) => void;
+}
+
+/** How far to scroll for a finger at `y` in the view, which has come there by `moved`. */
+function edgeScroll(y: number, moved: number, height: number): number {
+  if (Math.abs(moved) <= TAP_SLOP) return 0;
+  const past = moved > 0 ? Math.max(0, y + EDGE - height) : Math.min(0, y - EDGE);
+  return Math.max(-FASTEST, Math.min(past / 2, FASTEST));
+}
+
+/** Follows the finger, also while the view scrolls beneath it. */
+function startDrag(
   viewport: Viewport,
-  pan: PanGesture,
-  begin: (touch: Point) => { from: Point; reach: (place: Cursor) => void },
-): PanGesture {
-  let follow: ((finger: Point) => void) | undefined;
-  let timer: ReturnType<typeof setInterval> | undefined;
+  { from, reach }: Drag,
+): { moveBy: (by: Point) => void; end: () => void } {
+  const startInView = from.y - viewport.shown().top;
+  let moved: Point | undefined;
+  const update = ({ x, y }: Point): void =>
+    reach(viewport.placeAt(from.x + x, viewport.shown().top + startInView + y));
+  const timer = setInterval(() => {
+    // The other hand can end the selection, and a handle then goes without a last event.
+    if (!selectedPassage()) return end();
+    const distance = moved ? edgeScroll(startInView + moved.y, moved.y, viewport.shown().height) : 0;
+    if (distance === 0) return;
+    viewport.scrollBy(distance);
+    update(moved!);
+  }, FRAME_MS);
+  function end(): void {
+    clearInterval(timer);
+    holdScrolling(false);
+    useDraggingStore.setState(false);
+  }
+  return {
+    end,
+    moveBy(by) {
+      // A finger that only rests must not move what it has selected.
+      if (selectedPassage() && (moved ?? Math.hypot(by.x, by.y) > TAP_SLOP / 2)) update((moved = by));
+    },
+  };
+}
+
+function selectingDrag(viewport: Viewport, pan: PanGesture, begin: (touch: Point) => Drag): PanGesture {
+  let drag: ReturnType<typeof startDrag> | undefined;
+  // A handle moves with the finger, so distances are read off the screen.
+  let origin: Point;
   return pan
     .runOnJS(true)
     .shouldCancelWhenOutside(false)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       useDraggingStore.setState(true);
       holdScrolling(true);
-      const { from, reach } = begin({ x, y });
-      const startInView = from.y - viewport.shown().top;
-      let moved: Point | undefined;
-      const update = (): void =>
-        moved && reach(viewport.placeAt(from.x + moved.x, viewport.shown().top + startInView + moved.y));
-      follow = (finger) => {
-        const by = { x: finger.x - absoluteX, y: finger.y - absoluteY };
-        // A finger that only rests must not move what it has selected.
-        if (moved ?? Math.hypot(by.x, by.y) > TAP_SLOP / 2) moved = by;
-        update();
-      };
-      timer = setInterval(() => {
-        if (!moved) return;
-        const inView = startInView + moved.y;
-        const past =
-          moved.y > TAP_SLOP
-            ? Math.max(0, inView + EDGE - viewport.shown().height)
-            : moved.y < -TAP_SLOP
-              ? Math.min(0, inView - EDGE)
-              : 0;
-        if (past === 0) return;
-        viewport.scrollBy(Math.max(-FASTEST, Math.min(past / 2, FASTEST)));
-        update();
-      }, FRAME_MS);
+      origin = { x: absoluteX, y: absoluteY };
+      drag = startDrag(viewport, begin({ x, y }));
     })
-    .onUpdate(({ absoluteX, absoluteY }) => follow?.({ x: absoluteX, y: absoluteY }))
+    .onUpdate(({ absoluteX, absoluteY }) =>
+      drag?.moveBy({ x: absoluteX - origin.x, y: absoluteY - origin.y }),
+    )
     .onFinalize(() => {
-      if (!follow) return;
-      follow = undefined;
-      clearInterval(timer);
-      holdScrolling(false);
-      useDraggingStore.setState(false);
+      drag?.end();
+      drag = undefined;
     });
 }
 
