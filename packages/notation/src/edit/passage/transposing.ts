@@ -53,7 +53,11 @@ function transposedKey(
   how: Transposing,
 ): { key: Key; formerKey: Key | undefined } {
   const [instrument, moved] = [instrumentOf(instrumentId), fifthsMoved(how)];
-  const isNamed = how.opensIn !== undefined && sameKey(key, measures[first.measure]!.settings.key);
+  const opener = measures[first.measure]!;
+  const isNamed =
+    how.opensIn !== undefined &&
+    sameKey(key, opener.settings.key) &&
+    sameKey(formerKey ?? key, opener.formerKey ?? key);
   const returns =
     formerKey &&
     (formerKey.fifths - key.fifths - moved) % 12 === 0 &&

@@ -21,9 +21,6 @@ const EDGE = 28;
 const FRAME_MS = 32;
 const FASTEST = 48;
 
-/** The view must not jump under the finger. */
-export const isSelectingByDrag = (): boolean => useDraggingStore.getState();
-
 interface Point {
   readonly x: number;
   readonly y: number;

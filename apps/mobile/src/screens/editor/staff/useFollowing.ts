@@ -4,8 +4,8 @@ import { comparePositions, type Cursor, type Position } from '@shafu/notation/mo
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useEditorStore } from '../../../stores/editor';
 import { useHoldStore } from '../../../stores/editor/entry';
+import { useDraggingStore } from '../../../stores/editor/selecting';
 import { followed, usePlaybackStore } from '../../../stores/playback';
-import { isSelectingByDrag } from './selectionGestures';
 import type { Viewport } from './viewport';
 
 /** The cursor waits out of sight during a selection, and the view does not go back to it until it moves. */
@@ -17,7 +17,7 @@ export function useFollowedCursor(cursor: Cursor, hasPassage: boolean): Cursor |
 
 /** The one end that a key or the Jump sheet has moved. */
 function movedEnd(now: Passage | undefined, before: Passage | undefined): Position | undefined {
-  if (!now || !before || isSelectingByDrag()) return undefined;
+  if (!now || !before || useDraggingStore.getState()) return undefined;
   const moved = (['first', 'last'] as const).filter((end) => comparePositions(now[end], before[end]) !== 0);
   return moved.length === 1 ? now[moved[0]!] : undefined;
 }
@@ -36,6 +36,16 @@ export function useFollowing(
     () => reveal(followed(usePlaybackStore.getState()) ?? cursor),
     [cursor, state.score, width, height],
   );
+
+  // Undo can bring back a selection that is far from the view.
+  const revealPassage = useEffectEvent(() => {
+    const { passage } = useEditorStore.getState();
+    if (!passage) return;
+    const { top } = viewport.shown();
+    const [first, last] = [viewport.pointOf(passage.first).y, viewport.pointOf(passage.last).y];
+    if (last < top || first > top + height) reveal(passage.first);
+  });
+  useLayoutEffect(() => revealPassage(), [state.score]);
 
   useEffect(
     () =>
