@@ -32,13 +32,14 @@ export function keepOffline(): void {
 
 /** Asks once a launch, and only when there is a score to lose. */
 export function watchStorage(): void {
-  const note = (kept: boolean): void => useWebsiteStore.setState({ storageAtRisk: !kept });
-  const noteAnswer = (answer?: Promise<boolean>): void => void answer?.then(note, () => note(false));
-  noteAnswer(website?.isStorageKept());
   const stop = useLibraryStore.subscribe(({ entries }) => {
     if (entries.length === 0) return;
     stop();
-    noteAnswer(website?.askToKeepStorage());
+    if (!website) return;
+    const note = (kept: boolean): void => useWebsiteStore.setState({ storageAtRisk: !kept });
+    note(website.wasStorageKept());
+    // Without an answer, the last one stands.
+    website.askToKeepStorage().then(note, () => {});
   });
 }
 

@@ -8,8 +8,8 @@ export interface Website {
   keepOffline(on: { state: (state: OfflineState) => void; update: () => void }): Promise<void>;
   /** Starts the app again as the newer release. */
   restartUpdated(): Promise<void>;
-  /** Whether the browser has promised not to delete the scores by itself. */
-  isStorageKept(): Promise<boolean>;
+  /** Whether the browser promised, when last asked, not to delete the scores by itself. */
+  wasStorageKept(): boolean;
   /** Asks for that promise. Firefox puts the question to the user. */
   askToKeepStorage(): Promise<boolean>;
 }

@@ -5,6 +5,8 @@ import type { Website } from './contract';
 const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
 const storage = navigator.storage as StorageManager | undefined;
 
+const KEPT_KEY = 'storage-kept';
+
 /** The worker whose release this page is. On a first visit there is none yet. */
 let ownWorker = workers?.controller;
 
@@ -38,6 +40,12 @@ export const website: Website | null = {
     waiting.postMessage({ type: 'SKIP_WAITING' });
   },
 
-  isStorageKept: async () => (await storage?.persisted()) ?? false,
-  askToKeepStorage: async () => (await storage?.persist()) ?? false,
+  // The browser's own answer can come after the Library's rows, and a notice would then move them under the finger.
+  wasStorageKept: () => localStorage.getItem(KEPT_KEY) === 'true',
+
+  async askToKeepStorage() {
+    const kept = (await storage?.persist()) ?? false;
+    localStorage.setItem(KEPT_KEY, String(kept));
+    return kept;
+  },
 };
