@@ -26,7 +26,7 @@ const TURNS = [
 function SoundingNote({ layout, page }: { layout: Layout; page: ScreenPage }): ReactElement | null {
   const { success } = useColors();
   const at = usePlaybackStore(({ sounding }) => sounding);
-  const line = at && page.lines[systemOfMeasure(layout, at.measure, at.item) - page.firstSystem];
+  const line = at && page.lines[systemOfMeasure(layout, at.measure, at.item, at.member) - page.firstSystem];
   const ink = line && drawEvent(line.system, at);
   if (!ink) return null;
   return (

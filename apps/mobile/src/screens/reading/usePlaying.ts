@@ -11,7 +11,8 @@ export function usePlaying(layout: Layout, pages: readonly ScreenPage[]): void {
   useFocusEffect(useCallback(() => stopPlayback, []));
 
   useEffect(() => {
-    const lineOf = ({ measure, item }: Position): number => systemOfMeasure(layout, measure, item);
+    const lineOf = ({ measure, item, member }: Position): number =>
+      systemOfMeasure(layout, measure, item, member);
     let heard: Position | null = null;
     return usePlaybackStore.subscribe(({ sounding }) => {
       // While the music runs on along one line, a page that the player has turned early stays turned.
