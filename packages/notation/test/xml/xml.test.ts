@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { validateXML } from 'xmllint-wasm';
 import { describe, expect, it } from 'vitest';
-import { decodeXml, escapeXml, finish, outlineXml, parseOutlinedExactly } from '../../src/formats/xml';
+import { decodeXml, escapeXml, finish, outlineXml, parseOutlined, parseOutlinedExactly, sharingParser } from '../../src/formats/xml';
 import { storableText } from '../../src/model';
 import { refusalOf } from '../musil/support';
 
@@ -9,6 +9,7 @@ const outline = (text, wanted = []) => finish(outlineXml(text, wanted));
 const parse = (text) => parseOutlinedExactly(text, outline(text));
 
 const WELL_FORMED = [
+  '<a><note><b c="1">x</b></note><note d="2"><b c="1">x</b></note><note><note/></note ><note><note></note></note></a>',
   '<a/>',
   '<a><b id="1" c="x>y"/><b id="2" c="x>longer" d=""/></a>',
   '\uFEFF<?xml version="1.0"?>\r\n<a b = \'">\' ></a >\n<!-- end -->',
@@ -114,4 +115,27 @@ describe('encodings', () => {
     const file = Buffer.concat([declared('UTF-8'), Buffer.from([0x8b, 0xc8]), Buffer.from('</a>')]);
     expect(refusalOf(() => decodeXml(file))).toContain('文字コード');
   });
+});
+
+it('shares what repeats, and still reads what the library reads', () => {
+  const name = fc.constantFrom('a', 'ab', 'note');
+  const attributes = fc.constantFrom('', ' ', ' number="1"', ` b='/>' c = "&lt;\n"`, ' __proto__="1" id="2"');
+  const { element } = fc.letrec((tie) => ({
+    element: fc
+      .tuple(name, attributes, fc.option(tie('content')), fc.constantFrom('', '', '', '', '', ' '))
+      .map(([tag, own, inner, gap]) => (inner === null ? `<${tag}${own}/>` : `<${tag}${own}>${inner}</${tag}${gap}>`)),
+    content: fc.oneof(
+      { maxDepth: 6 },
+      fc.constantFrom('', ' ', 'x', '&amp;', 'x<a/>y', '<!-- </a> -->', '<![CDATA[</a>]]>'),
+      { arbitrary: fc.array(tie('element'), { maxLength: 3 }).map((all) => all.join('\n ')), weight: 4 },
+    ),
+  }));
+  const plain = ({ name, attributes, children, text }) => [name, { ...attributes }, children.map(plain), text];
+  fc.assert(
+    fc.property(fc.array(element, { maxLength: 4 }), (elements) => {
+      const text = `<m>${[...elements, ...elements].join('')}</m>`;
+      expect(plain(sharingParser(text)(outline(text)))).toEqual(plain(parseOutlined(text, outline(text))));
+    }),
+    { numRuns: 300 },
+  );
 });

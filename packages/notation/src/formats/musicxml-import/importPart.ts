@@ -2,7 +2,7 @@
 import { carryForward, LIMITS, measureNumbers, Refusal, type Score } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { xmlStrings } from '../../strings/xml';
-import { childSharingParser, inMeasure, type Steps } from '../xml';
+import { inMeasure, sharingParser, type Steps } from '../xml';
 import { writtenOut } from './abbreviations';
 import { keepUnusualBarlines } from './barlines';
 import { headingsOf } from './credits';
@@ -66,7 +66,7 @@ export function* importPart(
   const part = file.parts[partIndex];
   if (!part) throw new Refusal(importStrings.noSuchPart(file.parts.length));
   const state = newPartState(file, part, line);
-  const parseMeasure = childSharingParser(file.text);
+  const parseMeasure = sharingParser(file.text);
   const addFromOtherParts = otherPartsReader(file, part, parseMeasure);
   const read = yield* eachMeasure(0, part.measures, (outline, index) => {
     const element = inMeasure(index, () => parseMeasure(outline));

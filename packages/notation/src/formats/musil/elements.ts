@@ -32,8 +32,10 @@ export function outlinesAddedName({ name, children }: Outline): boolean {
   return ADDED_ELEMENTS.includes(name) || children.some(outlinesAddedName);
 }
 
-export function eventElements(parent: ExactElement): ExactElement[] {
-  return parent.children.filter(({ name }) => EVENT_ELEMENTS.includes(name));
+const isEvent = ({ name }: ExactElement): boolean => EVENT_ELEMENTS.includes(name);
+
+export function eventElements({ children }: ExactElement): readonly ExactElement[] {
+  return children.every(isEvent) ? children : children.filter(isEvent);
 }
 
 export function addedElements(parent: ExactElement, version: Version): readonly ExactElement[] {

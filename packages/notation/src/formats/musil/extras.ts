@@ -43,7 +43,8 @@ export function between(text: string, start: number, end: number): string {
 /** What `parent` holds from `start` to `end`, less what has been read there. */
 export function foreignText(reading: Reading, parent: ExactElement, start: number, end: number): string {
   const { text, version, readWhole } = reading;
-  if (!between(text, start, end)) return '';
+  while (start < end && isSpace(text.charCodeAt(start))) start++;
+  if (start === end) return '';
   let kept = '';
   for (const child of addedElements(parent, version)) {
     const isWrapper = child.name === FOREIGN && !startTagAt(text, child.start).attributes;

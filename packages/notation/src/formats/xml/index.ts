@@ -5,13 +5,11 @@ export { checkXmlSize, checkXmlTextSize } from './limits';
 export { childOutlines, outlineXml, type Outline } from './outline';
 export {
   attributesOf,
-  childSharingParser,
-  elementReader,
   parseOutlined,
   parseOutlinedExactly,
   type Attributes,
-  type ExactElement,
   type XmlElement,
 } from './parse';
+export { elementReader, sharingParser, type ExactElement } from './sharing';
 export { finish, type Steps } from './steps';
 export type { Writable } from './writable';

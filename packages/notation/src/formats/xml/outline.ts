@@ -36,10 +36,19 @@ const ILLEGAL_CHARACTER = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/;
 const NOT_SPACE = /[^ \t\r\n]/;
 
 const CHARACTERS_PER_STEP = 32_768;
+const NOTE_END = '</note>';
+const MAX_REMEMBERED_LENGTH = 2000;
+const MAX_REMEMBERED = 50_000;
+
+function remember(checked: Map<string, number>, source: string, value: number): void {
+  if (checked.size >= MAX_REMEMBERED) checked.clear();
+  checked.set(source, value);
+}
 
 interface OpenElement {
   readonly name: string;
   readonly outline: Outline | undefined;
+  readonly contentStart: number;
   measureCount: number;
 }
 
@@ -54,10 +63,16 @@ class Scanner {
   private readonly lastTagWith = new Map<string, number>();
   /** The length of the attributes in each well-formed run of text between a leading id and the tag's end. */
   private readonly checkedAfterId = new Map<string, number>();
+  private readonly checkedWithoutId = new Map<string, number>();
+
+  /** For the content of each well-formed <note> that is not outlined, the depth at which it was checked. */
+  private readonly checkedNotes = new Map<string, number>();
+  private nextNoteEnd = 0;
 
   constructor(
     private readonly text: string,
-    private readonly wanted: readonly string[],
+    /** Each name to itself: the caller's own string is quicker to compare than a slice of the text. */
+    private readonly wanted: ReadonlyMap<string, string>,
     private readonly origin: number,
   ) {
     this.nextAmpersand = this.find('&', 0);
@@ -137,16 +152,29 @@ class Scanner {
     if (!end) throw this.badMarkup(at);
     if (this.nextAmpersand < end) this.references(end);
     const outline = this.enter(name, start, end);
-    if (this.text[end - 2] !== '/') this.open.push({ name, outline, measureCount: 0 });
-    return end;
+    if (this.text[end - 2] === '/') return end;
+    this.open.push({ name, outline, contentStart: end, measureCount: 0 });
+    return name === 'note' && !outline ? this.pastCheckedNote(end) : end;
   }
 
-  /** Music repeats itself, so whatever follows a leading id is checked once. */
+  /** Notes are most of a MusicXML file, and most of them come again and again. */
+  private pastCheckedNote(from: number): number {
+    if (this.nextNoteEnd < from) this.nextNoteEnd = this.find(NOTE_END, from);
+    const to = this.nextNoteEnd;
+    if (to - from > MAX_REMEMBERED_LENGTH || to === this.text.length || this.nextAmpersand < to) return from;
+    if (this.checkedNotes.get(this.text.slice(from, to)) !== this.open.length) return from;
+    this.open.pop();
+    return to + NOTE_END.length;
+  }
+
+  /** Music repeats itself, so a tag's attributes, less any leading id, are checked once. */
   private attributes(tag: number, from: number): number {
     const afterId = this.matchEnd(PLAIN_ID, from);
-    const others = afterId ? this.text.slice(afterId, this.find('>', afterId)) : undefined;
-    const checked = others === undefined ? undefined : this.checkedAfterId.get(others);
-    if (checked !== undefined) return afterId + checked;
+    const start = afterId || from;
+    const checked = afterId ? this.checkedAfterId : this.checkedWithoutId;
+    const others = this.text.slice(start, this.find('>', start));
+    const length = checked.get(others);
+    if (length !== undefined) return start + length;
     let at = from;
     for (let attribute; (attribute = this.match(ATTRIBUTE, at)?.[1]); at = ATTRIBUTE.lastIndex) {
       if (this.lastTagWith.get(attribute) === tag) {
@@ -155,17 +183,16 @@ class Scanner {
       this.lastTagWith.set(attribute, tag);
     }
     // A value may hold a ">", and then `others` is only a part of them.
-    if (others !== undefined && at - afterId <= others.length && this.matchEnd(TAG_END, at)) {
-      this.checkedAfterId.set(others, at - afterId);
-    }
+    if (at - start <= others.length && this.matchEnd(TAG_END, at)) remember(checked, others, at - start);
     return at;
   }
 
-  private enter(name: string, start: number, end: number): Outline | undefined {
+  private enter(tagName: string, start: number, end: number): Outline | undefined {
     const parent = this.open[this.open.length - 1];
     if (!parent && this.root) throw this.broken(start, xmlStrings.outsideRoot);
     if (this.open.length >= MAX_XML_DEPTH) throw new Refusal(xmlStrings.tooDeep(MAX_XML_DEPTH));
-    if (parent && !(parent.outline && this.wanted.includes(name))) return undefined;
+    const name = parent ? parent.outline && this.wanted.get(tagName) : tagName;
+    if (!name) return undefined;
     if (parent && name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
       throw new Refusal(xmlStrings.tooManyMeasures);
     }
@@ -178,7 +205,7 @@ class Scanner {
   private endTag(start: number): number {
     const element = this.open.pop();
     if (!element) throw this.broken(start, xmlStrings.outsideRoot);
-    const { name, outline } = element;
+    const { name, outline, contentStart } = element;
     const nameEnd = start + 2 + name.length;
     const end = this.text[nameEnd] === '>' ? nameEnd + 1 : this.matchEnd(END_TAG_END, nameEnd);
     if (!end || !this.text.startsWith(name, start + 2)) {
@@ -187,6 +214,8 @@ class Scanner {
     if (outline) {
       outline.contentEnd = start;
       outline.end = end;
+    } else if (start === this.nextNoteEnd && start - contentStart <= MAX_REMEMBERED_LENGTH) {
+      remember(this.checkedNotes, this.text.slice(contentStart, start), this.open.length + 1);
     }
     return end;
   }
@@ -227,7 +256,7 @@ export function* outlineXml(text: string, wanted: readonly string[]): Steps<Outl
   checkXmlTextSize(text);
   let at = text[0] === '\uFEFF' ? 1 : 0;
   if (!/\S/.test(text)) throw new Refusal(xmlStrings.empty);
-  const scanner = new Scanner(text, wanted, at);
+  const scanner = new Scanner(text, new Map(wanted.map((name) => [name, name])), at);
   while (at < text.length) {
     const from = at;
     if (from > 1) yield from / text.length;

@@ -16,14 +16,6 @@ export interface XmlElement {
   readonly text: string;
 }
 
-/** An outlined element, with its place in the text and its attributes. */
-export interface ExactElement extends Readonly<Omit<Outline, 'children'>> {
-  readonly id: string | undefined;
-  /** Shared by elements that differ only in their id, so the id is to be read from the field above. */
-  readonly attributes: Attributes;
-  readonly children: readonly ExactElement[];
-}
-
 type ParsedNode = Record<string, unknown>;
 
 const TEXT = '#text';
@@ -48,9 +40,7 @@ const OPTIONS: X2jOptions = {
 
 const parser = new XMLParser(OPTIONS);
 
-/** The library spends most of its time on attributes and indentation, and most of both is only layout. */
-const LAYOUT =
-  /(>)[ \t\r]*\n\s*(?=<)|(<(?:note|stem|slur|tied|staccato|accent|dot|accidental|beam))(?: (?:default|relative)-[xy]="[^"]*")+/g;
+const INDENTATION = />[ \t\r]*\n\s*(?=<)/g;
 
 const TROUBLE = /<\?|__proto__|constructor|prototype/;
 const MARKUP = /<!--[^]*?-->|<!\[CDATA\[[^]*?]]>|<\?[^]*?\?>|<(?:[^"'>]+|"[^"]*"|'[^']*')*>/g;
@@ -82,7 +72,8 @@ function toElement(node: ParsedNode): XmlElement {
   return { name, attributes, children, text };
 }
 
-function parse(source: string): XmlElement {
+/** `source` is one element, or its start tag alone. */
+export function parse(source: string): XmlElement {
   try {
     return toElement(parser.parse(madeParsable(source))[0]);
   } catch {
@@ -90,33 +81,13 @@ function parse(source: string): XmlElement {
   }
 }
 
-/** Without the indentation between tags, and without the notes' positions on the page. */
-export function parseOutlined(text: string, { start, end }: Outline): XmlElement {
-  return parse(text.slice(start, end).replace(LAYOUT, '$1$2'));
+/** Without the indentation between tags. */
+export function parseIndented(source: string): XmlElement {
+  return parse(source.replace(INDENTATION, '>'));
 }
 
-const CHILD = /\s*(<([\w-]+)(?:[^<>]*\/>|[\s>][^]*?<\/\2>))/gy;
-
-/**
- * As `parseOutlined`, for elements whose children often repeat, as a part's notes do. Each different child is
- * parsed once, and shared. The element's own text is not read.
- */
-export function childSharingParser(text: string): (outline: Outline) => XmlElement {
-  const parsed = new Map<string, XmlElement>();
-  return (outline) => {
-    const { name, start, contentStart, contentEnd } = outline;
-    const content = text.slice(contentStart, contentEnd).replace(LAYOUT, '$1$2').trimEnd();
-    const sources: string[] = [];
-    let end = 0;
-    CHILD.lastIndex = 0;
-    for (let match; (match = CHILD.exec(content)); end += match[0].length) sources.push(match[1]!);
-    // A comment, or an element inside one of its own name, hides where a child ends.
-    if (end === 0 || end < content.length || /<[!?]/.test(content)) return parseOutlined(text, outline);
-    const fresh = [...new Set(sources.filter((source) => !parsed.has(source)))];
-    const { attributes, children } = parse(`${text.slice(start, contentStart)}${fresh.join('')}</${name}>`);
-    fresh.forEach((source, index) => parsed.set(source, children[index]!));
-    return { name, attributes, children: sources.map((source) => parsed.get(source)!), text: '' };
-  };
+export function parseOutlined(text: string, { start, end }: Outline): XmlElement {
+  return parseIndented(text.slice(start, end));
 }
 
 /** White space is kept. */
@@ -127,30 +98,4 @@ export function parseOutlinedExactly(text: string, { start, end }: Outline): Xml
 /** Reads the start tag alone, however large the element is. */
 export function attributesOf(text: string, { start, contentStart }: Outline): Attributes {
   return parse(text.slice(start, contentStart)).attributes;
-}
-
-const UP_TO_PLAIN_ID = /^<\w+ id="([\w-]*)"/;
-
-/** Music repeats itself, so start tags that differ only in a leading id are parsed once between them. */
-export function elementReader(text: string): (outline: Outline) => ExactElement {
-  const parsed = new Map<string, Attributes>();
-  return function read(outline): ExactElement {
-    const { name, start, contentStart, contentEnd, end } = outline;
-    const tag = text.slice(start, contentStart);
-    const leading = UP_TO_PLAIN_ID.exec(tag);
-    const rest = leading ? tag.slice(leading[0].length) : tag;
-    let attributes = parsed.get(rest);
-    if (!attributes) parsed.set(rest, (attributes = attributesOf(text, outline)));
-    const id = leading ? leading[1] : attributes.id;
-    return {
-      name,
-      start,
-      contentStart,
-      contentEnd,
-      end,
-      id,
-      attributes,
-      children: outline.children.map(read),
-    };
-  };
 }
