@@ -36,8 +36,10 @@ function notesOf(part) {
         if (!has(node, 'chord')) [onset, time] = [time, time + length];
         if (!has(node, 'pitch') || has(node, 'cue')) continue;
         const written = 12 * numberIn(node, 'octave') + 12 + SEMITONES[textIn(node, 'step').trim()];
-        const voice = textIn(node, 'voice') ?? '';
-        notes.push({ midi: written + numberIn(node, 'alter') + shift, onset, length, voice });
+        const pitch = ['step', 'alter', 'octave']
+          .flatMap((name) => textIn(all(node, 'pitch')[0], name)?.trim() ?? [])
+          .join(' ');
+        notes.push({ midi: written + numberIn(node, 'alter') + shift, onset, length, pitch });
       }
     }
     return notes;

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { validateXML } from 'xmllint-wasm';
 import { describe, expect, it } from 'vitest';
-import { decodeXml, escapeXml, finish, outlineXml, parseOutlined, parseOutlinedExactly, sharingParser } from '../../src/formats/xml';
+import {
+  decodeXml,
+  escapeXml,
+  finish,
+  outlineXml,
+  parseOutlined,
+  parseOutlinedExactly,
+  sharingParser,
+} from '../../src/formats/xml';
 import { storableText } from '../../src/model';
 import { refusalOf } from '../musil/support';
 
@@ -123,14 +131,21 @@ it('shares what repeats, and still reads what the library reads', () => {
   const { element } = fc.letrec((tie) => ({
     element: fc
       .tuple(name, attributes, fc.option(tie('content')), fc.constantFrom('', '', '', '', '', ' '))
-      .map(([tag, own, inner, gap]) => (inner === null ? `<${tag}${own}/>` : `<${tag}${own}>${inner}</${tag}${gap}>`)),
+      .map(([tag, own, inner, gap]) =>
+        inner === null ? `<${tag}${own}/>` : `<${tag}${own}>${inner}</${tag}${gap}>`,
+      ),
     content: fc.oneof(
       { maxDepth: 6 },
       fc.constantFrom('', ' ', 'x', '&amp;', 'x<a/>y', '<!-- </a> -->', '<![CDATA[</a>]]>'),
       { arbitrary: fc.array(tie('element'), { maxLength: 3 }).map((all) => all.join('\n ')), weight: 4 },
     ),
   }));
-  const plain = ({ name, attributes, children, text }) => [name, { ...attributes }, children.map(plain), text];
+  const plain = ({ name, attributes, children, text }) => [
+    name,
+    { ...attributes },
+    children.map(plain),
+    text,
+  ];
   fc.assert(
     fc.property(fc.array(element, { maxLength: 4 }), (elements) => {
       const text = `<m>${[...elements, ...elements].join('')}</m>`;

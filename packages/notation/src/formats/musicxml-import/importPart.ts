@@ -21,6 +21,7 @@ import { otherPartsReader } from './otherParts';
 import { newPartState, notationOf, type LineChoice } from './read/partState';
 import { readMeasure } from './read/readMeasure';
 import { itemsOf } from './rhythm';
+import { lengthenShortEndings } from './shortEndings';
 import { addSigns } from './signs';
 import { labelNumber, type SourceMeasure } from './sourceMeasure';
 import { StructureReader } from './structure';
@@ -93,6 +94,7 @@ export function* importPart(
     return sounds;
   });
   numberMeasures(frames, sources, file.isOwnExport);
+  if (!file.isOwnExport) lengthenShortEndings(frames, sources);
   addSigns(frames, sources, file.isOwnExport);
   keepUnusualBarlines(frames);
 

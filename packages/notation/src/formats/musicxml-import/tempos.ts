@@ -99,6 +99,6 @@ export function spellOutInnerTempos({ shared, extent }: SourceMeasure): void {
 /** Two that stand at one barline: the printed one wins, and else the later. */
 export function joinTempos(first: SourceTempo, second: SourceTempo, losses: Losses): SourceTempo {
   const [lost, kept] = first.isPrinted && !second.isPrinted ? [second, first] : [first, second];
-  if (lost.isPrinted && lost.number !== kept.number) losses.add('tempo');
+  if (lost.isPrinted) losses.add(lost.number === kept.number ? 'twinMarks' : 'tempo');
   return { ...kept, played: kept.played ?? (lost.isPrinted ? undefined : lost.played) };
 }

@@ -11,32 +11,53 @@ const flat = (node) =>
   elements(node)
     .map((inner) => (elements(inner).length > 0 ? flat(inner) : text(inner) || inner.tagName))
     .join(' ');
-/** The music font's letters for dynamics, which some people type as text. */
+/** The music font's letters for dynamics and its notes, which some people type as text. */
 const FONT_LETTERS = 'pmfrszn';
 const asLetters = (word) =>
   word.replace(/[\ue520-\ue526]/g, (glyph) => FONT_LETTERS[glyph.charCodeAt(0) - 0xe520]);
+const LETTERS = /^[pmfrszn]+$/;
 
 /** MuseScore leaks its own tags, such as <b>, into some text, and does not print them. */
-const wordsOf = (node) =>
-  (
-    text(node)
-      .replace(/<\/?(b|i|font)\b[^>]*>/g, '')
-      .match(/[()[\]]|[^\s()[\]]+/g) ?? []
-  ).map((word) => (/^[\ue520-\ue526]+$/.test(word) ? `dynamic ${asLetters(word)}` : `word ${word}`));
+const wordsIn = (printed) =>
+  (printed.replace(/<\/?(b|i|font)\b[^>]*>/g, '').match(/[()[\]]|[^\s()[\]]+/g) ?? []).map((word) =>
+    /^[\ue520-\ue526]+$/.test(word) ? `dynamic ${asLetters(word)}` : `word ${word}`,
+  );
 
+/** Letters that follow each other are one dynamic, as "s" and "fp" are. */
 function dynamicsOf(node) {
-  return elements(node).flatMap((letters) => {
-    if (letters.tagName !== 'other-dynamics') return `dynamic ${letters.tagName}`;
-    return /^[pmfrszn]+$/.test(text(letters)) ? `dynamic ${text(letters)}` : wordsOf(letters);
-  });
+  const pieces = elements(node).map((one) => (one.tagName === 'other-dynamics' ? text(one) : one.tagName));
+  const joined = pieces
+    .map((piece) => (LETTERS.test(piece) ? `{${piece}}` : piece))
+    .join(' ')
+    .replaceAll('} {', '');
+  return wordsIn(joined).map((word) => word.replace(/^word \{(\w+)\}$/, 'dynamic $1'));
 }
+
+/** Elements that print the same glyph as another. */
+const SAME_PRINT = {
+  ornamentTrill: 'trill-mark',
+  ornamentMordent: 'mordent',
+  ornamentShortTrill: 'inverted-mordent',
+};
 
 /** What one element prints. Text is compared word by word, since programs cut it into elements differently. */
 function printOf(node) {
   const { tagName: name } = node;
   const type = attribute(node, 'type');
   if (isHidden(node) || type === 'continue') return [];
-  if (name === 'words') return wordsOf(node);
+  if (name === 'words') {
+    // Words in one <direction-type> run on, and the first of them stands for all.
+    const run = elements(node.parentNode).filter((one) => !isHidden(one));
+    const isRun = run.every(({ tagName }) => tagName === 'words');
+    if (isRun && node !== run[0]) return [];
+    const pieces = (isRun ? run : [node]).map(({ textContent }) => textContent);
+    // The raised O of "1ᴼ" is a piece of its own, and no part of the number.
+    return wordsIn(pieces.map((piece) => piece.replace(/^O\b/, ' O')).join(''));
+  }
+  if (name === 'other-direction') return wordsIn(text(node));
+  if (name === 'symbol' && ['segno', 'coda'].includes(text(node))) return [text(node)];
+  if (SAME_PRINT[attribute(node, 'smufl')]) return [SAME_PRINT[attribute(node, 'smufl')]];
+  if (name === 'tremolo') return [`tremolo ${type || 'single'} ${text(node)}`];
   if (name === 'dynamics') return dynamicsOf(node);
   if (name === 'metronome')
     return [
@@ -68,7 +89,7 @@ function printsOnNote(note) {
   return [
     grace
       ? [
-          `grace ${pitch} ${text(child(note, 'type'))} ${attribute(grace, 'slash') === 'yes' ? 'slashed' : ''}`,
+          `grace ${pitch} ${text(child(note, 'type')) || 'eighth'} ${attribute(grace, 'slash') === 'yes' ? 'slashed' : ''}`,
         ]
       : [],
     isSmall ? ['cue'] : [],
@@ -96,9 +117,26 @@ function printOfSetting(node, inForce) {
   return isHidden(node) ? [] : [`${node.tagName} ${sign}`];
 }
 
+/** The stop of a hairpin or dashed line prints nothing if no line is open, or if its start only follows it. */
+function withoutLooseStops(marks) {
+  const open = { wedge: 0, dashes: 0 };
+  const early = {};
+  const inTime = [...marks].sort((a, b) => a.measure - b.measure || a.beat - b.beat);
+  const loose = inTime.filter((mark) => {
+    const [name, type] = mark.tokens[0].split(' ');
+    if (!(name in open)) return false;
+    const stop = early[name];
+    early[name] = type === 'stop' && open[name] === 0 ? mark : undefined;
+    const followsItsStop = stop && mark.beat === 0 && mark.measure === stop.measure + 1;
+    if (!early[name]) open[name] += type === 'stop' ? -1 : followsItsStop ? 0 : 1;
+    return early[name];
+  });
+  return marks.filter((mark) => !loose.includes(mark));
+}
+
 /**
  * Each mark as { measure, beat, staff, tokens }. The measure counts from 0, and the beat is in quarters. One on a
- * note also has its `voice` and its written `pitch`, which is empty for a rest.
+ * note also has its written `pitch`, which is empty for a rest.
  */
 export function printedMarksOf(part) {
   const marks = [];
@@ -131,12 +169,12 @@ export function printedMarksOf(part) {
       } else if (node.tagName === 'harmony') add([[`harmony ${flat(node)}`]]);
       else if (node.tagName === 'note' && !isHidden(node)) {
         const pitch = flat(child(node, 'pitch') ?? child(node, 'unpitched'));
-        add(printsOnNote(node), { beat: onset, voice: text(child(node, 'voice')), pitch });
+        add(printsOnNote(node), { beat: onset, pitch });
       }
       if (!child(node, 'chord')) time += (node.tagName === 'backup' ? -1 : 1) * quarters('duration');
     }
   });
-  return marks;
+  return withoutLooseStops(marks);
 }
 
 /** Whether another mark prints the same at the same moment. */

@@ -40,11 +40,18 @@ function offsetIn({ onset, end }: Spot, time: number): number {
   return Math.max(0, Math.min(last, Math.round(ticks)));
 }
 
-/** The two may stand on different sides of the staff. */
-const printOf = (mark: Mark): string => JSON.stringify({ ...mark, placement: undefined, copies: undefined });
+type Text = MarkOf<'dynamic' | 'words'>;
+
+const isText = (mark: Mark): mark is Text => mark.kind === 'dynamic' || mark.kind === 'words';
+
+function printsAlike(a: Text, b: Text): boolean {
+  if (a.text !== b.text || a.offset !== b.offset) return false;
+  if (a.kind === 'dynamic' && b.kind === 'dynamic') return a.before === b.before && a.after === b.after;
+  return a.kind === b.kind;
+}
 
 /** Two players on a staff may each have been given the mark. On one line, the file simply has it again. */
-function addCopy({ event, losses }: Spot, twin: MarkOf<'dynamic' | 'words'>): void {
+function addCopy({ event, losses }: Spot, twin: Text): void {
   const copies = (twin.copies ?? 1) + 1;
   if (isReduced(losses) || copies > LIMITS.markCopies.max) losses.add('twinMarks');
   else event.marks = event.marks!.map((mark) => (mark === twin ? { ...twin, copies } : mark));
@@ -53,11 +60,11 @@ function addCopy({ event, losses }: Spot, twin: MarkOf<'dynamic' | 'words'>): vo
 function addTimedMark(spot: Spot, mark: Mark, offset: number): void {
   const placed = offset > 0 ? { ...mark, offset } : mark;
   const marks = spot.event.marks ?? [];
-  const twin = marks.find((other) => other.kind === mark.kind && printOf(other) === printOf(placed));
-  const isOpposite = twin?.kind === 'words' && mark.kind === 'words' && twin.placement !== mark.placement;
-  if (twin && (!isOpposite || isReduced(spot.losses))) {
-    return twin.kind === 'dynamic' || twin.kind === 'words' ? addCopy(spot, twin) : undefined;
-  }
+  const twin =
+    isText(placed) && marks.find((other): other is Text => isText(other) && printsAlike(other, placed));
+  // One line may have the same words both above and below it.
+  if (twin && (twin.kind === 'dynamic' || twin.placement === placed.placement || isReduced(spot.losses)))
+    return addCopy(spot, twin);
   if (!marks.some((other) => excludes(other, placed))) return addMarks(spot.event, [placed]);
   // Two dynamics at one moment, as in "sf p", are read one after the other.
   const later = offsetOf(placed) + Math.min(SIXTEENTH, Math.floor((spot.end - spot.onset - offset) / 2));

@@ -30,6 +30,7 @@ export function spotsOf({ pieces, losses, newId }: Writing, measure: number): Sp
     return sources.map((source) => {
       const { value, slash } = source.grace!;
       const event: Writable<Grace> = { kind: 'grace', id: newId(), pitch: source.pitch!, value };
+      if (source.ratio) losses.add('tupletRewritten');
       if (slash) event.slash = true;
       addMarks(event, source.marks);
       source.losses.forEach((kind) => losses.add(kind));

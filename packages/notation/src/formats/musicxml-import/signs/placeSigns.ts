@@ -28,6 +28,24 @@ function markDepartures(signs: readonly PlacedSign[]): void {
   }
 }
 
+/** How many measures ahead of its barline the words of a jump may start. */
+const REACH_OF_WORDS = 2;
+
+/** "Menuetto da capo senza replica" is anchored where its text starts, and is meant at the end of the section. */
+function moveToSectionEnd(jump: PlacedSign, sources: readonly SourceMeasure[]): void {
+  const closes = ({ shared }: SourceMeasure): boolean =>
+    shared.closings.some(({ onset, marks }) => onset > 0 && (marks.repeatEnd ?? marks.barline !== 'single'));
+  const opens = ({ shared }: SourceMeasure): boolean =>
+    shared.signs.length > 0 ||
+    shared.changes.some(({ marks }) => !marks.tempo) ||
+    shared.closings.some(({ onset }) => onset === 0);
+  const ahead = sources.slice(jump.measure, jump.measure + 1 + REACH_OF_WORDS);
+  const distance = ahead.findIndex(closes);
+  if (distance <= 0 || ahead.slice(1, distance + 1).some(opens)) return;
+  ahead[0]!.losses.add('jumpMoved');
+  jump.measure += distance;
+}
+
 /** The same sign, as a sound, a symbol and words that the file writes one by one. */
 function isSameSign(a: PlacedSign, b: PlacedSign): boolean {
   const agree = (one: unknown, other: unknown): boolean =>
@@ -61,7 +79,12 @@ export function placeSigns(sources: readonly SourceMeasure[], isOwnExport: boole
       .filter((sign) => isOwnExport || !decorates(sign))
       .map((sign): PlacedSign => ({ ...sign, measure }));
   });
-  if (!isOwnExport) markDepartures(signs);
+  if (!isOwnExport) {
+    markDepartures(signs);
+    const isOnlyPrinted = ({ measure }: PlacedSign): boolean =>
+      sources[measure]!.shared.signs.every(({ id }) => id === undefined);
+    for (const jump of signs.filter(jumps).filter(isOnlyPrinted)) moveToSectionEnd(jump, sources);
+  }
 
   const byMeasure = sources.map((): PlacedSign[] => []);
   for (const sign of signs) {
