@@ -51,7 +51,7 @@ const LOSSES_OF_A_MARK = {
   tuplet: ['tupletRewritten', 'twoNoteTremolo', 'rhythmRounded'],
   'wavy-line': ['looseLine'],
   wedge: ['looseLine'],
-  word: ['tempoMoved', 'longText', '<symbol>'],
+  word: ['tempoMoved', 'longText'],
 };
 
 /** Rounded durations put a note a little off its place. */
@@ -150,6 +150,7 @@ function markDifferences(source, copy) {
     .map(({ measure, tokens, causes }) => {
       const [name] = tokens[0].split(' ');
       const named = [`<${name}>`, ...(LOSSES_OF_A_MARK[name] ?? []), ...causes];
+      if (/[\ue000-\uf8ff]/.test(tokens.join())) named.push('<symbol>');
       // The two ends of a tie or slur can be in different measures, and the report names one. So can a clef and its return.
       return { measure, what: tokens.join(), named, reach: / stop$|^clef/.test(tokens[0]) ? 8 : 0 };
     });

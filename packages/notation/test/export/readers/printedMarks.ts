@@ -57,6 +57,7 @@ function printOf(node) {
   if (name === 'other-direction') return wordsIn(text(node));
   if (name === 'symbol' && ['segno', 'coda'].includes(text(node))) return [text(node)];
   if (SAME_PRINT[attribute(node, 'smufl')]) return [SAME_PRINT[attribute(node, 'smufl')]];
+  if (name === 'open') return ['open-string'];
   if (name === 'tremolo') return [`tremolo ${type || 'single'} ${text(node)}`];
   if (name === 'dynamics') return dynamicsOf(node);
   if (name === 'metronome')

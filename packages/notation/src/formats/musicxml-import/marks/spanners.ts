@@ -1,5 +1,12 @@
 // Pairs the ends of slurs, hairpins and lines, gives each pair a lane, and writes the ends on their events.
-import { canAnchor, LIMITS, spannerRule, type SpannerEnd, type SpannerKind } from '../../../model';
+import {
+  canAnchor,
+  endsInOrder,
+  LIMITS,
+  spannerRule,
+  type SpannerEnd,
+  type SpannerKind,
+} from '../../../model';
 import { isReduced } from '../losses';
 import { BORROWED } from '../sourceMeasure';
 import type { FoundEnd } from './directions';
@@ -156,4 +163,5 @@ export function addSpanners(spots: readonly Spot[], found: ReadonlyMap<Spot, Fou
     };
     event.spannerEnds = [...(event.spannerEnds ?? []), end];
   }
+  for (const { event } of spots) if (event.spannerEnds) event.spannerEnds = endsInOrder(event.spannerEnds);
 }
