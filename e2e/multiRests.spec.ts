@@ -36,6 +36,7 @@ test('rests join as they are entered, and the staff stays where it is', async ({
 test('a long rest of a real part is recounted, written into and undone', async ({ page }) => {
   test.skip(!hasSharedData);
   const hand = await openRealPart(page, 'clarinet-part-multirests.musicxml');
+  await hand.tap('cursor-end');
   // The second movement counts from 1 again.
   await restAt(page, 22).toHaveAttribute('aria-label', restLabel(1, 24));
   await tapMeasure(page, 22);
