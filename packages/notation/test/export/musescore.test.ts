@@ -83,6 +83,17 @@ const CASES = {
   'D.C. al Coda with a repeat in the coda': roadMap(',toCoda,dc-coda,{coda,},'),
   'D.C. al Fine after endings': roadMap(',[1]},[2],fine,,dc-fine'),
   'al Coda and then al Fine': roadMap(',segno,fine,toCoda,dc-coda,coda,ds-fine'),
+  'a plain D.C. with a Fine': roadMap(',fine,,dc'),
+  "signs in the page's own words": scoreOf('C4:1 | D4:1 | E4:1 | F4:1', {
+    marks: {
+      1: { signs: [{ kind: 'toCoda', wording: 'Fine' }] },
+      3: { signs: [{ kind: 'dc', wording: 'Menuetto D.C.' }] },
+      4: { signs: [{ kind: 'coda' }] },
+    },
+  }),
+  'a tempo with a tied beat': scoreOf('C4:1 | D4:1', {
+    marks: { 1: { tempo: { ...tempo(60), tiedBeat: { base: 'eighth', dots: 0 } } } },
+  }),
   'a plain D.C.': roadMap(',,dc,'),
 };
 
@@ -113,7 +124,7 @@ describe.skipIf(!hasMuseScore)('MuseScore', () => {
       .split('\n')
       .filter(
         (line) =>
-          !/^(convert <|\s*to <|\.\.\. success|addGraceChordsAfter|annotations: direction type Fermata|$)/.test(
+          !/^(convert <|\s*to <|\.\.\. success|addGraceChordsAfter|chordAttributes: .*ChordLine|annotations: direction type Fermata|$)/.test(
             line,
           ),
       );

@@ -36,7 +36,9 @@ test.skipIf(!hasSharedData || !hasMuseScore)(
       return [...file.parts.keys()].slice(process.env.EVERY_PART ? 0 : -1).map((index) => {
         const { score } = importOne(file, index);
         const path = join(folder, `${name}-${index + 1}`);
-        writeFileSync(`${path}.musicxml`, writeMusicXml(score));
+        // An .mpos file would count a multi-measure rest as one measure.
+        const xml = writeMusicXml(score).replace(/<measure-style>.*?<\/measure-style>/g, '');
+        writeFileSync(`${path}.musicxml`, xml);
         return { label: `${name}, part ${index + 1}`, score, in: `${path}.musicxml`, out: `${path}.mpos` };
       });
     });

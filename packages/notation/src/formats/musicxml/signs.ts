@@ -24,18 +24,17 @@ function leadOf(route: Route, { obeyed, passedOver }: Journey): string {
   return times ? `${leads} time-only="${times.join(', ')}"` : '';
 }
 
-/** MuseScore 3 takes these for signs, whatever the <sound> says, and obeys a Fine or To Coda by them alone. */
-const BARE_JUMP = /^(?:d\.? *[cs]\.?|da *capo|dal *segno)$/i;
-const KNOWN_WORDS = /^(?:(?:d\.? *[cs]\.?|da *capo|dal *segno) *al *(?:fine|coda)|fine|to *coda)$/i;
+/** MuseScore 3 takes these words for signs, whatever the <sound> says, and obeys a Fine or To Coda by them alone. */
+const SIGN_WORDS = /^(?:d[cs](?:alfine|alcoda)?|fine|tocoda)$/;
 
-/** What MuseScore must read besides the page's own words, if anything. */
-function wordsToPlayBy(sign: Sign, printed: string, impliedEnd: Jump['until']): string | undefined {
-  if (KNOWN_WORDS.test(printed) || (sign.number ?? 1) > 1) return undefined;
-  if (!isJump(sign)) return signFace({ kind: sign.kind }).before;
-  const until = sign.until ?? impliedEnd;
-  if (!until || (sign.codaNumber ?? 1) > 1) return undefined;
-  const usual = signFace({ kind: sign.kind, until }).before!;
-  return BARE_JUMP.test(printed) ? usual.slice(usual.indexOf(' ')) : usual;
+const asRead = (text: string): string =>
+  text.toLowerCase().replace(/[. ]/g, '').replace('dacapo', 'dc').replace('dalsegno', 'ds');
+
+/** The words by which MuseScore plays the sign as we do. It cannot pair signs by number. */
+function wordsToPlayBy(sign: Sign, impliedEnd: Jump['until']): string | undefined {
+  if ((sign.number ?? 1) > 1 || (isJump(sign) && (sign.codaNumber ?? 1) > 1)) return undefined;
+  return signFace(isJump(sign) ? { kind: sign.kind, until: sign.until ?? impliedEnd } : { kind: sign.kind })
+    .before;
 }
 
 /** A sign that leads nowhere is printed, with a <sound> that tells it from other words. */
@@ -53,11 +52,17 @@ export function signXml(
   const repeats = leads && isJump(sign) && sign.repeats ? TAKES_REPEATS : '';
   // Words of the page's own may not say what the sign is.
   const meaning = sign.wording ? otherPlay('sign', signFace({ ...sign, wording: undefined }).before!) : '';
-  const unseen = words(leads && wordsToPlayBy(sign, before, impliedEnd), UNSEEN);
-  if (!unseen || BARE_JUMP.test(before))
+  const wanted = (leads && wordsToPlayBy(sign, impliedEnd)) || before;
+  const ending = / al \w+$/.exec(wanted)?.[0] ?? '';
+  const isRead = asRead(before) === asRead(wanted);
+  if (isRead || asRead(before + ending) === asRead(wanted)) {
+    const unseen = isRead ? '' : words(ending, UNSEEN);
     return direction('above', [words(before) + unseen], soundXml(leads, repeats + meaning));
+  }
+  // A Fine that leads on to the next movement, say, must not be read as the end.
+  const disguise = SIGN_WORDS.test(asRead(before)) ? words('*', UNSEEN) : '';
   return (
-    direction('above', [words(before)], soundXml('', meaning)) +
-    direction('above', [unseen], soundXml(leads, repeats))
+    direction('above', [words(before) + disguise], soundXml('', meaning)) +
+    direction('above', [words(wanted, UNSEEN)], soundXml(leads, repeats))
   );
 }
