@@ -1,7 +1,7 @@
 export const multiRestText = {
   spoken: (first: number, last: number): string =>
     `${first}小節から${last}小節まで、${last - first + 1}小節の休み`,
-  selected: (number: number): string => `入力すると${number}小節に入ります。`,
+  selected: (number: number): string => `入力すると${number}小節目に入ります。`,
   changeCount: '休みの小節数',
   countTitle: '何小節休みますか',
   countLabel: '小節数',

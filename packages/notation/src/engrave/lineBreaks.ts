@@ -66,7 +66,8 @@ export function breaksOf(
       bars.slice(from, to).reduce((sum, { width }) => sum + width, 0);
     const start = breaks[last - 1]!;
     const full = total(start, breaks[last]!);
-    const evensOut = (at: number): boolean => total(start, at) > total(at + 1) && total(at) <= full;
+    const evensOut = (at: number): boolean =>
+      at - start > 1 && total(start, at) > total(at + 1) && total(at) <= full;
     while (evensOut(breaks[last]! - 1)) breaks[last]!--;
   }
   return breaks;

@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { arrivalAt, cursorAfterTap, steppedCaret, steppedCursor } from '../../src/edit';
-import { resizeMultiRest, selectRestMeasure } from '../../src/edit/multiRests';
+import {
+  arrivalAt,
+  cursorAfterTap,
+  resizeMultiRest,
+  selectRestMeasure,
+  steppedCaret,
+  steppedCursor,
+} from '../../src/edit';
 import { caret, editing, eventOf, markOf, select, settingOf, shown, type } from '../support/editing';
 
 const resized = (text, count, options?, at = 1) =>

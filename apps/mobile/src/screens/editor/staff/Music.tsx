@@ -44,7 +44,7 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
   const followed = useFollowedCursor(cursor, passage !== undefined);
   useStore(viewport.revision);
   const { layout, shift } = viewport.layOut(score, width, height);
-  useLayoutEffect(viewport.rendered);
+  useLayoutEffect(() => viewport.rendered());
   useFollowing(viewport, state, followed, width, height);
   const selection = passage && { viewport, layout, measures: score.measures, passage, colors };
   return (
