@@ -66,7 +66,10 @@ test('after one visit to the Library, it starts, sounds and exports with the ser
     72, 74,
   ]);
 
-  // The samples of every other instrument, the fonts, and code that loads later.
+  await openExportSheet(page);
+  expect((await exportAs(page, 'pdf')).bytes.toString('latin1')).toMatch(/^%PDF-[^]*%%EOF/);
+
+  // The samples of every other instrument, and whatever else loads later.
   const files = readdirSync('apps/mobile/dist', { recursive: true }).filter(
     (name) => /\.(wav|ttf|js)$/.test(name) && name !== 'sw.js',
   );
