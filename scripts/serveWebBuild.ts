@@ -4,8 +4,10 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
-export async function serveWebBuild(): Promise<{ url: string; close: () => void }> {
-  const server = createServer(sirv('apps/mobile/dist')).listen(0, '127.0.0.1');
+export async function serveWebBuild(
+  folder = 'apps/mobile/dist',
+): Promise<{ url: string; close: () => void }> {
+  const server = createServer(sirv(folder)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, close: () => void server.close().closeAllConnections() };
