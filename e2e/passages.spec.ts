@@ -65,16 +65,22 @@ test('the oboe solo of the Pastoral goes to alto sax and down an octave in four 
   // One: press on the solo and drag to its end, which scrolls into view while the finger waits at the edge.
   const staff = await page.getByTestId('staff').boundingBox();
   const from = await pressOn(page, hand, first);
-  const edge = { x: from.x, y: staff.y + staff.height - 20 };
-  await slide(hand, from, edge);
-  await expect
-    .poll(async () => (await closing.count()) && (await closing.boundingBox()).y < edge.y - 60, {
-      intervals: [30],
-    })
-    .toBe(true);
-  await hand.move(FINGER, { x: from.x, y: staff.y + staff.height / 2 });
-  await page.waitForTimeout(200);
-  await hand.move(FINGER, await middleOf(page, `measure-${last}`));
+  await slide(hand, from, { x: from.x, y: staff.y + staff.height / 2 });
+  await expect(async () => {
+    const box = (await closing.count()) > 0 ? await closing.boundingBox() : undefined;
+    const [top, bottom] = [staff.y + 40, staff.y + staff.height - 40];
+    const y = box && box.y + box.height / 2;
+    if (y > top && y < bottom) await hand.move(FINGER, { x: box.x + box.width / 2, y });
+    else {
+      const reached = Number(/(\d+)小節/.exec(await status(page).textContent())[1]);
+      const isPast = box ? y <= top : reached > last;
+      await hand.move(FINGER, { x: from.x, y: isPast ? top - 32 : bottom + 32 });
+      await page.waitForTimeout(200);
+      await hand.move(FINGER, { x: from.x, y: (top + bottom) / 2 });
+    }
+    await expect(status(page)).toHaveText('92〜123小節目を選択中', { timeout: 200 });
+    expect(y > top && y < bottom).toBe(true);
+  }).toPass({ intervals: [0], timeout: 60_000 });
   await hand.raise(FINGER);
   await expect(status(page)).toHaveText('92〜123小節目を選択中');
   // Two and three: the instrument.

@@ -39,8 +39,9 @@ export function intervalName({ transposeSteps, transposeSemitones }: Transpositi
 }
 
 export const transposeText = {
-  title: (place: string): string => `${place}を移調`,
-  apply: '移調',
+  title: '移調',
+  scope: '範囲',
+  apply: '適用',
   wholePiece: '曲全体',
   soundChanges: '鳴る音が変わります。同じ音を別の楽器の譜面にするときは、楽器を選び直してください。',
   byInterval: '音程で決める',

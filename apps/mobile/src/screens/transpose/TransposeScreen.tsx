@@ -56,7 +56,7 @@ function Transpose({ score, selected }: { score: Score; selected: Passage | unde
 
   return (
     <Sheet
-      title={words.title(selected ? passageName(score, selected) : words.wholePiece)}
+      title={words.title}
       action={{
         label: words.apply,
         onPress: apply,
@@ -66,6 +66,9 @@ function Transpose({ score, selected }: { score: Score; selected: Passage | unde
       testID="transpose-sheet"
     >
       <Section footer={words.soundChanges}>
+        <Row title={words.scope} value={selected ? passageName(score, selected) : words.wholePiece} />
+      </Section>
+      <Section>
         <Row
           title={words.byInterval}
           checked={!byKey}
