@@ -11,10 +11,10 @@ const flat = (node) =>
   elements(node)
     .map((inner) => (elements(inner).length > 0 ? flat(inner) : text(inner) || inner.tagName))
     .join(' ');
-/** The music font's letters for dynamics and its notes, which some people type as text. */
-const FONT_LETTERS = 'pmfrszn';
+/** The music font's letters for dynamics, which some people type as text. */
+const FONT_LETTERS = { ...[...'pmfrszn'], 22: 'sf' };
 const asLetters = (word) =>
-  word.replace(/[\ue520-\ue526]/g, (glyph) => FONT_LETTERS[glyph.charCodeAt(0) - 0xe520]);
+  word.replace(/[\ue520-\ue526\ue536]/g, (glyph) => FONT_LETTERS[glyph.charCodeAt(0) - 0xe520]);
 const LETTERS = /^[pmfrszn]+$/;
 
 /** MuseScore leaks its own tags, such as <b>, into some text, and does not print them. */
@@ -25,7 +25,9 @@ const wordsIn = (printed) =>
 
 /** Letters that follow each other are one dynamic, as "s" and "fp" are. */
 function dynamicsOf(node) {
-  const pieces = elements(node).map((one) => (one.tagName === 'other-dynamics' ? text(one) : one.tagName));
+  const pieces = elements(node).map((one) =>
+    one.tagName === 'other-dynamics' ? asLetters(text(one)) : one.tagName,
+  );
   const joined = pieces
     .map((piece) => (LETTERS.test(piece) ? `{${piece}}` : piece))
     .join(' ')
