@@ -1,20 +1,12 @@
-// Lengths in MusicXML: divisions that make every duration whole, and the rests that fill a short measure.
+// Lengths in MusicXML: divisions that make every duration whole.
 import {
-  beatTicks,
-  PLAIN_VALUES,
-  filledTicks,
-  isCompound,
   measureTicks,
   offsetOf,
   itemTicks,
   type Marked,
   tupletCount,
   QUARTER_TICKS,
-  upbeatTicks,
-  valueOfTicks,
-  valueTicks,
   type Measure,
-  type NoteValue,
 } from '../../model';
 
 /** Makes any member's units a whole number. */
@@ -49,22 +41,4 @@ export function divisionsOf(measures: readonly Measure[]): number {
     }
   }
   return divisions;
-}
-
-/** Each rest starts on a multiple of its own length, so that the beats stay visible. */
-export function paddingOf(measure: Measure, previous: Measure | undefined): NoteValue[] {
-  const { meter } = measure.settings;
-  const upbeat = upbeatTicks(measure, previous);
-  const end = upbeat + measureTicks(measure);
-  const rests: NoteValue[] = [];
-  for (let time = upbeat + filledTicks(measure); time < end; time += valueTicks(rests.at(-1)!)) {
-    const fits = (value: NoteValue | undefined): value is NoteValue =>
-      value !== undefined && time % valueTicks(value) === 0 && time + valueTicks(value) <= end;
-    const beat = beatTicks(meter);
-    const candidates = isCompound(meter)
-      ? [valueOfTicks(beat), ...PLAIN_VALUES.filter((value) => valueTicks(value) <= beat / 3)]
-      : PLAIN_VALUES;
-    rests.push(candidates.find(fits)!);
-  }
-  return rests;
 }

@@ -9,6 +9,7 @@ import {
   tieSoundsInto,
   tiesOnward,
   within,
+  restsFilling,
   type Item,
   type Measure,
   type NotatedEvent,
@@ -18,7 +19,7 @@ import {
 import { ENSEMBLE_TEXT } from '../../strings/ensemble';
 import type { Part } from '../ensemble';
 import { attributesXml } from './attributes';
-import { divisionsOf, paddingOf } from './durations';
+import { divisionsOf } from './durations';
 import type { PartContext } from './markings';
 import { measureRestXml, writeNote, type Ties } from './notes';
 import { spannerWriter } from './spanners';
@@ -30,7 +31,7 @@ const NO_ITEMS: readonly Item[] = [];
 
 function filledWithRests(measure: Measure, previous: Measure | undefined): Measure {
   if (measure.items.length === 0) return measure;
-  const rests = paddingOf(measure, previous).map((value): Item => ({ kind: 'rest', id: '', value }));
+  const rests = restsFilling(measure, previous).map((value): Item => ({ kind: 'rest', id: '', value }));
   return rests.length === 0 ? measure : { ...measure, items: [...measure.items, ...rests] };
 }
 
