@@ -95,6 +95,7 @@ export const tupletText = {
   count: (count: number): string => `${count}連符`,
   result: (member: string, actual: number, normal: number): string =>
     `${member}×${actual}（${actual}:${normal}）`,
+  large: 'もっと多い連符',
   cannotCreate: 'ここには作れません',
   hints: [
     '全体の長さは、パネルで選んでいる長さです。2連符・4連符は、付点の長さを選ぶと作れます。中の音の長さは、作ったあと長さのボタンで変えられます。',

@@ -16,5 +16,12 @@ export type { Edit, EditResult, EditState } from './state';
 export * from './stepping';
 export * from './structure';
 export * from './suggestions';
-export { enterTuplet, removeUntouchedTuplet, tupletCountsFor, tupletObstacle } from './tuplets';
+export {
+  enterTuplet,
+  isTupletOffered,
+  largeTupletCountsFor,
+  removeUntouchedTuplet,
+  tupletCountsFor,
+  tupletObstacle,
+} from './tuplets';
 export * from './wholeMeasures';

@@ -1,10 +1,12 @@
 // Tuplet groups: a group is made empty, and then filled.
 import {
+  LIMITS,
   measureTicks,
   newEventId,
   patched,
   Refusal,
   retreatSpanners,
+  tupletRatio,
   valueOfTicks,
   valueTicks,
   type Cursor,
@@ -32,6 +34,15 @@ export function tupletCountsFor({ dots }: NoteValue): readonly number[] {
   return [[3, 5, 6, 7], [2, 4, 5, 7], []][dots]!;
 }
 
+/** The larger groups of cadenzas and runs: every count that does not divide the value evenly. */
+export function largeTupletCountsFor(value: NoteValue): readonly number[] {
+  const counts = Array.from({ length: LIMITS.tupletCount.max - 7 }, (_, index) => 8 + index);
+  return value.dots === 2 ? [] : counts.filter((count) => tupletRatio(count, value).normal !== count);
+}
+
+export const isTupletOffered = (count: number, value: NoteValue): boolean =>
+  tupletCountsFor(value).includes(count) || largeTupletCountsFor(value).includes(count);
+
 /** Why a group of this length cannot start at the cursor, if it cannot. */
 export function tupletObstacle(state: EditState, value: NoteValue): string | undefined {
   const at = entryPoint(state);
@@ -47,7 +58,7 @@ export function tupletObstacle(state: EditState, value: NoteValue): string | und
 export function enterTuplet(state: EditState, count: number, value: NoteValue): EditResult {
   const obstacle = tupletObstacle(state, value);
   if (obstacle) throw new Refusal(obstacle);
-  if (!tupletCountsFor(value).includes(count)) throw new Refusal(EDIT_TEXT.tupletNotOffered);
+  if (!isTupletOffered(count, value)) throw new Refusal(EDIT_TEXT.tupletNotOffered);
   const at = entryPoint(state);
   const rest = selectedMeasureRest(state);
   // Slots carry nothing, so the spanners of a replaced rest retreat, and its marks wait for the first member.

@@ -1,6 +1,6 @@
 // The Tuplet sheet: creates an empty group, as long as the duration chosen on the panel.
 import { useNavigation } from '@react-navigation/native';
-import { tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
+import { largeTupletCountsFor, tupletCountsFor, tupletObstacle } from '@shafu/notation/edit';
 import type { GlyphName } from '@shafu/notation/engrave';
 import { tupletRatio } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
@@ -23,6 +23,8 @@ export function TupletScreen(): ReactElement {
     return state && tupletObstacle(state, value);
   });
   const offered = tupletCountsFor(value);
+  const large = largeTupletCountsFor(value);
+  const [showsLarge, setShowsLarge] = useState(false);
   const navigation = useNavigation();
 
   function create(count: number): void {
@@ -46,13 +48,19 @@ export function TupletScreen(): ReactElement {
         title={tupletText.length(noteValueName(value))}
         footer={offered.length > 0 ? tupletText.hints[value.dots] : undefined}
       >
-        {offered.map((count) => {
+        {[...offered, ...(showsLarge ? large : [])].map((count) => {
           const { actual, normal, memberValue } = tupletRatio(count, value);
           return (
             <Row
               key={count}
               kind="action"
-              leading={<MusicGlyph name={`tuplet${count}` as GlyphName} color={colors.tint} staffSpace={11} />}
+              leading={
+                <MusicGlyph
+                  name={[...String(count)].map((digit) => `tuplet${digit}` as GlyphName)}
+                  color={colors.tint}
+                  staffSpace={11}
+                />
+              }
               title={tupletText.count(count)}
               subtitle={tupletText.result(noteValueName(memberValue), actual, normal)}
               disabled={Boolean(obstacle)}
@@ -61,6 +69,14 @@ export function TupletScreen(): ReactElement {
             />
           );
         })}
+        {!showsLarge && large.length > 0 && (
+          <Row
+            title={tupletText.large}
+            expanded={false}
+            onPress={() => setShowsLarge(true)}
+            testID="tuplet-more"
+          />
+        )}
       </Section>
       <Section footer={tupletText.keepGoingHint}>
         <SwitchRow

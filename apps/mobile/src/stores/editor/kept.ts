@@ -1,6 +1,6 @@
 // What a draft keeps of the editor, so that resuming it carries on with the same keys lit.
-import { carrierWithId, removeUntouchedTuplet, tupletCountsFor, type EditState } from '@shafu/notation/edit';
-import { carrierAt, DURATION_BASES, MARK_KINDS, SPANNER_KINDS } from '@shafu/notation/model';
+import { carrierWithId, removeUntouchedTuplet, isTupletOffered, type EditState } from '@shafu/notation/edit';
+import { carrierAt, DURATION_BASES, MARK_KINDS, SPANNER_KINDS, type Mark } from '@shafu/notation/model';
 import { z } from 'zod';
 import { editState } from './document';
 import { changeEntry, useEntryStore } from './entry';
@@ -32,7 +32,7 @@ const keptSchema = z.object({
       value: z.object({ base: baseSchema, dots: z.literal([0, 1, 2]) }),
       begun: z.boolean(),
     })
-    .refine(({ count, value }) => tupletCountsFor(value).includes(count))
+    .refine(({ count, value }) => isTupletOffered(count, value))
     .optional()
     .catch(undefined),
   locked: z
@@ -66,7 +66,7 @@ export function restoreEntry(stored: unknown): void {
   const measures = editState()?.score.measures ?? [];
   changeEntry(entry);
   useMarksStore.setState({
-    locked,
+    locked: locked as Mark[],
     open: open.flatMap(({ at, ...line }) => {
       const first = carrierAt(measures, at);
       return first ? { ...line, from: first.id } : [];

@@ -21,7 +21,7 @@ export function writtenPitchAt({ measures, instrumentId }: Score, at: Position):
   return toWritten(pitch, measures[at.measure]!.settings.key, instrumentOf(instrumentId));
 }
 
-/** The signs that give a neighbour from one to three semitones away, with the interval that each stores. */
+/** The signs that give a neighbour up to three semitones away, with the interval that each stores. */
 export function auxiliaryChoices(
   score: Score,
   at: Position,
@@ -34,7 +34,7 @@ export function auxiliaryChoices(
       const neighbour = pitchAt(diatonicOf(written) + direction, alter);
       return { alter, semitones: direction * (neighbour.midi - written.midi) };
     })
-    .filter(({ semitones }) => semitones >= 1 && semitones <= 3);
+    .filter(({ semitones }) => semitones >= 0 && semitones <= 3);
 }
 
 export function auxiliarySign(
