@@ -29,6 +29,14 @@ import { freshItems, isSaidOnce } from '../clip';
 import { isClefMark } from '../vacate';
 import { outlineOf, pitchOf } from './outline';
 
+export interface Model {
+  readonly measure: Measure;
+  /** The measure that led into it, whose last note may be tied over. */
+  readonly before: Measure | undefined;
+  /** The staff steps that its notes are moved by. */
+  readonly steps: number;
+}
+
 /** sf, fz, fp and their like strike one note, as an accent does. */
 const STRIKING = /^([sr]f|fz|fp)/;
 

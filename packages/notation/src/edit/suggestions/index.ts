@@ -21,9 +21,9 @@ import { putSpanner } from '../marks/spans';
 import { cursorAfterEntry, openedAt } from '../opening';
 import { writtenIn } from '../pad';
 import { continuesPitch, repairTies } from '../ties';
-import { continued } from './continuation';
+import { continued, type Model } from './continuation';
 import type { MusicMemory } from './memory';
-import { modelsFor, type Model } from './models';
+import { modelsFor } from './models';
 import { outlineOf, pitchOf } from './outline';
 import { isOpenLine, suggestedSlurs, withOnlySlurs, type SuggestedSlur } from './slurs';
 
@@ -61,15 +61,14 @@ function following(
   locked: readonly Mark[],
 ): Suggestion | undefined {
   const { measures } = state.score;
-  const [model, current] = [measures[found.measure]!, measureAt(measures, at.measure)];
+  const [model, current] = [found.measure, measureAt(measures, at.measure)];
   const typed = outlineOf(current).events.length;
   const { events } = outlineOf(model);
-  const lastBefore = (measure: number): ScoreEvent | undefined =>
-    lastEventOf(measures[measure - 1]?.items.at(-1));
-  const before = lastBefore(at.measure);
+  const lastOf = (measure: Measure | undefined): ScoreEvent | undefined => lastEventOf(measure?.items.at(-1));
+  const before = lastOf(measures[at.measure - 1]);
   const tiedIn =
     typed === 0 &&
-    tiesOnward(lastBefore(found.measure)) &&
+    tiesOnward(lastOf(found.before)) &&
     before !== undefined &&
     continuesPitch(before, events[0]?.event);
   const tied = tiedIn || tiesOnward(events[typed - 1]?.event);
@@ -90,7 +89,12 @@ export function suggest(
   if (!at) return undefined;
   const { measures } = state.score;
   memory.learn(measures, at.measure);
-  for (const model of modelsFor(memory, measures, at.measure)) {
+  for (const model of modelsFor(
+    memory,
+    measures,
+    at.measure,
+    state.open.some(({ line }) => line === 'slur'),
+  )) {
     const suggestion = following(state, at, model, locked);
     if (suggestion) return suggestion;
   }

@@ -2,9 +2,11 @@
 import type { Measure } from '../../model';
 import { outlineOf } from './outline';
 
+const MOST_RECALLED = 32;
+
 function keysOf(measure: Measure): number[] {
-  const { pitchKeys, shapeKeys } = outlineOf(measure);
-  return [...pitchKeys, ...shapeKeys];
+  const { pitchKeys, shapeKeys, beatKeys } = outlineOf(measure);
+  return [...pitchKeys, ...shapeKeys, ...beatKeys];
 }
 
 /** A stack: copying pushes a measure at a time, and an edit further back pops as far as itself. */
@@ -34,8 +36,8 @@ export class MusicMemory {
     return learnt.length === end;
   }
 
-  /** The last `count` measures that have the key. */
-  latest(key: number | undefined, count: number): number[] {
-    return (key === undefined ? undefined : this.places.get(key)?.slice(-count)) ?? [];
+  /** The last few measures that have the key. */
+  latest(key: number | undefined): number[] {
+    return (key === undefined ? undefined : this.places.get(key)?.slice(-MOST_RECALLED)) ?? [];
   }
 }

@@ -22,6 +22,8 @@ export interface Outline {
   /** For each event, a key for the measure up to there: at its own pitch, and at any. */
   readonly pitchKeys: readonly number[];
   readonly shapeKeys: readonly number[];
+  /** For each event, a key for it alone: its beat, length and pitch. */
+  readonly beatKeys: readonly number[];
 }
 
 const mixed = (key: number, number: number): number =>
@@ -58,7 +60,10 @@ function trace(measure: Measure): Outline {
     shapeKeys.push(shapeKey);
     pitchKeys.push(pitchKey);
   });
-  return { events, rhythm, firstStep, pitchKeys, shapeKeys };
+  const beatKeys = events.map((own, index) =>
+    withText(measureTicks(measure), `${own.onset}${rhythm[index]}@${pitchOf(own)?.midi}`),
+  );
+  return { events, rhythm, firstStep, pitchKeys, shapeKeys, beatKeys };
 }
 
 const outlines = new WeakMap<Measure, Outline>();

@@ -48,8 +48,12 @@ function slursIn(model: Measure): ModelSlur[] {
   for (const { end, place } of spannerEndsIn(model)) {
     if (end.kind !== 'slur') continue;
     if (end.edge === 'start') byLane.set(end.lane, slurs[slurs.push({ from: place }) - 1]!);
-    else if (byLane.has(end.lane)) byLane.get(end.lane)!.to = place;
-    else slurs.unshift({ to: place });
+    else {
+      const started = byLane.get(end.lane);
+      byLane.delete(end.lane);
+      if (started) started.to = place;
+      else slurs.unshift({ to: place });
+    }
   }
   return slurs;
 }
