@@ -1,5 +1,7 @@
 // Carries out a copying plan in the browser, with real touches.
-import { copyingPlanner, newScoreFields, touchesOf } from './copyistPlan';
+import { touchesOf } from './copyistPage';
+import { copyingPlanner } from './copyistPlan';
+import { newScoreFields } from './copyistStructure';
 import { inEditor } from './editor';
 import { fillIn, startNewScore } from './sheets';
 import { expect } from './test';
@@ -18,8 +20,8 @@ export async function throughSheet(page, opener, ...actions) {
 async function perform(page, hand, step) {
   if (step.sheet) return throughSheet(page, step.sheet, ...step.actions);
   if (step.doubleTap) return hand.doubleTap(step.doubleTap);
-  // The board changes its keys, so they are looked for each time.
-  if (/^(grace|mark)-/.test(step.tap)) return page.getByTestId(step.tap).tap();
+  // The board changes its keys, and a suggestion comes a frame late, so these are waited for.
+  if (/^(grace-|mark-|suggestion)/.test(step.tap)) return page.getByTestId(step.tap).tap();
   if (step.tap) return hand.tap(step.tap);
   if (step.restMeasures) {
     await hand.longPress('rest', page.getByRole('textbox'));

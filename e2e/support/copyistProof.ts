@@ -6,6 +6,15 @@ const all = (node, name) => Array.from(node.getElementsByTagName(name));
 const text = (node, name) => all(node, name)[0]?.textContent.trim();
 const inside = (node, ...groups) => groups.flatMap((group) => all(node, group).flatMap(children));
 
+let parsed = {};
+
+/** A score's parts are read one after another, and it is parsed once. */
+function partsOf(xml) {
+  if (parsed.xml !== xml)
+    parsed = { xml, parts: all(new DOMParser().parseFromString(xml, 'text/xml'), 'part') };
+  return parsed.parts;
+}
+
 function onNote(note) {
   const grace = all(note, 'grace')[0];
   const pitch = ['step', 'alter', 'octave'].map((name) => text(note, name) ?? 0).join('/');
@@ -51,8 +60,8 @@ function inDirection(direction) {
  * Each mark of the first `measures` measures, with its time in quarter notes. `onNote` tells those that belong to
  * a note from directions, whose offsets an engraver nudges.
  */
-export function printedMarks(xml, part, measures) {
-  const bars = all(all(new DOMParser().parseFromString(xml, 'text/xml'), 'part')[part], 'measure');
+export function printedMarks(xml, part, measures = Infinity) {
+  const bars = all(partsOf(xml)[part], 'measure');
   const marks = [];
   let [time, divisions, end] = [0, 1, 0];
   bars.forEach((bar, index) => {
