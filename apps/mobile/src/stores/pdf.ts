@@ -3,8 +3,8 @@ import type { Pdf } from '@shafu/notation/formats/pdf';
 import type { Score } from '@shafu/notation/model';
 import { paginate, type PageSetup, type Pagination } from '@shafu/notation/paper';
 import { create } from 'zustand';
-import { pdfOf } from '../platform/pdf';
-import { breathe, inSlices } from '../platform/slices';
+import { loadPdfWriter } from '../platform/pdf';
+import { breathe } from '../platform/slices';
 import { causeOf } from './fileTasks';
 
 interface PagesState {
@@ -31,21 +31,38 @@ function stopIfAborted({ aborted }: AbortSignal): void {
   if (aborted) throw new Error('Cancelled');
 }
 
-async function layOut(score: Score, setup: PageSetup, signal: AbortSignal): Promise<Pagination> {
-  let pagination!: Pagination;
-  function* shares(): Generator<number> {
-    pagination = yield* paginate(score, setup);
-  }
-  usePagesStore.setState({ percent: 0, failure: undefined });
-  await inSlices(shares(), (share) => {
+/** Drawing a progress bar costs as much as several systems, so the work stops for it only this often. */
+const PAUSE_EVERY_MS = 80;
+
+/** Gives a function to call between steps. When it is time, that shows the progress and lets a Cancel through. */
+function pacer(
+  signal: AbortSignal,
+  show: (share: number) => void,
+): (share: number) => Promise<void> | undefined {
+  let resumedAt = Date.now();
+  async function pause(share: number): Promise<void> {
+    show(share);
+    await breathe();
     stopIfAborted(signal);
-    // 100 says that the pages are there.
-    const percent = Math.floor(99 * share);
-    if (percent !== usePagesStore.getState().percent) usePagesStore.setState({ percent });
-  });
+    resumedAt = Date.now();
+  }
+  return (share) => (Date.now() - resumedAt < PAUSE_EVERY_MS ? undefined : pause(share));
+}
+
+async function layOut(score: Score, setup: PageSetup, signal: AbortSignal): Promise<Pagination> {
+  usePagesStore.setState({ percent: 0, failure: undefined });
+  await breathe();
   stopIfAborted(signal);
-  usePagesStore.setState({ pagination, percent: 100 });
-  return pagination;
+  // 100 says that the pages are there.
+  const pace = pacer(signal, (share) => usePagesStore.setState({ percent: Math.floor(99 * share) }));
+  const steps = paginate(score, setup);
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    const pause = pace(step.value);
+    if (pause) await pause;
+  }
+  usePagesStore.setState({ pagination: step.value, percent: 100 });
+  return step.value;
 }
 
 /** Lays the pages out, unless that is done or under way. */
@@ -79,11 +96,14 @@ export async function makePdf(score: Score, setup: PageSetup, { signal, report }
   const pages = showPages(score, setup);
   const reportLayout = ({ percent }: PagesState): void => report(Math.floor(LAYOUT_SHARE * percent));
   reportLayout(usePagesStore.getState());
-  const pagination = await pages.finally(usePagesStore.subscribe(reportLayout));
+  const [write, pagination] = await Promise.all([
+    loadPdfWriter(),
+    pages.finally(usePagesStore.subscribe(reportLayout)),
+  ]);
   stopIfAborted(signal);
-  return pdfOf(score, pagination, async (share) => {
-    report(Math.floor(100 * (LAYOUT_SHARE + (1 - LAYOUT_SHARE) * share)));
-    await breathe();
-    stopIfAborted(signal);
-  });
+  return write(
+    score,
+    pagination,
+    pacer(signal, (share) => report(Math.floor(100 * (LAYOUT_SHARE + (1 - LAYOUT_SHARE) * share)))),
+  );
 }

@@ -73,6 +73,9 @@ describe.each(PHONES)('a PDF on %s', (os) => {
 
   test('shows rising progress, is not shared once cancelled, and can be made again', async () => {
     edit({ measures: longMusic });
+    // The work pauses by the clock, which stands still under fake timers.
+    let now = Date.now();
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 50));
     const percents = [];
     const unsubscribe = app.useExportStore.subscribe(({ percent }) => {
       if (percent === undefined) return;
@@ -84,6 +87,7 @@ describe.each(PHONES)('a PDF on %s', (os) => {
     expect(percents).toEqual([...percents].sort((a, b) => a - b));
     expect(new Set(percents).size).toBeGreaterThan(20);
     unsubscribe();
+    clock.mockRestore();
     expect(await exportPdf()).toBe(true);
   });
 

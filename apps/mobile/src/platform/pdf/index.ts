@@ -6,12 +6,11 @@ import { readAsset } from '../audio/readAsset';
 import { FONT_FILES } from './fonts';
 import { provideTextDecoder } from './textDecoder';
 
-export async function pdfOf(
-  score: Score,
-  pagination: Pagination,
-  afterPage: PdfOptions['afterPage'],
-): Promise<Pdf> {
+type PdfWriter = (score: Score, pagination: Pagination, afterPage: PdfOptions['afterPage']) => Promise<Pdf>;
+
+export async function loadPdfWriter(): Promise<PdfWriter> {
   provideTextDecoder();
   const { writePdf } = await import('@shafu/notation/formats/pdf');
-  return writePdf(score, pagination, { readFont: (face) => readAsset(FONT_FILES[face]), afterPage });
+  return (score, pagination, afterPage) =>
+    writePdf(score, pagination, { readFont: (face) => readAsset(FONT_FILES[face]), afterPage });
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Row, Section } from '../../components/common';
 import { ProgressBar } from '../../components/common/ProgressBar';
+import { useExportStore } from '../../stores/exporting';
 import { usePagesStore } from '../../stores/pdf';
 import { pagesText } from '../../strings/exporting';
 import { DISABLED_OPACITY, space, useColors } from '../../theme';
@@ -27,6 +28,10 @@ export function PagePreview(): ReactElement {
   const isReady = usePagesStore((state) => state.percent === 100);
   const hasFonts = usePageFonts();
   const [room, setRoom] = useState(0);
+  // Whoever exports before the pages are there does not wait for them to be drawn.
+  const isExporting = useExportStore((state) => state.busy);
+  const [isShown, setShown] = useState(false);
+  if (pagination && !isExporting && !isShown) setShown(true);
   const pages = pagination?.pages ?? [];
   const width = room - 2 * space.sm - (pages.length > 1 ? NEXT_PAGE_SHOWN : 0);
   const pitch = width + space.sm;
@@ -40,7 +45,7 @@ export function PagePreview(): ReactElement {
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
           testID="export-preview"
         >
-          {pagination && hasFonts && width > 0 && (
+          {pagination && isShown && hasFonts && width > 0 && (
             <FlatList
               horizontal
               data={pages}
