@@ -24,6 +24,7 @@ export {
 export { caretBox, drawEvent, hitTest, type Overlay } from './overlay';
 export { fitSystems } from './fitting';
 export { drawGhost } from './ghost';
+export { drawOpenLine } from './openLine';
 export { drawPreview, type PendingEvent, type Preview } from './preview';
 export type { Ink, TextRun } from './plate';
 export { isOnLine, type System } from './system';

@@ -13,7 +13,10 @@ import {
 } from '../model';
 import { engravingOf } from './engraving';
 import { isGrace } from './figures';
-import type { Column, SpacedMeasure } from './line';
+import { GLYPHS } from './glyphs.generated';
+import { drawPendingGrace, type PendingGrace } from './gracePreview';
+import type { SpacedMeasure } from './line';
+import { smallClef } from './marks/symbols';
 import { drawNoteOrRest } from './notes';
 import { bodyWidth, GRACE_SIZE, widthAfter, widthBefore, type Look, type NoteLook } from './noteSizes';
 import {
@@ -28,7 +31,8 @@ import {
   type Overlay,
 } from './overlay';
 import { mergedPath, shapePath, staffLines } from './paths';
-import { Plate } from './plate';
+import { Plate, type Bounds } from './plate';
+import { clefY } from './staffSigns';
 import type { System } from './system';
 
 export interface PendingEvent {
@@ -36,7 +40,7 @@ export interface PendingEvent {
   readonly written: Pitch | undefined;
   readonly value: NoteValue;
   /** It is a new grace note, which stands beside the selected note and does not replace it. */
-  readonly grace?: { readonly slash: boolean; readonly after: boolean };
+  readonly grace?: PendingGrace;
   /** A change of clef that the note will bring with it. */
   readonly clef?: Clef;
 }
@@ -50,7 +54,7 @@ export interface Preview extends Overlay {
   readonly staff: string;
 }
 
-const GRACE_GAP = 0.4;
+const CLEF_GAP = 0.6;
 
 function pendingNote(
   system: System,
@@ -70,17 +74,6 @@ function pendingNote(
   const step = diatonicOf(written) - middleLine;
   const accidental = accidentalOf(written, undefined, middleLine);
   return { step, accidental, bracketed: false, stem: small ? 'up' : automaticStem([step]) };
-}
-
-/** A new grace note follows those already on its side, which stay in sight. */
-function graceX({ columns }: SpacedMeasure, own: Column, look: Look, after: boolean): number {
-  const { item, member } = own.placed;
-  const last = columns.findLast(
-    ({ placed }) => placed.item === item && placed.member === member && (after || (placed.grace ?? 0) < 0),
-  );
-  return last
-    ? last.right + (after ? GRACE_GAP + widthBefore(look) : 0)
-    : own.left - GRACE_GAP - widthAfter(look);
 }
 
 export function drawPreview(
@@ -103,24 +96,27 @@ export function drawPreview(
   };
   const vacant = target || bar.measure.restCount ? undefined : vacantX(bar, index);
 
-  const wantedX = (): number => {
-    if (bar.measure.restCount) return shareOfRest(bar, cursor.measure).left + widthBefore(look);
-    if (target && !grace) return target.x;
-    if (target) return graceX(bar, target, look, grace!.after);
-    // In free space the whole note stands right of the caret, clear of the one before.
-    return vacant === undefined
-      ? caretX(bar, index) - bodyWidth(look) / 2
-      : vacant + Math.max(0, widthBefore(look) - 0.1);
-  };
   const plate = new Plate();
-  drawNoteOrRest(plate, Math.min(wantedX(), width - widthAfter(look)), look);
-  const overlay = overlayOf(plate, projection);
-  const bounds = boundsOf(plate);
-  // A grace note is heard against its own note, which must stay in sight.
-  if (grace || (vacant !== undefined && bounds.right < bar.right)) return { ...overlay, veil: '', staff: '' };
-  return {
-    ...overlay,
-    veil: shapePath({ kind: 'rectangle', ink: 'faint', bounds }, projection),
-    staff: mergedPath(staffLines('staff', bounds.left, Math.min(bounds.right, width)), projection),
+  const veiled = (bounds: Bounds | undefined): Preview => ({
+    ...overlayOf(plate, projection),
+    veil: bounds ? shapePath({ kind: 'rectangle', ink: 'faint', bounds }, projection) : '',
+    staff: bounds
+      ? mergedPath(staffLines('staff', bounds.left, Math.min(bounds.right, width)), projection)
+      : '',
+  });
+  if (grace && target) return veiled(drawPendingGrace(plate, system, bar, target, look, grace));
+
+  const clefWidth = clef ? GLYPHS[smallClef(clef)].right + CLEF_GAP : 0;
+  const lead = clefWidth + widthBefore(look);
+  const wantedX = (): number => {
+    if (bar.measure.restCount) return shareOfRest(bar, cursor.measure).left + lead;
+    if (target) return target.x;
+    // In free space the whole note stands right of the caret, clear of the one before.
+    return vacant === undefined ? caretX(bar, index) - bodyWidth(look) / 2 : vacant + Math.max(0, lead - 0.1);
   };
+  const x = Math.min(wantedX(), width - widthAfter(look));
+  if (clef) plate.glyph('sign', smallClef(clef), x - lead, clefY(clef));
+  drawNoteOrRest(plate, x, look);
+  const bounds = boundsOf(plate);
+  return veiled(vacant !== undefined && bounds.right < bar.right ? undefined : bounds);
 }

@@ -76,7 +76,7 @@ describe('the preview', () => {
     expect([isHigh(caret(1)), isHigh(caret(2)), isHigh(caret(2), 'treble')]).toEqual([false, true, false]);
   });
 
-  test('shows a grace note small, beside its note and clear of those already there', () => {
+  test('shows a grace note small, beside its note', () => {
     const pending = (after) => ({ written: pitch('D5'), value: value('8'), grace: { slash: true, after } });
     const note = caret(1, { selected: true });
     const plain = firstSystem('C5:4 C5:4');
@@ -84,9 +84,32 @@ describe('the preview', () => {
     const [before, after] = [false, true].map((side) => drawPreview(plain, note, pending(side)).box);
     expect(before.x).toBeLessThan(own.x - 8);
     expect(after.x).toBeGreaterThan(own.x + 8);
-    const graced = firstSystem('C5:4 C5:4', { events: { 2: { gracesBefore: [grace('E5')] } } });
-    const earlier = drawEvent(graced, { ...note, grace: -1 }).box;
-    expect(drawPreview(graced, note, pending(false)).box.x).toBeGreaterThan(earlier.x + earlier.width - 5);
+  });
+
+  test('shows a second grace note beamed to the first, which it covers, and clear of their note', () => {
+    const note = caret(1, { selected: true });
+    const first = grace('E5', '8', { slash: true });
+    const graced = firstSystem('C5:4 C5:4', { events: { 2: { gracesBefore: [first] } } });
+    const joining = { slash: false, after: false, startsGroup: true };
+    const shown = drawPreview(graced, note, { written: pitch('D5'), value: value('16'), grace: joining });
+    const [earlier, own] = [{ ...note, grace: -1 }, note].map((at) => drawEvent(graced, at).box);
+    const glyphsIn = ({ path }) => path.match(/M[^mM]*m/g).length;
+    expect(glyphsIn(drawEvent(graced, { ...note, grace: -1 }))).toBe(2);
+    // Two heads, and no flag.
+    expect(glyphsIn(shown)).toBe(2);
+    expect(shown.veil).not.toBe('');
+    expect(shown.box.x).toBeLessThan(earlier.x);
+    expect(shown.box.x + shown.box.width).toBeLessThan(own.x + 4);
+  });
+
+  test('shows the clef that comes with the note', () => {
+    const system = firstSystem('C4:4');
+    const pending = { written: pitch('C4'), value: value('4') };
+    const [without, withClef] = [undefined, 'bass'].map((clef) =>
+      drawPreview(system, caret(1), { ...pending, clef }),
+    );
+    expect([without, withClef].map((shown) => shows(system, shown, 'fClefChange'))).toEqual([false, true]);
+    expect(withClef.box.x).toBeGreaterThan(drawEvent(system, caret(0)).box.x + 10);
   });
 
   test('shows the flag, the dot or the rest', () => {

@@ -11,6 +11,7 @@ import {
   toggleGraceSlur,
   validCursor,
   type Edit,
+  type EditState,
   type GraceFields,
 } from '@shafu/notation/edit';
 import { carrierAt, type Grace } from '@shafu/notation/model';
@@ -69,12 +70,18 @@ export function chooseGrace(choice: Partial<Pick<GraceEntry, 'base' | 'slash'>>)
   useMarksStore.setState({ grace });
 }
 
+/** How the next grace note looks, and whether it turns the one before it into a group. */
+export function nextGrace(state: EditState, grace: GraceEntry): { grace: GraceEntry; startsGroup: boolean } {
+  const startsGroup =
+    !grace.chosen && gracesOf(state.score.measures, markTarget(state)!, grace.side).length > 0;
+  return { grace: startsGroup ? { ...grace, ...IN_GROUP } : grace, startsGroup };
+}
+
 export function enterArmedGrace(pitched: Pick<GraceFields, 'pitch' | 'ownAccidental'>): boolean {
   const state = editState()!;
   const at = markTarget(state)!;
-  const { side, chosen } = armed()!;
-  const startsGroup = !chosen && gracesOf(state.score.measures, at, side).length > 0;
-  const grace = startsGroup ? { ...armed()!, ...IN_GROUP } : armed()!;
+  const { grace, startsGroup } = nextGrace(state, armed()!);
+  const { side } = grace;
   const looks = looksOf(grace);
   const enter: Edit = (now) =>
     enterGrace(startsGroup ? changeGraces(now, at, side, looks) : now, at, side, { ...pitched, ...looks });
