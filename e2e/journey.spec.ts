@@ -77,6 +77,7 @@ test('a whole journey asks only for the app’s own files, and logs no error or 
     await tap('dialog-confirm');
     await tap('song-menu');
     await tap('menu-help');
+    await fillIn(page, { 'help-search': '移調楽器' });
     await expect(page.getByText('譜面どおりに入力')).toBeVisible();
     await tap('sheet-close');
     await leaveEditor(page);

@@ -1,10 +1,10 @@
 // Joins a section's words to the pictures that its controls have on screen.
-import type { Face } from '../editor/panel/faces';
+import type { ControlPicture } from './pictures';
 
 export interface HelpTopic {
   readonly title: string;
   readonly explanation: string;
-  readonly faces: readonly Face[];
+  readonly pictures: readonly ControlPicture[];
 }
 
 export interface HelpSection {
@@ -19,11 +19,11 @@ interface SectionWords<Name extends string> {
 
 export function helpSection<Name extends string>(
   words: SectionWords<Name>,
-  faces: Record<NoInfer<Name>, readonly Face[]>,
+  pictures: Record<NoInfer<Name>, readonly ControlPicture[]>,
 ): HelpSection {
   const topics = (Object.keys(words.topics) as Name[]).map((name) => {
     const [title, explanation] = words.topics[name];
-    return { title, explanation, faces: faces[name] };
+    return { title, explanation, pictures: pictures[name] };
   });
   return { title: words.title, topics };
 }

@@ -1,12 +1,11 @@
-import { DownloadIcon, HistoryIcon, InfoIcon, PlusIcon, ShareIcon } from '../../../components/icons';
+import { DownloadIcon, HistoryIcon, ShareIcon } from '../../../components/icons';
 import { filesHelp } from '../../../strings/help/files';
-import { iconFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
+import { icon } from '../pictures';
 
 export const filesSection = helpSection(filesHelp, {
-  draft: [iconFace(HistoryIcon)],
-  library: [iconFace(PlusIcon)],
-  backup: [iconFace(ShareIcon)],
-  browser: [iconFace(InfoIcon)],
-  export: [iconFace(DownloadIcon)],
+  draft: [icon(HistoryIcon)],
+  backup: [icon(ShareIcon)],
+  browser: [],
+  export: [icon(DownloadIcon), icon(ShareIcon)],
 });

@@ -5,21 +5,28 @@ import {
   BetweenHorizontalEndIcon,
   BetweenHorizontalStartIcon,
   DeleteIcon,
-  ListMusicIcon,
-  TriangleAlertIcon,
 } from '../../../components/icons';
+import { editorText } from '../../../strings/editor';
+import { helpText } from '../../../strings/help';
 import { fixingHelp } from '../../../strings/help/fixing';
-import { glyphFace, iconFace } from '../../editor/panel/faces';
+import { multiRestText } from '../../../strings/multiRests';
+import { passageText } from '../../../strings/passage';
+import { glyphFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
+import { chip, iconKey, sign } from '../pictures';
 
 export const fixingSection = helpSection(fixingHelp, {
-  select: [glyphFace('noteQuarterUp', 6)],
-  measureRest: [glyphFace('restWhole', 14)],
-  multiRest: [glyphFace('restHBar')],
-  delete: [iconFace(DeleteIcon)],
-  step: [iconFace(ArrowLeftIcon), iconFace(ArrowRightIcon)],
-  gap: [iconFace(BetweenHorizontalStartIcon), iconFace(BetweenHorizontalEndIcon)],
-  end: [iconFace(ArrowRightToLineIcon)],
-  jump: [iconFace(ListMusicIcon)],
-  short: [iconFace(TriangleAlertIcon)],
+  select: [sign(glyphFace('noteQuarterUp', 6), 'tint')],
+  respell: [chip(passageText.respellAs(helpText.flatNote))],
+  measureRest: [sign(glyphFace('restWhole', 14))],
+  multiRest: [chip(multiRestText.changeCount), chip(multiRestText.chooseMeasure)],
+  delete: [iconKey(DeleteIcon, editorText.delete)],
+  step: [iconKey(ArrowLeftIcon, editorText.previous), iconKey(ArrowRightIcon, editorText.next)],
+  gap: [
+    iconKey(BetweenHorizontalStartIcon, editorText.gapBeforeCaption),
+    iconKey(BetweenHorizontalEndIcon, editorText.gapAfterCaption),
+  ],
+  end: [iconKey(ArrowRightToLineIcon, editorText.endCaption)],
+  jump: [chip(editorText.measure(1))],
+  short: [chip(editorText.closeGap, 'warning'), chip(editorText.acceptLength, 'warning')],
 });

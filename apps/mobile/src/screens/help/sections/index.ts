@@ -3,12 +3,14 @@ import { entrySection } from './entry';
 import { filesSection } from './files';
 import { fixingSection } from './fixing';
 import { keysSection } from './keys';
+import { librarySection } from './library';
 import { marksSection } from './marks';
 import { measuresSection } from './measures';
 import { paperSection } from './paper';
 import { passagesSection } from './passages';
 import { playbackSection } from './playback';
 import { readingSection } from './reading';
+import { settingsSection } from './settings';
 import { toolbarSection } from './toolbar';
 
 export const HELP_SECTIONS = [
@@ -17,10 +19,12 @@ export const HELP_SECTIONS = [
   fixingSection,
   marksSection,
   passagesSection,
+  measuresSection,
   playbackSection,
   readingSection,
   toolbarSection,
-  measuresSection,
+  librarySection,
   filesSection,
   paperSection,
+  settingsSection,
 ];

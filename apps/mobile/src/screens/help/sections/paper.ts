@@ -1,10 +1,10 @@
 import { DownloadIcon, SettingsIcon, TypeIcon } from '../../../components/icons';
 import { paperHelp } from '../../../strings/help/paper';
-import { iconFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
+import { icon } from '../pictures';
 
 export const paperSection = helpSection(paperHelp, {
-  pdf: [iconFace(DownloadIcon)],
-  credits: [iconFace(TypeIcon)],
-  breaks: [iconFace(SettingsIcon)],
+  pdf: [icon(DownloadIcon)],
+  credits: [icon(TypeIcon)],
+  breaks: [icon(SettingsIcon)],
 });

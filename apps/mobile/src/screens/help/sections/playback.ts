@@ -1,12 +1,22 @@
-import { GaugeIcon, MetronomeIcon, PlayIcon, RepeatIcon, SquareIcon } from '../../../components/icons';
+import {
+  GaugeIcon,
+  MetronomeIcon,
+  PlayIcon,
+  RepeatIcon,
+  SquareIcon,
+  TimerIcon,
+} from '../../../components/icons';
+import { editorText } from '../../../strings/editor';
+import { helpText } from '../../../strings/help';
 import { playbackHelp } from '../../../strings/help/playback';
-import { iconFace } from '../../editor/panel/faces';
+import { playbackText } from '../../../strings/playback';
 import { helpSection } from '../helpSection';
+import { chip, icon, iconKey } from '../pictures';
 
 export const playbackSection = helpSection(playbackHelp, {
-  play: [iconFace(PlayIcon)],
-  stopped: [iconFace(SquareIcon)],
-  click: [iconFace(MetronomeIcon)],
-  speed: [iconFace(GaugeIcon)],
-  loop: [iconFace(RepeatIcon)],
+  play: [iconKey(PlayIcon, editorText.play), iconKey(SquareIcon, editorText.stop)],
+  stopped: [chip(playbackText.selectStopped(3, helpText.plainNote))],
+  click: [icon(MetronomeIcon), icon(TimerIcon)],
+  speed: [icon(GaugeIcon)],
+  loop: [icon(RepeatIcon)],
 });

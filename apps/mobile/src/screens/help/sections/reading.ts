@@ -1,19 +1,19 @@
 import {
   BookOpenIcon,
-  ChevronLeftIcon,
-  ChevronRightIcon,
   MetronomeIcon,
   PlayIcon,
+  SkipBackIcon,
   ZoomInIcon,
   ZoomOutIcon,
 } from '../../../components/icons';
 import { readingHelp } from '../../../strings/help/reading';
-import { iconFace } from '../../editor/panel/faces';
+import { readingText } from '../../../strings/reading';
 import { helpSection } from '../helpSection';
+import { chip, icon } from '../pictures';
 
 export const readingSection = helpSection(readingHelp, {
-  open: [iconFace(BookOpenIcon)],
-  turning: [iconFace(ChevronLeftIcon), iconFace(ChevronRightIcon)],
-  size: [iconFace(ZoomOutIcon), iconFace(ZoomInIcon)],
-  play: [iconFace(MetronomeIcon), iconFace(PlayIcon)],
+  open: [icon(BookOpenIcon)],
+  turning: [icon(SkipBackIcon), chip(readingText.pageCount(1, 4))],
+  size: [icon(ZoomOutIcon), icon(ZoomInIcon)],
+  play: [icon(MetronomeIcon), icon(PlayIcon)],
 });

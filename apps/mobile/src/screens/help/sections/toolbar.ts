@@ -1,21 +1,15 @@
-import {
-  ChevronLeftIcon,
-  CircleCheckIcon,
-  EllipsisIcon,
-  MusicIcon,
-  Redo2Icon,
-  SlidersHorizontalIcon,
-  Undo2Icon,
-} from '../../../components/icons';
+import { instrumentOf } from '@shafu/notation/model';
+import { ChevronLeftIcon, EllipsisIcon, Redo2Icon, Undo2Icon, XIcon } from '../../../components/icons';
 import { toolbarHelp } from '../../../strings/help/toolbar';
 import { iconFace } from '../../editor/panel/faces';
 import { helpSection } from '../helpSection';
+import { chip, icon, sign } from '../pictures';
 
 export const toolbarSection = helpSection(toolbarHelp, {
-  back: [iconFace(ChevronLeftIcon)],
-  history: [iconFace(Undo2Icon), iconFace(Redo2Icon)],
-  instrument: [iconFace(MusicIcon)],
-  songMenu: [iconFace(EllipsisIcon)],
-  settings: [iconFace(SlidersHorizontalIcon)],
-  saving: [iconFace(CircleCheckIcon)],
+  back: [icon(ChevronLeftIcon)],
+  history: [icon(Undo2Icon), icon(Redo2Icon)],
+  instrument: [chip(instrumentOf('clarinet-bb').shortNameJa)],
+  songMenu: [icon(EllipsisIcon)],
+  sheets: [sign(iconFace(XIcon))],
+  saving: [],
 });
