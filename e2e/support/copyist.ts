@@ -36,14 +36,14 @@ async function perform(page, hand, step) {
 }
 
 /** Creates the score for `part`, with `mistakes` typed into the New Score sheet instead of the right values. */
-export async function startCopying(page, part, mistakes = {}) {
+export async function startCopying(page, part, mistakes = {}, aids?) {
   await page.goto('/');
   await startNewScore(page);
   await fillIn(page, { ...newScoreFields(part), ...mistakes });
   await page.getByTestId('new-create').tap();
   const hand = await inEditor(page);
   await hand.tap('marks');
-  const planner = copyingPlanner(part);
+  const planner = copyingPlanner(part, aids);
   const copyist = {
     hand,
     touches: 1,

@@ -19,7 +19,7 @@ export const isPlainRest = ({ items }) => items[0]?.kind === 'measureRest' && is
 
 /**
  * A silent measure is a measure of rest, however the file spells it. A hairpin that stops on a note's onset ends with
- * the note before, and a line that two merged players both have, or a hairpin inside another, is there once.
+ * the note before, and a mark or line that two merged players both have, or a hairpin inside another, is there once.
  */
 export function pageOf(printed) {
   const measures = printed.map((measure) =>
@@ -33,12 +33,16 @@ export function pageOf(printed) {
     removeAnchor(measures, stop);
     changeEnds(measures, before, (ends) => [...ends, end]);
   }
+  const once = (carrier) =>
+    carrier.marks ? { ...carrier, marks: carrier.marks.map(({ copies: _, ...mark }) => mark) } : carrier;
   // Each end becomes an object of its own, so that it can stand for its line.
   const own = (carrier) =>
     carrier.spannerEnds
       ? { ...carrier, spannerEnds: carrier.spannerEnds.map((end) => ({ ...end })) }
       : carrier;
-  measures.forEach((measure, index) => (measures[index] = mapCarriers(measure, own)));
+  measures.forEach(
+    (measure, index) => (measures[index] = mapCarriers(measure, (carrier) => own(once(carrier)))),
+  );
   const seen = new Set();
   for (const { start, stop } of spannersOf(measures)) {
     const key = [
