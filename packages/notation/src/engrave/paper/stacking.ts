@@ -1,7 +1,6 @@
 // Places a page's systems under one another, with their staves as equally far apart as their ink allows.
-import type { Reach } from '../plate';
 import type { Projection } from '../paths';
-import { clamp, type Shape } from '../plate';
+import { clamp, type Reach, type Shape } from '../plate';
 import { gapWidth, stretchToFill } from '../spacing';
 import type { Heading } from './headings';
 import { letteringOf, type Lettering } from './lettering';
