@@ -1,4 +1,5 @@
 // Most launches go on with the newest score, so it is read a little at a time while the Library is showing.
+import { layoutScore } from '@shafu/notation/engrave';
 import { readMusil, readMusilInSteps } from '@shafu/notation/formats/musil';
 import { decodeXml, finish, type Steps } from '@shafu/notation/formats/xml';
 import type { Score } from '@shafu/notation/model';
@@ -17,6 +18,17 @@ interface Reading {
 
 let ahead: Reading | null = null;
 
+const MEASURES_AT_ONCE = 24;
+const ANY_SCREEN = { width: 390, staffSpace: 7.5, extraMeasure: false };
+
+/** Layout remembers each measure's size, whatever the screen, and finding it is most of a first layout. */
+function* measuring(score: Score): Generator<void> {
+  for (let first = 0; first < score.measures.length && ahead?.score === score; first += MEASURES_AT_ONCE) {
+    layoutScore({ ...score, measures: score.measures.slice(first, first + MEASURES_AT_ONCE) }, ANY_SCREEN);
+    yield;
+  }
+}
+
 function* stepsWhileWanted(reading: Reading): Generator<void> {
   while (ahead === reading && !reading.score) {
     try {
@@ -28,6 +40,7 @@ function* stepsWhileWanted(reading: Reading): Generator<void> {
     }
     yield;
   }
+  if (reading.score) yield* measuring(reading.score);
 }
 
 /** The returned function stops the reading, and lets go of the score. */
