@@ -8,6 +8,7 @@ import { useLibraryStore } from '../stores/library';
 import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
+import { screenLayout, SHEET_OPTIONS } from './beneathSheets';
 import { editorScreen, readingScreen, SHEETS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -45,7 +46,7 @@ export function RootNavigator(): ReactElement {
       theme={theme}
       documentTitle={{ formatter: () => common.appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {/* A back swipe would take drags from the pad. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
           <Stack.Screen name="Library" component={StartScreen} />
@@ -56,7 +57,7 @@ export function RootNavigator(): ReactElement {
             options={{ autoHideHomeIndicator: true }}
           />
         </Stack.Group>
-        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
           {Object.entries(SHEETS).map(([name, screen]) => (
             <Stack.Screen key={name} name={name as keyof Routes} getComponent={screen} />
           ))}

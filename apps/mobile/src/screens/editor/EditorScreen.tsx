@@ -13,6 +13,12 @@ import { StatusLine } from './status/StatusLine';
 import { Toolbar } from './Toolbar';
 import { useEditorLifecycle } from './useEditorLifecycle';
 
+/** A component of its own, so that what it watches never redraws the screen. */
+function Lifecycle(): null {
+  useEditorLifecycle();
+  return null;
+}
+
 export function EditorScreen(): ReactElement {
   const colors = useColors();
   const padOnRight = useSettingsStore((settings) => settings.padOnRight);
@@ -21,7 +27,6 @@ export function EditorScreen(): ReactElement {
   const { sideBySide, marksPlace } = layout;
   const [marksOpen, setMarksOpen] = useState(false);
   const toggleMarks = useCallback(() => setMarksOpen((open) => !open), []);
-  useEditorLifecycle();
 
   const marks = <MarksBoard open={marksOpen} place={marksPlace} />;
   const pad = (
@@ -60,6 +65,7 @@ export function EditorScreen(): ReactElement {
           </View>
         )}
       </View>
+      <Lifecycle />
     </SafeAreaView>
   );
 }
