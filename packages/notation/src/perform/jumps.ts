@@ -56,6 +56,7 @@ export function obeys({ until, codaNumber = 1 }: Jump, sign: Sign): boolean {
 
 /** In the order of the score. */
 export function signsLeadingNowhere(measures: readonly Measure[]): LostSign[] {
+  if (!measures.some(({ signs }) => signs)) return [];
   const routes = routesOf(measures);
   const all = measures.flatMap(({ signs }, measure) => signs?.map((sign) => ({ measure, sign })) ?? []);
   return all.flatMap(({ measure, sign }): LostSign[] => {

@@ -1,6 +1,6 @@
 // A music symbol as an icon, drawn from Bravura's outlines.
 import { glyphIcon, type GlyphName } from '@shafu/notation/engrave';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { Picture } from './Picture';
 
@@ -14,11 +14,15 @@ interface MusicGlyphProps {
   staffSpace?: number;
 }
 
-export function MusicGlyph({ name, color, staffSpace = 7 }: MusicGlyphProps): ReactElement {
+export const MusicGlyph = memo(function MusicGlyph({
+  name,
+  color,
+  staffSpace = 7,
+}: MusicGlyphProps): ReactElement {
   const { path, box } = glyphIcon(name);
   return (
     <Picture box={box} scale={staffSpace / UNITS_PER_STAFF_SPACE}>
       <Path d={path} fill={color} />
     </Picture>
   );
-}
+});

@@ -105,13 +105,15 @@ export function useIsOn(press: Press): boolean {
   const pending = useMarksStore(({ open, waiting }) =>
     [...open, ...waiting].some((own) => signOf(own) === signOf(press)),
   );
-  const held = useHoldStore(({ hold }) => hold !== null);
-  const onNote = useEditState((state) => (!held || state.cursor.selected) && isPressed(state, press));
+  const bearer = useEditState(
+    (state) => isPressed(state, press) && (state.cursor.selected ? 'selected' : 'last'),
+  );
+  const onNote = useHoldStore(({ hold }) => bearer === 'selected' || (bearer === 'last' && !hold));
   const onPassage = useEditorStore(({ score, cursor, passage }) =>
     score && passage ? isPressedOn({ score, cursor }, passage, press) : undefined,
   );
   const locked = useIsLocked(press);
-  return onPassage ?? (locked || pending || onNote === true);
+  return onPassage ?? (locked || pending || onNote);
 }
 
 export function rememberWords({ text, placement }: Extract<Mark, { kind: 'words' }>): void {

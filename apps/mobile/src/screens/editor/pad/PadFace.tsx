@@ -2,6 +2,7 @@
 import { corrects } from '@shafu/notation/edit';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 import { AppText } from '../../../components/common';
 import { ChevronsUpDownIcon } from '../../../components/icons';
 import { useEditState } from '../../../stores/editor';
@@ -11,14 +12,27 @@ import { editorText } from '../../../strings/editor';
 import { iconSize, radius, space, useColors } from '../../../theme';
 import { STEP_HEIGHT } from './padTouches';
 
-const STEP_LINES = Array.from({ length: 21 }, (_, line) => line);
+const LINES_HEIGHT = 20 * STEP_HEIGHT + 1;
+const LINE_LENGTH = 8;
 
+/** Each edge is one dashed stroke, half of which lies outside the pad. */
 const StepLines = memo(function StepLines({ color }: { color: string }): ReactElement {
   return (
     <View style={styles.lines}>
-      {STEP_LINES.map((line) => (
-        <View key={line} style={[styles.line, { borderColor: color }]} />
-      ))}
+      <Svg aria-hidden width="100%" height={LINES_HEIGHT} style={styles.unshrunk}>
+        {['0%', '100%'].map((x) => (
+          <Line
+            key={x}
+            x1={x}
+            x2={x}
+            y1={0}
+            y2={LINES_HEIGHT}
+            stroke={color}
+            strokeWidth={2 * LINE_LENGTH}
+            strokeDasharray={[1, STEP_HEIGHT - 1]}
+          />
+        ))}
+      </Svg>
     </View>
   );
 });
@@ -65,6 +79,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  lines: { position: 'absolute', inset: 0, justifyContent: 'center', gap: STEP_HEIGHT - 1 },
-  line: { height: 1, borderLeftWidth: 8, borderRightWidth: 8 },
+  lines: { position: 'absolute', inset: 0, justifyContent: 'center' },
+  unshrunk: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
 // The held note's written name, large, over the status line where no finger covers it.
-import { octaveOf } from '@shafu/notation/model';
+import { octaveOf, type Pitch } from '@shafu/notation/model';
 import { memo, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
@@ -9,13 +9,12 @@ import { editorText } from '../../../strings/editor';
 import { pitchName, spokenPitch } from '../../../strings/noteNames';
 import { space, useColors } from '../../../theme';
 
-const Octave = memo(function Octave({ octave }: { octave: number }): ReactElement {
-  return <AppText color="secondary" allowFontScaling={false}>{` ${octave}`}</AppText>;
-});
+const useHeldPitch = (): Pitch | undefined =>
+  useHoldStore(({ hold }) => (hold && !hold.asRest ? hold.pitch.written : undefined));
 
-/** The only part that a step redraws. */
-function HeldName(): ReactElement {
-  const written = useHoldStore(({ hold }) => (hold && !hold.asRest ? hold.pitch.written : undefined));
+/** This and the octave are bare words, so that a step changes the text and redraws no view. */
+function HeldName(): string {
+  const written = useHeldPitch();
   const naming = useNoteNaming();
   const spoken = written && spokenPitch(written, naming);
 
@@ -23,30 +22,35 @@ function HeldName(): ReactElement {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
 
-  return (
-    <AppText
-      variant="display"
-      color="tintText"
-      allowFontScaling={false}
-      testID="pad-pitch"
-      style={styles.name}
-    >
-      {written ? pitchName(written, naming) : editorText.rest}
-      {written && <Octave octave={octaveOf(written)} />}
-    </AppText>
-  );
+  return written ? pitchName(written, naming) : editorText.rest;
 }
 
-export function Readout(): ReactElement | null {
+function HeldOctave(): string | null {
+  const written = useHeldPitch();
+  return written ? ` ${octaveOf(written)}` : null;
+}
+
+export const Readout = memo(function Readout(): ReactElement | null {
   const colors = useColors();
   const held = useHoldStore(({ hold }) => hold !== null);
   if (!held) return null;
   return (
     <View role="status" style={[styles.readout, { backgroundColor: colors.page }]}>
-      <HeldName />
+      <AppText
+        variant="display"
+        color="tintText"
+        allowFontScaling={false}
+        testID="pad-pitch"
+        style={styles.name}
+      >
+        <HeldName />
+        <AppText color="secondary" allowFontScaling={false}>
+          <HeldOctave />
+        </AppText>
+      </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   readout: {

@@ -1,6 +1,6 @@
 // The pictures on keys.
 import type { GlyphName } from '@shafu/notation/engrave';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { MusicGlyph, type IconComponent } from '../../../components/icons';
 import { iconSize } from '../../../theme';
@@ -13,9 +13,14 @@ export function glyphFace(name: GlyphName | readonly GlyphName[], staffSpace = 8
   };
 }
 
+// An icon is up to a dozen shapes, and a key redraws for many reasons that leave its picture as it is.
+const KeyIcon = memo(function KeyIcon({ Icon, color }: { Icon: IconComponent; color: string }): ReactElement {
+  return <Icon size={iconSize.row} color={color} />;
+});
+
 export function iconFace(Icon: IconComponent): Face {
   return function IconFace(color) {
-    return <Icon size={iconSize.row} color={color} />;
+    return <KeyIcon Icon={Icon} color={color} />;
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type Layout,
 } from '@shafu/notation/engrave';
 import type { Position } from '@shafu/notation/model';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Path } from 'react-native-svg';
 import { followed, usePlaybackStore } from '../../../stores/playback';
@@ -26,12 +26,27 @@ function frame({ x, y, width, height }: Box, systemTop: number): ViewStyle {
   return { left: x, top: systemTop + y, width, height };
 }
 
+interface TintProps extends Box {
+  color: string;
+  heard: boolean;
+}
+
+/** It takes plain numbers, since most edits leave the measure where it was. */
+const Tint = memo(function Tint({ color, heard, ...box }: TintProps): ReactElement {
+  return (
+    <View
+      style={[styles.tint, heard && styles.heard, frame(box, 0), { backgroundColor: color }]}
+      testID={heard ? 'staff-sounding-measure' : undefined}
+    />
+  );
+});
+
 /** On every line that the measure takes. */
 export function MeasureTint({
   layout,
   colors,
   measure,
-  heard,
+  heard = false,
 }: MarkProps & { measure: number; heard?: boolean }): ReactElement[] {
   const first = systemOfMeasure(layout, measure);
   return layout.systems
@@ -39,19 +54,9 @@ export function MeasureTint({
     .flatMap((system, line) => {
       const box = measureBox(system, measure);
       if (!box) return [];
-      return (
-        <View
-          key={line}
-          style={[
-            styles.tint,
-            frame(box, layout.tops[first + line]!),
-            heard
-              ? { backgroundColor: colors.success, opacity: 0.16 }
-              : { backgroundColor: colors.tintFaint },
-          ]}
-          testID={heard ? 'staff-sounding-measure' : undefined}
-        />
-      );
+      const { x, y, width, height } = box;
+      const place = { x, y: layout.tops[first + line]! + y, width, height };
+      return <Tint key={line} {...place} color={heard ? colors.success : colors.tintFaint} heard={heard} />;
     });
 }
 
@@ -112,5 +117,6 @@ export function SoundingMark({ layout, colors }: MarkProps): ReactElement | null
 
 const styles = StyleSheet.create({
   tint: { position: 'absolute', pointerEvents: 'none', borderRadius: 4 },
+  heard: { opacity: 0.16 },
   caret: { position: 'absolute', pointerEvents: 'none', borderRadius: 1 },
 });

@@ -59,7 +59,7 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
       {!selection && <CursorMark layout={layout} colors={colors} state={state} />}
       <SoundingMark layout={layout} colors={colors} />
       <SuggestedNotes layout={layout} colors={colors} score={score} />
-      <Preview layout={layout} colors={colors} state={state} />
+      <Preview layout={layout} state={state} />
       {selection && <PassageHandle {...selection} end="first" />}
       {selection && <PassageHandle {...selection} end="last" />}
     </View>

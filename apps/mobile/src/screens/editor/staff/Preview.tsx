@@ -1,13 +1,13 @@
 // The grey note under the finger. It is the only part of the staff that a drag redraws.
 import { focusOf, markTarget, selectedPositions, type EditState } from '@shafu/notation/edit';
-import { drawPreview, type Layout, type PendingEvent } from '@shafu/notation/engrave';
+import { drawPreview, type Box, type Layout, type PendingEvent } from '@shafu/notation/engrave';
 import type { Cursor } from '@shafu/notation/model';
-import type { ReactElement } from 'react';
+import { createContext, memo, use, useState, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useShownValueStore } from '../../../stores/editor/entering';
-import { useHoldStore } from '../../../stores/editor/entry';
+import { useHoldStore, type Hold } from '../../../stores/editor/entry';
 import { useMarksStore, useWaitingClef } from '../../../stores/editor/marksPending';
-import type { Colors } from '../../../theme';
+import { useColors } from '../../../theme';
 import { INK_COLORS } from './inks';
 import { InkOverlay } from './InkOverlay';
 import { placeOf } from './placement';
@@ -15,7 +15,6 @@ import { placeOf } from './placement';
 interface PreviewProps {
   layout: Layout;
   state: EditState;
-  colors: Colors;
 }
 
 /** The note that takes the grace notes. Of one that a barline cuts, the last piece has those after it. */
@@ -24,13 +23,52 @@ function graceOwner(state: EditState, after: boolean): Cursor {
   return { ...pieces.at(after ? -1 : 0)!, selected: true };
 }
 
-export function Preview({ layout, state, colors }: PreviewProps): ReactElement | null {
-  const hold = useHoldStore((store) => store.hold);
+const InkContext = createContext({ path: '', veil: '', staff: '' });
+
+function PreviewInk(): ReactElement {
+  const { path, veil, staff } = use(InkContext);
+  const colors = useColors();
+  return (
+    <>
+      {veil !== '' && <Path d={veil} fill={colors.card} fillOpacity={0.85} />}
+      {staff !== '' && <Path d={staff} fill={colors[INK_COLORS.staff]} />}
+      <Path d={path} fill={colors.secondary} />
+    </>
+  );
+}
+
+const PreviewPicture = memo(function PreviewPicture(props: { box: Box; systemTop: number }): ReactElement {
+  return (
+    <InkOverlay {...props} testID="staff-preview">
+      <PreviewInk />
+    </InkOverlay>
+  );
+});
+
+/** In points: room for an accidental, and for a turned stem some steps away. */
+const SLACK = { x: 16, y: 48 };
+
+const withSlack = ({ x, y, width, height }: Box): Box => ({
+  x: x - SLACK.x,
+  y: y - SLACK.y,
+  width: width + 2 * SLACK.x,
+  height: height + 2 * SLACK.y,
+});
+
+const covers = (outer: Box, { x, y, width, height }: Box): boolean =>
+  x >= outer.x && y >= outer.y && x + width <= outer.x + outer.width && y + height <= outer.y + outer.height;
+
+/** The picture stays as it is while the note moves within it, so that a step changes a path and lays nothing out. */
+function usePictureBox(inked: Box): Box {
+  const [box, setBox] = useState(() => withSlack(inked));
+  if (!covers(box, inked)) setBox(withSlack(inked));
+  return box;
+}
+
+function HeldNote({ layout, state, hold }: PreviewProps & { hold: Hold }): ReactElement {
   const value = useShownValueStore();
   const grace = useMarksStore((marks) => marks.grace);
   const clef = useWaitingClef();
-  if (!hold) return null;
-
   const written = hold.asRest ? undefined : hold.pitch.written;
   const after = grace?.side === 'after';
   const at = grace ? graceOwner(state, after) : focusOf(state);
@@ -38,12 +76,15 @@ export function Preview({ layout, state, colors }: PreviewProps): ReactElement |
     ? { written, value: { base: grace.base, dots: 0 }, grace: { slash: grace.slash, after } }
     : { written, value, clef: hold.corrects ? undefined : clef };
   const { system, top } = placeOf(layout, at);
-  const { box, path, veil, staff } = drawPreview(system, at, pending);
+  const ink = drawPreview(system, at, pending);
   return (
-    <InkOverlay box={box} systemTop={top} testID="staff-preview">
-      {veil !== '' && <Path d={veil} fill={colors.card} fillOpacity={0.85} />}
-      {staff !== '' && <Path d={staff} fill={colors[INK_COLORS.staff]} />}
-      <Path d={path} fill={colors.secondary} />
-    </InkOverlay>
+    <InkContext value={ink}>
+      <PreviewPicture box={usePictureBox(ink.box)} systemTop={top} />
+    </InkContext>
   );
+}
+
+export function Preview(props: PreviewProps): ReactElement | null {
+  const hold = useHoldStore((store) => store.hold);
+  return hold && <HeldNote {...props} hold={hold} />;
 }

@@ -7,7 +7,7 @@ import {
   signName,
   type EditState,
 } from '@shafu/notation/edit';
-import { isKnownInstrument, measureNumber } from '@shafu/notation/model';
+import { isKnownInstrument, measureNumber, type Score } from '@shafu/notation/model';
 import { signsLeadingNowhere } from '@shafu/notation/perform';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ function selectionText(state: EditState, naming: NoteNaming): string | undefined
   return editorText.selected(`${pitchName(written, naming)}（${length}）`);
 }
 
-function scoreText({ score: { measures, instrumentId, sourceExtras } }: EditState): string {
+function scoreText({ measures, instrumentId, sourceExtras }: Score): string {
   const [lost] = signsLeadingNowhere(measures);
   if (lost) {
     return editorText.signLeadsNowhere(
@@ -49,6 +49,14 @@ function scoreText({ score: { measures, instrumentId, sourceExtras } }: EditStat
     sourceExtras?.hasOtherVoices && editorText.otherVoices,
   ];
   return notes.filter(Boolean).join('');
+}
+
+const scoreTexts = new WeakMap<Score, string>();
+
+/** It reads every measure, and a selector runs several times for each edit. */
+function keptScoreText(score: Score): string {
+  if (!scoreTexts.has(score)) scoreTexts.set(score, scoreText(score));
+  return scoreTexts.get(score)!;
 }
 
 interface MessageProps {
@@ -72,7 +80,7 @@ export function Message({ gap, accidentalDropped, children }: MessageProps): Rea
       : editorText.shortMeasure(measureNumber(score.measures, gap)),
   );
   const naming = useNoteNaming();
-  const standing = useEditState((state) => selectionText(state, naming) ?? scoreText(state));
+  const standing = useEditState((state) => selectionText(state, naming) ?? keptScoreText(state.score));
   const passing = failure || notice || passage || marks || offer || entry;
   return (
     <View style={styles.message}>
