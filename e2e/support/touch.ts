@@ -81,7 +81,7 @@ export async function hands(page) {
       for (const time of times) {
         await new Promise((resolve) => setTimeout(resolve, start + time - Date.now()));
         const touch = { touchPoints: [{ id: OTHER_FINGER, ...point }], timestamp: (start + time) / 1000 };
-        for (const type of ['touchStart', 'touchEnd'])
+        for (const type of ['touchStart', 'touchEnd'] as const)
           sent.push(session.send('Input.dispatchTouchEvent', { type, ...touch }));
       }
       await Promise.all(sent);
