@@ -3,7 +3,7 @@ import { changeCarrier, mapCarriers, placedCarriers, samePlace, type PlaceInMeas
 import { nonEmpty } from './marks';
 import { patched } from './patch';
 import { comparePositions, type Position } from './position';
-import type { Carrier, Item, Measure } from './score';
+import type { Carrier, Item, Marked, Measure, Member } from './score';
 import { endsInOrder, spannerRule, type SpannerEnd, type SpannerKind } from './spannerKinds';
 
 export interface PlacedEnd {
@@ -29,17 +29,22 @@ const endsByItems = new WeakMap<Measure['items'], readonly PlacedEnd[]>();
 
 const NO_ENDS: readonly PlacedEnd[] = [];
 
-const mayHoldEnds = (item: Item): boolean =>
-  'spannerEnds' in item || 'members' in item || 'gracesBefore' in item || 'gracesAfter' in item;
+const holdsEnds = (event: object): boolean => 'spannerEnds' in event;
+
+function holdsEndsWithin(item: Item | Member): boolean {
+  if (item.kind === 'tuplet') return item.members.some((own) => holdsEnds(own) || holdsEndsWithin(own));
+  return item.kind === 'note' && !!(item.gracesBefore?.some(holdsEnds) || item.gracesAfter?.some(holdsEnds));
+}
 
 function collectEnds(measure: Measure): readonly PlacedEnd[] {
-  if (!measure.items.some(mayHoldEnds)) return NO_ENDS;
   const ends: PlacedEnd[] = [];
-  mapCarriers(measure, (carrier, place) => {
+  const collect = (carrier: Marked, place: PlaceInMeasure): void =>
     carrier.spannerEnds?.forEach((end) => ends.push({ end, place }));
-    return carrier;
-  });
-  return ends;
+  // Opening a score comes here for every measure, and few need the whole walk.
+  if (measure.items.some(holdsEndsWithin)) {
+    for (const { carrier, place } of placedCarriers(measure)) collect(carrier, place);
+  } else measure.items.forEach((event, item) => holdsEnds(event) && collect(event as Marked, { item }));
+  return ends.length > 0 ? ends : NO_ENDS;
 }
 
 /** In the order that they happen. */
@@ -118,7 +123,8 @@ export function repairSpanners(measures: Measure[]): void {
 
 /** Files list the ends on one event in any order. */
 export function withEndsInOrder(measure: Measure): Measure {
-  if (!measure.items.some(mayHoldEnds)) return measure;
+  const ends = spannerEndsIn(measure);
+  if (!ends.some(({ place }, index) => index > 0 && samePlace(place, ends[index - 1]!.place))) return measure;
   return mapCarriers(measure, (carrier) =>
     carrier.spannerEnds
       ? (patched<Carrier>(carrier, { spannerEnds: endsInOrder(carrier.spannerEnds) }) as typeof carrier)
