@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useEditorStore } from '../../../stores/editor';
 import { useColors, type Colors } from '../../../theme';
 import { CursorMark, MeasureTint, SoundingMark, SoundingTint } from './CursorMarks';
+import { OpenLines } from './OpenLines';
 import { PassageBand, PassageHandle } from './PassageBand';
 import { Preview } from './Preview';
 import { SuggestedNotes } from './SuggestedNotes';
@@ -58,6 +59,7 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
       <Systems viewport={viewport} height={height} layout={layout} colors={colors} />
       {!selection && <CursorMark layout={layout} colors={colors} state={state} />}
       <SoundingMark layout={layout} colors={colors} />
+      <OpenLines layout={layout} state={state} />
       <SuggestedNotes layout={layout} colors={colors} score={score} />
       <Preview layout={layout} state={state} />
       {selection && <PassageHandle {...selection} end="first" />}

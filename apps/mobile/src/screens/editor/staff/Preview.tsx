@@ -6,6 +6,7 @@ import { createContext, memo, use, useState, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useShownValueStore } from '../../../stores/editor/entering';
 import { useHoldStore, type Hold } from '../../../stores/editor/entry';
+import { nextGrace } from '../../../stores/editor/marksGraces';
 import { useMarksStore, useWaitingClef } from '../../../stores/editor/marksPending';
 import { useColors } from '../../../theme';
 import { INK_COLORS } from './inks';
@@ -67,13 +68,14 @@ function usePictureBox(inked: Box): Box {
 
 function HeldNote({ layout, state, hold }: PreviewProps & { hold: Hold }): ReactElement {
   const value = useShownValueStore();
-  const grace = useMarksStore((marks) => marks.grace);
+  const armed = useMarksStore((marks) => marks.grace);
+  const { grace, startsGroup } = armed ? nextGrace(state, armed) : {};
   const clef = useWaitingClef();
   const written = hold.asRest ? undefined : hold.pitch.written;
   const after = grace?.side === 'after';
   const at = grace ? graceOwner(state, after) : focusOf(state);
   const pending: PendingEvent = grace
-    ? { written, value: { base: grace.base, dots: 0 }, grace: { slash: grace.slash, after } }
+    ? { written, value: { base: grace.base, dots: 0 }, grace: { slash: grace.slash, after, startsGroup } }
     : { written, value, clef: hold.corrects ? undefined : clef };
   const { system, top } = placeOf(layout, at);
   const ink = drawPreview(system, at, pending);
