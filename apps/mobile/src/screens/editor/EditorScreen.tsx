@@ -50,7 +50,7 @@ export function EditorScreen(): ReactElement {
             <View style={styles.fill}>
               <Staff />
               {/* The status line can grow, so it stays above every key. */}
-              <StatusLine narrow={layout.cramped} mirrored={padOnRight} />
+              <StatusLine narrow={layout.cramped} low={layout.low && marksOpen} mirrored={padOnRight} />
               {marksPlace === 'strip' && <View style={marksOpen && styles.strip}>{marks}</View>}
             </View>
           </View>

@@ -9,6 +9,7 @@ const LEAST_PANEL = { width: keysAndGaps(5), height: keysAndGaps(6) };
 const WIDEST_PANEL = 380;
 const PAD = { leastWidth: 54, mostWidth: 200, fullHeight: 14 * STEP_HEIGHT };
 const TIGHT_WIDTH = 340;
+const LOW_HEIGHT = { upright: 640, sideBySide: 380 };
 const LEAST_MARKS_COLUMN = 140;
 
 /** A drag that starts this near the screen's edge can be taken for Back. The iOS app has no such gesture here. */
@@ -21,6 +22,8 @@ export interface EditorLayout {
   readonly sideBySide: boolean;
   /** Side by side on a small phone, which leaves the staff little width. */
   readonly cramped: boolean;
+  /** With the marks open, the staff has no height to spare for a row of offers. */
+  readonly low: boolean;
   readonly controlsHeight: number;
   /** Between pad, staff or marks, and panel. */
   readonly gap: number;
@@ -37,6 +40,7 @@ export function editorLayout(
   padOnRight: boolean,
 ): EditorLayout {
   const width = window.width - insets.left - insets.right;
+  const height = window.height - insets.top - insets.bottom;
   const sideBySide = window.width > window.height && window.height < 600;
   const cramped = sideBySide && width < 640;
   const panelWidth = sideBySide ? LEAST_PANEL.width : clamp(width * 0.63, LEAST_PANEL.width, WIDEST_PANEL);
@@ -52,11 +56,8 @@ export function editorLayout(
   return {
     sideBySide,
     cramped,
-    controlsHeight: clamp(
-      (window.height - insets.top - insets.bottom) * 0.39,
-      LEAST_PANEL.height,
-      PAD.fullHeight,
-    ),
+    low: height < LOW_HEIGHT[sideBySide ? 'sideBySide' : 'upright'],
+    controlsHeight: clamp(height * 0.39, LEAST_PANEL.height, PAD.fullHeight),
     gap,
     panel: { width: panelWidth, [padOnRight ? 'marginLeft' : 'marginRight']: panelMargin },
     pad: { width: padWidth, [padOnRight ? 'marginRight' : 'marginLeft']: margin, marginBottom },

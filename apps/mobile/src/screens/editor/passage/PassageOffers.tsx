@@ -1,7 +1,6 @@
 // The status line's offers about pitch: the octave that fits the instrument, and a note's other spelling.
 import { enharmonicOf, respellNote, selectedWrittenPitch } from '@shafu/notation/edit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Chip } from '../../../components/common';
 import { raiseTapShield } from '../../../components/overlays/TapShield';
@@ -11,7 +10,6 @@ import { useHasPassage } from '../../../stores/editor/selecting';
 import { useNoteNaming } from '../../../stores/noteNaming';
 import { pitchName, spokenPitch } from '../../../strings/noteNames';
 import { passageText, rangeText } from '../../../strings/passage';
-import { space } from '../../../theme';
 
 function RangeOffer(): ReactElement | null {
   const report = useRangeStore((range) => range.report);
@@ -19,7 +17,7 @@ function RangeOffer(): ReactElement | null {
   if (!report) return null;
   const { fix } = report;
   return (
-    <View style={styles.offer}>
+    <>
       {fix && (
         <Chip
           compact
@@ -46,7 +44,7 @@ function RangeOffer(): ReactElement | null {
           testID="range-next"
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -79,13 +77,3 @@ export function PassageOffers(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    maxWidth: '100%',
-    columnGap: space.xs,
-  },
-});

@@ -12,10 +12,17 @@ import { useSettingsStore } from '../../../stores/settings';
 import { editorText } from '../../../strings/editor';
 import { spokenPitch } from '../../../strings/noteNames';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
-import { glyphFace, iconFace } from '../panel/faces';
+import { glyphFace, iconFace, type Face } from '../panel/faces';
 import { Key } from '../panel/Key';
 
-export const REST_FILL_FACE = glyphFace([REST_GLYPHS.eighth, REST_GLYPHS.quarter], 7);
+const RESTS = [REST_GLYPHS.eighth, REST_GLYPHS.quarter].map((name) => glyphFace(name, 7));
+
+export const REST_FILL_FACE: Face = (color) => (
+  <View style={styles.rests}>
+    {RESTS[0]!(color)}
+    {RESTS[1]!(color)}
+  </View>
+);
 export const SUGGESTION_FACE = iconFace(WandSparklesIcon);
 
 function RestFillKey(): ReactElement {
@@ -69,5 +76,6 @@ export const FinishKeys = memo(function FinishKeys({ mirrored }: { mirrored: boo
 
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', gap: space.xs, height: TOUCH_TARGET, alignSelf: 'flex-end' },
+  rests: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   mirrored: { flexDirection: 'row-reverse' },
 });

@@ -2,7 +2,6 @@
 import { acceptLength, canAcceptLength, canCloseGap, closeGap } from '@shafu/notation/edit';
 import type { Pitch } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/common';
 import { raiseTapShield } from '../../../components/overlays/TapShield';
 import { applyEdit, useEditState } from '../../../stores/editor';
@@ -11,7 +10,6 @@ import { useNoteNaming } from '../../../stores/noteNaming';
 import { goTo } from '../../../stores/routing';
 import { editorText } from '../../../strings/editor';
 import { pitchName } from '../../../strings/noteNames';
-import { space } from '../../../theme';
 
 /** A repair takes its chip away, and another offer or the staff comes under the finger. */
 const once = (repair: () => void) => (): void => {
@@ -23,7 +21,7 @@ export function GapOffer({ gap }: { gap: number }): ReactElement {
   const canClose = useEditState((state) => canCloseGap(state, gap));
   const canAccept = useEditState((state) => canAcceptLength(state, gap));
   return (
-    <View style={styles.offer}>
+    <>
       {canClose && (
         <Chip
           compact
@@ -42,14 +40,14 @@ export function GapOffer({ gap }: { gap: number }): ReactElement {
           testID="accept-length"
         />
       )}
-    </View>
+    </>
   );
 }
 
 export function AccidentalOffer({ written }: { written: Pitch }): ReactElement {
   const naming = useNoteNaming();
   return (
-    <View style={styles.offer}>
+    <>
       <Chip
         compact
         tone="warning"
@@ -64,16 +62,6 @@ export function AccidentalOffer({ written }: { written: Pitch }): ReactElement {
         onPress={() => goTo('Settings')}
         testID="keep-accidental-setting"
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    maxWidth: '100%',
-    columnGap: space.xs,
-  },
-});

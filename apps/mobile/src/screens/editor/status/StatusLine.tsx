@@ -1,6 +1,6 @@
 // The quiet line under the staff: where the cursor is, what the music needs, whether it is saved, and two keys.
 import { measureNumber } from '@shafu/notation/model';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
@@ -16,6 +16,7 @@ import { PassageOffers } from '../passage/PassageOffers';
 import { FinishKeys } from './FinishKeys';
 import { Message } from './Message';
 import { MultiRestOffer } from './MultiRestOffer';
+import { OfferRow } from './OfferRow';
 import { AccidentalOffer, GapOffer } from './Offers';
 
 function MeasureChip(): ReactElement {
@@ -49,12 +50,14 @@ function SaveState(): ReactElement {
 interface StatusLineProps {
   /** The message goes above the line, and there is no room for the save state. A failed save is still told. */
   narrow: boolean;
+  /** The staff has no height to spare, so offers scroll in one row, in the place of the words. */
+  low: boolean;
   /** The keys are at the left, over the panel. */
   mirrored: boolean;
 }
 
 /** Offers go above the line, so that its chip and keys never move. */
-export function StatusLine({ narrow, mirrored }: StatusLineProps): ReactElement {
+export function StatusLine({ narrow, low, mirrored }: StatusLineProps): ReactElement {
   const gap = useEditorStore((editor) => (editor.passage ? undefined : offeredGap(editor)));
   const dropped = useDroppedStore((offer) => offer.dropped?.written);
   const message = (
@@ -62,22 +65,38 @@ export function StatusLine({ narrow, mirrored }: StatusLineProps): ReactElement 
       {!narrow && <SaveState />}
     </Message>
   );
+  const offers = (
+    <>
+      <PlaybackOffer />
+      {dropped && <AccidentalOffer written={dropped} />}
+      {gap !== undefined && <GapOffer gap={gap} />}
+      <MultiRestOffer />
+      <PassageOffers />
+    </>
+  );
+  const [hasOffers, setHasOffers] = useState(false);
+  const failed = useSessionStore((session) => session.saveFailed);
+  const offersReplace = low && !failed;
+  const showsWords = !(offersReplace && hasOffers);
+  const offerRow = offersReplace && (
+    <OfferRow covers={!narrow} filled={hasOffers} onFilled={setHasOffers}>
+      {offers}
+    </OfferRow>
+  );
   return (
     <View style={!narrow && styles.inset}>
-      <View style={styles.offers}>
-        <PlaybackOffer />
-        {dropped && <AccidentalOffer written={dropped} />}
-        {gap !== undefined && <GapOffer gap={gap} />}
-        <MultiRestOffer />
-        <PassageOffers />
-      </View>
-      {narrow && message}
+      {!offersReplace && <View style={styles.offers}>{offers}</View>}
+      {narrow && offerRow}
+      {narrow && showsWords && message}
       <View style={[styles.line, mirrored && styles.mirrored]}>
         <View style={styles.words}>
-          <View style={styles.chip}>
-            <MeasureChip />
-          </View>
-          {!narrow && message}
+          {(narrow || showsWords) && (
+            <View style={styles.chip}>
+              <MeasureChip />
+            </View>
+          )}
+          {!narrow && showsWords && message}
+          {!narrow && offerRow}
           <Readout />
         </View>
         <FinishKeys mirrored={mirrored} />
