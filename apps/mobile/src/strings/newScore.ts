@@ -2,7 +2,7 @@
 export const newScore = {
   title: '新しい楽譜',
   create: '作成',
-  titlePlaceholder: '例：行進曲 クラリネット1',
+  titlePlaceholder: '例：行進曲',
   part: 'パート',
   opening: '曲のはじめ',
   openingFooter: 'パート譜に書かれているとおりに選びます。あとから「小節の設定」で変えられます。',

@@ -18,7 +18,7 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
       <AppText
         variant="header"
         role="heading"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         centered
         style={styles.title}

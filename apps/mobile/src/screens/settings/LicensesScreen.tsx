@@ -18,6 +18,7 @@ export function LicensesScreen(): ReactElement {
               subtitle={others.join(', ')}
               expanded={index === opened}
               onPress={() => setOpened(index === opened ? null : index)}
+              testID="license"
             />
             {index === opened && (
               <AppText variant="caption" color="secondary" selectable style={styles.text}>
