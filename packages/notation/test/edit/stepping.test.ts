@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { selectedCarrier, startOfMeasure, steppedCaret, steppedCursor } from '../../src/edit';
-import { isSplit, placedCarriers } from '../../src/model';
+import { continuesRest, isSplit, placedCarriers } from '../../src/model';
 import { anyScore } from '../support/arbitraries';
 import { caret, editing, select, type } from '../support/editing';
 import { grace } from '../support/shorthand';
@@ -52,11 +52,16 @@ test('every note, rest and grace note is selected once, and the way back passes 
   fc.assert(
     fc.property(anyScore, (score) => {
       let cut = false;
-      const wholes = score.measures.flatMap(placedCarriers).flatMap(({ carrier }) => {
-        if (carrier.kind === 'grace') return carrier;
-        const continues = cut;
-        cut = isSplit(carrier);
-        return continues ? [] : carrier;
+      const joins = (index) => continuesRest(score.measures, index, 'copying');
+      const wholes = score.measures.flatMap((measure, index) => {
+        const own = placedCarriers(measure).flatMap(({ carrier }) => {
+          if (carrier.kind === 'grace') return carrier;
+          const continues = cut;
+          cut = isSplit(carrier);
+          return continues ? [] : carrier;
+        });
+        // A multi-measure rest is drawn as one rest.
+        return joins(index) ? [] : joins(index + 1) ? own.slice(0, 1) : own;
       });
       const stops = walk(steppedCursor, score, startOfMeasure(0), 1);
       expect(stops.flatMap((cursor) => selectedCarrier({ score, cursor }) ?? [])).toEqual(wholes);
