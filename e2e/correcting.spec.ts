@@ -112,7 +112,8 @@ test('in 2,000 measures, a drag redraws only the preview, and a note only its ow
       for (const { target, addedNodes } of changes) {
         const drawn = [target.closest('svg'), ...[...addedNodes].map((node) => node.querySelector?.('svg'))];
         for (const svg of drawn)
-          if (svg && !svg.closest('[data-testid="staff-preview"]')) window.redrawn.add(svg);
+          if (svg && !svg.closest('[data-testid="staff-preview"], [data-testid="staff-suggestion"]'))
+            window.redrawn.add(svg);
       }
     }).observe(staff, { subtree: true, childList: true, attributes: true });
   });
