@@ -58,9 +58,18 @@ export function mapCarriers(measure: Measure, change: Change): Measure {
 
 export function placedCarriers(measure: Measure): PlacedCarrier[] {
   const placed: PlacedCarrier[] = [];
-  mapCarriers(measure, (carrier, place) => {
-    placed.push({ carrier, place });
-    return carrier;
+  function add(event: ScoreEvent, place: PlaceInMeasure): void {
+    if (event.kind === 'slot') return;
+    const { gracesBefore: before, gracesAfter: after } = event as Note;
+    before?.forEach((carrier, index) =>
+      placed.push({ carrier, place: { ...place, grace: index - before.length } }),
+    );
+    placed.push({ carrier: event, place });
+    after?.forEach((carrier, index) => placed.push({ carrier, place: { ...place, grace: index + 1 } }));
+  }
+  measure.items.forEach((event, item) => {
+    if (event.kind !== 'tuplet') add(event, { item });
+    else event.members.forEach((inner, member) => add(inner, { item, member }));
   });
   return placed;
 }

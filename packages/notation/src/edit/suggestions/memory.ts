@@ -3,6 +3,7 @@ import type { Measure } from '../../model';
 import { outlineOf } from './outline';
 
 const MOST_RECALLED = 32;
+const MOST_POPPED = 200;
 
 function keysOf(measure: Measure): number[] {
   const { pitchKeys, shapeKeys, beatKeys } = outlineOf(measure);
@@ -20,6 +21,11 @@ export class MusicMemory {
     const limit = Math.min(end, learnt.length);
     let kept = 0;
     while (kept < limit && learnt[kept] === measures[kept]) kept++;
+    // Forgetting most of a long score a measure at a time would hold up a frame. Learning is spread over several.
+    if (learnt.length - kept > Math.max(kept, MOST_POPPED)) {
+      kept = learnt.length = 0;
+      places.clear();
+    }
     while (learnt.length > kept) {
       for (const key of keysOf(learnt.pop()!)) {
         const list = places.get(key)!;
