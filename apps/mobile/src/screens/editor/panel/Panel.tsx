@@ -1,6 +1,6 @@
 // The modifier panel: six rows of five keys, which never move.
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DeleteIcon, RepeatIcon } from '../../../components/icons';
 import { pressDelete, pressRepeatMeasure } from '../../../stores/editor/panel';
 import { useHasPassage } from '../../../stores/editor/selecting';
@@ -102,5 +102,6 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
 });
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: space.xs },
+  // On a layer of its own, a browser does not go over its thirty pictures again for each change on the staff.
+  panel: { flex: 1, gap: space.xs, ...(Platform.OS === 'web' && { willChange: 'transform' }) },
 });
