@@ -4,24 +4,45 @@ import { GLYPHS, UNITS_PER_SPACE } from './glyphs.generated';
 
 type Point = readonly [x: number, y: number];
 
+/** Writes a number of points, with the path commands that stand round it. */
+type Numerals = (points: number) => string;
+
+/** Most numbers of a system lie within this many steps, above zero. */
+const LISTED_STEPS = 8192;
+
+/** Joining strings is most of the cost of a path, so each piece is joined once and then looked up. */
+function numerals(steps: number, before: string, after = ''): Numerals {
+  const listed = new Array<string | undefined>(LISTED_STEPS).fill(undefined);
+  const written = (onGrid: number): string =>
+    [before, String(onGrid / steps).replace(/^(-?)0\./, '$1.'), after].join('');
+  const others = new Map<number, string>();
+  return (points) => {
+    const onGrid = Math.round(points * steps) | 0;
+    if (onGrid >= 0 && onGrid < LISTED_STEPS) return (listed[onGrid] ??= written(onGrid));
+    if (!others.has(onGrid)) others.set(onGrid, written(onGrid));
+    return others.get(onGrid)!;
+  };
+}
+
 export class Grid {
-  private readonly numerals = new Map<number, string>();
+  readonly text: Numerals;
+  readonly spaced: Numerals;
+  readonly move: Numerals;
+  /** A rectangle's left side, which its width follows, and its right side. */
+  readonly down: Numerals;
+  readonly up: Numerals;
   private readonly outlines = new Map<number, Partial<Record<GlyphName, string>>>();
 
   /** `steps` make one point. */
   constructor(
     private readonly steps: number,
     private readonly detail: 'sketch' | 'outline',
-  ) {}
-
-  text(points: number): string {
-    const onGrid = Math.round(points * this.steps) | 0;
-    let numeral = this.numerals.get(onGrid);
-    if (numeral === undefined) {
-      numeral = String(onGrid / this.steps).replace(/^(-?)0\./, '$1.');
-      this.numerals.set(onGrid, numeral);
-    }
-    return numeral;
+  ) {
+    this.text = numerals(steps, '');
+    this.spaced = numerals(steps, ' ');
+    this.move = numerals(steps, 'M');
+    this.down = numerals(steps, 'v', 'h');
+    this.up = numerals(steps, 'v-', 'z');
   }
 
   /** In relative commands, for a staff space of `space` points. */

@@ -27,18 +27,21 @@ export function shapePath(shape: Shape, { space, x, y }: Projection): string {
   const grid = gridFor(space);
   if (shape.kind === 'glyph') {
     const outline = grid.outline(shape.name, space * shape.scale);
-    return `M${grid.text(x + shape.x * space)} ${grid.text(y + shape.y * space)}${outline}`;
+    return grid.move(x + shape.x * space) + grid.spaced(y + shape.y * space) + outline;
   }
   if (shape.kind === 'rectangle') {
     const { left, top, right, bottom } = shape.bounds;
-    const height = grid.text((bottom - top) * space);
-    return `M${grid.text(x + left * space)} ${grid.text(y + top * space)}v${height}h${grid.text((right - left) * space)}v-${height}z`;
+    const height = (bottom - top) * space;
+    const corner = grid.move(x + left * space) + grid.spaced(y + top * space);
+    return corner + grid.down(height) + grid.text((right - left) * space) + grid.up(height);
   }
   const { points } = shape;
   let path = '';
   for (let index = 0; index < points.length; index += 2) {
-    const command = index === 0 ? 'M' : index === 2 && shape.kind === 'curve' ? 'C' : ' ';
-    path += `${command}${grid.text(x + points[index]! * space)} ${grid.text(y + points[index + 1]! * space)}`;
+    const across = x + points[index]! * space;
+    if (index === 0) path = grid.move(across);
+    else path += index === 2 && shape.kind === 'curve' ? `C${grid.text(across)}` : grid.spaced(across);
+    path += grid.spaced(y + points[index + 1]! * space);
   }
   return `${path}z`;
 }
