@@ -4,25 +4,22 @@ import type { Clef } from './clef';
 import { markOf } from './marks';
 import { sameSetting, SETTING_NAMES } from './measure';
 import { patched } from './patch';
-import type { Item, Measure, Settings } from './score';
+import type { Carrier, Item, Measure, Member, Settings, Slot } from './score';
 import { spannerRule } from './spannerKinds';
 import { spannerEndsIn } from './spanners';
 
-const lastClefByItems = new WeakMap<Measure['items'], Clef | undefined>();
+const holdsClef = (event: Carrier | Slot): boolean => markOf(event, 'clef') !== undefined;
 
-const mayHoldClef = (item: Item): boolean =>
-  item.kind === 'tuplet' ||
-  markOf(item, 'clef') !== undefined ||
-  (item.kind === 'note' && (item.gracesBefore ?? item.gracesAfter) !== undefined);
+function holdsClefWithin(item: Item | Member): boolean {
+  if (item.kind === 'tuplet') return item.members.some(holdsClefWithin);
+  if (holdsClef(item)) return true;
+  return item.kind === 'note' && !!(item.gracesBefore?.some(holdsClef) || item.gracesAfter?.some(holdsClef));
+}
 
 export function clefAtEnd(measure: Measure): Clef {
-  const { items, settings } = measure;
-  if (!items.some(mayHoldClef)) return settings.clef;
-  if (!lastClefByItems.has(items)) {
-    const changed = placedCarriers(measure).findLast(({ carrier }) => markOf(carrier, 'clef'));
-    lastClefByItems.set(items, changed && markOf(changed.carrier, 'clef')!.clef);
-  }
-  return lastClefByItems.get(items) ?? settings.clef;
+  if (!measure.items.some(holdsClefWithin)) return measure.settings.clef;
+  const { carrier } = placedCarriers(measure).findLast((placed) => holdsClef(placed.carrier))!;
+  return markOf(carrier, 'clef')!.clef;
 }
 
 function octavesAtEnd(measure: Measure): number | undefined {
