@@ -8,6 +8,7 @@ import {
   type Member,
   type Note,
   type Rest,
+  type Timed,
 } from '../../model';
 import type { Writable } from '../xml';
 import type { Line, Sound } from './line';
@@ -44,9 +45,12 @@ function plainItems(sound: Sound, writing: Writing): Item[] {
   if (sound.source?.pitch && values.length !== 1)
     writing.losses.add(end > onset ? 'valueRewritten' : 'tooShort');
   let at = onset;
-  return values.map((value) =>
-    Object.assign(pieceOf(sound, at, (at += valueTicks(value)), at === end, writing), { value }),
-  );
+  return values.map((value) => {
+    const event = pieceOf(sound, at, (at += valueTicks(value)), at === end, writing) as (Note | Rest) &
+      Writable<Timed>;
+    event.value = value;
+    return event;
+  });
 }
 
 function tupletOf(run: readonly Sound[], group: Group, writing: Writing): Item {
@@ -89,7 +93,8 @@ export function itemsOf({ sounds, ticks }: Line, writing: Writing): Item[] {
     if (run.length > 1 && !groups) writing.losses.add('rhythmRounded');
     if (!groups && run.length === 1 && ratio && !losses?.has('twoNoteTremolo'))
       writing.losses.add('tupletRewritten');
-    for (const item of groups ?? run.flatMap((sound) => plainItems(sound, writing))) items.push(item);
+    if (groups) items.push(...groups);
+    else for (const sound of run) items.push(...plainItems(sound, writing));
     next += run.length;
   }
   return items;

@@ -35,9 +35,22 @@ const DOCTYPE_TOKEN = /"[^"]*"|'[^']*'|<!--[^]*?-->|<\?[^]*?\?>|<!(?=[A-Z])|>|[^
 const ILLEGAL_CHARACTER = /[\0-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/;
 const NOT_SPACE = /[^ \t\r\n]/;
 
+/**
+ * A pattern for a well-formed element of the commonest sort: few children and attributes, plain names, and no
+ * reference or comment. `group` numbers its first capture. Whatever it misses is checked a tag at a time.
+ */
+function plainElement(levels: number, group = 1): string {
+  const [name, text] = ['([a-z][\\w-]*)', '[^<&\\]]*'];
+  const attribute = ` ${name}="[^"<>&]*"(?![^<>]* \\${group + 1}=)`;
+  const children = levels > 1 ? `(?:${plainElement(levels - 1, group + 2)}${text}){0,16}` : '';
+  return `<${name}(?:${attribute}){0,8}(?: ?/>|>${text}${children}</\\${group}>)`;
+}
+
+/** Enough for a note's articulations. */
+const PLAIN_LEVELS = 4;
+const PLAIN_ELEMENT = new RegExp(plainElement(PLAIN_LEVELS), 'y');
+
 const CHARACTERS_PER_STEP = 32_768;
-const NOTE_END = '</note>';
-const MAX_REMEMBERED_LENGTH = 2000;
 const MAX_REMEMBERED = 50_000;
 
 function remember(checked: Map<string, number>, source: string, value: number): void {
@@ -48,7 +61,6 @@ function remember(checked: Map<string, number>, source: string, value: number): 
 interface OpenElement {
   readonly name: string;
   readonly outline: Outline | undefined;
-  readonly contentStart: number;
   measureCount: number;
 }
 
@@ -64,10 +76,6 @@ class Scanner {
   /** The length of the attributes in each well-formed run of text between a leading id and the tag's end. */
   private readonly checkedAfterId = new Map<string, number>();
   private readonly checkedWithoutId = new Map<string, number>();
-
-  /** For the content of each well-formed <note> that is not outlined, the depth at which it was checked. */
-  private readonly checkedNotes = new Map<string, number>();
-  private nextNoteEnd = 0;
 
   constructor(
     private readonly text: string,
@@ -147,24 +155,19 @@ class Scanner {
     let at = this.matchEnd(TAG_NAME, start);
     if (!at) throw this.badMarkup(start);
     const name = this.text.slice(start + 1, at);
+    const parent = this.open[this.open.length - 1];
+    const wantedName = parent ? parent.outline && this.wanted.get(name) : name;
+    if (!wantedName && this.open.length + PLAIN_LEVELS <= MAX_XML_DEPTH) {
+      const elementEnd = this.matchEnd(PLAIN_ELEMENT, start);
+      if (elementEnd) return elementEnd;
+    }
     if (this.text[at] !== '>') at = this.attributes(start, at);
     const end = this.text[at] === '>' ? at + 1 : this.matchEnd(TAG_END, at);
     if (!end) throw this.badMarkup(at);
     if (this.nextAmpersand < end) this.references(end);
-    const outline = this.enter(name, start, end);
-    if (this.text[end - 2] === '/') return end;
-    this.open.push({ name, outline, contentStart: end, measureCount: 0 });
-    return name === 'note' && !outline ? this.pastCheckedNote(end) : end;
-  }
-
-  /** Notes are most of a MusicXML file, and most of them come again and again. */
-  private pastCheckedNote(from: number): number {
-    if (this.nextNoteEnd < from) this.nextNoteEnd = this.find(NOTE_END, from);
-    const to = this.nextNoteEnd;
-    if (to - from > MAX_REMEMBERED_LENGTH || to === this.text.length || this.nextAmpersand < to) return from;
-    if (this.checkedNotes.get(this.text.slice(from, to)) !== this.open.length) return from;
-    this.open.pop();
-    return to + NOTE_END.length;
+    const outline = this.enter(parent, wantedName, start, end);
+    if (this.text[end - 2] !== '/') this.open.push({ name, outline, measureCount: 0 });
+    return end;
   }
 
   /** Music repeats itself, so a tag's attributes, less any leading id, are checked once. */
@@ -187,11 +190,15 @@ class Scanner {
     return at;
   }
 
-  private enter(tagName: string, start: number, end: number): Outline | undefined {
-    const parent = this.open[this.open.length - 1];
+  /** `name` is absent for an element that is not outlined. */
+  private enter(
+    parent: OpenElement | undefined,
+    name: string | undefined,
+    start: number,
+    end: number,
+  ): Outline | undefined {
     if (!parent && this.root) throw this.broken(start, xmlStrings.outsideRoot);
     if (this.open.length >= MAX_XML_DEPTH) throw new Refusal(xmlStrings.tooDeep(MAX_XML_DEPTH));
-    const name = parent ? parent.outline && this.wanted.get(tagName) : tagName;
     if (!name) return undefined;
     if (parent && name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
       throw new Refusal(xmlStrings.tooManyMeasures);
@@ -205,7 +212,7 @@ class Scanner {
   private endTag(start: number): number {
     const element = this.open.pop();
     if (!element) throw this.broken(start, xmlStrings.outsideRoot);
-    const { name, outline, contentStart } = element;
+    const { name, outline } = element;
     const nameEnd = start + 2 + name.length;
     const end = this.text[nameEnd] === '>' ? nameEnd + 1 : this.matchEnd(END_TAG_END, nameEnd);
     if (!end || !this.text.startsWith(name, start + 2)) {
@@ -214,8 +221,6 @@ class Scanner {
     if (outline) {
       outline.contentEnd = start;
       outline.end = end;
-    } else if (start === this.nextNoteEnd && start - contentStart <= MAX_REMEMBERED_LENGTH) {
-      remember(this.checkedNotes, this.text.slice(contentStart, start), this.open.length + 1);
     }
     return end;
   }

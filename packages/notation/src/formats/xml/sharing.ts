@@ -57,6 +57,8 @@ export function elementReader(text: string): (outline: Outline) => ExactElement 
 }
 
 const START_TAG = /[ \t\r\n]*<([\w-]+)((?:[ \t\r\n](?:[^"'>/]|"[^"]*"|'[^']*')*)?)(\/?)>/y;
+const CHILD =
+  /[ \t\r\n]*<([\w-]+)(?:[ \t\r\n](?:[^"'>/]|"[^"]*"|'[^']*')*)?(?:\/>|>[^<]*(?:<(?!\/\1>)[^<]*){0,500}<\/\1>)/y;
 const END_TAG = /[ \t\r\n]*<\/[\w-]+>$/y;
 /** Deep enough for a note's articulations. */
 const MAX_DEPTH = 4;
@@ -64,17 +66,9 @@ const MAX_DEPTH = 4;
 /** The source of each child. Undefined where text, a comment or an element in one of its own name is in the way. */
 function childSources(source: string, contentStart: number): string[] | undefined {
   const sources: string[] = [];
-  let at = (START_TAG.lastIndex = contentStart);
-  for (let tag; (tag = START_TAG.exec(source)); START_TAG.lastIndex = at) {
-    const start = source.indexOf('<', at);
-    at = START_TAG.lastIndex;
-    if (!tag[3]) {
-      const endTag = `</${tag[1]}>`;
-      at = source.indexOf(endTag, at) + endTag.length;
-      if (at < endTag.length) return undefined;
-    }
-    sources.push(source.slice(start, at));
-  }
+  let at = (CHILD.lastIndex = contentStart);
+  for (; CHILD.test(source); at = CHILD.lastIndex)
+    sources.push(source.slice(source.indexOf('<', at), CHILD.lastIndex));
   END_TAG.lastIndex = at;
   return sources.length > 0 && END_TAG.test(source) ? sources : undefined;
 }

@@ -34,21 +34,27 @@ export function keepSpelling(
     return;
   const { losses } = spots[0]!;
   const fifths = writtenFifths(measure.settings.key, instrument);
-  const spotOf = new Map(spots.map((spot) => [spot.event as object, spot]));
+  let passed = 0;
+  /** Asked in playing order, which is that of the spots. */
+  const spotOf = (event: object): Spot => {
+    while (spots[passed]!.event !== event) passed++;
+    return spots[passed]!;
+  };
   const hasBeams = spots.some(({ event, source }) => event.kind === 'note' && source!.beamedOn);
   let group: Spot[] = [];
   for (const { event, note, gracesBefore, gracesAfter } of notatedEvents(measure, previous, instrument)) {
     if (!note) continue;
-    const spot = spotOf.get(event)!;
-    for (const grace of [...gracesBefore, ...gracesAfter])
-      keepAccidental(spotOf.get(grace.event)!, grace.note, fifths);
+    for (const grace of gracesBefore) keepAccidental(spotOf(grace.event), grace.note, fifths);
+    const spot = spotOf(event);
     keepAccidental(spot, note, fifths);
+    for (const grace of gracesAfter) keepAccidental(spotOf(grace.event), grace.note, fifths);
     group.push(spot);
     const beamedOn = note.beams[0] === 'begin' || note.beams[0] === 'continue';
     if (hasBeams && beamedOn !== spot.source!.beamedOn) losses.add('beams');
     if (beamedOn) continue;
 
-    const [stated, other] = new Set(group.map(({ source }) => source!.stem));
+    const stated = group[0]!.source!.stem;
+    const other = group.find(({ source }) => source!.stem !== stated)?.source!.stem;
     // With several voices on a staff, stems only tell the voices apart.
     const isAlone = !losses.has('otherVoices') && !losses.has('voicesJoined');
     if (stated && other) losses.add('beams');

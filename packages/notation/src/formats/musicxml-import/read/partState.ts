@@ -1,5 +1,6 @@
 // What carries on from measure to measure while a part is read.
 import { DEFAULT_SETTINGS, meterTicks, QUARTER_TICKS, type Clef, type Transposition } from '../../../model';
+import type { XmlElement } from '../../xml';
 import type { MusicXmlFile, MusicXmlPart } from '../file';
 import type { SourceNote } from '../sourceMeasure';
 
@@ -29,6 +30,8 @@ export interface PartState {
   firstNotation?: Notation;
   /** Grace notes that closed a measure of rests, and lead into the next. */
   waitingGraces: SourceNote[];
+  /** Notes that are alike share an element, and read alike until the next <attributes>. */
+  readonly notesRead: Map<XmlElement, SourceNote>;
 }
 
 export function notationOf({ forPart, transposition, clefOctaves }: PartState): Notation {
@@ -53,5 +56,6 @@ export function newPartState(
     transposition: { transposeSemitones: 0, transposeSteps: 0 },
     clefOctaves: 0,
     waitingGraces: [],
+    notesRead: new Map(),
   };
 }

@@ -111,6 +111,7 @@ export function readAttributes(
   state: PartState,
 ): void {
   const { changes, losses } = measure;
+  state.notesRead.clear();
   const ofFirstStaff = element.children.filter(({ attributes }) => isFirstStaff(attributes.number));
   const [forPart, transpose, key, time, clef] = ['for-part', 'transpose', 'key', 'time', 'clef'].map((name) =>
     ofFirstStaff.find((part) => part.name === name),

@@ -87,7 +87,7 @@ function readGrace(note: XmlElement, { isOwnExport }: PartState): SourceNote['gr
   );
 }
 
-export function readNote(element: XmlElement, onset: number, state: PartState): SourceNote {
+function noteAsStated(element: XmlElement, state: PartState): SourceNote {
   const losses: Losses = new Set();
   const rest = child(element, 'rest');
   const ratio = readRatio(element);
@@ -116,7 +116,7 @@ export function readNote(element: XmlElement, onset: number, state: PartState): 
   const note: SourceNote = {
     voice: childText(element, 'voice') ?? staff ?? '1',
     isOnFirstStaff: isFirstStaff(staff),
-    onset,
+    onset: 0,
     duration,
     written: isMeasureRest && !ratio ? undefined : written,
     ratio,
@@ -136,6 +136,24 @@ export function readNote(element: XmlElement, onset: number, state: PartState): 
   };
   readMarks(element, note, writtenPitch);
   return note;
+}
+
+export function readNote(element: XmlElement, onset: number, state: PartState): SourceNote {
+  let note = state.notesRead.get(element);
+  if (!note) {
+    note = noteAsStated(element, state);
+    // Its length may be the meter's, which another part can set.
+    if (note.isMeasureRest) return Object.assign(note, { onset });
+    state.notesRead.set(element, note);
+  }
+  const { losses, marks, ends } = note;
+  return {
+    ...note,
+    onset,
+    losses: losses.size > 0 ? new Set(losses) : new Set(),
+    marks: marks.slice(),
+    ends: ends.map((end) => ({ ...end })),
+  };
 }
 
 function liesFurtherOut(added: SourceNote, chord: SourceNote, line: LineChoice): boolean {
