@@ -1,6 +1,6 @@
 // A tie curves away from the stem of its first note. It is drawn in two halves where a system ends, or where
 // other signs than a plain barline stand between its notes.
-import { markOf, tiesOnward } from '../model';
+import { markOf, tiesOnward, type MarkKind } from '../model';
 import { drawArc, drawArcOver } from './arcs';
 import { isGrace } from './figures';
 import type { Column, SpacedMeasure } from './line';
@@ -13,7 +13,7 @@ const LINE_CLEARANCE = 0.25;
 
 const heightAt = ({ placed }: Column, side: Side): number => side * headY(placed.note!) + 0.68 * placed.size;
 
-/** `obstructed` says that grace notes or a clef stand between the two notes, for the tie to go round. */
+/** `obstructed` says that grace notes, a clef or a slide stand between the two notes, for the tie to go round. */
 function drawTie(plate: Plate, column: Column, left: number, right: number, obstructed: boolean): void {
   const side = headSide(column.placed.note!);
   const height = heightAt(column, side);
@@ -44,13 +44,22 @@ function arrivalAt(column: Column, side: Side): number {
 }
 
 const isMain = ({ placed }: Column): boolean => !isGrace(placed);
-const hasClef = ({ placed }: Column): boolean => !!markOf(placed.event, 'clef');
+const BEFORE_HEAD: readonly MarkKind[] = ['clef', 'scoop', 'plop'];
+const AFTER_HEAD: readonly MarkKind[] = ['doit', 'fall'];
+const hasAny = ({ placed }: Column, kinds: readonly MarkKind[]): boolean =>
+  kinds.some((kind) => markOf(placed.event, kind));
 
 function drawResumedTie(plate: Plate, { columns, left, opening }: SpacedMeasure): void {
   const first = columns.find(isMain);
   if (!first?.placed.note) return;
   const right = arrivalAt(first, headSide(first.placed.note));
-  drawTie(plate, first, left + opening.width + FROM_SIGN, right, first !== columns[0] || hasClef(first));
+  drawTie(
+    plate,
+    first,
+    left + opening.width + FROM_SIGN,
+    right,
+    first !== columns[0] || hasAny(first, BEFORE_HEAD),
+  );
 }
 
 export function drawTies(plate: Plate, bars: readonly SpacedMeasure[]): void {
@@ -66,7 +75,8 @@ export function drawTies(plate: Plate, bars: readonly SpacedMeasure[]): void {
         .concat(!nextBar || nextBar.tieResumes ? [] : nextBar.columns);
       const next = isMain(column) ? following.find(isMain) : following[0];
       const right = next ? arrivalAt(next, side) : bar.right - bar.closing.width - FROM_SIGN;
-      const obstructed = next !== following[0] || (!!next && hasClef(next));
+      const obstructed =
+        next !== following[0] || hasAny(column, AFTER_HEAD) || (!!next && hasAny(next, BEFORE_HEAD));
       const left = column.centre + fromCentre(column, side);
       const arrival = next?.placed.note;
       if (!arrival || arrival.step === note.step) return drawTie(plate, column, left, right, obstructed);

@@ -23,6 +23,12 @@ describe('nothing collides or is clipped at 360 pt', () => {
 
   test.each(Object.keys(SAMPLES))('in the sample of %s', (name) => expectClean(SAMPLES[name]));
 
+  test.each(['scoop', 'plop', 'doit', 'fall'])('with a %s on tied notes', (kind) => {
+    const events = Object.fromEntries([1, 2, 3, 4].map((event) => [event, has({ kind })]));
+    for (const note of ['C3', 'F#4', 'A4', 'B4', 'Eb5', 'C7'])
+      expectClean(scoreOf(`${note}:8~ ${note}:8~ ${note}:2.~ | ${note}:1`, { events }));
+  });
+
   test.each(CLEFS)('from MIDI 21 to 108 in the %s clef', (clef) => {
     const pitches = Array.from({ length: 88 }, (_, key) =>
       pitchText(spell(21 + key, Math.round(5 + (key * 7) / 12))),
