@@ -13,12 +13,14 @@ interface ChipProps {
   onPress?: () => void;
   /** A button for a crowded line. Its target is as tall as any. */
   compact?: boolean;
+  /** It keeps its size under large text, where growing would cut its words. */
+  fixedSize?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, detail, tone = 'tint', onPress, compact, accessibilityLabel, testID } = props;
+  const { label, detail, tone = 'tint', onPress, compact, fixedSize, accessibilityLabel, testID } = props;
   const colors = useColors();
   const chip = (
     <View
@@ -33,6 +35,7 @@ export function Chip(props: ChipProps): ReactElement {
         variant={onPress && !compact ? 'label' : 'caption'}
         color={`${tone}Text`}
         numberOfLines={1}
+        allowFontScaling={!fixedSize}
         maxFontSizeMultiplier={compact ? 1.2 : 1.5}
         centered
       >

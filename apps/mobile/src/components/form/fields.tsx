@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 6,
   },
-  wide: { flexGrow: 100, flexBasis: 200 },
+  wide: { flexGrow: 100, flexBasis: 170 },
   longText: { width: '100%' },
   shortText: { width: 168, textAlign: 'center' },
   number: { textAlign: 'center', paddingHorizontal: space.xs },

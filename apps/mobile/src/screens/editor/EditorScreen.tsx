@@ -51,7 +51,7 @@ export function EditorScreen(): ReactElement {
               <Staff />
               {/* The status line can grow, so it stays above every key. */}
               <StatusLine narrow={layout.cramped} low={layout.low && marksOpen} mirrored={padOnRight} />
-              {marksPlace === 'strip' && <View style={marksOpen && styles.strip}>{marks}</View>}
+              {marksPlace === 'strip' && marks}
             </View>
           </View>
         </View>
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, userSelect: 'none' },
   body: { flex: 1, paddingBottom: space.xs },
   fill: { flex: 1 },
-  controls: { justifyContent: 'space-between' },
-  strip: { marginBottom: space.xs },
+  controls: { justifyContent: 'space-between', marginTop: space.xs },
   sidePanel: { marginTop: space.xs },
 });

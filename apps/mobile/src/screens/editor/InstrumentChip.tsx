@@ -29,6 +29,7 @@ export function InstrumentChip(): ReactElement {
   const instrument = id === undefined || isKnownInstrument(id) ? instrumentOf(id ?? '') : undefined;
   return (
     <Chip
+      fixedSize
       label={instrument?.shortNameJa ?? editorText.unknownInstrumentName}
       detail={partName ? <PartName name={partName} /> : undefined}
       accessibilityLabel={editorText.instrument(

@@ -1,7 +1,7 @@
 // The quiet line under the staff: where the cursor is, what the music needs, whether it is saved, and two keys.
 import { measureNumber } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Chip } from '../../../components/common';
 import { useEditorStore, useEditState } from '../../../stores/editor';
 import { offeredGap, useDroppedStore } from '../../../stores/editor/repairs';
@@ -85,7 +85,15 @@ export function StatusLine({ narrow, low, mirrored }: StatusLineProps): ReactEle
   );
   return (
     <View style={!narrow && styles.inset}>
-      {!offersReplace && <View style={styles.offers}>{offers}</View>}
+      {!offersReplace && (
+        <ScrollView
+          style={styles.offerRows}
+          contentContainerStyle={styles.offers}
+          alwaysBounceVertical={false}
+        >
+          {offers}
+        </ScrollView>
+      )}
       {narrow && offerRow}
       {narrow && showsWords && message}
       <View style={[styles.line, mirrored && styles.mirrored]}>
@@ -107,6 +115,8 @@ export function StatusLine({ narrow, low, mirrored }: StatusLineProps): ReactEle
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.xs },
+  // Part of a third row shows, so that it is plain that they scroll.
+  offerRows: { flexGrow: 0, maxHeight: 2.5 * TOUCH_TARGET },
   offers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.xs },
   line: { flexDirection: 'row', gap: space.xs, paddingTop: 2 },
   mirrored: { flexDirection: 'row-reverse' },
