@@ -220,3 +220,17 @@ test('notes under an 8va and after a clef are typed as they are printed', async 
   expect(pitchesOf(score)).toBe('C6 D6 E5 E3 F3');
   expect(marksOf(score)[3]).toBe('bass');
 });
+
+test('a line shows on the staff from its first tap, on every system that it has reached', async ({
+  page,
+}) => {
+  const hand = await openScore(page, 'C5:1 | | | | | | |');
+  const open = page.getByTestId('staff-open-line');
+  await hand.tap('mark-slur');
+  await expect(open).toHaveCount(1);
+  await hand.tap('duration-eighth');
+  await hand.enter(...Array(20).fill(0));
+  await expect(open.nth(1)).toBeVisible();
+  await hand.tap('mark-slur');
+  await expect(open).toHaveCount(0);
+});

@@ -35,7 +35,9 @@ export function drawOpenLine(
   const from = first?.placed.note ? columns.indexOf(first) : undefined;
 
   const plate = new Plate();
-  plate.obstacles.push(...real.obstacles);
+  // A slur stays by its notes, inside the words and the tempo that are there already.
+  const beneath = real.obstacles.filter(({ role }) => line.kind !== 'slur' || role !== 'mark');
+  plate.obstacles.push(...beneath);
   const scene: Scene = {
     plate,
     system: { ...system, next: undefined },
@@ -47,6 +49,6 @@ export function drawOpenLine(
   };
   SPANNER_TABLE[line.kind].draw(scene, { ...whole, from, left, right });
   drawDirections(scene);
-  plate.obstacles.splice(0, real.obstacles.length);
+  plate.obstacles.splice(0, beneath.length);
   return plate.obstacles.length > 0 ? overlayOf(plate, projection) : undefined;
 }
