@@ -64,10 +64,7 @@ export function resizeMultiRest(state: EditState, count: number): EditResult {
   return resultOf(state.score, resized, selecting({ measure: rest.first, item: 0 }));
 }
 
-/**
- * Selects one measure of a multi-measure rest, so that entry writes over it. One that is spelt in several rests
- * becomes a measure rest, since those cannot be seen or chosen between.
- */
+/** Selects one measure of a multi-measure rest. Its rest becomes a measure rest, so that entry writes over it. */
 export function selectRestMeasure({ score }: EditState, index: number): EditResult {
   const measure = score.measures[index]!;
   const cursor = selecting({ measure: index, item: 0 });

@@ -4,10 +4,14 @@ import { clefAtEnd } from './inForce';
 import type { Mark } from './markKinds';
 import { offsetOf } from './marks';
 import { isFull, sameEnding, sameKey, sameMeter, SETTING_NAMES } from './measure';
+import { isSplit } from './position';
 import type { Item, Measure } from './score';
 import { SIGN_EDGES } from './signs';
 
-/** While a part is being copied, time that is not entered yet is no rest. In a finished part it is. */
+/**
+ * In a finished part any silent measure joins. While it is being copied, only one that holds a single rest does:
+ * time that is not entered yet is no rest, and a slip among shorter rests must stay in view to be repaired.
+ */
 export type Stage = 'copying' | 'finished';
 
 export interface MeasureRun {
@@ -29,6 +33,7 @@ function isPlainRest(item: Item, opens: boolean): boolean {
 
 function isSilent(measure: Measure, stage: Stage, opens: boolean): boolean {
   const { items } = measure;
+  if (stage === 'copying' && (items.length !== 1 || isSplit(items[0]))) return false;
   for (let index = 0; index < items.length; index++) {
     if (!isPlainRest(items[index]!, opens && index === 0)) return false;
   }

@@ -71,7 +71,7 @@ describe('changing the count of a long rest', () => {
 });
 
 describe('writing into a long rest', () => {
-  test.each(['R', 'r:2 r:2'])('of %s puts an upbeat in its last measure and moves nothing', (rest) => {
+  test.each(['R', 'r:1'])('of %s puts an upbeat in its last measure and moves nothing', (rest) => {
     const state = selectRestMeasure(editing(`${rest} | ${rest} | ${rest} | C5:1`), 2);
     expect(shown(type(state, 'r:2 r:4 G4:4'))).toBe(`${rest} | ${rest} | r:2 r:4 G4:4 | C5:1`);
   });
@@ -83,7 +83,7 @@ describe('writing into a long rest', () => {
 });
 
 describe('the cursor over a long rest', () => {
-  const state = editing('C4:1 | r:2 r:2 | R | R | D4:1');
+  const state = editing('C4:1 | r:1 | R | R | D4:1');
 
   test('stops on it once in either direction', () => {
     const from = (measure, direction) => steppedCursor(select(state, measure, 0), direction).measure;
@@ -95,6 +95,6 @@ describe('the cursor over a long rest', () => {
     const tapped = { measure: 1, item: 0, selected: true };
     expect(cursorAfterTap(state, tapped)).toEqual(tapped);
     const cursor = cursorAfterTap(select(state, 1, 0), tapped);
-    expect(shown(type({ ...state, cursor }, 'G4:1'))).toBe('C4:1 | r:2 r:2 | R | R | G4:1 | D4:1');
+    expect(shown(type({ ...state, cursor }, 'G4:1'))).toBe('C4:1 | r:1 | R | R | G4:1 | D4:1');
   });
 });

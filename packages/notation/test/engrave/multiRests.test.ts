@@ -63,9 +63,9 @@ describe('five silent measures, with something in the third', () => {
   });
 });
 
-test('what is not entered yet stays open in the editor, and is a rest once it is printed', () => {
+test('short rests and what is not entered yet stay in view in the editor, and join once printed', () => {
   const score = scoreOf('R | r:2 r:4 r:4 | r:2 | | | C5:1');
-  expect(onStaff(score)).toEqual([2, 1, 1, 1, 1]);
+  expect(onStaff(score)).toEqual([1, 1, 1, 1, 1, 1]);
   expect([onPaper(score), inMusicXml(score)]).toEqual([
     [5, 1],
     [5, 1],
