@@ -34,7 +34,7 @@ const exportsWebsite = process.argv.includes('export') && process.argv.includes(
 const config: ExpoConfig = {
   name: NAME,
   slug: 'shafu-pad',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'shafupad',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
