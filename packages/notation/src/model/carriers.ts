@@ -74,6 +74,21 @@ export function placedCarriers(measure: Measure): PlacedCarrier[] {
   return placed;
 }
 
+/** It builds nothing, so it suits a pass over a whole score. */
+export function someCarrier({ items }: Measure, test: (carrier: Carrier) => boolean): boolean {
+  return items.some((item) =>
+    item.kind === 'tuplet'
+      ? item.members.some((member) => someInEvent(member, test))
+      : someInEvent(item, test),
+  );
+}
+
+function someInEvent(event: ScoreEvent, test: (carrier: Carrier) => boolean): boolean {
+  if (event.kind === 'slot') return false;
+  const { gracesBefore, gracesAfter } = event as Note;
+  return test(event) || !!gracesBefore?.some(test) || !!gracesAfter?.some(test);
+}
+
 export function samePlace(a: PlaceInMeasure, b: PlaceInMeasure): boolean {
   return a.item === b.item && a.member === b.member && a.grace === b.grace;
 }

@@ -4,6 +4,7 @@ import {
   markList,
   patched,
   placedCarriers,
+  someCarrier,
   type Carrier,
   type Clef,
   type Instrument,
@@ -21,6 +22,11 @@ export interface ClefChange {
 /** One instrument's clefs, in order. */
 export type ClefLayout = readonly ClefChange[];
 
+export const isClefMark = ({ kind }: Mark): boolean => kind === 'clef' || kind === 'shelvedClef';
+
+export const hasClefMarks = (measure: Measure): boolean =>
+  someCarrier(measure, ({ marks }) => marks !== undefined && marks.some(isClefMark));
+
 /** By instrument id. The one that is shown comes first. */
 export function clefLayoutsOf(measures: readonly Measure[], shownId: string): Map<string, ClefLayout> {
   const layouts = new Map<string, ClefChange[]>([[shownId, []]]);
@@ -31,6 +37,7 @@ export function clefLayoutsOf(measures: readonly Measure[], shownId: string): Ma
   measures.forEach((own, measure) => {
     if (measure === 0 || own.stated?.clef) shown.push({ measure, clef: own.settings.clef });
     for (const [id, clef] of Object.entries(own.shelvedClefs ?? {})) addShelved(id, { measure, clef });
+    if (!hasClefMarks(own)) return;
     for (const { carrier } of placedCarriers(own)) {
       for (const mark of carrier.marks ?? []) {
         const at = { measure, eventId: carrier.id };

@@ -15,7 +15,15 @@ import {
 import { STRUCTURE_TEXT } from '../../strings/structure';
 import { resultOf } from '../flow';
 import type { EditResult, EditState } from '../state';
-import { adaptedLayout, clefLayoutsOf, sameLayout, withClefMarks, type ClefLayout } from './clefLayout';
+import {
+  adaptedLayout,
+  clefLayoutsOf,
+  hasClefMarks,
+  isClefMark,
+  sameLayout,
+  withClefMarks,
+  type ClefLayout,
+} from './clefLayout';
 import { repitch, requireWritable } from './repitch';
 import { notStating, stating } from './statements';
 
@@ -42,10 +50,12 @@ function withLayouts(measures: readonly Measure[], layouts: Layouts, shownId: st
       else atEvents.set(eventId, [...(atEvents.get(eventId) ?? []), mark]);
     }
   }
-  const isClef = ({ kind }: Mark): boolean => kind === 'clef' || kind === 'shelvedClef';
   const changed = measures.map((measure, index) => {
     const { [shownId]: clef, ...shelved } = atBarlines.get(index) ?? {};
-    const marked = withClefMarks(measure, isClef, (eventId) => atEvents.get(eventId) ?? []);
+    // Every clef at an event was read from a mark there.
+    const marked = hasClefMarks(measure)
+      ? withClefMarks(measure, isClefMark, (eventId) => atEvents.get(eventId) ?? [])
+      : measure;
     return patched(
       clef ? stating(marked, 'clef', { ...measure.settings, clef }) : notStating(marked, 'clef'),
       {

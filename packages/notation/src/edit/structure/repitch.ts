@@ -5,7 +5,7 @@ import {
   mapCarriers,
   measureNumber,
   patched,
-  placedCarriers,
+  someCarrier,
   Refusal,
   tiesOnward,
   within,
@@ -74,7 +74,7 @@ export function requireWritable(
 ): void {
   const range = writableRange(instrument);
   const index = measures.findIndex((measure) =>
-    placedCarriers(measure).some(({ carrier }) => 'pitch' in carrier && !within(carrier.pitch.midi, range)),
+    someCarrier(measure, (carrier) => 'pitch' in carrier && !within(carrier.pitch.midi, range)),
   );
   if (index >= 0) throw new Refusal(reason(measureNumber(measures, index)));
 }
