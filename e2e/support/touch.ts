@@ -77,7 +77,7 @@ export async function hands(page) {
     /** Taps once at each time, in ms. The touches carry those times, however late the page gets them. */
     async tapAt(point, times) {
       const start = Date.now();
-      const sent = [];
+      const sent: Promise<unknown>[] = [];
       for (const time of times) {
         await new Promise((resolve) => setTimeout(resolve, start + time - Date.now()));
         const touch = { touchPoints: [{ id: OTHER_FINGER, ...point }], timestamp: (start + time) / 1000 };
