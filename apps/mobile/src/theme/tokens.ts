@@ -4,6 +4,7 @@ import { Platform, type TextStyle } from 'react-native';
 const light = {
   tint: '#007AFF',
   tintFaint: 'rgba(0, 122, 255, 0.12)',
+  suggested: 'rgba(0, 122, 255, 0.5)',
   onTint: '#FFFFFF',
   page: '#F2F2F7',
   card: '#FFFFFF',
@@ -30,6 +31,7 @@ export type ColorName = keyof Colors;
 const dark: Colors = {
   tint: '#0A84FF',
   tintFaint: 'rgba(10, 132, 255, 0.18)',
+  suggested: 'rgba(100, 175, 255, 0.8)',
   onTint: '#FFFFFF',
   page: '#000000',
   card: '#1C1C1E',

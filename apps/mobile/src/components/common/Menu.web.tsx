@@ -9,20 +9,25 @@ import type { MenuProps } from './menuTypes';
 import { Touchable } from './Touchable';
 
 const WIDTH = 248;
+const ITEM_HEIGHT = TOUCH_TARGET + 2;
 
 export function Menu({ label, items, testID, ...face }: MenuProps): ReactElement {
   const colors = useColors();
   const window = useWindowDimensions();
   const button = useRef<View>(null);
-  const [corner, setCorner] = useState<{ top: number; left: number } | null>(null);
+  const [corner, setCorner] = useState<{ top: number; left: number; width: number } | null>(null);
   const close = (): void => {
     raiseTapShield();
     setCorner(null);
   };
   const open = (): void =>
-    button.current?.measureInWindow((x, y, width, height) =>
-      setCorner({ top: y + height + space.xs, left: Math.max(space.sm, x + width - WIDTH) }),
-    );
+    button.current?.measureInWindow((x, y, width, height) => {
+      const top = y + height + space.xs;
+      // In landscape a long menu takes two columns, so that its last items are not hidden.
+      const isLow = top + items.length * ITEM_HEIGHT + space.md > window.height;
+      const across = isLow && window.width > 2 * WIDTH + space.md ? 2 * WIDTH : WIDTH;
+      setCorner({ top, left: Math.max(space.sm, x + width - across), width: across });
+    });
 
   return (
     <View ref={button}>
@@ -40,6 +45,7 @@ export function Menu({ label, items, testID, ...face }: MenuProps): ReactElement
           <ScrollView
             role="menu"
             aria-label={label}
+            contentContainerStyle={styles.items}
             style={[
               styles.popover,
               corner,
@@ -79,14 +85,16 @@ const styles = StyleSheet.create({
   popover: {
     position: 'absolute',
     zIndex: 1,
-    width: WIDTH,
     paddingVertical: space.xs,
     borderRadius: radius.dialog,
     borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
   item: {
-    minHeight: TOUCH_TARGET + 2,
+    // The popover's border takes a point on each side.
+    width: WIDTH - 2,
+    minHeight: ITEM_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,

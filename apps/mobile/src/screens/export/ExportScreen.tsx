@@ -52,7 +52,12 @@ export function ExportScreen(): ReactElement | null {
       {warnings.length > 0 && (
         <Section title={exportText.advice}>
           {warnings.map(({ title, subject, advice }) => (
-            <Row key={title} title={title} subtitle={subject} note={advice} testID="export-advice" />
+            <Row
+              key={title}
+              title={title}
+              subtitle={[subject, advice].filter(Boolean).join('\n')}
+              testID="export-advice"
+            />
           ))}
         </Section>
       )}

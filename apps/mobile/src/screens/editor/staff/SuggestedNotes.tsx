@@ -10,8 +10,6 @@ import type { Colors } from '../../../theme';
 import { InkOverlay } from './InkOverlay';
 import { placeOf } from './placement';
 
-const FAINT = 0.5;
-
 interface SuggestedNotesProps {
   layout: Layout;
   score: Score;
@@ -31,7 +29,7 @@ export function SuggestedNotes({ layout, score, colors }: SuggestedNotesProps): 
     <InkOverlay box={ghost.box} systemTop={top} testID="staff-suggestion">
       {ghost.veil !== '' && <Path d={ghost.veil} fill={colors.card} fillOpacity={0.85} />}
       {ghost.staff !== '' && <Path d={ghost.staff} fill={colors.secondary} />}
-      <Path d={ghost.path} fill={colors.tint} fillOpacity={FAINT} />
+      <Path d={ghost.path} fill={colors.suggested} />
     </InkOverlay>
   );
 }
