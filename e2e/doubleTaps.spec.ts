@@ -75,7 +75,8 @@ test.describe('in landscape, where sheets, dialogs and menus lie over the pad an
     await openScore(page, '|');
     await page.getByTestId('song-menu').tap();
     await doubleTapOn(page, 'menu-settings');
-    await expect(page.getByRole('switch', { checked: true })).toHaveCount(1);
+    // The pad's sound and the suggestions are on from the start.
+    await expect(page.getByRole('switch', { checked: true })).toHaveCount(2);
     await expect(page.getByTestId('sheet-close')).toHaveCount(1);
   });
 
