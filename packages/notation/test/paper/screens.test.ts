@@ -12,22 +12,25 @@ test.each([
   [390, 760, 9],
   [800, 350, 6],
   [320, 480, 20],
-])('at %i by %i with a staff space of %i, every line is on one page, whole and in order', (width, room, space) => {
-  const layout = layoutOf(Array(61).fill(BUSY), width, space);
-  const pages = screenPages(layout, room);
-  expect(pages.flatMap(({ lines }) => lines.map(({ system }) => system.key))).toEqual(
-    layout.systems.map(({ key }) => key),
-  );
-  pages.forEach(({ lines, start }, index) => {
-    let bottom = 0;
-    for (const { system, top } of lines) {
-      expect(top).toBeGreaterThanOrEqual(bottom);
-      bottom = top + system.height;
-    }
-    expect(bottom).toBeLessThanOrEqual(room);
-    expect(screenPageOf(layout, pages, start)).toBe(index);
-  });
-});
+])(
+  'at %i by %i with a staff space of %i, every line is on one page, whole and in order',
+  (width, room, space) => {
+    const layout = layoutOf(Array(61).fill(BUSY), width, space);
+    const pages = screenPages(layout, room);
+    expect(pages.flatMap(({ lines }) => lines.map(({ system }) => system.key))).toEqual(
+      layout.systems.map(({ key }) => key),
+    );
+    pages.forEach(({ lines, start }, index) => {
+      let bottom = 0;
+      for (const { system, top } of lines) {
+        expect(top).toBeGreaterThanOrEqual(bottom);
+        bottom = top + system.height;
+      }
+      expect(bottom).toBeLessThanOrEqual(room);
+      expect(screenPageOf(layout, pages, start)).toBe(index);
+    });
+  },
+);
 
 test('a line that is higher than the screen is drawn smaller, not cut off', () => {
   const [{ lines }] = screenPages(layoutOf(['C3:4 C7:4 C3:4 C7:4'], 800, 20), 200);

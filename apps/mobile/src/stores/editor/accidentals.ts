@@ -1,5 +1,11 @@
 // The accidental and octave keys. They act on the selected note, or else are armed for the next one.
-import { selectedNote, selectedWrittenPitch, setAccidental, shiftOctave, type Edit } from '@shafu/notation/edit';
+import {
+  selectedNote,
+  selectedWrittenPitch,
+  setAccidental,
+  shiftOctave,
+  type Edit,
+} from '@shafu/notation/edit';
 import type { Alter } from '@shafu/notation/model';
 import { applyEdit, checkpoint, editState, useEditorStore } from './document';
 import { changeEntry, isHeld, useEntryStore } from './entry';
