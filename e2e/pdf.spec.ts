@@ -15,7 +15,7 @@ async function previewedPages(page) {
 }
 
 test('the preview follows the paper and staff size, and the PDF has its pages', async ({ page }) => {
-  await openScore(page, music(120), { title: '𠮷野の桜' });
+  await openScore(page, music(150), { title: '𠮷野の桜' });
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
   const scripts = () => requests.filter((url) => url.endsWith('.js'));
