@@ -61,15 +61,19 @@ export const scoreStore: ScoreStore = {
 };
 
 /** Storing a long draft in one go would hold up the pad. */
-const PIECE_LENGTH = 200_000;
+const PIECE_LENGTH = 100_000;
+
+/** A page that is closing gets no more tasks, and aborts any transaction that it has not committed. */
+function after(earlier: IDBRequest, next: () => void): void {
+  if (isInUse()) earlier.onsuccess = next;
+  else next();
+}
 
 function putPieces(store: IDBObjectStore, key: string, text: string, start: number): void {
   const end = start + PIECE_LENGTH;
   const stored = store.put(text.slice(start, end), ['private', key, start]);
-  // A page that is closing gets no more tasks, and aborts any transaction that it has not committed.
   if (end >= text.length) store.transaction.commit();
-  else if (isInUse()) stored.onsuccess = () => putPieces(store, key, text, end);
-  else putPieces(store, key, text, end);
+  else after(stored, () => putPieces(store, key, text, end));
 }
 
 export const privateStore: PrivateStore = withLastWrites({
@@ -83,8 +87,10 @@ export const privateStore: PrivateStore = withLastWrites({
   },
   write: (key, text) =>
     change((store) => {
-      store.delete(startingWith('private', key));
-      putPieces(store, key, text, 0);
+      const cleared = store.delete(startingWith('private', key));
+      // Making a long text has taken enough of this task.
+      if (text.length > PIECE_LENGTH) after(cleared, () => putPieces(store, key, text, 0));
+      else putPieces(store, key, text, 0);
     }),
   remove: (key) => change((store) => store.delete(startingWith('private', key))),
 });
