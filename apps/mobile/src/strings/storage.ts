@@ -4,6 +4,7 @@ const SHOWN_REFUSALS = 3;
 
 /** Takes the excess out of the middle, since names that are alike mostly differ at the end. */
 export function shortened(text: string, length: number): string {
+  if (text.length <= length) return text;
   const characters = [...text];
   if (characters.length <= length) return text;
   const half = Math.floor((length - 1) / 2);

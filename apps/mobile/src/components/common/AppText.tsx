@@ -20,10 +20,12 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[styles.text, textStyles[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles.text, variants[variant], { color: colors[color] }, centered && styles.centered, style]}
     />
   );
 }
+
+const variants = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },

@@ -1,5 +1,5 @@
 // Shows the current toast beneath the header, clear of the toolbar, the pad and the panel.
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -47,7 +47,7 @@ function ToastCard({ kind, title, detail }: ToastMessage): ReactElement {
 
 const config: ToastConfig = { card: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null) };
 
-export function ToastHost(): ReactElement {
+function Toasts(): ReactElement {
   const toast = useDialogStore((state) => state.toast);
   const insets = useSafeAreaInsets();
 
@@ -58,6 +58,14 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return <Toast type="card" config={config} topOffset={insets.top + HEADER_HEIGHT} />;
+}
+
+/** Mounts with its first toast, since a launch or a sheet seldom has one. */
+export function ToastHost(): ReactElement | null {
+  const hasToast = useDialogStore((state) => state.toast !== null);
+  const [hadToast, setHadToast] = useState(false);
+  if (hasToast && !hadToast) setHadToast(true);
+  return hasToast || hadToast ? <Toasts /> : null;
 }
 
 const styles = StyleSheet.create({

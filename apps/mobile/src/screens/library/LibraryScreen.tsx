@@ -35,8 +35,13 @@ import { TimelineRow } from './TimelineRow';
 
 /** A card of one line, with the gap beneath it. */
 const LEAST_ROW_HEIGHT = 92;
+/** The header and the search field, less what a day's heading falls short of a card. */
+const HEIGHT_ABOVE_ROWS = 50;
+const SCORES_READ_AHEAD = 6;
 
 const startScore = (): void => goTo('NewScore');
+/** Naming the importer up here would load it at launch. */
+const importScore = (): Promise<void> => importFromPicker();
 
 const ADD_ITEMS: readonly MenuItem[] = [
   {
@@ -51,7 +56,7 @@ const ADD_ITEMS: readonly MenuItem[] = [
     title: words.import,
     icon: DownloadIcon,
     symbol: 'square.and.arrow.down',
-    onSelect: importFromPicker,
+    onSelect: importScore,
   },
 ];
 
@@ -65,7 +70,7 @@ function NothingListed({ searching }: { searching: boolean }): ReactElement {
   return (
     <NothingHere icon={MusicIcon} title={words.emptyTitle} message={words.emptyMessage}>
       <Button label={words.create} icon={PlusIcon} onPress={startScore} testID="empty-new" />
-      <Button label={words.import} kind="plain" onPress={importFromPicker} testID="empty-import" />
+      <Button label={words.import} kind="plain" onPress={importScore} testID="empty-import" />
     </NothingHere>
   );
 }
@@ -81,10 +86,16 @@ export function LibraryScreen(): ReactElement {
 
   // A score that has just come to the top should be in sight.
   const list = useRef<FlatList<TimelineItem>>(null);
-  const { name: newest, stamp } = entries[0] ?? {};
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
+  const newest = entries[0]?.name;
+  const lastNewest = useRef(newest);
+  useEffect(() => {
+    if (lastNewest.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    lastNewest.current = newest;
+  }, [newest]);
 
-  useFocusEffect(useCallback(() => (newest && stamp ? readAhead(newest) : undefined), [newest, stamp]));
+  useFocusEffect(
+    useCallback(() => readAhead(entries.slice(0, SCORES_READ_AHEAD).map(({ name }) => name)), [entries]),
+  );
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
@@ -111,7 +122,7 @@ export function LibraryScreen(): ReactElement {
         ref={list}
         data={items}
         renderItem={({ item }) => <TimelineRow item={item} />}
-        initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT)}
+        initialNumToRender={Math.ceil((height - HEIGHT_ABOVE_ROWS) / LEAST_ROW_HEIGHT)}
         windowSize={5}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -1,12 +1,12 @@
 // One score in the Library: tap to open, swipe to delete, and long-press or "…" for the rest.
 import { instrumentOf } from '@shafu/notation/model';
 import dayjs from 'dayjs';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { AppText, Chip, IconButton, Touchable } from '../../components/common';
 import { EllipsisIcon, TrashIcon } from '../../components/icons';
-import { openScoreFile } from '../../stores/session';
+import { openScoreFile, readFirst } from '../../stores/session';
 import { library as words } from '../../strings/library';
 import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { confirmAndDelete, offerActions } from './scoreActions';
@@ -19,6 +19,8 @@ export const ScoreCard = memo(function ScoreCard(row: ScoreRow): ReactElement {
   const swipeable = useRef<Swipeable>(null);
   // A mouse that has dragged the card still clicks it on release.
   const swiped = useRef(false);
+  // What lies beneath a card is drawn once it has been dragged, which keeps the first screen light.
+  const [wasDragged, setWasDragged] = useState(false);
   const modified = dayjs(entry.modifiedAt);
   const chip = entry.readable ? instrumentOf(entry.instrumentId).nameJa : words.unreadable;
   const length = entry.readable ? words.measureCount(entry.measureCount) : '';
@@ -32,10 +34,13 @@ export const ScoreCard = memo(function ScoreCard(row: ScoreRow): ReactElement {
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderRightActions={() => (
         <View aria-hidden style={[styles.delete, { backgroundColor: colors.danger }]}>
-          <TrashIcon size={iconSize.toolbar} color={colors.onTint} />
+          {wasDragged && <TrashIcon size={iconSize.toolbar} color={colors.onTint} />}
         </View>
       )}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        swiped.current = true;
+        setWasDragged(true);
+      }}
       onSwipeableWillOpen={() => confirmAndDelete(row).then(() => swipeable.current?.close())}
     >
       <Touchable
@@ -43,7 +48,10 @@ export const ScoreCard = memo(function ScoreCard(row: ScoreRow): ReactElement {
         aria-label={[rowName(row), chip, length, modified.format(words.spokenTimeFormat)]
           .filter(Boolean)
           .join('、')}
-        onPressIn={() => (swiped.current = false)}
+        onPressIn={() => {
+          swiped.current = false;
+          readFirst(entry.name);
+        }}
         onPress={() => swiped.current || openScoreFile(entry.name)}
         onLongPress={() => swiped.current || offerActions(row)}
         style={styles.card}

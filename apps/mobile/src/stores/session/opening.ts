@@ -16,7 +16,7 @@ import { attempt, explanationOf, inOrder, showFailure } from '../fileTasks';
 import { cancelQuestions } from '../typedInput';
 import { editorGone } from './editorPresence';
 import { fileOfDraft, leftoverDrafts, refreshResumableDraft, saveDraftIntoFile } from './recovery';
-import { flushDraft, saveOpenScore, saveSession, showSaveFailure } from './saving';
+import { flushDraft, saveOpenScore, saveSession, showSaveFailure, watchEdits } from './saving';
 import { asNew, identityOf, readScoreFile } from './scores';
 import { openSession, setOpenSession, useSessionStore } from './state';
 
@@ -57,6 +57,7 @@ export async function setSessionAside(): Promise<void> {
 }
 
 async function beginSession({ score, file, cursor, resumed }: Opening): Promise<void> {
+  watchEdits();
   const draftId = resumed?.id ?? newDraftId();
   const releaseDraft = await claimDraft(draftId);
   const unsaved = resumed?.unsaved ?? false;

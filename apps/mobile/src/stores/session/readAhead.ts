@@ -1,4 +1,4 @@
-// Most launches go on with the newest score, so it is read a little at a time while the Library is showing.
+// While the Library shows, the scores most likely to be opened are read a little at a time.
 import { layoutScore } from '@shafu/notation/engrave';
 import { readMusil, readMusilInSteps } from '@shafu/notation/formats/musil';
 import { decodeXml, finish, type Steps } from '@shafu/notation/formats/xml';
@@ -6,64 +6,92 @@ import type { Score } from '@shafu/notation/model';
 import { inSlices } from '../../platform/slices';
 import { scoreStore } from '../../platform/storage';
 import { contentHash } from '../../platform/storage/identity';
+import { coalesced } from '../fileTasks';
 
-/** A file that could exhaust memory is read only when it is asked for, or no launch would survive it. */
+/** For all the files together. One that could exhaust memory is read only when asked for, or no launch would survive it. */
 const MOST_BYTES = 8 * 2 ** 20;
-
-interface Reading {
-  readonly hash: string;
-  readonly steps: Steps<Score>;
-  score?: Score;
-}
-
-let ahead: Reading | null = null;
-
 const MEASURES_AT_ONCE = 24;
 const ANY_SCREEN = { width: 390, staffSpace: 7.5, extraMeasure: false };
 
-/** Layout remembers each measure's size, whatever the screen, and finding it is most of a first layout. */
-function* measuring(score: Score): Generator<void> {
-  for (let first = 0; first < score.measures.length && ahead?.score === score; first += MEASURES_AT_ONCE) {
-    layoutScore({ ...score, measures: score.measures.slice(first, first + MEASURES_AT_ONCE) }, ANY_SCREEN);
-    yield;
+interface Reading {
+  readonly hash: string;
+  readonly size: number;
+  readonly steps: Steps<Score>;
+  score?: Score;
+  /** How many of the score's measures have been laid out. */
+  measured: number;
+}
+
+let newest: readonly string[] = [];
+/** File names, in the order to read them. */
+let wanted: readonly string[] = [];
+const readings = new Map<string, Reading>();
+
+async function startReading(name: string, room: number): Promise<Reading | undefined> {
+  const bytes = await scoreStore.readBytes(name);
+  if (!bytes || bytes.length > room) return undefined;
+  const hash = await contentHash(bytes);
+  return { hash, size: bytes.length, steps: readMusilInSteps(decodeXml(bytes)), measured: 0 };
+}
+
+/** False once nothing is left to do. */
+function advance(reading: Reading): boolean {
+  const { score, measured } = reading;
+  if (!score) {
+    const step = reading.steps.next();
+    if (step.done) reading.score = step.value;
+    return true;
+  }
+  // Layout remembers each measure's size, whatever the screen, and finding it is most of a first layout.
+  const measures = score.measures.slice(measured, measured + MEASURES_AT_ONCE);
+  if (measures.length > 0) layoutScore({ ...score, measures }, ANY_SCREEN);
+  reading.measured += measures.length;
+  return measures.length > 0;
+}
+
+function* advancing(reading: Reading, names: readonly string[]): Generator<void> {
+  try {
+    while (wanted === names && advance(reading)) yield;
+  } catch {
+    // Opening it reads it again, and gives the cause.
+    for (const [name, other] of readings) if (other === reading) readings.delete(name);
   }
 }
 
-function* stepsWhileWanted(reading: Reading): Generator<void> {
-  while (ahead === reading && !reading.score) {
-    try {
-      const step = reading.steps.next();
-      if (step.done) reading.score = step.value;
-    } catch {
-      // Opening it reads it again, and gives the cause.
-      ahead = null;
-    }
-    yield;
+const readWanted = coalesced(async () => {
+  const names = wanted;
+  let room = MOST_BYTES;
+  for (const name of names) {
+    const reading = readings.get(name) ?? (await startReading(name, room).catch(() => undefined));
+    if (wanted !== names) return;
+    if (!reading) continue;
+    readings.set(name, reading);
+    room -= reading.size;
+    await inSlices(advancing(reading, names), () => {});
+    if (wanted !== names) return;
   }
-  if (reading.score) yield* measuring(reading.score);
+});
+
+function want(names: readonly string[]): void {
+  wanted = names;
+  for (const name of readings.keys()) if (!names.includes(name)) readings.delete(name);
+  void readWanted();
 }
 
-/** The returned function stops the reading, and lets go of the score. */
-export function readAhead(name: string): () => void {
-  let wanted = true;
-  async function read(): Promise<void> {
-    const bytes = await scoreStore.readBytes(name);
-    if (!bytes || bytes.length > MOST_BYTES) return;
-    const hash = await contentHash(bytes);
-    if (!wanted) return;
-    ahead = { hash, steps: readMusilInSteps(decodeXml(bytes)) };
-    await inSlices(stepsWhileWanted(ahead), () => {});
-  }
-  read().catch(() => {});
-  return () => {
-    wanted = false;
-    ahead = null;
-  };
+/** The returned function stops the reading, and lets go of the scores. */
+export function readAhead(names: readonly string[]): () => void {
+  want((newest = names));
+  return () => want((newest = []));
 }
 
-/** The score in these bytes. If they are the ones being read ahead, only the rest is done. */
+/** For the score under a finger, which has a head start by the time that it lifts. */
+export function readFirst(name: string): void {
+  if (wanted[0] !== name) want([name, ...newest.filter((other) => other !== name)]);
+}
+
+/** The score in these bytes. If they have been read ahead, only the rest is done. */
 export function scoreIn(bytes: Uint8Array, hash: string): Score {
-  const reading = ahead;
-  ahead = null;
-  return reading?.hash === hash ? (reading.score ?? finish(reading.steps)) : readMusil(decodeXml(bytes));
+  const reading = [...readings.values()].find((any) => any.hash === hash);
+  want([]);
+  return reading ? (reading.score ?? finish(reading.steps)) : readMusil(decodeXml(bytes));
 }

@@ -98,7 +98,7 @@ export function saveOpenScore(): Promise<boolean> {
   return attempt(() => saveSession().then(() => true), showCannotSave);
 }
 
-const MEASURES_AT_ONCE = 40;
+const MEASURES_AT_ONCE = 10;
 const alreadyWritten = new WeakSet<Measure>();
 
 /** The writer caches each measure's text. Filling that cache a little at a time keeps autosave a short task. */
@@ -128,8 +128,12 @@ async function autosave(): Promise<void> {
 
 const autosaveSoon = debounce(autosave, AUTOSAVE_MS, { maxWait: AUTOSAVE_MS });
 
+let watching = false;
+
 /** All that an edit costs here is a few comparisons and a timer. */
 export function watchEdits(): void {
+  if (watching) return;
+  watching = true;
   onKeptEntryChange(() => {
     if (openSession()?.editedAt) void autosaveSoon();
   });

@@ -6,7 +6,7 @@ import { openWaitingFiles, watchIncomingFiles } from '../incoming';
 import { refreshLibrary } from '../library/listing';
 import { keepOffline, watchStorage } from '../website';
 import { refreshResumableDraft } from './recovery';
-import { flushDraft, saveOpenScore, watchEdits } from './saving';
+import { flushDraft, saveOpenScore } from './saving';
 import { useSessionStore } from './state';
 
 /** Other apps and tabs can change the files while this one is away. */
@@ -30,7 +30,6 @@ let started = false;
 export async function startApp(): Promise<void> {
   if (!started) {
     started = true;
-    watchEdits();
     watchIncomingFiles();
     watchStorage();
     AppState.addEventListener('change', onAppStateChange);

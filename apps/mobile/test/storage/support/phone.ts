@@ -12,7 +12,7 @@ const FILE_SYSTEM_MODULE = join(require.resolve('expo-file-system'), '../ExpoFil
 
 /** These keep no state that matters, and loading them for every launch would take most of the time. */
 const LOADED_ONCE = [
-  ...['model', 'edit'].map((folder) => `@shafu/notation/${folder}`),
+  ...['model', 'edit', 'engrave'].map((folder) => `@shafu/notation/${folder}`),
   ...['xml', 'musil', 'detect', 'archive', 'musicxml-import'].map(
     (format) => `@shafu/notation/formats/${format}`,
   ),
