@@ -1,5 +1,5 @@
 import { fileTitleOf, safeFileName } from '../../src/platform/storage/fileNames';
-import { rowName, timelineOf, twinsAmong } from '../../src/screens/library/timeline';
+import { rowName, timelineRows, twinsAmong } from '../../src/screens/library/timeline';
 
 const LONG = '交響曲'.repeat(40);
 const entry = (name, fields) => ({
@@ -7,7 +7,7 @@ const entry = (name, fields) => ({
   ...{ title: '行進曲', instrumentId: 'violin', measureCount: 8, ...fields },
 });
 const names = (entries, query = '') =>
-  timelineOf(entries, twinsAmong(entries), query, 0)
+  timelineRows(entries, twinsAmong(entries), query, 0)
     .filter((item) => 'entry' in item)
     .map(rowName);
 

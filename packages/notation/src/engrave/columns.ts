@@ -23,7 +23,7 @@ import {
   cutAsPlace,
   endsWithTie,
   isOnLine,
-  measureAt,
+  measureNear,
   opensHere,
   type Neighbourhood,
   type System,
@@ -65,7 +65,7 @@ function openingOf(
 
 export function planOf(system: Neighbourhood, measure: Measure, offset: number): Plan {
   const { slice, format, carriedIn, measures } = system;
-  const previous = measureAt(system, offset - 1);
+  const previous = measureNear(system, offset - 1);
   const figures = figuresOf(measure, previous, format.transposition);
   const shown = slice ? figures.filter((figure) => isOnLine(system, figure)) : figures;
   const opening = openingOf(system, offset, measure, previous);
@@ -89,7 +89,7 @@ export function planOf(system: Neighbourhood, measure: Measure, offset: number):
     leadIn: Math.max(opening.width > 0 ? 1.5 : LEAD_IN, (arrives ? 1.8 : 0.7) + leadOf(shown[0])),
     gaps: atLeast(gaps, reservedForLabels(measure, previous) - LEAD_IN),
     closing: closesHere(system)
-      ? measureClosing(measure, measureAt(system, offset + 1), offset === measures.length - 1)
+      ? measureClosing(measure, measureNear(system, offset + 1), offset === measures.length - 1)
       : NO_SIGNS,
   };
 }

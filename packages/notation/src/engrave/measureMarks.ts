@@ -13,7 +13,7 @@ import {
   rowWidth,
 } from './measureLabels';
 import { ABOVE, clamp, STAFF_EDGE, type Plate } from './plate';
-import { measureAt, type System } from './system';
+import { measureNear, type System } from './system';
 import { textWidth } from './text';
 
 const LABEL_CLEARANCE = 0.5;
@@ -61,8 +61,8 @@ function drawEndings(plate: Plate, bars: readonly SpacedMeasure[], system: Syste
   bars.forEach((bar, offset) => {
     const { measure } = bar;
     if (!measure.ending) return;
-    const begins = bar.opens && !sameEnding(measure, measureAt(system, offset - 1));
-    const ends = bar.closes && !sameEnding(measure, measureAt(system, offset + 1));
+    const begins = bar.opens && !sameEnding(measure, measureNear(system, offset - 1));
+    const ends = bar.closes && !sameEnding(measure, measureNear(system, offset + 1));
     const left = markStart(bar) + (begins ? 0.1 : 0);
     const right = bar.right - (ends ? 0.35 : 0);
     plate.rectangle('mark', left, top, right, top + FRAME_LINE);
@@ -96,7 +96,7 @@ export function drawMeasureMarks(
   }
   drawEndings(plate, bars, system);
   bars.forEach((bar, offset) => {
-    const previous = measureAt(system, offset - 1);
+    const previous = measureNear(system, offset - 1);
     if (!mayHaveLabels(bar.measure, previous)) return;
     // Paper has the height to stack labels, so that a long tempo never drags a rehearsal mark off its measure.
     const rowRoom = system.format.onPaper ? width - markStart(bar) : width;

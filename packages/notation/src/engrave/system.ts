@@ -133,7 +133,10 @@ export function isExtra(measure: Measure): boolean {
 }
 
 /** The measure at `offset` from the system's first, which may be a neighbour's. */
-export function measureAt({ measures, previous, next }: Neighbourhood, offset: number): Measure | undefined {
+export function measureNear(
+  { measures, previous, next }: Neighbourhood,
+  offset: number,
+): Measure | undefined {
   return offset < 0 ? previous : (measures[offset] ?? next);
 }
 

@@ -5,6 +5,6 @@ export { journeyThrough, playingOrder, type Journey } from './playingOrder';
 export { renditionFrom, type PlayOptions, type Rendition } from './rendition';
 export { passagesByMeasure } from './repeats';
 export * from './samples';
-export { sounds, type PlayedRange } from './stretch';
+export { sounds, type PlayedRange } from './excerpt';
 export { momentWithin, ticksOf, timelineOf, type PlayedMeasure } from './timeline';
 export { tonesOf, velocityWithin, type Tone } from './tones';

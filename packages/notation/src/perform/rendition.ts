@@ -1,7 +1,7 @@
-// What the Play button plays: a stretch of the timeline at the listener's pace, and the place in the score at each moment.
+// What the Play button plays: an excerpt of the timeline at the listener's pace, and the place in the score at each moment.
 import { placedEvents, type Measure, type Position } from '../model';
 import { clicksOf, countInTo, type Click } from './clicks';
-import { stretchFrom, stretchOver, type PlayedRange, type Stretch } from './stretch';
+import { excerptFrom, excerptOver, type PlayedRange, type Excerpt } from './excerpt';
 import { momentIn, secondsOf, TICK_ERROR, ticksOf, type Moment, type Period } from './timeline';
 import { tonesOf, velocityWithin, type SwellPoint, type Tone } from './tones';
 
@@ -32,7 +32,7 @@ interface Place {
 /** Times that are closer than this differ only by rounding. */
 const SECONDS_ERROR = 1e-6;
 
-function* placesOf({ timeline, first, last }: Stretch): Generator<Place> {
+function* placesOf({ timeline, first, last }: Excerpt): Generator<Place> {
   for (const played of timeline.slice(first, last + 1)) {
     const placed = placedEvents(played.measure);
     if (placed.length === 0)
@@ -66,7 +66,7 @@ function partOf(tone: Tone, start: Moment, end: Moment): Tone {
   return { ...tone, start, end, velocity, swell: [[0, velocity], ...inside, [1, velocityWithin(swell, to)]] };
 }
 
-function* tonesWithin({ timeline, first, start, end }: Stretch): Generator<Tone> {
+function* tonesWithin({ timeline, first, start, end }: Excerpt): Generator<Tone> {
   for (const tone of tonesOf(timeline, first)) {
     if (tone.start.tick > end.tick - TICK_ERROR) return;
     if (tone.end.tick > start.tick + TICK_ERROR)
@@ -94,16 +94,16 @@ export function renditionFrom(
   cursor: Position,
   { click = false, countIn = false, speed = 1, loop }: PlayOptions = {},
 ): Rendition | undefined {
-  const stretch = loop ? stretchOver(measures, loop) : stretchFrom(measures, cursor, click);
-  if (!stretch || (loop && !click && tonesWithin(stretch).next().done)) return undefined;
-  const { timeline, first, last, start, onset } = stretch;
+  const excerpt = loop ? excerptOver(measures, loop) : excerptFrom(measures, cursor, click);
+  if (!excerpt || (loop && !click && tonesWithin(excerpt).next().done)) return undefined;
+  const { timeline, first, last, start, onset } = excerpt;
   const loops = loop !== undefined;
   const count = countIn ? countInTo(measures, timeline[first]!.index, onset) : { clicks: [], seconds: 0 };
 
   const heardAt = (seconds: number, pass: number): number =>
-    (count.seconds + seconds - start.seconds + pass * secondsOf(stretch)) / speed;
+    (count.seconds + seconds - start.seconds + pass * secondsOf(excerpt)) / speed;
   const momentAt = ({ tick, seconds }: Moment, pass: number): Moment => ({
-    tick: tick - start.tick + pass * ticksOf(stretch),
+    tick: tick - start.tick + pass * ticksOf(excerpt),
     seconds: heardAt(seconds, pass),
   });
 
@@ -118,13 +118,13 @@ export function renditionFrom(
       yield { seconds: heardAt(seconds, pass), accent };
   }
 
-  const places = passesOf(within(stretch, placesOf(stretch)), loops);
+  const places = passesOf(within(excerpt, placesOf(excerpt)), loops);
   let upcoming = places.next();
   let { position } = (upcoming.value as [Place, number])[0];
   return {
-    seconds: loops ? Infinity : heardAt(stretch.end.seconds, 0),
-    tones: tones(tonesWithin(stretch)),
-    clicks: clicks(within(stretch, clicksOf(measures, click ? timeline.slice(first, last + 1) : []))),
+    seconds: loops ? Infinity : heardAt(excerpt.end.seconds, 0),
+    tones: tones(tonesWithin(excerpt)),
+    clicks: clicks(within(excerpt, clicksOf(measures, click ? timeline.slice(first, last + 1) : []))),
     positionAt(now) {
       for (; !upcoming.done; upcoming = places.next()) {
         const [place, pass] = upcoming.value;

@@ -23,7 +23,9 @@ async function dropCopyAfter(key: string, change: Promise<void>): Promise<void> 
 export function withLastWrites(store: PrivateStore): PrivateStore {
   return {
     async keys() {
-      const copied = Object.keys(localStorage).flatMap((name) => (name.startsWith(PREFIX) ? name.slice(PREFIX.length) : []));
+      const copied = Object.keys(localStorage).flatMap((name) =>
+        name.startsWith(PREFIX) ? name.slice(PREFIX.length) : [],
+      );
       return [...new Set([...copied, ...(await store.keys())])];
     },
     read: async (key) => localStorage.getItem(PREFIX + key) ?? store.read(key),

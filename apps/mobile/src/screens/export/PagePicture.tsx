@@ -1,5 +1,5 @@
 // One page in black on white, whatever the theme.
-import { mergedPath, type Face, type Page, type Sheet } from '@shafu/notation/paper';
+import { mergedPath, type Face, type Page, type PaperSheet } from '@shafu/notation/paper';
 import { useFonts } from 'expo-font';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
@@ -8,7 +8,7 @@ import { fonts } from '../../theme';
 
 interface PagePictureProps {
   page: Page;
-  sheet: Sheet;
+  sheet: PaperSheet;
   width: number;
 }
 

@@ -30,7 +30,7 @@ import { common } from '../../strings/common';
 import { library as words } from '../../strings/library';
 import { space, useColors } from '../../theme';
 import { Notices } from './Notices';
-import { timelineOf, twinsAmong, type TimelineItem } from './timeline';
+import { timelineRows, twinsAmong, type TimelineItem } from './timeline';
 import { TimelineRow } from './TimelineRow';
 
 /** A card of one line, with the gap beneath it. */
@@ -82,7 +82,7 @@ export function LibraryScreen(): ReactElement {
   const query = useLibraryStore((state) => state.query);
   const today = useToday();
   const twins = useMemo(() => twinsAmong(entries), [entries]);
-  const items = useMemo(() => timelineOf(entries, twins, query, today), [entries, twins, query, today]);
+  const items = useMemo(() => timelineRows(entries, twins, query, today), [entries, twins, query, today]);
 
   // A score that has just come to the top should be in sight.
   const list = useRef<FlatList<TimelineItem>>(null);

@@ -55,7 +55,7 @@ function searchText(entry: LibraryEntry): string {
 }
 
 /** `entries` come newest first. */
-export function timelineOf(
+export function timelineRows(
   entries: readonly LibraryEntry[],
   twins: ReadonlySet<string>,
   query: string,

@@ -3,7 +3,7 @@ import { CONCERT_INSTRUMENT, instrumentOf, type Score } from '../../model';
 import { clamp, type TextRun } from '../plate';
 import { TEXT_ASCENT, textWidth, wrapText } from '../text';
 import { letteringOf, type Lettering } from './lettering';
-import type { Sheet } from './sheet';
+import type { PaperSheet } from './sheet';
 
 export interface Heading {
   readonly texts: readonly Lettering[];
@@ -83,7 +83,7 @@ export function printedPartName({
   return partName ?? (instrument === CONCERT_INSTRUMENT ? undefined : instrument.nameJa);
 }
 
-export function titleHeading(score: Score, { width, left, top, right }: Sheet): Heading {
+export function titleHeading(score: Score, { width, left, top, right }: PaperSheet): Heading {
   const room = right - left;
   const title = stacked([score.title], TITLE, width / 2, top, room);
   const subtitle = stacked([score.subtitle], SUBTITLE, width / 2, title.bottom, room);
@@ -97,7 +97,7 @@ export function titleHeading(score: Score, { width, left, top, right }: Sheet): 
 }
 
 /** Equally high on every page. */
-export function runningHeading(score: Score, { width, left, top, right }: Sheet, page: number): Heading {
+export function runningHeading(score: Score, { width, left, top, right }: PaperSheet, page: number): Heading {
   const names = [score.title, printedPartName(score)]
     .filter(Boolean)
     .join(' – ')

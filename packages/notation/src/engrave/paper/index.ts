@@ -9,7 +9,7 @@ export {
   STAFF_SIZES,
   USUAL_SETUP,
   type PageSetup,
-  type Sheet,
+  type PaperSheet,
 } from './sheet';
 export type { Page, PlacedSystem } from './stacking';
 export { screenPageOf, screenPages, type ScreenPage } from './screens';

@@ -4,7 +4,7 @@ import type { Measure } from '../../model';
 import type { Bar } from './bars';
 
 /** A possible line, up to the bar `end`. */
-export interface LineChoice {
+export interface LineCandidate {
   readonly end: number;
   readonly cost: number;
 }
@@ -37,12 +37,12 @@ export function lineChoices(
   bars: readonly Bar[],
   start: number,
   room: number,
-): LineChoice[] {
-  const choices: LineChoice[] = [];
+): LineCandidate[] {
+  const choices: LineCandidate[] = [];
   let least = bars[start]!.toOpen;
   let natural = least;
   const labelled: { from: number; width: number }[] = [];
-  let longest: LineChoice = { end: start + 1, cost: 0 };
+  let longest: LineCandidate = { end: start + 1, cost: 0 };
   for (let end = start + 1; end <= bars.length && least <= room; end++) {
     const bar = bars[end - 1]!;
     const next = measures[bar.end];
@@ -66,7 +66,7 @@ export function lineChoices(
 }
 
 /** The first bar of each line, and then the number of bars. `choices` has those of each bar. */
-export function cheapestLines(choices: readonly (readonly LineChoice[])[]): number[] {
+export function cheapestLines(choices: readonly (readonly LineCandidate[])[]): number[] {
   const costToEnd = new Float64Array(choices.length + 1);
   const bestEnd = new Int32Array(choices.length);
   for (let start = choices.length - 1; start >= 0; start--) {

@@ -1,8 +1,8 @@
 // Page breaks for the whole piece at once: few pages, evenly filled, that turn where the player rests.
 // Given several lines to choose from at each place, it also moves line breaks to bring a rest to a page's end.
-import type { LineChoice } from './lineBreaks';
+import type { LineCandidate } from './lineBreaks';
 
-export interface TallLine extends LineChoice {
+export interface TallLine extends LineCandidate {
   /** With its share of the space between systems. */
   readonly height: number;
 }

@@ -6,15 +6,15 @@ import { formatOf } from '../layout';
 import { lineWidth, SIDE_MARGIN } from '../system';
 import { barsOf, type Bar } from './bars';
 import { runningHeading, titleHeading } from './headings';
-import { cheapestLines, lineChoices, type LineChoice } from './lineBreaks';
+import { cheapestLines, lineChoices, type LineCandidate } from './lineBreaks';
 import { cheapestPages, type PageProblem, type TallLine } from './pageBreaks';
 import { lineEngraver, type EngravedLine } from './printedLines';
-import { sheetOf, type PageSetup, type Sheet } from './sheet';
+import { sheetOf, type PageSetup, type PaperSheet } from './sheet';
 import { heightOf, roomUnder, stackPage, type Page } from './stacking';
-import { easeOfTurn } from './turns';
+import { easeOfTurn } from './pageTurns';
 
 export interface Pagination {
-  readonly sheet: Sheet;
+  readonly sheet: PaperSheet;
   readonly pages: readonly Page[];
 }
 
@@ -51,7 +51,11 @@ function barReaches(lines: readonly EngravedLine[]): Reach[] {
   });
 }
 
-function withHeights(choices: readonly LineChoice[], start: number, reaches: readonly Reach[]): TallLine[] {
+function withHeights(
+  choices: readonly LineCandidate[],
+  start: number,
+  reaches: readonly Reach[],
+): TallLine[] {
   let [bar, above, below] = [start, 0, 0];
   return choices.map(({ end, cost }) => {
     for (; bar < end; bar++) {

@@ -5,7 +5,7 @@ import { fittedSystem } from '../fitting';
 import { systemOfMeasure, type Layout } from '../layout';
 import { cutAsPlace, opensHere, type System } from '../system';
 import { cheapestPages } from './pageBreaks';
-import { easeOfTurn } from './turns';
+import { easeOfTurn } from './pageTurns';
 
 export interface ScreenPage {
   /** The index in the layout of its first system. */

@@ -18,7 +18,7 @@ const MILLIMETRE = 72 / 25.4;
 const SIDE_MARGIN = 12 * MILLIMETRE;
 const END_MARGIN = 12 * MILLIMETRE;
 
-export interface Sheet {
+export interface PaperSheet {
   readonly width: number;
   readonly height: number;
   /** The edges of what is printed, with y pointing down. */
@@ -29,7 +29,7 @@ export interface Sheet {
   readonly staffSpace: number;
 }
 
-export function sheetOf({ paper, staffSize }: PageSetup): Sheet {
+export function sheetOf({ paper, staffSize }: PageSetup): PaperSheet {
   const width = PAPER_MILLIMETRES[paper][0] * MILLIMETRE;
   const height = PAPER_MILLIMETRES[paper][1] * MILLIMETRE;
   return {

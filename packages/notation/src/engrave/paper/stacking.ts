@@ -5,7 +5,7 @@ import { gapWidth, stretchToFill } from '../spacing';
 import type { Heading } from './headings';
 import { letteringOf, type Lettering } from './lettering';
 import type { EngravedSystem } from './printedLines';
-import type { Sheet } from './sheet';
+import type { PaperSheet } from './sheet';
 
 export interface PlacedSystem {
   readonly first: number;
@@ -40,10 +40,10 @@ const padded = (reach: number): number => Math.max(LEAST_REACH, reach + AIR);
 /** What a system takes of a page at the least, in staff spaces. */
 export const heightOf = ({ above, below }: Reach): number => padded(above) + padded(below);
 
-export const roomUnder = ({ bottom }: Heading, sheet: Sheet): number =>
+export const roomUnder = ({ bottom }: Heading, sheet: PaperSheet): number =>
   (sheet.bottom - bottom) / sheet.staffSpace;
 
-export function stackPage(systems: readonly EngravedSystem[], heading: Heading, sheet: Sheet): Page {
+export function stackPage(systems: readonly EngravedSystem[], heading: Heading, sheet: PaperSheet): Page {
   const room = roomUnder(heading, sheet);
   const least = systems.reduce((sum, system) => sum + heightOf(system), 0);
   const staffSpace = sheet.staffSpace * Math.min(1, room / least);

@@ -12,7 +12,7 @@ interface Typeface {
 }
 
 /** Text in one face: the operand of `TJ`, and its width in ems. */
-interface Span {
+interface FaceRun {
   readonly face: Face;
   readonly operand: string;
   readonly ems: number;
@@ -49,7 +49,7 @@ export class Typesetter {
   readonly resources: Partial<Record<Face, PDFRef>> = {};
   private readonly files = new Map<Face, { bytes: Uint8Array; font: Font }>();
   private readonly typefaces = new Map<Face, Typeface>();
-  private readonly spans = new Map<string, Span[]>();
+  private readonly spans = new Map<string, FaceRun[]>();
 
   constructor(
     private readonly document: PDFDocument,
@@ -84,7 +84,7 @@ export class Typesetter {
     return undefined;
   }
 
-  private async spanOf(text: string, face: Face): Promise<Span> {
+  private async spanOf(text: string, face: Face): Promise<FaceRun> {
     const { font, embedded } = await this.typefaceOf(face);
     const { glyphs, positions, advanceWidth } = font.layout(text, { ...FEATURES });
     const codes = embedded.encodeText(text).asString();
@@ -98,7 +98,7 @@ export class Typesetter {
     return { face, operand: `[<${kerned.join('')}>]`, ems: advanceWidth / font.unitsPerEm };
   }
 
-  private async spansOf(text: string, wanted: Face): Promise<Span[]> {
+  private async spansOf(text: string, wanted: Face): Promise<FaceRun[]> {
     const parts: { face: Face; text: string }[] = [];
     for (let character of charactersOf(text)) {
       let face = await this.faceWith(character, wanted);
@@ -110,7 +110,7 @@ export class Typesetter {
       if (parts.at(-1)?.face === face) parts.at(-1)!.text += character;
       else parts.push({ face, text: character });
     }
-    const spans: Span[] = [];
+    const spans: FaceRun[] = [];
     for (const part of parts) spans.push(await this.spanOf(part.text, part.face));
     return spans;
   }

@@ -23,7 +23,7 @@ export const DRAWN_AHEAD = 3 * SCROLL_STEP;
 /** Without a scroll event for this long, the view is at rest, and a shift can be turned into scrolling. */
 const AT_REST_MS = 200;
 
-export interface Page {
+export interface ShownLayout {
   readonly layout: Layout;
   /** How far below its usual place the layout lies. */
   readonly shift: number;
@@ -37,7 +37,7 @@ export interface Viewport {
   attach: (view: ScrollView | null) => void;
   scrolledTo: (offset: number) => void;
   /** Keeps the page, for the next one to build on and for touches to be read against. */
-  layOut: (score: Score, width: number, height: number) => Page;
+  layOut: (score: Score, width: number, height: number) => ShownLayout;
   /** To be called once the page is on the screen. */
   rendered: () => void;
   /** Scrolls, if it must, so that the position's line shows. */
@@ -56,7 +56,7 @@ export function createViewport(inset: number): Viewport {
   const revision = createStore(() => 0);
   const view: { current: ScrollView | null } = { current: null };
   let layout: Layout;
-  let laidOut: (Page & { score: Score; width: number; height: number }) | undefined;
+  let laidOut: (ShownLayout & { score: Score; width: number; height: number }) | undefined;
   let offset = 0;
   let shift = 0;
   let scrollWaits = false;

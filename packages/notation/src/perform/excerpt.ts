@@ -1,4 +1,4 @@
-// Which stretch of the timeline Play plays: from the cursor on, or a chosen range.
+// Which excerpt of the timeline Play plays: from the cursor on, or a chosen range.
 import {
   comparePositions,
   markOf,
@@ -18,7 +18,7 @@ export interface PlayedRange {
   readonly to: Position;
 }
 
-export interface Stretch extends Period {
+export interface Excerpt extends Period {
   readonly timeline: readonly PlayedMeasure[];
   /** The steps of the timeline in which it starts and ends. */
   readonly first: number;
@@ -48,7 +48,7 @@ function startingAt(
   order: readonly number[],
   from: Position,
   isHeard: IsHeard,
-): Stretch | undefined {
+): Excerpt | undefined {
   const measure = measures[from.measure];
   if (!measure) return undefined;
   // A measure that the marks never reach can still be checked by ear, straight through.
@@ -67,18 +67,18 @@ function startingAt(
  * To the last measure that has a note or, with a click, a rest. With none after the cursor, which is where
  * entry leaves it, it starts at the top.
  */
-export function stretchFrom(
+export function excerptFrom(
   measures: readonly Measure[],
   cursor: Position,
   clicks: boolean,
-): Stretch | undefined {
+): Excerpt | undefined {
   const order = playingOrder(measures);
   const isHeard = clicks ? () => true : sounds;
   return startingAt(measures, order, cursor, isHeard) ?? startingAt(measures, order, TOP, isHeard);
 }
 
 /** As it is written, without repeats or jumps. */
-export function stretchOver(measures: readonly Measure[], { from, to }: PlayedRange): Stretch | undefined {
+export function excerptOver(measures: readonly Measure[], { from, to }: PlayedRange): Excerpt | undefined {
   const timeline = timelineOf(measures, [...measures.keys()]);
   const [first, last] = [from.measure, Math.min(to.measure, measures.length - 1)];
   if (first > last) return undefined;
