@@ -3,7 +3,6 @@ import { endOfRest, signList, type Marked, type Measure } from '../model';
 import { digitGlyphs, glyphRow } from './glyphs';
 import { STAFF_EDGE, type Plate } from './plate';
 import type { Gap } from './spacing';
-import type { LineFormat } from './system';
 
 /** A measure of the score, or one that stands for several silent ones. */
 export interface DrawnMeasure extends Measure {
@@ -57,7 +56,7 @@ export function drawnMeasures(
   measures: readonly Measure[],
   first: number,
   end: number,
-  { onPaper }: LineFormat,
+  { onPaper }: { readonly onPaper?: boolean },
 ): DrawnMeasure[] {
   const drawn: DrawnMeasure[] = [];
   for (let index = first; index < end; index += spanOf(drawn.at(-1)!)) {

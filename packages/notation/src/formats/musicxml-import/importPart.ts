@@ -5,7 +5,7 @@ import { xmlStrings } from '../../strings/xml';
 import { inMeasure, sharingParser, type Steps } from '../xml';
 import { writtenOut } from './abbreviations';
 import { keepUnusualBarlines } from './barlines';
-import { headingsOf } from './credits';
+import { headingsOf } from './headings';
 import type { MusicXmlFile } from './file';
 import { dividedAtBarlines } from './innerBarlines';
 import { lineOf } from './line';
