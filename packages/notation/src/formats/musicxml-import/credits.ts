@@ -1,5 +1,5 @@
 // The title of a file, and the names under it.
-import { type Credits } from '../../model';
+import type { Credits } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import type { XmlElement } from '../xml';
 import { child, children, childText, textOf } from './elements';
