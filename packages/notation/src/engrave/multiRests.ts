@@ -56,7 +56,7 @@ export function drawnMeasures(
   measures: readonly Measure[],
   first: number,
   end: number,
-  { onPaper }: { readonly onPaper?: boolean },
+  { onPaper }: { readonly onPaper: boolean },
 ): DrawnMeasure[] {
   const drawn: DrawnMeasure[] = [];
   for (let index = first; index < end; index += spanOf(drawn.at(-1)!)) {
