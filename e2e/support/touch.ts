@@ -21,6 +21,13 @@ export async function hands(page) {
     return { x: x + width / 2, y: y + height / 2 };
   }
 
+  /** Where a sheet has just closed, the app takes a touch this soon for the second half of a double tap. */
+  async function onceUnshielded(point) {
+    const isShielded = ({ x, y }) => document.elementFromPoint(x, y)?.matches('[data-testid="tap-shield"]');
+    while (await page.evaluate(isShielded, point)) await page.waitForTimeout(20);
+    return point;
+  }
+
   // A start or a move lists every finger; an end lists the ones that lift.
   function put(type, id, point) {
     down.set(id, { id, ...point });
@@ -49,7 +56,7 @@ export async function hands(page) {
     async hold(steps = 0) {
       const { x, y } = await centre('pad');
       downY = y + (steps * STEP) / 2;
-      await self.touch(PAD_FINGER, { x, y: downY });
+      await self.touch(PAD_FINGER, await onceUnshielded({ x, y: downY }));
     },
     /** Moves that finger to `steps` above where it went down. */
     dragTo: (steps) => self.move(PAD_FINGER, { x: down.get(PAD_FINGER).x, y: downY - steps * STEP }),
@@ -62,7 +69,7 @@ export async function hands(page) {
     /** Taps panel keys, with or without a finger on the pad. */
     async tap(...testIds) {
       for (const testId of testIds) {
-        await self.touch(OTHER_FINGER, await centre(testId));
+        await self.touch(OTHER_FINGER, await onceUnshielded(await centre(testId)));
         await raise(OTHER_FINGER);
       }
     },
