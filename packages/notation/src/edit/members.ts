@@ -121,6 +121,12 @@ export function withoutMember(tuplet: Tuplet, index: number): Tuplet {
   return withMembers(tuplet, members);
 }
 
+/** Once no tie holds the last members at the group's end, its free time goes behind them. */
+export function withSlotsLast(tuplet: Tuplet): Tuplet {
+  const { members } = tuplet;
+  return withMembers(tuplet, [...members.filter((member) => !isSlot(member)), ...members.filter(isSlot)]);
+}
+
 export const memberIndex = ({ members }: Tuplet, id: string): number =>
   members.findIndex((member) => member.kind !== 'slot' && member.id === id);
 

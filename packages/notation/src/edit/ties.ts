@@ -9,7 +9,8 @@ import {
   type ScoreEvent,
   type TimedNote,
 } from '../model';
-import { adjacentEvent, patchEvent } from './events';
+import { adjacentEvent, patchEvent, spliceItems } from './events';
+import { withSlotsLast } from './members';
 
 export function continuesPitch(event: ScoreEvent, next: ScoreEvent | undefined): boolean {
   return event.kind === 'note' && next?.kind === 'note' && next.pitch.midi === event.pitch.midi;
@@ -26,6 +27,9 @@ function repairAt(measures: Measure[], at: Position, event: ScoreEvent): void {
   const sameSound = samePitch || (event.kind === 'rest' && next?.kind === 'rest');
   if (isSplit(event) && sameSound && nextAt?.member === undefined) return;
   patchEvent(measures, at, { split: undefined, tie: samePitch || undefined });
+  const item = measures[at.measure]!.items[at.item]!;
+  const freesGroup = !samePitch && item.kind === 'tuplet' && at.member === item.members.length - 1;
+  if (freesGroup) spliceItems(measures, at, 1, withSlotsLast(item));
 }
 
 /** Drops each tie whose next event is no longer a note of its pitch, in and just before the given measures. */

@@ -84,6 +84,12 @@ test('Delete empties a slot, and removes an empty group', () => {
   expect(steps).toEqual(['D4:4 (3:4 C4 D4 _)', 'D4:4 (3:4 C4 _ _)', 'D4:4 (3:4 _ _ _)', 'D4:4']);
 });
 
+test('a slot waits ahead of a note that is tied out of the group, until that tie is dropped', () => {
+  const waiting = deleteEvent(select(editing('(3:4 C4 D4 E4~) E4:4'), 0, 0, 1));
+  expect(shown(waiting)).toBe('(3:4 C4 _ E4~) E4:4');
+  expect(shown(deleteEvent(select(waiting, 0, 1)))).toBe('(3:4 C4 E4 _)');
+});
+
 test('a group that does not fit before the barline is refused', () => {
   expect(() => group(editing('C4:2.'), 3, '2')).toThrow('小節線');
 });
