@@ -25,11 +25,6 @@ export interface RegisterReader {
   readonly now: () => Register;
 }
 
-/** Whether it carries a clef or an end of an octave line. A reader may be spared all the others. */
-export function movesRegister(event: Carrier): boolean {
-  return !!markOf(event, 'clef') || !!event.spannerEnds?.some(({ kind }) => spannerRule(kind).octaves);
-}
-
 export function registerReader(measure: Measure): RegisterReader {
   let register: Register = { clef: measure.settings.clef, octaves: measure.openOctaves ?? 0 };
   return {

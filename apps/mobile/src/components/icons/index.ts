@@ -1,6 +1,5 @@
 // Every icon in the app. Each is imported singly, as the package's root adds 2 MB to the bundle.
 export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
-export { default as ArrowLeftRightIcon } from 'lucide-react-native/icons/arrow-left-right';
 export { default as ArrowLeftToLineIcon } from 'lucide-react-native/icons/arrow-left-to-line';
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as ArrowRightToLineIcon } from 'lucide-react-native/icons/arrow-right-to-line';
@@ -33,7 +32,6 @@ export { default as HandIcon } from 'lucide-react-native/icons/hand';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LanguagesIcon } from 'lucide-react-native/icons/languages';
-export { default as ListMusicIcon } from 'lucide-react-native/icons/list-music';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MetronomeIcon } from 'lucide-react-native/icons/metronome';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
