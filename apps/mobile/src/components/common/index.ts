@@ -4,7 +4,7 @@ export { Button } from './Button';
 export { Chip } from './Chip';
 export { column } from './column';
 export { Header } from './Header';
-export { IconButton } from './IconButton';
+export { IconButton, IconFace } from './IconButton';
 export { Input } from './Input';
 export { Menu } from './Menu';
 export type { MenuItem } from './menuTypes';

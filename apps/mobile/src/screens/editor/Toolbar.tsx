@@ -1,7 +1,7 @@
 // The Editor's toolbar: back, undo and redo, the instrument, measure settings and the song menu.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, Menu, type MenuItem } from '../../components/common';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton, IconFace, Menu, type MenuItem } from '../../components/common';
 import {
   ArrowUpDownIcon,
   BookOpenIcon,
@@ -28,9 +28,10 @@ import { fields } from '../../strings/music';
 import { passageText } from '../../strings/passage';
 import { playbackText } from '../../strings/playback';
 import { readingText } from '../../strings/reading';
-import { space } from '../../theme';
+import { PRESSED_OPACITY, space } from '../../theme';
 import { CREDITS_MENU_ITEM } from '../credits/menuItem';
 import { InstrumentChip } from './InstrumentChip';
+import { KeyButton } from './panel/KeyButton';
 
 async function rename(): Promise<void> {
   const initial = useEditorStore.getState().score?.title ?? '';
@@ -103,14 +104,22 @@ const SONG_MENU: readonly MenuItem[] = [
   },
 ];
 
-function HistoryButtons(): ReactElement {
-  const canUndo = useEditorStore(({ done }) => done.length > 0);
-  const canRedo = useEditorStore(({ undone }) => undone.length > 0);
+const dimmedIf = (pressed: boolean): StyleProp<ViewStyle> => pressed && styles.pressed;
+
+/** A key, unlike its neighbours, since it is tapped in the midst of entry. */
+function HistoryKey({ action }: { action: 'undo' | 'redo' }): ReactElement {
+  const undoes = action === 'undo';
+  const disabled = useEditorStore(({ done, undone }) => (undoes ? done : undone).length === 0);
   return (
-    <>
-      <IconButton icon={Undo2Icon} label={editorText.undo} onPress={undo} disabled={!canUndo} testID="undo" />
-      <IconButton icon={Redo2Icon} label={editorText.redo} onPress={redo} disabled={!canRedo} testID="redo" />
-    </>
+    <KeyButton
+      label={editorText[action]}
+      onPress={undoes ? undo : redo}
+      disabled={disabled}
+      look={dimmedIf}
+      testID={action}
+    >
+      <IconFace icon={undoes ? Undo2Icon : Redo2Icon} />
+    </KeyButton>
   );
 }
 
@@ -118,7 +127,8 @@ export function Toolbar(): ReactElement {
   return (
     <View role="toolbar" style={styles.toolbar}>
       <IconButton icon={ChevronLeftIcon} label={editorText.back} onPress={goBack} testID="back" />
-      <HistoryButtons />
+      <HistoryKey action="undo" />
+      <HistoryKey action="redo" />
       <View style={styles.middle}>
         <InstrumentChip />
       </View>
@@ -135,5 +145,6 @@ export function Toolbar(): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: 2 },
+  pressed: { opacity: PRESSED_OPACITY },
   middle: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 });

@@ -1,4 +1,6 @@
 // When a key acts: at the touch, at the lift, or after a long press.
+import { createStore, type StoreApi } from 'zustand';
+
 const LONG_PRESS_MS = 500;
 
 export interface KeyActions {
@@ -11,6 +13,7 @@ export interface KeyActions {
 }
 
 export interface KeyTouches {
+  readonly pressed: StoreApi<boolean>;
   update: (latest: KeyActions) => void;
   down: (isSecondTap: boolean) => void;
   tapped: () => void;
@@ -27,7 +30,8 @@ export function finishKeyPresses(): void {
   for (const finish of awaitingLift) finish();
 }
 
-export function createKeyTouches(first: KeyActions, showPressed: (pressed: boolean) => void): KeyTouches {
+export function createKeyTouches(first: KeyActions): KeyTouches {
+  const pressed = createStore(() => false);
   let actions = first;
   let second = false;
   const act = (action: string): void => {
@@ -46,6 +50,7 @@ export function createKeyTouches(first: KeyActions, showPressed: (pressed: boole
     act(action);
   };
   return {
+    pressed,
     perform: (action) => {
       second = false;
       act(action);
@@ -53,7 +58,7 @@ export function createKeyTouches(first: KeyActions, showPressed: (pressed: boole
     update: (latest) => void (actions = latest),
     down: (isSecondTap) => {
       second = isSecondTap;
-      showPressed(!actions.disabled);
+      pressed.setState(!actions.disabled);
       const { instant } = actions;
       if (typeof instant === 'function' ? instant() : instant) return act('activate');
       awaitingLift.add(finish);
@@ -62,7 +67,7 @@ export function createKeyTouches(first: KeyActions, showPressed: (pressed: boole
     tapped: () => finish(),
     ended: () => {
       forget();
-      showPressed(false);
+      pressed.setState(false);
     },
   };
 }
