@@ -1,4 +1,4 @@
-// The suggested rest of the measure. It is worked out only once an edit has been drawn.
+// The suggested rest of the measure. It is worked out in the pause after an edit, so that no touch waits for it.
 import {
   enterSuggestion,
   MusicMemory,
@@ -7,6 +7,7 @@ import {
   type Suggestion,
 } from '@shafu/notation/edit';
 import type { Score } from '@shafu/notation/model';
+import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { useSettingsStore } from '../settings';
 import { editState, useEditorStore } from './document';
@@ -14,12 +15,14 @@ import { useEntryStore } from './entry';
 import { finishMeasure } from './finishing';
 import { useMarksStore } from './marksPending';
 
-/** A long score that has just been opened is taken in by this many measures a frame. */
-const MEASURES_A_FRAME = 50;
+/** Long enough for an edit to be drawn, and too short to be seen. */
+const PAUSE_MS = 50;
+/** A long score that has just been opened is taken in by this many measures a pause. */
+const MEASURES_AT_ONCE = 100;
 
 const memory = new MusicMemory();
 
-/** It holds for `score` only. The next edit leaves it here for a frame, so that its key does not blink. */
+/** It holds for `score` only. The next edit leaves it here for a moment, so that its key does not blink. */
 export const useSuggestionStore = create<{ suggestion?: Suggestion; score?: Score }>(() => ({}));
 
 const wanted = (): boolean =>
@@ -42,32 +45,23 @@ export function pressSuggestion(): void {
 
 /** Keeps the store up to date until the function that it gives is called. */
 export function watchForSuggestions(): () => void {
-  let frame: number | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function refresh(): void {
-    frame = undefined;
+  const refreshAtPause = debounce(() => {
     const state = editState();
     const at = state && wanted() && suggestionPoint(state);
-    const ready = !at || memory.learn(state.score.measures, at.measure, MEASURES_A_FRAME);
+    const ready = !at || memory.learn(state.score.measures, at.measure, MEASURES_AT_ONCE);
     const suggestion = ready ? currentSuggestion() : undefined;
     if (suggestion || useSuggestionStore.getState().suggestion)
       useSuggestionStore.setState({ suggestion, score: state?.score });
-    if (!ready) afterFrame();
-  }
-
-  function afterFrame(): void {
-    frame ??= requestAnimationFrame(() => void (timer = setTimeout(refresh)));
-  }
+    if (!ready) refreshAtPause();
+  }, PAUSE_MS);
 
   const stops = [useEditorStore, useEntryStore, useMarksStore, useSettingsStore].map((store) =>
-    store.subscribe(afterFrame),
+    store.subscribe(() => refreshAtPause()),
   );
-  afterFrame();
+  refreshAtPause();
   return () => {
     stops.forEach((stop) => stop());
-    if (frame !== undefined) cancelAnimationFrame(frame);
-    clearTimeout(timer);
+    refreshAtPause.cancel();
     useSuggestionStore.setState({ suggestion: undefined, score: undefined });
   };
 }
