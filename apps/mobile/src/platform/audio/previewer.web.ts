@@ -4,10 +4,12 @@ import { quietly } from './quietly';
 import type { Previewer } from './types';
 import { audioContext, fadeOut, openOutput, toAudioBuffer } from './webAudio';
 
+const OPENING_MS = 300;
+
 export function createPreviewer(samples: Samples): Previewer {
   const buffers = new Map(SAMPLE_PITCHES.map((pitch) => [pitch, toAudioBuffer(previewOf(samples[pitch]))]));
-  // Opening the context takes longer than a frame, so it is not left to the first touch.
-  quietly(audioContext);
+  // Opening the context takes several frames, so it is done after the staff is drawn and before the first touch.
+  setTimeout(() => quietly(audioContext), OPENING_MS);
   let sounding: GainNode | undefined;
 
   function silence(): void {

@@ -1,7 +1,7 @@
 // The held note's written name, large, over the status line where no finger covers it.
 import { octaveOf, type Pitch } from '@shafu/notation/model';
 import { memo, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { useNoteNaming } from '../../../stores/noteNaming';
@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: space.md,
     pointerEvents: 'none',
+    // A new name then lays out nothing around it.
+    ...(Platform.OS === 'web' && { contain: 'strict' }),
   },
   name: { fontSize: 30, lineHeight: 42 },
 });

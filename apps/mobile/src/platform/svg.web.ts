@@ -1,0 +1,12 @@
+// Stands for react-native-svg in the browser, whose own elements take the same props. See metro.config.js.
+export const Svg = 'svg';
+export const Circle = 'circle';
+export const Ellipse = 'ellipse';
+export const Line = 'line';
+export const Path = 'path';
+export const Polygon = 'polygon';
+export const Polyline = 'polyline';
+export const Rect = 'rect';
+export const Text = 'text';
+
+export default Svg;
