@@ -1,18 +1,12 @@
 // Makes the systems of a run of measures, and keeps those of an earlier run that an edit has not reached.
-import { measureNumbers, type Measure } from '../model';
+import { measureNumbers, openAfter, type Measure } from '../model';
 import { breaksOf, sizedMeasureAt, type SizedMeasure } from './lineBreaks';
 import { mayHaveLabels } from './measureLabels';
 import type { Reach } from './plate';
 import { slicedIfTooWide } from './slices';
-import {
-  drawsAlike,
-  frameOf,
-  openThrough,
-  sameCarry,
-  type Carry,
-  type LineFormat,
-  type System,
-} from './system';
+import { drawsAlike, frameOf, sameCarry, type Carry, type LineFormat, type System } from './system';
+
+export const NOTHING_OPEN: Carry = { open: [], number: 0 };
 
 export interface Run {
   readonly first: number;
@@ -22,14 +16,14 @@ export interface Run {
   readonly lastMusic: number;
 }
 
-export interface Block extends Run {
+export interface BrokenRun {
+  readonly run: Run;
   readonly sized: readonly SizedMeasure[];
   readonly systems: readonly System[];
 }
 
-/** A block of an earlier layout, with the measures that it was made from. */
-interface Earlier {
-  readonly block: Block;
+/** A run as it was before an edit, with the measures that it was made from. */
+interface Earlier extends BrokenRun {
   readonly measures: readonly Measure[];
 }
 
@@ -58,6 +52,16 @@ function numbersOf(measures: readonly Measure[], { first, end, carriedIn }: Run)
   );
 }
 
+export function carriedThrough(
+  measures: readonly Measure[],
+  run: Run,
+  numbers = numbersOf(measures, run),
+): Carry {
+  let { open } = run.carriedIn;
+  for (let index = run.first; index < run.end; index++) open = openAfter(open, measures[index]!);
+  return { open, number: numbers[numbers.length - 1]! };
+}
+
 /** A run that is one line. It has several systems only if it is one measure, and too wide. */
 export function systemsOfLine(
   measures: readonly Measure[],
@@ -67,8 +71,6 @@ export function systemsOfLine(
 ): System[] {
   const { first, end, carriedIn, lastMusic } = run;
   const numbers = numbersOf(measures, run);
-  let { open } = carriedIn;
-  for (const { estimate } of line) open = openThrough(open, estimate.ends);
   const { height, middleLine } = frameOf(guessedReach(measures, line), format);
   const system: System = {
     key: String(first),
@@ -84,7 +86,7 @@ export function systemsOfLine(
     previous: measures[first - 1],
     next: measures[end],
     carriedIn,
-    carriedOut: { open, number: numbers.at(-1)! },
+    carriedOut: carriedThrough(measures, run, numbers),
     shortBeforeMusic: lastMusic >= end && line.some(({ estimate }) => estimate.short),
   };
   return line.length > 1 ? [system] : slicedIfTooWide(system, line[0]!.width);
@@ -106,7 +108,7 @@ function sizedRun(
 ): SizedMeasure[] {
   const sized: SizedMeasure[] = [];
   for (let first = run.first; first < run.end; first = sized[sized.length - 1]!.end) {
-    const old = earlier?.block.sized[sized.length];
+    const old = earlier?.sized[sized.length];
     const kept = old?.first === first && isUntouched(measures, earlier!, first, old.end);
     sized.push(kept ? old : sizedMeasureAt(measures, first, format));
   }
@@ -119,12 +121,12 @@ function inPlaceOf(old: System | undefined, system: System): System {
   return old?.fitted ? { ...system, height: old.height, middleLine: old.middleLine } : system;
 }
 
-export function blockOf(
+export function brokenRun(
   measures: readonly Measure[],
   run: Run,
   format: LineFormat,
   earlier?: Earlier,
-): Block {
+): BrokenRun {
   const sized = sizedRun(measures, run, format, earlier);
   const breaks = breaksOf(measures, sized, format);
   const { lastMusic } = run;
@@ -132,10 +134,10 @@ export function blockOf(
   let { carriedIn } = run;
   for (let line = 1; line < breaks.length; line++) {
     const [{ first }, { end }] = [sized[breaks[line - 1]!]!, sized[breaks[line]! - 1]!];
-    const old = earlier?.block.systems.filter((system) => system.first === first) ?? [];
+    const old = earlier?.systems.filter((system) => system.first === first) ?? [];
     const kept =
       old[0]?.count === end - first &&
-      earlier!.block.lastMusic === lastMusic &&
+      earlier!.run.lastMusic === lastMusic &&
       isUntouched(measures, earlier!, first, end) &&
       sameCarry(old[0].carriedIn, carriedIn);
     if (kept) systems.push(...old);
@@ -151,5 +153,5 @@ export function blockOf(
     }
     carriedIn = systems[systems.length - 1]!.carriedOut;
   }
-  return { ...run, sized, systems };
+  return { run, sized, systems };
 }

@@ -51,15 +51,12 @@ export interface Estimate extends Reach {
   /** Of the notes and the unfilled time, at their closest. */
   readonly width: number;
   readonly short: boolean;
-  /** The spanner ends in the measure, in order. */
-  readonly ends: readonly SpannerEnd[];
 }
 
 /** What has been seen of a measure so far. */
 class Tally {
   width = LEAD_IN + ROOM.barline;
   ticks = 0;
-  ends: SpannerEnd[] | undefined = undefined;
   /** The highest and lowest heads, in staff steps above the middle line. */
   high = 0;
   low = 0;
@@ -93,7 +90,6 @@ class Tally {
       if (!text.isWords) width += text.offset ? text.width + 2 : text.width * DYNAMIC_SHARE;
     }
     for (const end of event.spannerEnds ?? NO_ENDS) {
-      (this.ends ??= []).push(end);
       const { arc = 0, above: over = 0, below, direction } = spannerRoom(end);
       this.arc = Math.max(this.arc, arc);
       this.over = Math.max(this.over, over, below ?? 0);
@@ -161,7 +157,6 @@ function estimated(measure: DrawnMeasure, moved: number): Estimate {
     moved,
     width: tally.width + (free > 0 ? freeGap(free).spring * SQUEEZE : 0),
     short: free > 0 && items.length > 0,
-    ends: tally.ends ?? NO_ENDS,
     above: Math.max(high / 2 + ROOM.head + arc, STEM_LENGTH) + over + rowsAbove * ROOM.row,
     below: Math.max(ROOM.head - low / 2 + arc, STEM_LENGTH) + rowsBelow * ROOM.row,
   };

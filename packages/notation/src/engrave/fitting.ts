@@ -1,7 +1,8 @@
 // Layout only guesses at heights, since it engraves nothing. Systems that are about to be drawn take their exact
 // height at no extra cost, which wastes no room and shrinks none of them.
 import { engraveAtFullHeight, keepEngraving } from './engraving';
-import { layoutOfBlocks, type Layout } from './layout';
+import { blockWithLines, linesOfBlock, withBlocks, type Galley } from './galley';
+import { lineBeside, type GalleyLine } from './galleyLines';
 import { frameOf, type System } from './system';
 
 /** Between one system's ink and the next one's, besides their own margins. */
@@ -22,24 +23,28 @@ export function fittedSystem(system: System): System {
 }
 
 /**
- * Gives exact heights, which later layouts keep, to the system at `index` and to those that reach within `above`
- * points over its top and `below` points under it.
+ * Gives exact heights, which later galleys keep, to a line and to those that reach within `above` points over its top
+ * and `below` points under it.
  */
-export function fitSystems(layout: Layout, index: number, above: number, below: number): Layout {
-  const { systems } = layout;
-  let [first, end] = [index, index];
-  for (let room = above; room > 0 && first > 0;) room -= fittedSystem(systems[--first]!).height;
-  for (let room = below; room >= 0 && end < systems.length;) room -= fittedSystem(systems[end++]!).height;
-  if (systems.slice(first, end).every(({ fitted }) => fitted)) return layout;
+export function fitLines(galley: Galley, anchor: GalleyLine, above: number, below: number): Galley {
+  const guessed: GalleyLine[] = [];
+  function fit(line: GalleyLine): number {
+    if (!line.system.fitted) guessed.push(line);
+    return fittedSystem(line.system).height;
+  }
+  function fitBeyond(step: 1 | -1, room: number): void {
+    let line: GalleyLine | undefined = anchor;
+    while (room > 0 && (line = lineBeside(galley, line, step))) room -= fit(line);
+  }
+  fitBeyond(-1, above);
+  // A line that starts on the very edge is reached too.
+  fitBeyond(1, below + 1 - fit(anchor));
+  if (guessed.length === 0) return galley;
 
-  let passed = 0;
-  const blocks = layout.blocks.map((block) => {
-    const start = passed;
-    passed += block.systems.length;
-    if (passed <= first || start >= end) return block;
-    const fit = (system: System, offset: number): System =>
-      start + offset >= first && start + offset < end ? fittedSystem(system) : system;
-    return { ...block, systems: block.systems.map(fit) };
-  });
-  return layoutOfBlocks(blocks, layout, layout);
+  const blocks = galley.blocks.slice();
+  for (const { block, index, system } of guessed) {
+    const { run, sized, systems } = linesOfBlock(galley, blocks[block]!);
+    blocks[block] = blockWithLines({ run, sized, systems: systems.with(index, fittedSystem(system)) });
+  }
+  return withBlocks(galley, blocks);
 }

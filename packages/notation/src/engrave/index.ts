@@ -13,16 +13,20 @@ export {
   type GlyphName,
 } from './glyphs';
 export { drawSystem, measureBox, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
+export { galleyOf, withMoreLines, type Galley } from './galley';
 export {
-  layoutForPrint,
-  layoutScore,
-  systemAtY,
+  compareLines,
+  lineAtY,
+  lineBeside,
+  lineIn,
+  lineOf,
+  linesBetween,
   systemOfMeasure,
-  type Layout,
-  type LayoutOptions,
-} from './layout';
+  type GalleyLine,
+} from './galleyLines';
+export { layoutForPrint, layoutScore, type Layout } from './layout';
 export { caretBox, drawEvent, hitTest, type Overlay } from './overlay';
-export { fitSystems } from './fitting';
+export { fitLines } from './fitting';
 export { drawGhost } from './ghost';
 export { drawOpenLine } from './openLine';
 export { drawPreview, type PendingEvent, type Preview } from './preview';

@@ -1,10 +1,10 @@
 // A measure that is too wide for any line goes on over several, so that its notes keep their size. It is cut
 // between tuplets, between beams and on a beat where it can be, into shares that are about equal.
-import { beatTicks, isFull, spannerEndsIn, type Measure, type Transposition } from '../model';
+import { beatTicks, isFull, openThrough, spannerEndsIn, type Measure, type Transposition } from '../model';
 import { figuresOf, isGrace } from './figures';
 import { gapsOf, leadOf } from './gaps';
 import { changeSigns, courtesyWidth, measureClosing, systemOpening } from './staffSigns';
-import { isAheadOf, lineWidth, openThrough, type Carry, type Cut, type Slice, type System } from './system';
+import { isAheadOf, lineWidth, type Carry, type Cut, type Slice, type System } from './system';
 
 interface Candidate {
   readonly cut: Cut;
@@ -84,7 +84,7 @@ export function slicedIfTooWide(whole: System, width: number): System[] {
   const slices = width < NEARLY_FULL * room ? undefined : slicesOf(measure, format.transposition, room);
   const carryAt = (cut: Cut): Carry => {
     if (cut.item === measure.items.length) return carriedOut;
-    const ends = spannerEndsIn(measure).flatMap(({ end, place }) => (isAheadOf(place, cut) ? end : []));
+    const ends = spannerEndsIn(measure).filter(({ place }) => isAheadOf(place, cut));
     return { open: openThrough(carriedIn.open, ends), number: carriedIn.number };
   };
   const lineOf = (slice: Slice, line: number): System => ({

@@ -171,13 +171,6 @@ function sameNeighbour(a: Measure | undefined, b: Measure | undefined, joined: b
   );
 }
 
-/** The starts that are still open after `ends`. */
-export function openThrough(open: readonly SpannerEnd[], ends: readonly SpannerEnd[]): readonly SpannerEnd[] {
-  for (const end of ends)
-    open = end.edge === 'start' ? [...open, end] : open.filter((start) => !sameSpanner(start, end));
-  return open;
-}
-
 export function sameCarry(a: Carry, b: Carry): boolean {
   return (
     a === b ||

@@ -58,12 +58,17 @@ function anchorsIn(measures: readonly Measure[], measure: number): Anchor[] {
   return spannerEndsIn(measures[measure]!).map(({ end, place }) => ({ end, at: { measure, ...place } }));
 }
 
-/** The starts that run on past a measure, given those that ran into it. */
-export function openAfter(open: readonly SpannerEnd[], measure: Measure): readonly SpannerEnd[] {
-  for (const { end } of spannerEndsIn(measure)) {
+/** The starts that are still open after `ends`. */
+export function openThrough(open: readonly SpannerEnd[], ends: readonly PlacedEnd[]): readonly SpannerEnd[] {
+  for (const { end } of ends) {
     open = end.edge === 'start' ? [...open, end] : open.filter((start) => !sameSpanner(start, end));
   }
   return open;
+}
+
+/** The starts that run on past a measure, given those that ran into it. */
+export function openAfter(open: readonly SpannerEnd[], measure: Measure): readonly SpannerEnd[] {
+  return openThrough(open, spannerEndsIn(measure));
 }
 
 function pair(measures: readonly Measure[]): { spanners: Spanner[]; loose: Anchor[] } {

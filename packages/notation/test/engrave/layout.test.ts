@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { drawSystem, fitSystems, layoutScore, systemAtY, systemOfMeasure } from '../../src/engrave';
+import { drawSystem, fitLines, galleyOf, lineAtY, lineOf, withMoreLines } from '../../src/engrave';
 import { engravingOf } from '../../src/engrave/engraving';
 import { anyInstrumentId, anyScore } from '../support/arbitraries';
 import { scoreOf, start, stop } from '../support/shorthand';
-import { clipped, collisions, PHONE, systemsOf } from './support';
+import { allLines, clipped, collisions, fitAll, PHONE, redrawn, systemsOf } from './support';
 
 const EIGHTHS = 'C5:8 D5:8 E5:8 F5:8 G4:8 A4:8 B4:8 C5:8';
 const repeated = (bar, count) => scoreOf(Array(count).fill(bar).join('|'));
@@ -12,24 +12,21 @@ const withBar = (score, index, bar) => ({
   ...score,
   measures: score.measures.with(index, scoreOf(bar).measures[0]),
 });
-const fitAll = (layout) => fitSystems(layout, 0, 0, Infinity);
-function picture(layout) {
-  const { systems, tops, height } = fitAll(layout);
+function picture(galley) {
+  const fitted = fitAll(galley);
   return {
-    tops,
-    height,
-    systems: systems.map((system) => [system.key, system.count, system.height, drawSystem(system)]),
+    height: fitted.height,
+    lines: allLines(fitted).map(({ system, top }) => [
+      top,
+      system.key,
+      system.count,
+      system.height,
+      drawSystem(system),
+    ]),
   };
 }
 
-/** The first measures of the systems that an edit makes anew. */
-function redrawn(before, after) {
-  const earlier = layoutScore(before, PHONE);
-  const kept = new Set(earlier.systems);
-  return layoutScore(after, PHONE, earlier)
-    .systems.filter((system) => !kept.has(system))
-    .map(({ first }) => first);
-}
+const redrawnAt = (before, after) => redrawn(before, after).map(({ first }) => first);
 
 describe('laying out again', () => {
   test('gives the same picture as starting afresh, after any edits', () => {
@@ -44,15 +41,15 @@ describe('laying out again', () => {
       fc.property(anyStart, fc.array(anyEdit, { minLength: 1, maxLength: 4 }), (scores, edits) => {
         const stock = scores.flatMap(({ measures }) => measures);
         let score = { ...scores[0], measures: stock };
-        let layout = layoutScore(score, PHONE);
+        let galley = galleyOf(score, PHONE);
         for (const { at, removed, added, instrumentId } of edits) {
-          layout = fitSystems(layout, at % layout.systems.length, 200, 600);
+          galley = withMoreLines(fitLines(galley, lineAtY(galley, at % galley.height), 200, 600), at % 3);
           const inserted = added.map((index) => stock[index % stock.length]);
           const measures = score.measures.toSpliced(at % (score.measures.length + 1), removed, ...inserted);
           if (measures.length > 0) score = { ...score, measures };
           if (instrumentId && at % 4 === 0) score = { ...score, instrumentId };
-          layout = layoutScore(score, PHONE, layout);
-          expect(picture(layout)).toEqual(picture(layoutScore(score, PHONE)));
+          galley = galleyOf(score, PHONE, galley);
+          expect(picture(galley)).toEqual(picture(galleyOf(score, PHONE)));
         }
       }),
       { numRuns: 20 },
@@ -64,28 +61,47 @@ describe('laying out again', () => {
   test.each([0, 1, 983, 984, 1999])(
     'redraws one system of 2,000 measures when measure %i is edited',
     (index) => {
-      expect(redrawn(long, withBar(long, index, EIGHTHS.replace('D5', 'D6')))).toEqual([index - (index % 2)]);
+      expect(redrawnAt(long, withBar(long, index, EIGHTHS.replace('D5', 'D6')))).toEqual([
+        index - (index % 2),
+      ]);
     },
   );
 
   test('moves only nearby line breaks when a measure is pushed to the next line', () => {
-    const firsts = redrawn(long, withBar(long, 1000, 'C#5:32 C5:32 '.repeat(16)));
+    const firsts = redrawnAt(long, withBar(long, 1000, 'C#5:32 C5:32 '.repeat(16)));
     expect(firsts[0]).toBe(1000);
     expect(firsts.at(-1)).toBeLessThan(1024);
   });
 
   test('redraws the next system too when a tie now enters it', () => {
-    expect(redrawn(long, withBar(long, 101, `${EIGHTHS}~`))).toEqual([100, 102]);
+    expect(redrawnAt(long, withBar(long, 101, `${EIGHTHS}~`))).toEqual([100, 102]);
   });
 
   test('redraws one system under a hairpin that runs through the whole score', () => {
     const events = { 1: { spannerEnds: [start('crescendo')] }, 16_000: { spannerEnds: [stop('crescendo')] } };
     const swelling = scoreOf(Array(2000).fill(EIGHTHS).join('|'), { events });
-    expect(redrawn(swelling, withBar(swelling, 1000, EIGHTHS.replace('D5', 'D6')))).toEqual([1000]);
+    expect(redrawnAt(swelling, withBar(swelling, 1000, EIGHTHS.replace('D5', 'D6')))).toEqual([1000]);
+  });
+
+  test('breaks only the lines that were shown when every measure changes, and leaves them where they were', () => {
+    const opened = galleyOf(long, PHONE);
+    const place = { measure: 1000, item: 0 };
+    const shown = fitLines(opened, lineOf(opened, place), 0, 100);
+    const changed = galleyOf({ ...long, measures: long.measures.map((own) => ({ ...own })) }, PHONE, shown);
+    expect(changed.blocks.flatMap(({ run, broken }) => (broken ? run.first : []))).toEqual([984]);
+    expect(lineOf(changed, place).top).toBe(lineOf(shown, place).top);
+  });
+
+  test('a line far from the start has its number and its hairpin, though no line before it was broken', () => {
+    const events = { 1: { spannerEnds: [start('crescendo')] }, 800: { spannerEnds: [stop('crescendo')] } };
+    const galley = galleyOf(scoreOf(Array(100).fill(EIGHTHS).join('|'), { events }), PHONE);
+    const { system } = lineOf(galley, { measure: 90, item: 0 });
+    expect(system.numbers).toEqual([91, 92]);
+    expect(system.carriedIn.open).toMatchObject([{ kind: 'crescendo' }]);
   });
 
   test('redraws nothing for a new title', () => {
-    expect(redrawn(long, { ...long, title: '別名' })).toEqual([]);
+    expect(redrawnAt(long, { ...long, title: '別名' })).toEqual([]);
   });
 
   test('keeps breaks and heights while quarter notes are entered', () => {
@@ -100,21 +116,28 @@ describe('laying out again', () => {
 test('systems hold every measure once, and are found by measure and by height', () => {
   fc.assert(
     fc.property(anyScore, (score) => {
-      const layout = layoutScore(score, { ...PHONE, extraMeasure: false });
-      const shown = layout.systems
-        .flatMap((system) => drawSystem(system).measures)
+      const galley = withMoreLines(galleyOf(score, { ...PHONE, extraMeasure: false }), Infinity);
+      const lines = allLines(galley);
+      const shown = lines
+        .flatMap(({ system }) => drawSystem(system).measures)
         .flatMap(({ index, count, continued }) =>
           continued ? [] : score.measures.slice(index, index + count),
         );
       expect(shown).toEqual(score.measures);
-      layout.systems.forEach(({ first, count, slice, height }, index) => {
-        const top = layout.tops[index];
-        expect(top + height).toBe(layout.tops[index + 1] ?? layout.height);
-        expect([
-          systemOfMeasure(layout, first, slice?.from.item, slice?.from.member),
-          systemOfMeasure(layout, first + count - 1, slice?.end.item, slice && slice.end.member - 1),
-        ]).toEqual([index, index]);
-        expect([systemAtY(layout, top), systemAtY(layout, top + height - 1)]).toEqual([index, index]);
+      lines.forEach(({ system, top }, index) => {
+        const { first, count, slice, height } = system;
+        expect(top + height).toBe(lines[index + 1]?.top ?? galley.height);
+        const found = [
+          lineOf(galley, { measure: first, ...slice?.from }),
+          lineOf(galley, {
+            measure: first + count - 1,
+            item: slice?.end.item,
+            member: slice && slice.end.member - 1,
+          }),
+          lineAtY(galley, top),
+          lineAtY(galley, top + height - 1),
+        ];
+        for (const line of found) expect(line.system).toBe(system);
       });
     }),
   );
@@ -124,24 +147,26 @@ describe('fitting systems', () => {
   test('leaves none clipped or smaller for its height, and a later layout keeps them', () => {
     fc.assert(
       fc.property(anyScore, (score) => {
-        const layout = fitAll(layoutScore(score, { ...PHONE, width: 3000 }));
-        layout.systems.forEach((system, index) => {
+        const galley = fitAll(galleyOf(score, { ...PHONE, width: 3000 }));
+        const lines = allLines(galley);
+        const retitled = allLines(galleyOf({ ...score, title: '別名' }, { ...PHONE, width: 3000 }, galley));
+        lines.forEach(({ system, top }, index) => {
           expect(clipped(system)).toEqual([]);
           expect(engravingOf(system).projection.space).toBe(PHONE.staffSpace);
-          expect(layout.tops[index] + system.height).toBe(layout.tops[index + 1] ?? layout.height);
+          expect(top + system.height).toBe(lines[index + 1]?.top ?? galley.height);
+          expect(retitled[index].system).toBe(system);
         });
-        const retitled = layoutScore({ ...score, title: '別名' }, { ...PHONE, width: 3000 }, layout);
-        expect(retitled.systems.every((system, index) => system === layout.systems[index])).toBe(true);
       }),
       { numRuns: 30 },
     );
   });
 
   test('engraves only the systems within reach, and changes nothing a second time', () => {
-    const layout = fitSystems(layoutScore(repeated(EIGHTHS, 2000), PHONE), 500, 100, 300);
-    const fitted = layout.systems.flatMap((system, index) => (system.fitted ? index : []));
-    expect(fitted).toEqual([498, 499, 500, 501, 502, 503]);
-    expect(fitSystems(layout, 500, 100, 300)).toBe(layout);
+    const fitRound = (galley) => fitLines(galley, lineOf(galley, { measure: 1006, item: 0 }), 100, 300);
+    const galley = fitRound(galleyOf(repeated(EIGHTHS, 2000), PHONE));
+    const fitted = allLines(galley).flatMap(({ system }) => (system.fitted ? system.first : []));
+    expect(fitted).toEqual([1002, 1004, 1006, 1008, 1010, 1012]);
+    expect(fitRound(galley)).toBe(galley);
   });
 });
 
@@ -167,12 +192,12 @@ test('a tuplet that is wider than a line goes on over two, at full size and with
   const cadenza = 'C#5 Db5 D#5 Eb5 E5 F#5 Gb5 G#5 Ab5 A#5 Bb5 B5 C#6 Db6 D#6 Eb6'
     .replaceAll('#', '##')
     .replace(/b(\d)/g, 'bb$1');
-  const layout = fitAll(layoutScore(scoreOf(`(16:2. ${cadenza}) C5:4`), PHONE));
-  const lines = layout.systems.filter(({ slice }) => slice).map(engravingOf);
+  const galley = fitAll(galleyOf(scoreOf(`(16:2. ${cadenza}) C5:4`), PHONE));
+  const lines = allLines(galley).flatMap(({ system }) => (system.slice ? engravingOf(system) : []));
   expect(lines.map(({ projection }) => projection.space)).toEqual([7.5, 7.5]);
   expect(lines.flatMap(({ bars }) => bars[0].columns)).toHaveLength(17);
   expect(lines.flatMap(collisions)).toEqual([]);
-  expect([0, 15].map((member) => systemOfMeasure(layout, 0, 0, member))).toEqual([0, 1]);
+  expect([0, 15].map((member) => lineOf(galley, { measure: 0, item: 0, member }).index)).toEqual([0, 1]);
 });
 
 test('a width of 0 and the longest measure of the shortest notes still give a picture', () => {

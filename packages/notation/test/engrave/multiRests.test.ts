@@ -1,19 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import {
-  caretBox,
-  drawEvent,
-  drawSystem,
-  hitTest,
-  layoutForPrint,
-  layoutScore,
-  measureBox,
-} from '../../src/engrave';
+import { caretBox, drawEvent, drawSystem, hitTest, layoutForPrint, measureBox } from '../../src/engrave';
 import { engravingOf } from '../../src/engrave/engraving';
 import { writeMusicXml } from '../../src/formats/musicxml';
 import { all, parseXml, textIn } from '../export/readers/xml';
 import { scoreOf, start, stop, tempo } from '../support/shorthand';
 import { above, dynamic, has } from './samples';
-import { clipped, collisions, PHONE, systemsOf, words } from './support';
+import { clipped, collisions, PHONE, redrawn, systemsOf, words } from './support';
 
 const countsIn = (systems) =>
   systems.flatMap((system) => drawSystem(system).measures.map(({ count }) => count));
@@ -95,8 +87,5 @@ test('one more measure of rest leaves the lines farther on as they are', () => {
   const notes = Array(200).fill('C5:4 D5:4 E5:4 F5:4').join('|');
   const score = scoreOf(`${rests(4)} | | ${notes}`);
   const longer = { ...score, measures: score.measures.with(4, scoreOf('R').measures[0]) };
-  const before = layoutScore(score, PHONE);
-  const after = layoutScore(longer, PHONE, before);
-  const redrawn = after.systems.filter((system) => !before.systems.includes(system));
-  expect(redrawn.at(-1).first).toBeLessThan(48);
+  expect(redrawn(score, longer).at(-1).first).toBeLessThan(48);
 });

@@ -1,4 +1,4 @@
-import { layoutScore } from '../../src/engrave';
+import { fitLines, galleyOf, layoutScore, lineAtY, linesBetween } from '../../src/engrave';
 import { engravingOf } from '../../src/engrave/engraving';
 import { fittedSystem } from '../../src/engrave/fitting';
 import { scoreOf } from '../support/shorthand';
@@ -7,6 +7,16 @@ export const PHONE = { width: 360, staffSpace: 7.5, extraMeasure: true };
 
 export const systemsOf = (score, options) =>
   layoutScore(score, { ...PHONE, ...options }).systems.map(fittedSystem);
+
+export const fitAll = (galley) => fitLines(galley, lineAtY(galley, 0), 0, Infinity);
+export const allLines = (galley) => linesBetween(galley, 0, Infinity);
+
+/** The systems that an edit makes anew, in a score that has all been on the screen. */
+export function redrawn(before, after) {
+  const earlier = fitAll(galleyOf(before, PHONE));
+  const kept = new Set(allLines(earlier).map(({ system }) => system));
+  return allLines(galleyOf(after, PHONE, earlier)).flatMap(({ system }) => (kept.has(system) ? [] : system));
+}
 
 /** The first system of some shorthand on a wide page, in staff spaces, with y pointing down from the middle line. */
 export function engraved(music, fields) {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { readFont } from '../../../../scripts/loadFonts';
-import { systemsOfLine } from '../../src/engrave/breaking';
+import { NOTHING_OPEN, systemsOfLine } from '../../src/engrave/breaking';
 import { engraveAtFullHeight } from '../../src/engrave/engraving';
-import { formatOf, NOTHING_OPEN } from '../../src/engrave/layout';
+import { formatOf } from '../../src/engrave/lineFormat';
 import { writePdf } from '../../src/formats/pdf';
 import { collisions } from '../engrave/support';
 import { hasSharedData } from '../support/sharedData';

@@ -1,5 +1,4 @@
 // While the Library shows, the scores most likely to be opened are read a little at a time.
-import { layoutScore } from '@shafu/notation/engrave';
 import { readMusil, readMusilInSteps } from '@shafu/notation/formats/musil';
 import { decodeXml, finish, type Steps } from '@shafu/notation/formats/xml';
 import type { Score } from '@shafu/notation/model';
@@ -10,16 +9,12 @@ import { coalesced } from '../fileTasks';
 
 /** For all the files together. One that could exhaust memory is read only when asked for, or no launch would survive it. */
 const MOST_BYTES = 8 * 2 ** 20;
-const MEASURES_AT_ONCE = 24;
-const ANY_SCREEN = { width: 390, staffSpace: 7.5, extraMeasure: false };
 
 interface Reading {
   readonly hash: string;
   readonly size: number;
   readonly steps: Steps<Score>;
   score?: Score;
-  /** How many of the score's measures have been laid out. */
-  measured: number;
 }
 
 let newest: readonly string[] = [];
@@ -31,27 +26,16 @@ async function startReading(name: string, room: number): Promise<Reading | undef
   const bytes = await scoreStore.readBytes(name);
   if (!bytes || bytes.length > room) return undefined;
   const hash = await contentHash(bytes);
-  return { hash, size: bytes.length, steps: readMusilInSteps(decodeXml(bytes)), measured: 0 };
-}
-
-/** False once nothing is left to do. */
-function advance(reading: Reading): boolean {
-  const { score, measured } = reading;
-  if (!score) {
-    const step = reading.steps.next();
-    if (step.done) reading.score = step.value;
-    return true;
-  }
-  // Layout remembers each measure's size, whatever the screen, and finding it is most of a first layout.
-  const measures = score.measures.slice(measured, measured + MEASURES_AT_ONCE);
-  if (measures.length > 0) layoutScore({ ...score, measures }, ANY_SCREEN);
-  reading.measured += measures.length;
-  return measures.length > 0;
+  return { hash, size: bytes.length, steps: readMusilInSteps(decodeXml(bytes)) };
 }
 
 function* advancing(reading: Reading, names: readonly string[]): Generator<void> {
   try {
-    while (wanted === names && advance(reading)) yield;
+    while (wanted === names && !reading.score) {
+      const step = reading.steps.next();
+      if (step.done) reading.score = step.value;
+      yield;
+    }
   } catch {
     // Opening it reads it again, and gives the cause.
     for (const [name, other] of readings) if (other === reading) readings.delete(name);

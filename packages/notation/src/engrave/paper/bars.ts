@@ -1,7 +1,7 @@
 // The bars that are drawn, with their exact widths in staff spaces. Lines break only between them.
 import type { Measure } from '../../model';
 import { planOf } from '../columns';
-import { NOTHING_OPEN } from '../layout';
+import { NOTHING_OPEN } from '../breaking';
 import { mayHaveLabels, openingLabels, rowWidth } from '../measureLabels';
 import { drawnMeasures, spanOf } from '../multiRests';
 import { gapWidth } from '../spacing';

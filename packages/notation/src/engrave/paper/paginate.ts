@@ -2,7 +2,7 @@
 // bar is. They are then broken again together with the pages, and last the pages are settled by exact heights.
 import type { Measure, Score } from '../../model';
 import type { Reach } from '../plate';
-import { formatOf } from '../layout';
+import { formatOf } from '../lineFormat';
 import { lineWidth, SIDE_MARGIN } from '../system';
 import { barsOf, type Bar } from './bars';
 import { runningHeading, titleHeading } from './headings';

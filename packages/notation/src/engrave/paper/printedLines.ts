@@ -1,8 +1,7 @@
 // Engraves the lines that were chosen, and keeps of each system only what a page needs.
 import type { Measure } from '../../model';
-import { systemsOfLine } from '../breaking';
+import { NOTHING_OPEN, systemsOfLine } from '../breaking';
 import { engraveAtFullHeight } from '../engraving';
-import { NOTHING_OPEN } from '../layout';
 import { staffLines } from '../paths';
 import { ABOVE, BELOW, type Reach, type Shape, type TextRun } from '../plate';
 import { opensHere, type Carry, type LineFormat, type System } from '../system';

@@ -2,7 +2,8 @@
 // read is engraved, so a long piece is ready at once.
 import type { Position } from '../../model';
 import { fittedSystem } from '../fitting';
-import { systemOfMeasure, type Layout } from '../layout';
+import { systemOfMeasure } from '../galleyLines';
+import type { Layout } from '../layout';
 import { cutAsPlace, opensHere, type System } from '../system';
 import { cheapestPages } from './pageBreaks';
 import { easeOfTurn } from './pageTurns';

@@ -4,71 +4,62 @@ import {
   caretBox,
   drawEvent,
   measureBox,
-  systemOfMeasure,
-  type Box,
-  type Layout,
+  lineOf,
+  type Galley,
+  type GalleyLine,
 } from '@shafu/notation/engrave';
 import type { Position } from '@shafu/notation/model';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { followed, usePlaybackStore } from '../../../stores/playback';
 import type { Colors } from '../../../theme';
 import { InkOverlay } from './InkOverlay';
-import { placeOf } from './placement';
+import { Placed } from './Placed';
 
 interface MarkProps {
-  layout: Layout;
+  galley: Galley;
   colors: Colors;
 }
 
-function frame({ x, y, width, height }: Box, systemTop: number): ViewStyle {
-  return { left: x, top: systemTop + y, width, height };
+interface TintProps {
+  lines: readonly GalleyLine[];
+  colors: Colors;
 }
-
-interface TintProps extends Box {
-  color: string;
-  heard: boolean;
-}
-
-/** It takes plain numbers, since most edits leave the measure where it was. */
-const Tint = memo(function Tint({ color, heard, ...box }: TintProps): ReactElement {
-  return (
-    <View
-      style={[styles.tint, heard && styles.heard, frame(box, 0), { backgroundColor: color }]}
-      testID={heard ? 'staff-sounding-measure' : undefined}
-    />
-  );
-});
 
 /** On every line that the measure takes. */
 export function MeasureTint({
-  layout,
+  lines,
   colors,
   measure,
   heard = false,
-}: MarkProps & { measure: number; heard?: boolean }): ReactElement[] {
-  const first = systemOfMeasure(layout, measure);
-  return layout.systems
-    .slice(first, systemOfMeasure(layout, measure, Infinity) + 1)
-    .flatMap((system, line) => {
-      const box = measureBox(system, measure);
-      if (!box) return [];
-      const { x, y, width, height } = box;
-      const place = { x, y: layout.tops[first + line]! + y, width, height };
-      return <Tint key={line} {...place} color={heard ? colors.success : colors.tintFaint} heard={heard} />;
+}: TintProps & { measure: number; heard?: boolean }): ReactElement[] {
+  const look = heard
+    ? { backgroundColor: colors.success, opacity: 0.16 }
+    : { backgroundColor: colors.tintFaint };
+  return lines
+    .filter(({ system }) => measureBox(system, measure))
+    .map(({ system, top }, piece) => {
+      const { x, y, width, height } = measureBox(system, measure)!;
+      return (
+        <Placed
+          key={piece}
+          {...{ x, y: top + y, width, height }}
+          style={{ ...look, pointerEvents: 'none', borderRadius: 4 }}
+          testID={heard ? 'staff-sounding-measure' : undefined}
+        />
+      );
     });
 }
 
 interface HighlightProps {
-  layout: Layout;
+  galley: Galley;
   at: Position;
   color: string;
   testID: string;
 }
 
-function Highlight({ layout, at, color, testID }: HighlightProps): ReactElement | null {
-  const { system, top } = placeOf(layout, at);
+function Highlight({ galley, at, color, testID }: HighlightProps): ReactElement | null {
+  const { system, top } = lineOf(galley, at);
   const ink = drawEvent(system, at);
   if (!ink) return null;
   return (
@@ -78,35 +69,36 @@ function Highlight({ layout, at, color, testID }: HighlightProps): ReactElement 
   );
 }
 
-export function CursorMark({ layout, colors, state }: MarkProps & { state: EditState }): ReactElement {
+export function CursorMark({ galley, colors, state }: MarkProps & { state: EditState }): ReactElement {
   const { cursor } = state;
   if (cursor.selected) {
     return (
       <>
         {selectedPositions(state).map((at, piece) => (
-          <Highlight key={piece} layout={layout} at={at} color={colors.tint} testID="staff-selection" />
+          <Highlight key={piece} galley={galley} at={at} color={colors.tint} testID="staff-selection" />
         ))}
       </>
     );
   }
-  const { system, top } = placeOf(layout, cursor);
-  const style = [styles.caret, frame(caretBox(system, cursor), top), { backgroundColor: colors.tint }];
-  return <View testID="staff-caret" style={style} />;
+  const { system, top } = lineOf(galley, cursor);
+  const box = caretBox(system, cursor);
+  const style = { backgroundColor: colors.tint, pointerEvents: 'none', borderRadius: 1 } as const;
+  return <Placed {...box} y={top + box.y} style={style} testID="staff-caret" />;
 }
 
 /** It shows in an empty measure too, where there is no note to colour. */
-export function SoundingTint(props: MarkProps): ReactElement | null {
+export function SoundingTint(props: TintProps): ReactElement | null {
   const measure = usePlaybackStore((playback) => playback.sounding?.measure);
   return measure === undefined ? null : <MeasureTint {...props} measure={measure} heard />;
 }
 
-export function SoundingMark({ layout, colors }: MarkProps): ReactElement | null {
+export function SoundingMark({ galley, colors }: MarkProps): ReactElement | null {
   const sounding = usePlaybackStore((playback) => playback.sounding);
   const at = usePlaybackStore(followed);
   return (
     at && (
       <Highlight
-        layout={layout}
+        galley={galley}
         at={at}
         color={colors.success}
         testID={sounding ? 'staff-sounding' : 'staff-stopped'}
@@ -114,9 +106,3 @@ export function SoundingMark({ layout, colors }: MarkProps): ReactElement | null
     )
   );
 }
-
-const styles = StyleSheet.create({
-  tint: { position: 'absolute', pointerEvents: 'none', borderRadius: 4 },
-  heard: { opacity: 0.16 },
-  caret: { position: 'absolute', pointerEvents: 'none', borderRadius: 1 },
-});

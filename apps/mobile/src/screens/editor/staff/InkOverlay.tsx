@@ -1,8 +1,8 @@
 // A small picture laid over the page: a selected, sounding or previewed note.
 import type { Box } from '@shafu/notation/engrave';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../../components/icons/Picture';
+import { Placed } from './Placed';
 
 interface InkOverlayProps {
   /** In the system's own points. */
@@ -12,14 +12,12 @@ interface InkOverlayProps {
   testID: string;
 }
 
+const UNTOUCHABLE = { pointerEvents: 'none' } as const;
+
 export function InkOverlay({ box, systemTop, children, testID }: InkOverlayProps): ReactElement {
   return (
-    <View testID={testID} style={[styles.overlay, { left: box.x, top: systemTop + box.y }]}>
+    <Placed x={box.x} y={systemTop + box.y} style={UNTOUCHABLE} testID={testID}>
       <Picture box={box}>{children}</Picture>
-    </View>
+    </Placed>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', pointerEvents: 'none' },
-});

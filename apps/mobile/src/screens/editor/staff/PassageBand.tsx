@@ -1,23 +1,30 @@
 // The selected passage: a band over each of its lines that is near the view, and a handle at each end.
 import { passageOfMeasures, type Passage, type PassageEnd } from '@shafu/notation/edit';
-import { drawEvent, drawSystem, measureBox, systemAtY, type Layout } from '@shafu/notation/engrave';
+import {
+  drawEvent,
+  drawSystem,
+  measureBox,
+  lineOf,
+  type Galley,
+  type GalleyLine,
+} from '@shafu/notation/engrave';
 import { comparePositions, type Measure } from '@shafu/notation/model';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 import { dragSurfaceRef } from '../../../platform/dragSurface';
 import { radius, TOUCH_TARGET, type Colors } from '../../../theme';
-import { placeOf } from './placement';
+import { Placed } from './Placed';
+import { linesWithin } from './placement';
 import { handleGesture } from './selectionGestures';
-import { SCROLL_STEP, type Viewport } from './viewport';
+import type { Viewport } from './viewport';
 
 const KNOB = 14;
 const NOTE_AIR = 2;
 
 interface PassageProps {
   viewport: Viewport;
-  layout: Layout;
+  galley: Galley;
   measures: readonly Measure[];
   passage: Passage;
   colors: Colors;
@@ -25,11 +32,11 @@ interface PassageProps {
 
 /** At a barline, or else beside the note. */
 function edgeOf(
-  { layout, measures, passage }: PassageProps,
+  { galley, measures, passage }: PassageProps,
   end: PassageEnd,
 ): { x: number; top: number; height: number } {
   const at = passage[end];
-  const { system, top } = placeOf(layout, at);
+  const { system, top } = lineOf(galley, at);
   const bar = measureBox(system, at.measure)!;
   const atBarline = comparePositions(at, passageOfMeasures(measures, at.measure)[end]) === 0;
   const note = atBarline && bar.count === 1 ? undefined : drawEvent(system, at)?.box;
@@ -39,36 +46,33 @@ function edgeOf(
   return { x: end === 'first' ? box.x - air : box.x + box.width + air, top: top + bar.y, height: bar.height };
 }
 
-export function PassageBand(props: PassageProps & { height: number }): ReactElement[] {
-  const { viewport, layout, passage, colors, height } = props;
-  const viewTop = useStore(viewport.top) ?? 0;
-  const [first, last] = [placeOf(layout, passage.first).index, placeOf(layout, passage.last).index];
-  const from = Math.max(first, systemAtY(layout, viewTop - 2 * SCROLL_STEP));
-  const through = Math.min(last, systemAtY(layout, viewTop + height + 2 * SCROLL_STEP));
-  return layout.systems.slice(from, through + 1).map((system, offset) => {
-    const line = from + offset;
-    const bars = drawSystem(system).measures;
-    const [opener, closer] = [bars[0]!, bars.at(-1)!];
-    const left = line === first ? edgeOf(props, 'first').x : opener.x;
-    const right = line === last ? edgeOf(props, 'last').x : closer.x + closer.width;
-    const frame = { left, width: right - left, top: layout.tops[line]! + opener.y, height: opener.height };
-    return (
-      <View
-        key={line}
-        testID="staff-passage"
-        style={[styles.band, frame, { backgroundColor: colors.tint }]}
-      />
-    );
-  });
+export function PassageBand(props: PassageProps & { lines: readonly GalleyLine[] }): ReactElement[] {
+  const { galley, lines, passage, colors } = props;
+  return linesWithin(lines, lineOf(galley, passage.first), lineOf(galley, passage.last)).map(
+    ({ system, top, isFirst, isLast }) => {
+      const bars = drawSystem(system).measures;
+      const [opener, closer] = [bars[0]!, bars.at(-1)!];
+      const left = isFirst ? edgeOf(props, 'first').x : opener.x;
+      const right = isLast ? edgeOf(props, 'last').x : closer.x + closer.width;
+      return (
+        <Placed
+          key={system.key}
+          {...{ x: left, y: top + opener.y, width: right - left, height: opener.height }}
+          style={{ backgroundColor: colors.tint, opacity: 0.22, pointerEvents: 'none' }}
+          testID="staff-passage"
+        />
+      );
+    },
+  );
 }
 
 /** The first end has its knob above the staff and the last below, as in selected text, so they never cover each other. */
 export function PassageHandle(props: PassageProps & { end: PassageEnd }): ReactElement {
-  const { viewport, end, colors, layout } = props;
+  const { viewport, end, colors, galley } = props;
   const { x, top, height } = edgeOf(props, end);
   const gesture = useMemo(() => handleGesture(viewport, end), [viewport, end]);
   const knobY = end === 'first' ? top - KNOB / 2 : top + height + KNOB / 2;
-  const left = Math.max(0, Math.min(x - TOUCH_TARGET / 2, layout.systems[0]!.format.width - TOUCH_TARGET));
+  const left = Math.max(0, Math.min(x - TOUCH_TARGET / 2, galley.format.width - TOUCH_TARGET));
   const ink = { backgroundColor: colors.tint };
   return (
     <>
@@ -89,7 +93,6 @@ export function PassageHandle(props: PassageProps & { end: PassageEnd }): ReactE
 }
 
 const styles = StyleSheet.create({
-  band: { position: 'absolute', pointerEvents: 'none', opacity: 0.22 },
   stem: { position: 'absolute', pointerEvents: 'none', width: 2 },
   handle: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'center' },
   knob: { pointerEvents: 'none', width: KNOB, height: KNOB, borderRadius: radius.pill },

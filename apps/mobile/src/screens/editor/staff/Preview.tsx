@@ -1,6 +1,6 @@
 // The grey note under the finger. It is the only part of the staff that a drag redraws.
 import { focusOf, markTarget, selectedPositions, type EditState } from '@shafu/notation/edit';
-import { drawPreview, type Box, type Layout, type PendingEvent } from '@shafu/notation/engrave';
+import { drawPreview, type Box, lineOf, type Galley, type PendingEvent } from '@shafu/notation/engrave';
 import type { Cursor } from '@shafu/notation/model';
 import { createContext, memo, use, useState, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -11,10 +11,9 @@ import { useMarksStore, useWaitingClef } from '../../../stores/editor/marksPendi
 import { useColors } from '../../../theme';
 import { INK_COLORS } from './inks';
 import { InkOverlay } from './InkOverlay';
-import { placeOf } from './placement';
 
 interface PreviewProps {
-  layout: Layout;
+  galley: Galley;
   state: EditState;
 }
 
@@ -66,7 +65,7 @@ function usePictureBox(inked: Box): Box {
   return box;
 }
 
-function HeldNote({ layout, state, hold }: PreviewProps & { hold: Hold }): ReactElement {
+function HeldNote({ galley, state, hold }: PreviewProps & { hold: Hold }): ReactElement {
   const value = useShownValueStore();
   const armed = useMarksStore((marks) => marks.grace);
   const { grace, startsGroup } = armed ? nextGrace(state, armed) : {};
@@ -77,7 +76,7 @@ function HeldNote({ layout, state, hold }: PreviewProps & { hold: Hold }): React
   const pending: PendingEvent = grace
     ? { written, value: { base: grace.base, dots: 0 }, grace: { slash: grace.slash, after, startsGroup } }
     : { written, value, clef: hold.corrects ? undefined : clef };
-  const { system, top } = placeOf(layout, at);
+  const { system, top } = lineOf(galley, at);
   const ink = drawPreview(system, at, pending);
   return (
     <InkContext value={ink}>

@@ -1,6 +1,6 @@
 // The suggested rest of the measure, in faint tint after the caret. A held note's grey preview takes its place.
 import { shownMeasure } from '@shafu/notation/edit';
-import { drawGhost, type Layout } from '@shafu/notation/engrave';
+import { drawGhost, lineOf, type Galley } from '@shafu/notation/engrave';
 import type { Score } from '@shafu/notation/model';
 import { useMemo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -8,18 +8,17 @@ import { useHoldStore } from '../../../stores/editor/entry';
 import { useSuggestionStore } from '../../../stores/editor/suggestion';
 import type { Colors } from '../../../theme';
 import { InkOverlay } from './InkOverlay';
-import { placeOf } from './placement';
 
 interface SuggestedNotesProps {
-  layout: Layout;
+  galley: Galley;
   score: Score;
   colors: Colors;
 }
 
-export function SuggestedNotes({ layout, score, colors }: SuggestedNotesProps): ReactElement | null {
+export function SuggestedNotes({ galley, score, colors }: SuggestedNotesProps): ReactElement | null {
   const suggestion = useSuggestionStore((store) => (store.score === score ? store.suggestion : undefined));
   const held = useHoldStore(({ hold }) => hold !== null);
-  const { system, top = 0 } = suggestion ? placeOf(layout, suggestion.first) : {};
+  const { system, top = 0 } = suggestion ? lineOf(galley, suggestion.first) : {};
   const ghost = useMemo(
     () => suggestion && system && drawGhost(system, suggestion.first, shownMeasure(suggestion)),
     [system, suggestion],

@@ -1,11 +1,11 @@
-// Scrolling that follows the cursor, the selection's ends, the held note and the sounding note.
+// Scrolling that follows the selection's ends, the held note and the sounding note.
 import { focusOf, type EditState, type Passage } from '@shafu/notation/edit';
 import { comparePositions, type Cursor, type Position } from '@shafu/notation/model';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useEditorStore } from '../../../stores/editor';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { useDraggingStore } from '../../../stores/editor/selecting';
-import { followed, usePlaybackStore } from '../../../stores/playback';
+import { usePlaybackStore } from '../../../stores/playback';
 import type { Viewport } from './viewport';
 
 /** The cursor waits out of sight during a selection, and the view does not go back to it until it moves. */
@@ -22,26 +22,15 @@ function movedEnd(now: Passage | undefined, before: Passage | undefined): Positi
   return moved.length === 1 ? now[moved[0]!] : undefined;
 }
 
-export function useFollowing(
-  viewport: Viewport,
-  state: EditState,
-  cursor: Cursor | undefined,
-  width: number,
-  height: number,
-): void {
+export function useFollowing(viewport: Viewport, state: EditState): void {
   const reveal = useEffectEvent((at: Position | undefined) => at && viewport.reveal(at));
   const revealEntry = useEffectEvent(() => reveal(focusOf(state)));
-
-  useLayoutEffect(
-    () => reveal(followed(usePlaybackStore.getState()) ?? cursor),
-    [cursor, state.score, width, height],
-  );
 
   // Undo can bring back a selection that is far from the view.
   const revealPassage = useEffectEvent(() => {
     const { passage } = useEditorStore.getState();
     if (!passage) return;
-    const { top } = viewport.shown();
+    const { top, height } = viewport.shown();
     const [first, last] = [viewport.pointOf(passage.first).y, viewport.pointOf(passage.last).y];
     if (last < top || first > top + height) reveal(passage.first);
   });

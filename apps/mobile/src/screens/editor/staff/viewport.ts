@@ -1,43 +1,59 @@
-// The page's layout, and the part of it that is in view. Systems take their exact heights as they come near. When that
-// happens above the view, the page is shifted to make up for it, since scrolling instead would stop a fling.
+// The galley, and the part of it that is in view. Lines take their exact heights as they come near. When that happens
+// above the view, the page is shifted to make up for it, since scrolling instead would stop a fling.
 import { hasExtraMeasure } from '@shafu/notation/edit';
 import {
   caretBox,
   drawEvent,
-  fitSystems,
+  fitLines,
+  galleyOf,
   hitTest,
-  layoutScore,
-  systemAtY,
-  type Layout,
+  lineAtY,
+  lineIn,
+  lineOf,
+  linesBetween,
+  withMoreLines,
+  type Galley,
+  type GalleyLine,
 } from '@shafu/notation/engrave';
 import type { Cursor, Position, Score } from '@shafu/notation/model';
+import debounce from 'lodash.debounce';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { scrollAtOnce } from '../../../platform/scrolling';
-import { leadFor, LEDGER_ROOM, placeOf, showsWhole } from './placement';
+import { leadFor, LEDGER_ROOM, showsWhole } from './placement';
 
 /** What is drawn follows the scrolling in steps of this many points, so that most scroll events draw nothing. */
-export const SCROLL_STEP = 60;
-/** Drawn ahead of the scrolling, above and below the view. */
-export const DRAWN_AHEAD = 3 * SCROLL_STEP;
-/** Without a scroll event for this long, the view is at rest, and a shift can be turned into scrolling. */
+const SCROLL_STEP = 60;
+/** Drawn ahead of the scrolling, above and below the view. An edit or a jump does not wait for this. */
+const DRAWN_AHEAD = 3 * SCROLL_STEP;
+/** Without a scroll event or an edit for this long, the view is at rest. */
 const AT_REST_MS = 200;
+const BLOCKS_AT_ONCE = 12;
 
-export interface ShownLayout {
-  readonly layout: Layout;
-  /** How far below its usual place the layout lies. */
+export interface Wanted {
+  readonly score: Score;
+  /** Absent while the view does not follow it. */
+  readonly cursor: Cursor | undefined;
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Drawn {
+  readonly galley: Galley;
+  /** Those in and near the view. */
+  readonly lines: readonly GalleyLine[];
+  /** How far below its usual place the galley lies. */
   readonly shift: number;
 }
 
 export interface Viewport {
-  /** The y in the layout at the top of the view, to within a step. Undefined until a measure is revealed. */
-  readonly top: StoreApi<number | undefined>;
-  /** Counts the changes that scrolling makes to the page. */
+  /** Counts the times that the page must be drawn again, though nothing else is wanted of it. */
   readonly revision: StoreApi<number>;
   attach: (view: ScrollView | null) => void;
   scrolledTo: (offset: number) => void;
-  /** Keeps the page, for the next one to build on and for touches to be read against. */
-  layOut: (score: Score, width: number, height: number) => ShownLayout;
+  /** Whenever something else is wanted, `focus` is brought into view. Touches are read against the result. */
+  layOut: (wanted: Wanted, focus: Position | undefined) => Drawn;
   /** To be called once the page is on the screen. */
   rendered: () => void;
   /** Scrolls, if it must, so that the position's line shows. */
@@ -52,98 +68,121 @@ export interface Viewport {
 
 /** `inset` is the height of what stands above the first system. */
 export function createViewport(inset: number): Viewport {
-  const top = createStore<number | undefined>(() => undefined);
   const revision = createStore(() => 0);
   const view: { current: ScrollView | null } = { current: null };
-  let layout: Layout;
-  let laidOut: (ShownLayout & { score: Score; width: number; height: number }) | undefined;
+  let wanted: Wanted;
+  let galley: Galley;
+  let drawn: Drawn | undefined;
   let offset = 0;
   let shift = 0;
+  /** The top of the view when lines were last drawn ahead of it. */
+  let aheadOf = Infinity;
   let scrollWaits = false;
-  let resting: ReturnType<typeof setTimeout> | undefined;
 
   const viewTop = (): number => offset - inset - shift;
-  const isRendered = (): boolean => laidOut?.layout === layout && laidOut.shift === shift;
+  const redraw = (): void => revision.setState((count) => count + 1);
   const withinPage = (y: number): number =>
-    Math.max(0, Math.min(y, layout.height + shift + inset + LEDGER_ROOM - laidOut!.height));
+    Math.max(0, Math.min(y, galley.height + shift + inset + LEDGER_ROOM - wanted.height));
 
-  function fitRound(y: number, height: number): void {
-    const index = systemAtY(layout, y);
-    const start = layout.tops[index]!;
-    layout = fitSystems(layout, index, start - y + DRAWN_AHEAD, y - start + height + DRAWN_AHEAD);
-    shift += start - layout.tops[index]!;
+  /** Changes heights, and leaves the line at the top of the view where it is. */
+  function keepingView(change: (topLine: GalleyLine) => Galley): void {
+    const line = lineAtY(galley, viewTop());
+    galley = change(line);
+    shift += line.top - lineIn(galley, line).top;
   }
 
-  function publish(): void {
-    top.setState(viewTop());
-    if (!isRendered()) revision.setState((count) => count + 1);
+  function fitView(ahead = 0): void {
+    const y = viewTop();
+    keepingView((line) => fitLines(galley, line, line.top - y + ahead, y - line.top + wanted.height + ahead));
+    if (ahead > 0) aheadOf = viewTop();
   }
 
-  /** Puts a y of the layout at the top of the view, with no shift. A changed page must be on the screen first. */
-  function jumpTo(y: number): void {
+  /** Puts a y of the galley at the top of the view, with no shift. The scrolling waits for the page to be drawn. */
+  function moveTo(y: number): void {
     shift = 0;
     offset = withinPage(y + inset);
-    fitRound(viewTop(), laidOut!.height);
+    fitView();
     offset = Math.max(0, offset - shift);
     shift = 0;
-    scrollWaits = !isRendered();
-    if (!scrollWaits) scrollAtOnce(view, offset);
-    publish();
+    aheadOf = Infinity;
+    scrollWaits = true;
   }
 
+  /** False if it shows already. */
+  function bringIntoView(at: Position): boolean {
+    const { height } = wanted;
+    if (Math.abs(lineOf(galley, at).top - viewTop()) < height) fitView();
+    const line = lineOf(galley, at);
+    if (line.system.fitted && showsWhole(line, viewTop(), height)) return false;
+    const above = Math.max(height / 2, height - (galley.height - line.top));
+    galley = fitLines(galley, line, above, height / 2 + line.system.height);
+    const fitted = lineIn(galley, line);
+    moveTo(fitted.top - leadFor(galley, fitted, height));
+    return true;
+  }
+
+  /** Does what no touch has waited for: the rest of the line breaks, the lines ahead, and scrolling for a shift. */
+  const catchUpAtRest = debounce((): void => {
+    const before = galley;
+    keepingView(() => withMoreLines(galley, BLOCKS_AT_ONCE));
+    if (galley !== before) return catchUpAtRest();
+    fitView(DRAWN_AHEAD);
+    if (shift !== 0) moveTo(viewTop());
+    if (scrollWaits || galley !== drawn!.galley) redraw();
+  }, AT_REST_MS);
+
   function scrolledTo(y: number): void {
-    if (!laidOut || scrollWaits) return;
+    if (!drawn || scrollWaits || Math.abs(y - offset) < 1) return;
     offset = y;
-    if (Math.abs(viewTop() - (top.getState() ?? Infinity)) >= SCROLL_STEP) {
-      fitRound(viewTop(), laidOut.height);
-      publish();
-    }
-    clearTimeout(resting);
-    if (shift !== 0) resting = setTimeout(() => shift !== 0 && jumpTo(viewTop()), AT_REST_MS);
+    catchUpAtRest();
+    if (Math.abs(viewTop() - aheadOf) < SCROLL_STEP) return;
+    fitView(DRAWN_AHEAD);
+    redraw();
   }
 
   return {
-    top,
     revision,
     scrolledTo,
     // The first measure is revealed before the view is attached.
     attach(mounted) {
       view.current = mounted;
-      if (!mounted) clearTimeout(resting);
+      if (!mounted) catchUpAtRest.cancel();
       else if (offset > 0) scrollAtOnce(view, offset);
     },
-    layOut(score, width, height) {
-      if (laidOut?.score !== score || laidOut.width !== width) {
+    layOut(next, focus) {
+      const { score, width, height } = next;
+      if (!drawn || score !== wanted.score || width !== wanted.width) {
         const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
-        layout = layoutScore(score, options, laidOut && layout);
+        galley = galleyOf(score, options, galley);
       }
-      const drawnFrom = top.getState();
-      if (drawnFrom !== undefined) fitRound(drawnFrom, height);
-      return (laidOut = { score, width, height, layout, shift });
+      if (!shallow(next, wanted)) {
+        wanted = next;
+        aheadOf = Infinity;
+        if (focus) bringIntoView(focus);
+      }
+      fitView();
+      const near = linesBetween(galley, viewTop() - DRAWN_AHEAD, viewTop() + height + DRAWN_AHEAD);
+      return (drawn = { galley, shift, lines: near.filter(({ system }) => system.fitted) });
     },
     rendered() {
-      if (!scrollWaits || !isRendered()) return;
+      if (scrollWaits) scrollAtOnce(view, offset);
       scrollWaits = false;
-      scrollAtOnce(view, offset);
+      catchUpAtRest();
     },
     reveal(at) {
-      const { height } = laidOut!;
-      const { index } = placeOf(layout, at);
-      if (layout.systems[index]!.fitted && showsWhole(layout, index, viewTop(), height)) return;
-      layout = fitSystems(layout, index, height, height);
-      jumpTo(layout.tops[index]! - leadFor(layout, index, height));
+      if (bringIntoView(at) || galley !== drawn!.galley) redraw();
     },
-    shown: () => ({ top: offset - inset, height: laidOut!.height }),
+    shown: () => ({ top: offset - inset, height: wanted.height }),
     scrollBy(distance) {
       const y = withinPage(offset + distance);
       scrollAtOnce(view, y);
       scrolledTo(y);
     },
-    placeAt: (x, y) => hitTest(layout.systems[systemAtY(layout, y - shift)]!, x),
+    placeAt: (x, y) => hitTest(lineAtY(galley, y - shift).system, x),
     pointOf(at) {
-      const { system, top: systemTop } = placeOf(layout, at);
+      const { system, top } = lineOf(galley, at);
       const { x, width } = drawEvent(system, at)?.box ?? caretBox(system, at);
-      return { x: x + width / 2, y: shift + systemTop + system.height / 2 };
+      return { x: x + width / 2, y: shift + top + system.height / 2 };
     },
   };
 }
