@@ -1,5 +1,5 @@
 // A row of the Library, and the index that keeps the rows between launches.
-import { shownTitle } from '@shafu/notation/formats/musil';
+import { shownTitle } from '@shafu/notation/model';
 import { z } from 'zod';
 
 const listed = {

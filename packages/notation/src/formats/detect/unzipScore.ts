@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { Refusal } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { FOREIGN_FILE_TEXT } from '../../strings/xml';
-import { attributesOf, checkXmlSize, decodeXml, finish, outlineXml } from '../xml';
+import { checkXmlSize, decodeXml, finish, outlineXml } from '../xml';
 
 const CONTAINER = 'META-INF/container.xml';
 
@@ -27,9 +27,8 @@ function unzipOne(archive: Uint8Array, wanted: (name: string) => boolean): Uint8
 function statedPath(archive: Uint8Array): string | undefined {
   const container = unzipOne(archive, (name) => name === CONTAINER);
   if (!container) return undefined;
-  const text = decodeXml(container);
-  const rootFile = finish(outlineXml(text, ['rootfiles', 'rootfile'])).children[0]?.children[0];
-  return rootFile && attributesOf(text, rootFile)['full-path'];
+  const root = finish(outlineXml(decodeXml(container), ['rootfiles', 'rootfile']));
+  return root.children[0]?.children[0]?.attributes['full-path'];
 }
 
 const looksLikeScore = (name: string): boolean => /^(?!META-INF\/|__MACOSX\/).*\.(music)?xml$/i.test(name);

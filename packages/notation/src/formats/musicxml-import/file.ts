@@ -2,15 +2,7 @@
 import { Refusal } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import { xmlStrings } from '../../strings/xml';
-import {
-  attributesOf,
-  childOutlines,
-  outlineXml,
-  parseOutlined,
-  type Outline,
-  type Steps,
-  type XmlElement,
-} from '../xml';
+import { childOutlines, outlineXml, parseOutlined, type Outline, type Steps, type XmlElement } from '../xml';
 import { readCredits, type FileCredits } from './credits';
 import { child, children, childText } from './elements';
 
@@ -79,7 +71,7 @@ export function* openMusicXml(text: string): Steps<MusicXmlFile> {
   const listingById = new Map(listings.map((listing) => [listing.attributes.id, listing]));
   const parts = childOutlines(root, 'part')
     .map((outline, index): MusicXmlPart => {
-      const { id } = attributesOf(text, outline);
+      const { id } = outline;
       const listing = id === undefined ? listings[index] : listingById.get(id);
       const name = listing && names.get(listing);
       return {

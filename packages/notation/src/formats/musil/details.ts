@@ -10,7 +10,7 @@ import {
   type Note,
   type Pushable,
 } from '../../model';
-import type { ExactElement, Writable } from '../xml';
+import type { Outline, Writable } from '../xml';
 import type { Reading } from './extras';
 import { fieldElement, needed, oneOf, present, readFields, text, type Fields } from './fields';
 import { decimal, integer } from './values';
@@ -42,7 +42,7 @@ export const MEMBER_NOTE_DETAILS = { ...NOTE_DETAILS, ...MEMBER_DETAILS };
 
 export function readMeasureDetails(
   measure: Writable<Measure>,
-  added: readonly ExactElement[],
+  added: readonly Outline[],
   reading: Reading,
 ): void {
   for (const element of added) {

@@ -1,6 +1,6 @@
 // Which elements each version of the format reads. Version 2 adds only child elements, never an attribute to an
 // old one, so that no foreign attribute of a version 1 file can come to mean something.
-import type { ExactElement, Outline } from '../xml';
+import type { Outline } from '../xml';
 
 export type Version = 1 | 2;
 
@@ -22,7 +22,7 @@ const ADDED: Readonly<Record<string, readonly string[] | undefined>> = {
 export const ADDED_ELEMENTS = [...new Set(Object.values(ADDED).flatMap((names) => names!))];
 
 const ADDED_TAG = new RegExp(`<(${ADDED_ELEMENTS.join('|')})[\\s/>]`);
-const NONE: readonly ExactElement[] = [];
+const NONE: readonly Outline[] = [];
 
 export function holdsAddedName(source: string): boolean {
   return ADDED_TAG.test(source);
@@ -32,13 +32,13 @@ export function outlinesAddedName({ name, children }: Outline): boolean {
   return ADDED_ELEMENTS.includes(name) || children.some(outlinesAddedName);
 }
 
-const isEvent = ({ name }: ExactElement): boolean => EVENT_ELEMENTS.includes(name);
+const isEvent = ({ name }: Outline): boolean => EVENT_ELEMENTS.includes(name);
 
-export function eventElements({ children }: ExactElement): readonly ExactElement[] {
+export function eventElements({ children }: Outline): readonly Outline[] {
   return children.every(isEvent) ? children : children.filter(isEvent);
 }
 
-export function addedElements(parent: ExactElement, version: Version): readonly ExactElement[] {
+export function addedElements(parent: Outline, version: Version): readonly Outline[] {
   if (version === 1 || parent.children.length === 0) return NONE;
   const names = ADDED[parent.name] ?? [];
   return parent.children.filter(({ name }) => names.includes(name));

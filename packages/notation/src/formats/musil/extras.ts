@@ -1,6 +1,6 @@
 // Unknown content inside the edited voice, cut from the source text to travel with its measure or event.
 import type { Extras } from '../../model';
-import type { Attributes, ExactElement } from '../xml';
+import type { Attributes, Outline } from '../xml';
 import { addedElements, FOREIGN, type Version } from './elements';
 import { startTagAt, withoutAttributes } from './tags';
 
@@ -25,7 +25,7 @@ export interface Reading {
   readonly version: Version;
   readonly inventId: () => string;
   /** The elements of version 2 that hold nothing unknown. The text of any other is kept as foreign content. */
-  readonly readWhole: Set<ExactElement>;
+  readonly readWhole: Set<Outline>;
   /** For the attributes that tags share, the element on which all of them are known. */
   readonly allKnownOn: Map<Attributes, string>;
 }
@@ -41,7 +41,7 @@ export function between(text: string, start: number, end: number): string {
 }
 
 /** What `parent` holds from `start` to `end`, less what has been read there. */
-export function foreignText(reading: Reading, parent: ExactElement, start: number, end: number): string {
+export function foreignText(reading: Reading, parent: Outline, start: number, end: number): string {
   const { text, version, readWhole } = reading;
   while (start < end && isSpace(text.charCodeAt(start))) start++;
   if (start === end) return '';
@@ -56,7 +56,7 @@ export function foreignText(reading: Reading, parent: ExactElement, start: numbe
   return kept + between(text, start, end);
 }
 
-function foreignAttributes({ text, allKnownOn }: Reading, { name, attributes, start }: ExactElement): string {
+function foreignAttributes({ text, allKnownOn }: Reading, { name, attributes, start }: Outline): string {
   if (allKnownOn.get(attributes) === name) return '';
   const known = KNOWN_ATTRIBUTES[name as KnownElement];
   for (const key in attributes) {
@@ -69,8 +69,8 @@ function foreignAttributes({ text, allKnownOn }: Reading, { name, attributes, st
 /** Call once the element has been read. `after` is the unknown content that follows it. */
 export function readExtras(
   reading: Reading,
-  element: ExactElement,
-  firstEvent: ExactElement | undefined,
+  element: Outline,
+  firstEvent: Outline | undefined,
   after: string,
 ): Extras | undefined {
   const attributes = foreignAttributes(reading, element);

@@ -1,6 +1,6 @@
 // An element of version 2 is a table of its attributes, which both reads and writes it.
 import type { CheckedAttribute } from '../../strings/musil';
-import type { Attributes, ExactElement } from '../xml';
+import type { Attributes, Outline } from '../xml';
 import { foreignText, type Reading } from './extras';
 import { attribute } from './tags';
 import { choice, flag, required } from './values';
@@ -22,7 +22,7 @@ export function needed<Value>(field: Field<Value | undefined>): Field<Value> {
 }
 
 /** Call once the element's children have been read. */
-export function readFields<Shape>(element: ExactElement, fields: Fields<Shape>, reading: Reading): Shape {
+export function readFields<Shape>(element: Outline, fields: Fields<Shape>, reading: Reading): Shape {
   const read: Record<string, unknown> = {};
   for (const name in fields) {
     const value = fields[name](element.attributes, name as CheckedAttribute);

@@ -1,6 +1,6 @@
 // Grace notes, as children of the note that they lean on.
 import { DURATION_BASES, type Grace, type Marked, type Note } from '../../model';
-import type { ExactElement, Writable } from '../xml';
+import type { Outline, Writable } from '../xml';
 import { addedElements } from './elements';
 import type { Reading } from './extras';
 import { fieldAttributes, oneOf, present, readFields, text, type Fields } from './fields';
@@ -25,7 +25,7 @@ const GRACE_FIELDS: Fields<FlatGrace> = {
   side: oneOf(['before', 'after']),
 };
 
-function readGrace(element: ExactElement, reading: Reading): Grace {
+function readGrace(element: Outline, reading: Reading): Grace {
   const { attributes } = element;
   const id = element.id || reading.inventId();
   const grace: Writable<Grace> = {
@@ -39,7 +39,7 @@ function readGrace(element: ExactElement, reading: Reading): Grace {
   return { ...grace, ...(slash && { slash }), ...(tie && { tie }), ...(ownAccidental && { ownAccidental }) };
 }
 
-export function readGraces(note: Writable<Note>, added: readonly ExactElement[], reading: Reading): void {
+export function readGraces(note: Writable<Note>, added: readonly Outline[], reading: Reading): void {
   const before: Grace[] = [];
   const after: Grace[] = [];
   for (const element of added) {

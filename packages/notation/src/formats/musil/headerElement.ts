@@ -1,6 +1,6 @@
 // The `header` of version 2: the credits, and the version in which the other voices are written.
 import { CREDITS, storableText, type Credits } from '../../model';
-import { attributesOf, childOutlines, type Outline } from '../xml';
+import { childOutlines, type Outline } from '../xml';
 import { outlinesAddedName, type Version } from './elements';
 import { INDENT, startTagAt, withAttribute, type Splice } from './tags';
 import { choice } from './values';
@@ -20,14 +20,13 @@ export interface HeaderElement {
 }
 
 export function readHeaderElement(
-  text: string,
   root: Outline,
   version: Version,
   otherVoices: readonly Outline[],
 ): HeaderElement {
   const headers = childOutlines(root, HEADER);
   const own = version === 2 ? headers.shift() : undefined;
-  const attributes = own ? attributesOf(text, own) : {};
+  const attributes = own?.attributes ?? {};
   const credits = Object.fromEntries(
     CREDITS.flatMap((name) => (attributes[name] ? [[name, attributes[name]]] : [])),
   );

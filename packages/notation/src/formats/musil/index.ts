@@ -1,4 +1,3 @@
 export { readOtherVoices, type OtherVoice, type OtherVoices } from './otherVoices';
 export { readMusil, readMusilInSteps, summarizeMusil, type MusilSummary } from './read';
-export { shownTitle } from './source';
 export { writeMusil } from './write';

@@ -8,7 +8,7 @@ import {
   type Marked,
   type SpannerEnd,
 } from '../../model';
-import type { Attributes, ExactElement, Writable } from '../xml';
+import type { Attributes, Outline, Writable } from '../xml';
 import type { Reading } from './extras';
 import { fieldElement, needed, oneOf, readFields, type Fields } from './fields';
 import { MARK_FIELDS, SPANNER_FIELDS, SPANNER_WORDS } from './markFields';
@@ -36,16 +36,12 @@ export function readMarkAttributes(event: Writable<Marked>, attributes: Attribut
   event.marks = markList(marks);
 }
 
-function readSpannerEnd(element: ExactElement, reading: Reading): SpannerEnd {
+function readSpannerEnd(element: Outline, reading: Reading): SpannerEnd {
   const read = readFields(element, SPANNER_FIELDS, reading);
   return { lane: 1, ...read, kind: SPANNER_KINDS.find((kind) => SPANNER_WORDS[kind] === read.kind)! };
 }
 
-export function readMarkElements(
-  event: Writable<Marked>,
-  added: readonly ExactElement[],
-  reading: Reading,
-): void {
+export function readMarkElements(event: Writable<Marked>, added: readonly Outline[], reading: Reading): void {
   const marks = added
     .filter(({ name }) => name === 'mark')
     .map((element) =>

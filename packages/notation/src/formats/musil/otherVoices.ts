@@ -66,7 +66,7 @@ export function readOtherVoices(score: Score): OtherVoices {
   const { text, root, originalEnd } = source;
   const { otherVoicesVersion } = source.headerElement;
   const voices = childOutlines(root, 'part').flatMap((part, partIndex): OtherVoice[] => {
-    const statedId = instrumentIdOf(text, part);
+    const statedId = instrumentIdOf(part);
     const instrumentId = part === source.part ? score.instrumentId : statedId;
     const name = isKnownInstrument(instrumentId) ? instrumentOf(instrumentId).nameJa : undefined;
     const outlines = childOutlines(part, 'voice');

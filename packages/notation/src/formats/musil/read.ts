@@ -1,7 +1,7 @@
 // Opens a native file.
 import { normalizeScore } from '../../edit';
 import type { Score } from '../../model';
-import { attributesOf, childOutlines, finish, type Steps } from '../xml';
+import { childOutlines, finish, type Steps } from '../xml';
 import { readOriginalEnd } from './originalEnd';
 import { readVoice } from './readVoice';
 import { openSource, type SourceExtras } from './source';
@@ -27,7 +27,7 @@ export function* readMusilInSteps(fileText: string): Steps<Score> {
     instrumentId: header.instrumentId,
     aligned: hasOtherVoices,
   });
-  const originalEnd = hasOtherVoices ? readOriginalEnd(attributesOf(text, voice), measures) : 0;
+  const originalEnd = hasOtherVoices ? readOriginalEnd(voice.attributes, measures) : 0;
   const sourceExtras: SourceExtras = { ...source, originalEnd };
   return normalizeScore({ ...header, measures, sourceExtras });
 }

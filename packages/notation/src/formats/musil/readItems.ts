@@ -17,7 +17,7 @@ import {
   type TupletRatio,
 } from '../../model';
 import { musilStrings } from '../../strings/musil';
-import type { Attributes, ExactElement, Writable } from '../xml';
+import type { Attributes, Outline, Writable } from '../xml';
 import { MEMBER_DETAILS, MEMBER_NOTE_DETAILS, NOTE_DETAILS } from './details';
 import { addedElements, eventElements } from './elements';
 import { foreignText, readExtras, type Reading } from './extras';
@@ -36,9 +36,9 @@ const REST_TIES = ['split'] as const;
 const STEM_DIRECTIONS = ['up', 'down'] as const;
 
 function readChildren<Child extends { readonly extras?: Extras }>(
-  parent: ExactElement,
+  parent: Outline,
   reading: Reading,
-  read: (element: ExactElement) => Child,
+  read: (element: Outline) => Child,
 ): Child[] {
   return eventElements(parent).map((element, index, elements) => {
     const child: Writable<Child> = read(element);
@@ -51,7 +51,7 @@ function readChildren<Child extends { readonly extras?: Extras }>(
 }
 
 /** A note or rest as its attributes give it, without its length. */
-function readEvent(element: ExactElement, reading: Reading): Writable<Note | Rest> {
+function readEvent(element: Outline, reading: Reading): Writable<Note | Rest> {
   const { name, attributes } = element;
   const id = element.id || reading.inventId();
   const event: Writable<Note | Rest> =
@@ -69,7 +69,7 @@ function readEvent(element: ExactElement, reading: Reading): Writable<Note | Res
 /** Gives an event that was just read what its child elements say. */
 function withAdded<Event extends ScoreEvent>(
   event: Event,
-  element: ExactElement,
+  element: Outline,
   reading: Reading,
   isMember = false,
 ): Event {
@@ -84,7 +84,7 @@ function withAdded<Event extends ScoreEvent>(
   return event;
 }
 
-function readMember(element: ExactElement, ratio: TupletRatio, reading: Reading): Member {
+function readMember(element: Outline, ratio: TupletRatio, reading: Reading): Member {
   const { name, attributes } = element;
   if (name === 'tuplet') throw new Refusal(musilStrings.nestedTuplet);
   if (name === 'slot') return withAdded({ kind: 'slot' }, element, reading, true);
@@ -103,7 +103,7 @@ function readMember(element: ExactElement, ratio: TupletRatio, reading: Reading)
   return member;
 }
 
-function readTuplet(element: ExactElement, reading: Reading): Tuplet {
+function readTuplet(element: Outline, reading: Reading): Tuplet {
   const { attributes } = element;
   const id = element.id || reading.inventId();
   const count = required('count', integer(attributes, 'count'));
@@ -116,7 +116,7 @@ function readTuplet(element: ExactElement, reading: Reading): Tuplet {
   return { kind: 'tuplet', id, value, members };
 }
 
-function readTimed(element: ExactElement, reading: ItemReading): Exclude<Item, Tuplet> {
+function readTimed(element: Outline, reading: ItemReading): Exclude<Item, Tuplet> {
   const { name, attributes } = element;
   const alike = name === 'note' && reading.notesRead.get(attributes);
   if (alike) return { ...alike, id: element.id || reading.inventId() };
@@ -128,7 +128,7 @@ function readTimed(element: ExactElement, reading: ItemReading): Exclude<Item, T
   return event;
 }
 
-export function readItems(measure: ExactElement, reading: ItemReading): Item[] {
+export function readItems(measure: Outline, reading: ItemReading): Item[] {
   return readChildren(measure, reading, (element): Item => {
     if (element.name === 'tuplet') return readTuplet(element, reading);
     if (element.name === 'slot') throw new Refusal(musilStrings.slotOutsideTuplet);

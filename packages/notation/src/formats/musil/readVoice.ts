@@ -1,14 +1,6 @@
 // The measures of one voice, as the file states them.
 import { checkMeasure, DEFAULT_SETTINGS, instrumentOf, type Measure, type Settings } from '../../model';
-import {
-  childOutlines,
-  elementReader,
-  inMeasure,
-  type Attributes,
-  type Outline,
-  type Steps,
-  type Writable,
-} from '../xml';
+import { childOutlines, inMeasure, type Attributes, type Outline, type Steps, type Writable } from '../xml';
 import { readMeasureDetails } from './details';
 import { addedElements, eventElements, type Version } from './elements';
 import { between, readExtras } from './extras';
@@ -57,14 +49,12 @@ export function* readVoice(text: string, voice: Outline, options: VoiceOptions):
     readWhole: new Set(),
     allKnownOn: new Map(),
   };
-  const readElement = elementReader(text);
   const signReader = new SignReader();
   let inherited: Settings = { ...DEFAULT_SETTINGS, clef: instrumentOf(instrumentId).defaultClef };
 
   const outlines = childOutlines(voice, 'measure');
-  const readMeasure = (outline: Outline, index: number): Measure =>
+  const readMeasure = (element: Outline, index: number): Measure =>
     inMeasure(index, () => {
-      const element = readElement(outline);
       const { attributes } = element;
       const added = addedElements(element, version);
       const { settings, stated } = readSettings(attributes, added, inherited, reading);

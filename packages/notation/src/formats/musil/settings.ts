@@ -18,7 +18,7 @@ import {
   type Settings,
   type Tempo,
 } from '../../model';
-import type { Attributes, ExactElement, Writable } from '../xml';
+import type { Attributes, Outline, Writable } from '../xml';
 import type { Reading } from './extras';
 import { fieldElement, needed, oneOf, present, readFields, text, type Fields } from './fields';
 import { attribute, NO_MARKUP, type Markup } from './tags';
@@ -46,7 +46,7 @@ const RESTATED_FIELDS: Fields<{ settings?: string }> = { settings: text };
 
 const QUARTER: NoteValue = { base: 'quarter', dots: 0 };
 
-function readTempo(element: ExactElement, reading: Reading): Tempo {
+function readTempo(element: Outline, reading: Reading): Tempo {
   const flat = readFields(element, TEMPO_FIELDS, reading);
   const { beat, dots = 0, tiedBeat, tiedDots = 0, formerBeat, formerDots = 0, ...rest } = flat;
   return {
@@ -93,7 +93,7 @@ export function settingsAtEnd(measure: Measure): Settings {
  */
 export function readSettings(
   attributes: Attributes,
-  added: readonly ExactElement[],
+  added: readonly Outline[],
   before: Settings,
   reading: Reading,
 ): Pick<Measure, 'settings' | 'stated'> {

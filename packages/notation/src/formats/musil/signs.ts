@@ -11,7 +11,7 @@ import {
   type SignKind,
 } from '../../model';
 import { impliedJumpEnds } from '../../perform';
-import type { ExactElement, Writable } from '../xml';
+import type { Outline, Writable } from '../xml';
 import type { Reading } from './extras';
 import { fieldElement, needed, oneOf, present, readFields, text, type Fields } from './fields';
 import { attribute, NO_MARKUP, type Markup } from './tags';
@@ -49,7 +49,7 @@ class Navigation {
   }
 }
 
-function readSign(element: ExactElement, reading: Reading): Sign {
+function readSign(element: Outline, reading: Reading): Sign {
   const jumps = JUMP_KINDS.some((kind) => kind === element.attributes.kind);
   return jumps ? readFields(element, JUMP_FIELDS, reading) : readFields(element, LANDMARK_FIELDS, reading);
 }
@@ -59,7 +59,7 @@ export class SignReader {
   private readonly navigation = new Navigation();
   private readonly plainJumps = new Set<Sign>();
 
-  read(measure: ExactElement, added: readonly ExactElement[], reading: Reading): Measure['signs'] {
+  read(measure: Outline, added: readonly Outline[], reading: Reading): Measure['signs'] {
     const word = choice(measure.attributes, 'navigation', NAVIGATION, 'none');
     const plain: Sign | undefined = word && { kind: this.navigation.pass(word) };
     const stated = added.filter(({ name }) => name === 'sign');

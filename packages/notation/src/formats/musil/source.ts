@@ -1,9 +1,8 @@
 // The file that a score came from: its text, and where in it the parts that a save may change lie.
-import { CONCERT_INSTRUMENT, Refusal, type Credits, type Score } from '../../model';
+import { CONCERT_INSTRUMENT, Refusal, shownTitle, type Credits, type Score } from '../../model';
 import { musilStrings } from '../../strings/musil';
 import { xmlStrings } from '../../strings/xml';
 import {
-  attributesOf,
   childOutlines,
   declaredAsUtf8,
   outlineXml,
@@ -45,8 +44,8 @@ export function sourceExtrasOf(score: Score): SourceExtras | undefined {
   return score.sourceExtras as SourceExtras | undefined;
 }
 
-export function instrumentIdOf(text: string, part: Outline): string {
-  return attributesOf(text, part).instrumentId || CONCERT_INSTRUMENT.id;
+export function instrumentIdOf(part: Outline): string {
+  return part.attributes.instrumentId || CONCERT_INSTRUMENT.id;
 }
 
 function readVersion({ version = '1' }: Attributes): Version {
@@ -54,11 +53,6 @@ function readVersion({ version = '1' }: Attributes): Version {
   const number = Number(version);
   if (number !== 1 && number !== 2) throw new Refusal(musilStrings.badVersion(version));
   return number;
-}
-
-/** A title with nothing to see in it is no title. */
-export function shownTitle(title: string): string {
-  return /^[\s\u200B-\u200D\u2060]*$/.test(title) ? musilStrings.untitled : title;
 }
 
 function readTitle(text: string, outline: Outline | undefined): string {
@@ -74,7 +68,7 @@ export function* openSource(fileText: string): Steps<Source> {
   const text = declaredAsUtf8(fileText);
   const root = yield* outlineXml(text, OUTLINED);
   if (root.name !== 'musil') throw new Refusal(xmlStrings.otherRoot(root.name));
-  const attributes = attributesOf(text, root);
+  const { id, attributes } = root;
   const version = readVersion(attributes);
 
   const parts = childOutlines(root, 'part');
@@ -85,16 +79,16 @@ export function* openSource(fileText: string): Steps<Source> {
   if (childOutlines(voice, 'measure').length === 0) throw new Refusal(musilStrings.noMeasures);
 
   const [title] = childOutlines(root, 'title');
-  const { id, createdAt, modifiedAt } = attributes;
+  const { createdAt, modifiedAt } = attributes;
   const others = parts.flatMap((any) => childOutlines(any, 'voice')).slice(1);
-  const headerElement = readHeaderElement(text, root, version, others);
+  const headerElement = readHeaderElement(root, version, others);
   const header: Header = {
     ...headerElement.credits,
     ...(id && { id }),
     ...(createdAt && { createdAt }),
     ...(modifiedAt && { modifiedAt }),
     title: readTitle(text, title),
-    instrumentId: instrumentIdOf(text, part),
+    instrumentId: instrumentIdOf(part),
   };
   const hasOtherVoices = parts.length > 1 || voices.length > 1;
   const lineEnd = /\r\n?|\n/.exec(text)?.[0] ?? '\n';

@@ -9,9 +9,12 @@ const PREDEFINED = new Map([
   ['apos', "'"],
 ]);
 const NAME_OF = new Map([...PREDEFINED].map(([name, character]) => [character, name]));
+/** Nearly every value that is written. */
+const PLAIN = /^[\w .-]*$/;
 
 /** Safe as element text, and as an attribute's value between either kind of quote. */
 export function escapeXml(text: string): string {
+  if (PLAIN.test(text)) return text;
   return storableText(text).replace(
     /[&<>"'\t\n\r]/g,
     (character) => `&${NAME_OF.get(character) ?? `#${character.charCodeAt(0)}`};`,

@@ -1,9 +1,10 @@
 export { declaredAsUtf8, decodeXml } from './decode';
+export { childOutlines, type Outline } from './element';
 export { escapeXml } from './escape';
 export { inMeasure } from './inMeasure';
 export { checkXmlSize, checkXmlTextSize } from './limits';
-export { childOutlines, outlineXml, type Outline } from './outline';
-export { attributesOf, parseOutlined, parseOutlinedExactly, type Attributes, type XmlElement } from './parse';
-export { elementReader, sharingParser, type ExactElement } from './sharing';
+export { outlineXml } from './outline';
+export { parseOutlined, parseOutlinedExactly, type Attributes, type XmlElement } from './parse';
+export { sharingParser } from './sharing';
 export { finish, type Steps } from './steps';
 export type { Writable } from './writable';

@@ -3,20 +3,11 @@
 // knows no limits, and takes as long as parsing. After this pass, only the pieces in use need to be parsed.
 import { LIMITS, Refusal } from '../../model';
 import { excerpt, xmlStrings } from '../../strings/xml';
+import { attributesParser, SharedAttributes } from './attributes';
+import { Outline } from './element';
 import { referencedText } from './escape';
 import { checkXmlTextSize, MAX_XML_DEPTH } from './limits';
 import type { Steps } from './steps';
-
-/** Where an element lies in the text. In `<a/>`, the content starts and ends at the element's end. */
-export interface Outline {
-  readonly name: string;
-  readonly start: number;
-  readonly contentStart: number;
-  contentEnd: number;
-  end: number;
-  /** Only those that were asked for. */
-  readonly children: Outline[];
-}
 
 const SPACE = '[ \\t\\r\\n]';
 const NAME_START =
@@ -25,8 +16,9 @@ const NAME_START =
 const NAME = `[${NAME_START}][${NAME_START}\\-.0-9\\xB7\\u0300-\\u036F\\u203F\\u2040]*`;
 
 const TAG_NAME = new RegExp(`<${NAME}`, 'y');
-const ATTRIBUTE = new RegExp(`${SPACE}+(${NAME})${SPACE}*=${SPACE}*(?:"[^"<]*"|'[^'<]*')`, 'y');
+const ATTRIBUTE = new RegExp(`${SPACE}+((${NAME})${SPACE}*=${SPACE}*(?:"[^"<]*"|'[^'<]*'))`, 'y');
 const PLAIN_ID = / id="[\w-]*"/y;
+const BEFORE_ID = ' id="'.length;
 const TAG_END = new RegExp(`${SPACE}*/?>`, 'y');
 const END_TAG_END = new RegExp(`${SPACE}*>`, 'y');
 const INSTRUCTION = new RegExp(`<\\?(${NAME})(?:${SPACE}|\\?>)`, 'y');
@@ -53,11 +45,6 @@ const PLAIN_ELEMENT = new RegExp(plainElement(PLAIN_LEVELS), 'y');
 const CHARACTERS_PER_STEP = 32_768;
 const MAX_REMEMBERED = 50_000;
 
-function remember(checked: Map<string, number>, source: string, value: number): void {
-  if (checked.size >= MAX_REMEMBERED) checked.clear();
-  checked.set(source, value);
-}
-
 interface OpenElement {
   readonly name: string;
   readonly outline: Outline | undefined;
@@ -73,9 +60,11 @@ class Scanner {
   private nextCdataEnd: number;
   /** For each attribute name, the last tag that had it. */
   private readonly lastTagWith = new Map<string, number>();
-  /** The length of the attributes in each well-formed run of text between a leading id and the tag's end. */
-  private readonly checkedAfterId = new Map<string, number>();
-  private readonly checkedWithoutId = new Map<string, number>();
+  /** For each well-formed run of text between a leading id, or else the name, and the tag's end. */
+  private readonly checkedAfterId = new Map<string, SharedAttributes>();
+  private readonly checkedWithoutId = new Map<string, SharedAttributes>();
+  private readonly parser = attributesParser();
+  private readonly noAttributes = new SharedAttributes([], 0, this.parser);
 
   constructor(
     private readonly text: string,
@@ -152,61 +141,68 @@ class Scanner {
   }
 
   private startTag(start: number): number {
-    let at = this.matchEnd(TAG_NAME, start);
-    if (!at) throw this.badMarkup(start);
-    const name = this.text.slice(start + 1, at);
+    const { text } = this;
+    const nameEnd = this.matchEnd(TAG_NAME, start);
+    if (!nameEnd) throw this.badMarkup(start);
+    const name = text.slice(start + 1, nameEnd);
     const parent = this.open[this.open.length - 1];
     const wantedName = parent ? parent.outline && this.wanted.get(name) : name;
     if (!wantedName && this.open.length + PLAIN_LEVELS <= MAX_XML_DEPTH) {
       const elementEnd = this.matchEnd(PLAIN_ELEMENT, start);
       if (elementEnd) return elementEnd;
     }
-    if (this.text[at] !== '>') at = this.attributes(start, at);
-    const end = this.text[at] === '>' ? at + 1 : this.matchEnd(TAG_END, at);
-    if (!end) throw this.badMarkup(at);
+    const isBare = text[nameEnd] === '>';
+    const idEnd = (!isBare && this.matchEnd(PLAIN_ID, nameEnd)) || nameEnd;
+    const attributes = isBare ? this.noAttributes : this.attributes(start, nameEnd, idEnd);
+    const end = this.tagEnd(idEnd + attributes.length);
+    if (!end) throw this.badMarkup(idEnd + attributes.length);
     if (this.nextAmpersand < end) this.references(end);
-    const outline = this.enter(parent, wantedName, start, end);
-    if (this.text[end - 2] !== '/') this.open.push({ name, outline, measureCount: 0 });
+    const id = idEnd > nameEnd ? text.slice(nameEnd + BEFORE_ID, idEnd - 1) : undefined;
+    const outline = wantedName ? new Outline(wantedName, start, end, id, attributes) : undefined;
+    this.enter(parent, outline, start);
+    if (text[end - 2] !== '/') this.open.push({ name, outline, measureCount: 0 });
     return end;
   }
 
-  /** Music repeats itself, so a tag's attributes, less any leading id, are checked once. */
-  private attributes(tag: number, from: number): number {
-    const afterId = this.matchEnd(PLAIN_ID, from);
-    const start = afterId || from;
-    const checked = afterId ? this.checkedAfterId : this.checkedWithoutId;
-    const others = this.text.slice(start, this.find('>', start));
-    const length = checked.get(others);
-    if (length !== undefined) return start + length;
-    let at = from;
-    for (let attribute; (attribute = this.match(ATTRIBUTE, at)?.[1]); at = ATTRIBUTE.lastIndex) {
-      if (this.lastTagWith.get(attribute) === tag) {
-        throw this.broken(at, xmlStrings.repeatedAttribute(excerpt(attribute)));
-      }
-      this.lastTagWith.set(attribute, tag);
-    }
-    // A value may hold a ">", and then `others` is only a part of them.
-    if (at - start <= others.length && this.matchEnd(TAG_END, at)) remember(checked, others, at - start);
-    return at;
+  /** After a start tag's attributes, or 0 if it does not end there. */
+  private tagEnd(at: number): number {
+    const close = this.text[at] === '/' ? at + 1 : at;
+    return this.text[close] === '>' ? close + 1 : this.matchEnd(TAG_END, at);
   }
 
-  /** `name` is absent for an element that is not outlined. */
-  private enter(
-    parent: OpenElement | undefined,
-    name: string | undefined,
-    start: number,
-    end: number,
-  ): Outline | undefined {
+  /** Those after any leading id. Music repeats itself, so each run of them is checked once. */
+  private attributes(tag: number, nameEnd: number, idEnd: number): SharedAttributes {
+    const checked = idEnd > nameEnd ? this.checkedAfterId : this.checkedWithoutId;
+    const others = this.text.slice(idEnd, this.find('>', idEnd));
+    const known = checked.get(others);
+    if (known) return known;
+    if (idEnd > nameEnd) this.lastTagWith.set('id', tag);
+    const sources: string[] = [];
+    let at = idEnd;
+    for (let found; (found = this.match(ATTRIBUTE, at)); at = ATTRIBUTE.lastIndex) {
+      const name = found[2]!;
+      if (this.lastTagWith.get(name) === tag)
+        throw this.broken(at, xmlStrings.repeatedAttribute(excerpt(name)));
+      this.lastTagWith.set(name, tag);
+      sources.push(found[1]!);
+    }
+    const attributes = new SharedAttributes(sources, at - idEnd, this.parser);
+    if (checked.size >= MAX_REMEMBERED) checked.clear();
+    // A value may hold a ">", and then `others` is only a part of them.
+    if (attributes.length <= others.length && this.tagEnd(at)) checked.set(others, attributes);
+    return attributes;
+  }
+
+  /** `outline` is absent for an element that is not outlined. */
+  private enter(parent: OpenElement | undefined, outline: Outline | undefined, start: number): void {
     if (!parent && this.root) throw this.broken(start, xmlStrings.outsideRoot);
     if (this.open.length >= MAX_XML_DEPTH) throw new Refusal(xmlStrings.tooDeep(MAX_XML_DEPTH));
-    if (!name) return undefined;
-    if (parent && name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
+    if (!outline) return;
+    if (parent && outline.name === 'measure' && ++parent.measureCount > LIMITS.measures.max) {
       throw new Refusal(xmlStrings.tooManyMeasures);
     }
-    const outline: Outline = { name, start, contentStart: end, contentEnd: end, end, children: [] };
-    parent?.outline?.children.push(outline);
+    parent?.outline?.add(outline);
     this.root ??= outline;
-    return outline;
   }
 
   private endTag(start: number): number {
@@ -271,8 +267,4 @@ export function* outlineXml(text: string, wanted: readonly string[]): Steps<Outl
   }
   if (!scanner.root || scanner.open.length > 0) throw new Refusal(xmlStrings.cutOff);
   return scanner.root;
-}
-
-export function childOutlines(parent: Outline, name: string): Outline[] {
-  return parent.children.filter((child) => child.name === name);
 }

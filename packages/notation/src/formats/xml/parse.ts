@@ -2,9 +2,9 @@
 import { XMLParser, type X2jOptions } from 'fast-xml-parser';
 import { Refusal } from '../../model';
 import { xmlStrings } from '../../strings/xml';
+import type { Outline } from './element';
 import { unescapeXml } from './escape';
 import { MAX_XML_DEPTH } from './limits';
-import type { Outline } from './outline';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
 
@@ -23,6 +23,8 @@ const CDATA = '#cdata';
 const ATTRIBUTES = ':@';
 const NO_ATTRIBUTES: Attributes = Object.create(null);
 
+const nothing = (): void => {};
+
 const OPTIONS: X2jOptions = {
   preserveOrder: true,
   ignoreAttributes: false,
@@ -32,6 +34,14 @@ const OPTIONS: X2jOptions = {
   parseTagValue: false,
   trimValues: false,
   processEntities: false,
+  // It would otherwise build a decoder for each call, which takes longer than parsing a note.
+  entityDecoder: {
+    decode: unescapeXml,
+    reset: nothing,
+    setXmlVersion: nothing,
+    addInputEntities: nothing,
+    setExternalEntities: nothing,
+  },
   jPath: false,
   maxNestedTags: MAX_XML_DEPTH,
   attributeValueProcessor: (_, value) =>
@@ -93,9 +103,4 @@ export function parseOutlined(text: string, { start, end }: Outline): XmlElement
 /** White space is kept. */
 export function parseOutlinedExactly(text: string, { start, end }: Outline): XmlElement {
   return parse(text.slice(start, end));
-}
-
-/** Reads the start tag alone, however large the element is. */
-export function attributesOf(text: string, { start, contentStart }: Outline): Attributes {
-  return parse(text.slice(start, contentStart)).attributes;
 }
