@@ -1,6 +1,13 @@
 // The notes outside the instrument's range, counted while that is news: in a selection, or after a change of instrument.
-import { rangeReport, selecting, shiftPassage, wholePiece, type RangeReport } from '@shafu/notation/edit';
-import { comparePositions, type Score } from '@shafu/notation/model';
+import {
+  nextOutOfRange,
+  rangeReport,
+  selecting,
+  shiftPassage,
+  wholePiece,
+  type RangeReport,
+} from '@shafu/notation/edit';
+import type { Score } from '@shafu/notation/model';
 import { create } from 'zustand';
 import { applyEdit, editState, moveCursor, useEditorStore } from './document';
 import { useHoldStore } from './entry';
@@ -16,7 +23,7 @@ function refresh(): void {
   if (useDraggingStore.getState()) return;
   const { score, passage } = useEditorStore.getState();
   const counted = score && (passage ?? watchesPiece) ? rangeReport(score, passage) : undefined;
-  const report = counted?.outside.length ? counted : undefined;
+  const report = counted?.outside ? counted : undefined;
   if (!passage && !report) watchesPiece = false;
   if (score && !passage && report) offeredOn.add(score);
   if (report ?? useRangeStore.getState().report) useRangeStore.setState({ report });
@@ -34,9 +41,9 @@ export function takeFittingOctave(): void {
 
 /** Selects the next such note after the cursor, or else the first. */
 export function showNextOutside(): void {
-  const [outside, state] = [useRangeStore.getState().report?.outside, editState()];
-  if (!outside || !state) return;
-  moveCursor(selecting(outside.find((at) => comparePositions(at, state.cursor) > 0) ?? outside[0]!));
+  const state = editState();
+  const next = state && nextOutOfRange(state.score, state.cursor, selectedPassage());
+  if (next) moveCursor(selecting(next));
 }
 
 useEditorStore.subscribe(({ score, passage, loads }, before) => {

@@ -10,8 +10,6 @@ export function usePassageStatus(): string | undefined {
     ({ score, passage }) => score && passage && passageText.selected(passageName(score, passage)),
   );
   const dragging = useDraggingStore();
-  const outside = useRangeStore(
-    ({ report }) => !dragging && report && rangeText.outside(report.outside.length),
-  );
+  const outside = useRangeStore(({ report }) => !dragging && report && rangeText.outside(report.outside));
   return [selected, outside].filter(Boolean).join('。') || undefined;
 }

@@ -1,49 +1,71 @@
 // The notes that the instrument cannot play, and the octave in which it could.
 import {
+  comparePositions,
   enteredRange,
   instrumentOf,
   isSplit,
   placedCarriers,
   playableRange,
+  someCarrier,
   within,
+  type Carrier,
   type Measure,
   type PlaceInMeasure,
   type Position,
   type Range,
   type Score,
 } from '../../model';
-import { holds, wholePiece, type Passage } from './passage';
+import { carriersOf, holds, wholePiece, type Passage } from './passage';
 import { withTiedNotes } from './pitches';
 
-interface Sounded {
-  readonly midi: number;
-  readonly place: PlaceInMeasure;
-  /** A note that barlines have cut counts once, by its last piece. */
-  readonly counts: boolean;
-}
+const isOutside = (carrier: Carrier, range: Range): boolean =>
+  'pitch' in carrier && !within(carrier.pitch.midi, range);
 
-const soundedByItems = new WeakMap<Measure['items'], readonly Sounded[]>();
-
-function soundedIn(measure: Measure): readonly Sounded[] {
-  let sounded = soundedByItems.get(measure.items);
-  if (!sounded) {
-    sounded = placedCarriers(measure).flatMap(({ carrier, place }) =>
-      'pitch' in carrier
-        ? [{ midi: carrier.pitch.midi, place, counts: carrier.kind === 'grace' || !isSplit(carrier) }]
-        : [],
-    );
-    soundedByItems.set(measure.items, sounded);
-  }
-  return sounded;
-}
+/** A note that barlines have cut counts once, by its last piece. */
+const counts = (carrier: Carrier): boolean => carrier.kind === 'grace' || !isSplit(carrier);
 
 export function placesOutOfRange(measure: Measure, range: Range): PlaceInMeasure[] {
-  return soundedIn(measure).flatMap(({ midi, place }) => (within(midi, range) ? [] : [place]));
+  if (!someCarrier(measure, (carrier) => isOutside(carrier, range))) return [];
+  return placedCarriers(measure).flatMap(({ carrier, place }) => (isOutside(carrier, range) ? place : []));
+}
+
+/** The first such note after `from`, or else the first of all. */
+export function nextOutOfRange(
+  { measures, instrumentId }: Score,
+  from: Position,
+  passage: Passage = wholePiece(measures),
+): Position | undefined {
+  const range = playableRange(instrumentOf(instrumentId));
+  let first: Position | undefined;
+  for (const { carrier, at } of carriersOf(measures, withTiedNotes(measures, passage))) {
+    if (!isOutside(carrier, range) || !counts(carrier)) continue;
+    if (comparePositions(at, from) > 0) return at;
+    first ??= at;
+  }
+  return first;
+}
+
+/** How many notes there are of each pitch. */
+function notesByMidi(measures: readonly Measure[], passage: Passage): Map<number, number> {
+  const notes = new Map<number, number>();
+  function add(carrier: Carrier): false {
+    if ('pitch' in carrier && counts(carrier))
+      notes.set(carrier.pitch.midi, (notes.get(carrier.pitch.midi) ?? 0) + 1);
+    return false;
+  }
+  const { first, last } = passage;
+  for (let measure = first.measure; measure <= last.measure; measure++) {
+    if (measure > first.measure && measure < last.measure) someCarrier(measures[measure]!, add);
+    else
+      for (const { carrier, place } of placedCarriers(measures[measure]!))
+        if (holds(passage, { measure, ...place })) add(carrier);
+  }
+  return notes;
 }
 
 export interface RangeReport {
-  /** In order. */
-  readonly outside: readonly Position[];
+  /** How many notes. */
+  readonly outside: number;
   /** The nearest shift that leaves the fewest notes outside, if it is better than none. */
   readonly fix?: { readonly octaves: number; readonly remaining: number };
 }
@@ -57,27 +79,14 @@ export function rangeReport(
 ): RangeReport {
   const instrument = instrumentOf(instrumentId);
   const range = playableRange(instrument);
-  const moving = withTiedNotes(measures, passage);
-  const { first, last } = moving;
-  const outside: Position[] = [];
-  const notesByMidi = new Map<number, number>();
-  for (let measure = first.measure; measure <= last.measure; measure++) {
-    const isInner = measure > first.measure && measure < last.measure;
-    for (const { midi, place, counts } of soundedIn(measures[measure]!)) {
-      if (!counts || !(isInner || holds(moving, { measure, ...place }))) continue;
-      notesByMidi.set(midi, (notesByMidi.get(midi) ?? 0) + 1);
-      if (!within(midi, range)) outside.push({ measure, ...place });
-    }
-  }
+  const notes = [...notesByMidi(measures, withTiedNotes(measures, passage))];
+  const misses = (limits: Range, octaves: number): number =>
+    notes.reduce((sum, [midi, count]) => (within(midi + 12 * octaves, limits) ? sum : sum + count), 0);
+  const outside = misses(range, 0);
   let fix: RangeReport['fix'];
   for (const octaves of SHIFTS) {
-    const misses = (limits: Range): number =>
-      [...notesByMidi].reduce(
-        (sum, [midi, count]) => (within(midi + 12 * octaves, limits) ? sum : sum + count),
-        0,
-      );
-    const remaining = misses(range);
-    if (remaining < (fix?.remaining ?? outside.length) && misses(enteredRange(instrument)) === 0)
+    const remaining = misses(range, octaves);
+    if (remaining < (fix?.remaining ?? outside) && misses(enteredRange(instrument), octaves) === 0)
       fix = { octaves, remaining };
   }
   return { outside, fix };

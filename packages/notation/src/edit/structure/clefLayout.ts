@@ -36,7 +36,7 @@ export function clefLayoutsOf(measures: readonly Measure[], shownId: string): Ma
   const shown = layouts.get(shownId)!;
   measures.forEach((own, measure) => {
     if (measure === 0 || own.stated?.clef) shown.push({ measure, clef: own.settings.clef });
-    for (const [id, clef] of Object.entries(own.shelvedClefs ?? {})) addShelved(id, { measure, clef });
+    for (const id in own.shelvedClefs) addShelved(id, { measure, clef: own.shelvedClefs[id]! });
     if (!hasClefMarks(own)) return;
     for (const { carrier } of placedCarriers(own)) {
       for (const mark of carrier.marks ?? []) {

@@ -14,7 +14,7 @@ import {
 } from '../../model';
 import { STRUCTURE_TEXT } from '../../strings/structure';
 import { resultOf } from '../flow';
-import type { EditResult, EditState } from '../state';
+import { changedRange, type EditResult, type EditState } from '../state';
 import {
   adaptedLayout,
   clefLayoutsOf,
@@ -51,9 +51,11 @@ function withLayouts(measures: readonly Measure[], layouts: Layouts, shownId: st
     }
   }
   const changed = measures.map((measure, index) => {
+    const hasMarks = hasClefMarks(measure);
+    if (!hasMarks && !atBarlines.has(index) && !measure.stated?.clef && !measure.shelvedClefs) return measure;
     const { [shownId]: clef, ...shelved } = atBarlines.get(index) ?? {};
     // Every clef at an event was read from a mark there.
-    const marked = hasClefMarks(measure)
+    const marked = hasMarks
       ? withClefMarks(measure, isClefMark, (eventId) => atEvents.get(eventId) ?? [])
       : measure;
     return patched(
@@ -63,7 +65,7 @@ function withLayouts(measures: readonly Measure[], layouts: Layouts, shownId: st
       },
     );
   });
-  carryForward(changed);
+  carryForward(changed, ...changedRange(measures, changed));
   return changed;
 }
 

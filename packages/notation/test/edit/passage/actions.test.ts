@@ -227,10 +227,20 @@ describe('range', () => {
   test('the offer is the nearest octave that leaves the fewest notes outside', () => {
     const report = (text) => edit.rangeReport(editing(text, { instrumentId: 'alto-sax' }).score);
     expect(report('A5:2 D6:2+ | D6:2 C5:2')).toEqual({
-      outside: [{ measure: 1, item: 0 }],
+      outside: 1,
       fix: { octaves: -1, remaining: 0 },
     });
     expect(report('D3:2 D6:2').fix).toBeUndefined();
+  });
+
+  test('the notes outside are shown one after another, a cut one once, and then from the start again', () => {
+    const { score } = editing('A5:2 D6:2+ | D6:2 E6:2', { instrumentId: 'alto-sax' });
+    const after = (measure, item) => edit.nextOutOfRange(score, { measure, item });
+    expect([after(0, 0), after(1, 0), after(1, 1)]).toEqual([
+      { measure: 1, item: 0 },
+      { measure: 1, item: 1 },
+      { measure: 1, item: 0 },
+    ]);
   });
 
   test('no key or change of instrument makes a note that MusicXML cannot hold', () => {
