@@ -1,7 +1,7 @@
 // The user's preferences, kept in AsyncStorage.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CONCERT_INSTRUMENT, isKnownInstrument } from '@shafu/notation/model';
-import { PAPERS, STAFF_SIZES, USUAL_SETUP } from '@shafu/notation/paper';
+import { PAPERS, STAFF_SIZES, USUAL_SETUP } from '@shafu/notation/paper/sheet';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { common } from '../strings/common';
