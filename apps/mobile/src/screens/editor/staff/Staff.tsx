@@ -1,19 +1,25 @@
 // The staff area: measures its space, and shows the open score in it.
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useEditorStore } from '../../../stores/editor';
 import { useColors } from '../../../theme';
 import { ScrollingStaff } from './ScrollingStaff';
 
 export function Staff(): ReactElement {
   const colors = useColors();
-  const [size, setSize] = useState<LayoutRectangle>();
+  const paper = useRef<View>(null);
+  const [size, setSize] = useState<{ width: number; height: number }>();
+  // A browser hides the screen beneath a sheet, and reports it as having no size.
+  const resize = (width: number, height: number): void =>
+    void (width > 0 && setSize({ width: Math.round(width), height: Math.round(height) }));
+  // `onLayout` comes a frame later, and that frame would show no music.
+  useLayoutEffect(() => resize(paper.current!.offsetWidth, paper.current!.offsetHeight), []);
   const title = useEditorStore(({ score }) => score?.title);
   const loads = useEditorStore((editor) => editor.loads);
   return (
     <View
-      // A browser hides the screen beneath a sheet, and reports it as having no size.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      ref={paper}
+      onLayout={({ nativeEvent: { layout } }) => resize(layout.width, layout.height)}
       style={[styles.paper, { backgroundColor: colors.card }]}
     >
       {title !== undefined && size && (
