@@ -4,6 +4,7 @@ import { CONCERT_INSTRUMENT, INSTRUMENTS, type Instrument } from '@shafu/notatio
 import { useState, type ReactElement } from 'react';
 import { NothingHere, Row, searched, SearchField, Section, Sheet, SwitchRow } from '../../components/common';
 import { SearchIcon } from '../../components/icons';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { applyEdit } from '../../stores/editor';
 import { selectedPassage } from '../../stores/editor/selecting';
@@ -11,6 +12,8 @@ import { goTo } from '../../stores/routing';
 import { updateSettings } from '../../stores/settings';
 import { instrument as words } from '../../strings/instrument';
 import { searchableNames, transpositionInWords } from '../../strings/music';
+
+const AT_FIRST = 8;
 
 type Family = keyof typeof words.families;
 
@@ -25,7 +28,10 @@ export function InstrumentScreen(): ReactElement {
   const currentId = useStateAtOpening()?.score.instrumentId;
   const [query, setQuery] = useState('');
   const [correcting, setCorrecting] = useState(false);
-  const found = searched(INSTRUMENTS, query, searchableNames);
+  const found = searched(INSTRUMENTS, query, searchableNames).slice(
+    0,
+    useIsFirstFrame() ? AT_FIRST : undefined,
+  );
   const families = [...new Set(found.map(familyOf))];
 
   function pick(id: string): void {

@@ -4,6 +4,7 @@ import { GRACE_GLYPHS } from '@shafu/notation/engrave';
 import { markRule, type Measure, type Position } from '@shafu/notation/model';
 import { useState, type ReactElement } from 'react';
 import { Section, SwitchRow } from '../../components/common';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { pressMarks, toggleLock, useIsLocked, useIsOn } from '../../stores/editor/marks';
 import { armGraces } from '../../stores/editor/marksGraces';
 import { useMarksStore } from '../../stores/editor/marksPending';
@@ -16,6 +17,7 @@ import { Tile, Tiles } from './Tiles';
 import type { Finish } from './useFinish';
 
 const GROUPS = Object.keys(marksText.groups) as Group[];
+const GROUPS_AT_FIRST = 2;
 const ANOTHER_SLUR: MarkKeySpec = {
   ...markKey('slur'),
   id: 'another-slur',
@@ -93,7 +95,7 @@ interface AllMarksProps {
 export function AllMarks({ measures, at, finish }: AllMarksProps): ReactElement[] {
   const [moment, setMoment] = useState(0);
   const moments = at ? momentNames(measures, momentsIn(measures, at)) : [];
-  return GROUPS.map((group) => (
+  return GROUPS.slice(0, useIsFirstFrame() ? GROUPS_AT_FIRST : undefined).map((group) => (
     <Section key={group} title={marksText.groups[group]} footer={FOOTERS[group]}>
       <Tiles>
         {[...MARK_KEYS, ANOTHER_SLUR]

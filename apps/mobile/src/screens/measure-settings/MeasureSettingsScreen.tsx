@@ -2,18 +2,13 @@
 import { measureCountOf, startOfMeasure, type EditState } from '@shafu/notation/edit';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Row, Section, Sheet } from '../../components/common';
-import { FieldRow, NumberBox, NumberField, Sign } from '../../components/form/fields';
-import {
-  ArrowLeftToLineIcon,
-  ArrowRightToLineIcon,
-  RepeatIcon,
-  SquareDashedTextIcon,
-  TrashIcon,
-} from '../../components/icons';
+import { Section, Sheet } from '../../components/common';
+import { FieldRow, NumberBox, Sign } from '../../components/form/fields';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { useEditorStore } from '../../stores/editor';
 import { measureSettings as words } from '../../strings/measureSettings';
+import { ActionSections } from './ActionSections';
 import { MarksSections } from './MarksSections';
 import { RareSection } from './RareSection';
 import { SettingsSection } from './SettingsSection';
@@ -28,14 +23,11 @@ function MeasureSettings({
 }): ReactElement {
   const sheet = useMeasureSheet(state, selectedCount);
   const { settingsForm, scopeForm, first, last, rangeCount } = sheet;
-  const place = words.place(first, last);
-  const total = state.score.measures.length;
-  const isFaintExtra = state.cursor.measure >= total;
-  const coversAll = !isFaintExtra && rangeCount === total;
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <Sheet
-      title={words.title(place)}
+      title={words.title(words.place(first, last))}
       dirty={settingsForm.formState.isDirty}
       action={{ label: words.apply, onPress: sheet.apply, testID: 'measure-apply' }}
     >
@@ -50,56 +42,10 @@ function MeasureSettings({
       </FormProvider>
       <FormProvider {...settingsForm}>
         <SettingsSection state={state} first={first} last={last} />
-        <MarksSections first={first} last={last} />
-        <RareSection state={state} rangeCount={rangeCount} last={last} />
+        {!isFirstFrame && <MarksSections first={first} last={last} />}
+        {!isFirstFrame && <RareSection state={state} rangeCount={rangeCount} last={last} />}
       </FormProvider>
-      <FormProvider {...scopeForm}>
-        <Section title={words.insertion}>
-          <NumberField name="insertCount" title={words.insertCount} testID="measure-count" />
-          <Row
-            kind="action"
-            icon={ArrowLeftToLineIcon}
-            title={words.insertBefore(first)}
-            onPress={() => sheet.insert('before')}
-            testID="insert-before"
-          />
-          <Row
-            kind="action"
-            icon={ArrowRightToLineIcon}
-            title={words.insertAfter(last)}
-            onPress={() => sheet.insert('after')}
-            disabled={isFaintExtra}
-            testID="insert-after"
-          />
-        </Section>
-      </FormProvider>
-      <Section title={words.copying} footer={words.copyingFooter}>
-        <Row
-          kind="action"
-          icon={SquareDashedTextIcon}
-          title={words.select(place)}
-          onPress={sheet.select}
-          disabled={isFaintExtra}
-          testID="select-measures"
-        />
-        <Row
-          kind="action"
-          icon={RepeatIcon}
-          title={words.repeatPrevious}
-          onPress={sheet.repeatPrevious}
-          testID="repeat-previous"
-        />
-      </Section>
-      <Section footer={coversAll ? words.keepOneMeasure : undefined}>
-        <Row
-          kind="destructive"
-          icon={TrashIcon}
-          title={words.delete(place)}
-          onPress={sheet.remove}
-          disabled={isFaintExtra || coversAll}
-          testID="delete-measures"
-        />
-      </Section>
+      {!isFirstFrame && <ActionSections state={state} sheet={sheet} />}
     </Sheet>
   );
 }

@@ -136,7 +136,7 @@ export function useMeasureSheet(state: EditState, selectedCount: number): Measur
 
     insert: (side) =>
       scopeForm.handleSubmit(async ({ insertCount }) => {
-        const inserted = await act((current) => insertMeasures(current, side, insertCount, rangeCount));
+        const inserted = await act((set) => insertMeasures(set, side, insertCount, rangeCount));
         if (inserted) showToast('success', words.inserted(insertCount));
       })(),
 
@@ -145,7 +145,7 @@ export function useMeasureSheet(state: EditState, selectedCount: number): Measur
       const marks = marksDroppedWith(state.score, state.cursor.measure, rangeCount);
       if (marks.length > 0 && !(await confirm({ ...words.deletionWarning(place, marks), destructive: true })))
         return;
-      if (await commit({}, (current) => deleteMeasures(current, rangeCount)))
+      if (await commit({}, (set) => deleteMeasures(set, rangeCount)))
         showToast('success', words.deleted(place));
     },
 
