@@ -44,7 +44,7 @@ export const Readout = memo(function Readout(): ReactElement | null {
         style={styles.name}
       >
         <HeldName />
-        <AppText color="secondary" allowFontScaling={false}>
+        <AppText color="secondary" allowFontScaling={false} style={styles.octave}>
           <HeldOctave />
         </AppText>
       </AppText>
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
     // A new name then lays out nothing around it.
     ...(Platform.OS === 'web' && { contain: 'strict' }),
   },
-  name: { fontSize: 30, lineHeight: 42 },
+  // Painted with their ground, so that the bounds of what is painted stay the same.
+  name: { position: 'static', fontSize: 30, lineHeight: 42 },
+  octave: { position: 'static' },
 });

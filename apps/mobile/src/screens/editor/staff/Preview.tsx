@@ -3,7 +3,8 @@ import { focusOf, markTarget, selectedPositions, type EditState } from '@shafu/n
 import { drawPreview, type Box, lineOf, type Galley, type PendingEvent } from '@shafu/notation/engrave';
 import type { Cursor } from '@shafu/notation/model';
 import { createContext, memo, use, useState, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Platform } from 'react-native';
+import { Path, Rect } from 'react-native-svg';
 import { useShownValueStore } from '../../../stores/editor/entering';
 import { useHoldStore, type Hold } from '../../../stores/editor/entry';
 import { nextGrace } from '../../../stores/editor/marksGraces';
@@ -40,6 +41,8 @@ function PreviewInk(): ReactElement {
 const PreviewPicture = memo(function PreviewPicture(props: { box: Box; systemTop: number }): ReactElement {
   return (
     <InkOverlay {...props} testID="staff-preview">
+      {/* While what is painted keeps its bounds, a browser need not sort the page into layers again. */}
+      {Platform.OS === 'web' && <Rect {...props.box} fill="transparent" />}
       <PreviewInk />
     </InkOverlay>
   );
