@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './components/overlays/Overlays';
-import { RootNavigator } from './navigation/RootNavigator';
+import { ScreenStack } from './navigation/ScreenStack';
 import { ErrorBoundary } from './screens/error/ErrorBoundary';
 import { startApp } from './stores/session';
-import { loadSettings } from './stores/settings';
+import { restoreSettings } from './stores/settings';
 import { useColors, useScheme } from './theme';
 import { useBundledFonts } from './theme/useBundledFonts';
 import { useSystemAppearance } from './theme/useSystemAppearance';
@@ -25,7 +25,7 @@ export function App(): ReactElement | null {
 
   useEffect(() => {
     void startApp();
-    void loadSettings().then(() => setSettingsLoaded(true));
+    void restoreSettings().then(() => setSettingsLoaded(true));
   }, []);
 
   useEffect(() => {
@@ -38,7 +38,7 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ErrorBoundary>
-          <RootNavigator />
+          <ScreenStack />
         </ErrorBoundary>
         <Overlays root />
       </SafeAreaProvider>

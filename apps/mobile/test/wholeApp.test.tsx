@@ -24,11 +24,11 @@ const { App } = jest.requireActual('../src/App');
 const { Staff } = jest.requireActual('../src/screens/editor/staff/Staff');
 const { moveCursor, useEditorStore } = jest.requireActual('../src/stores/editor');
 const { readLibraryScore } = jest.requireActual('../src/stores/reading');
-const { goTo, navigationRef } = jest.requireActual('../src/stores/routing');
+const { goTo, stackRef } = jest.requireActual('../src/stores/routing');
 const { scoreOf, textOf } = jest.requireActual('../../../packages/notation/test/support/shorthand');
 
 const wait = (ms = 100) => act(() => pass(ms));
-const route = () => navigationRef.getCurrentRoute().name;
+const route = () => stackRef.getCurrentRoute().name;
 const music = () => textOf(useEditorStore.getState().score);
 
 async function press(testID) {

@@ -11,7 +11,7 @@ export const readingScreen: LazyScreen = () => require('../screens/reading/Readi
 export const SHEETS: { readonly [name in keyof Routes]?: LazyScreen } = {
   Export: () => require('../screens/export/ExportScreen').ExportScreen,
   Help: () => require('../screens/help/HelpScreen').HelpScreen,
-  Import: () => require('../screens/import/ImportScreen').ImportScreen,
+  Import: () => require('../screens/import/PartImportScreen').PartImportScreen,
   Instrument: () => require('../screens/instrument/InstrumentScreen').InstrumentScreen,
   Jump: () => require('../screens/jump/JumpScreen').JumpScreen,
   Transpose: () => require('../screens/transpose/TransposeScreen').TransposeScreen,
@@ -22,6 +22,6 @@ export const SHEETS: { readonly [name in keyof Routes]?: LazyScreen } = {
   MeasureSettings: () => require('../screens/measure-settings/MeasureSettingsScreen').MeasureSettingsScreen,
   NewScore: () => require('../screens/new-score/NewScoreScreen').NewScoreScreen,
   Licenses: () => require('../screens/settings/LicensesScreen').LicensesScreen,
-  Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+  Settings: () => require('../screens/settings/PreferencesScreen').PreferencesScreen,
   Tuplet: () => require('../screens/tuplet/TupletScreen').TupletScreen,
 };

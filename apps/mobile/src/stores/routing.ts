@@ -24,12 +24,12 @@ export type Routes = {
 
 type RouteName = keyof Routes;
 
-export const navigationRef = createNavigationContainerRef<Routes>();
+export const stackRef = createNavigationContainerRef<Routes>();
 
 const waiting: (() => void)[] = [];
 
 function whenReady(move: () => void): void {
-  if (navigationRef.isReady()) move();
+  if (stackRef.isReady()) move();
   else waiting.push(move);
 }
 
@@ -39,7 +39,7 @@ export function navigatorReady(): void {
 
 /** Screens that are already in the stack stay mounted. */
 function showOnly(names: RouteName[]): void {
-  navigationRef.dispatch((state) => {
+  stackRef.dispatch((state) => {
     const routes = names.map((name) => state.routes.find((route) => route.name === name) ?? { name });
     return CommonActions.reset({ ...state, routes, index: routes.length - 1 } as typeof state);
   });
@@ -50,12 +50,12 @@ export function goTo(route: RouteName): void {
   whenReady(() => {
     if (route === 'Library') showOnly(['Library']);
     else if (route === 'Editor') showOnly(['Library', 'Editor']);
-    else navigationRef.navigate(route, undefined, { pop: true });
+    else stackRef.navigate(route, undefined, { pop: true });
   });
 }
 
 export function goBack(): void {
   whenReady(() => {
-    if (navigationRef.canGoBack()) navigationRef.goBack();
+    if (stackRef.canGoBack()) stackRef.goBack();
   });
 }

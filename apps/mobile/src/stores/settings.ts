@@ -10,7 +10,7 @@ import { showToast } from './dialogs';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const NOTE_NAMINGS = ['solfege', 'german', 'english'] as const;
 
-const STORAGE_KEY = 'settings';
+const SETTINGS_KEY = 'settings';
 
 /** A value that is missing or damaged takes its default, and leaves the others as they are. */
 const preferencesSchema = z.object({
@@ -37,9 +37,9 @@ type Preferences = z.infer<typeof preferencesSchema>;
 
 export const useSettingsStore = create<Preferences>(() => preferencesSchema.parse({}));
 
-export async function loadSettings(): Promise<void> {
+export async function restoreSettings(): Promise<void> {
   try {
-    const stored = await AsyncStorage.getItem(STORAGE_KEY);
+    const stored = await AsyncStorage.getItem(SETTINGS_KEY);
     if (stored) useSettingsStore.setState(preferencesSchema.parse(JSON.parse(stored)));
   } catch {
     // Unreadable settings must not keep the user from their scores: the defaults stand.
@@ -48,7 +48,7 @@ export async function loadSettings(): Promise<void> {
 
 export function updateSettings(changes: Partial<Preferences>): void {
   useSettingsStore.setState(changes);
-  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(useSettingsStore.getState())).catch(() =>
+  AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(useSettingsStore.getState())).catch(() =>
     showToast('error', common.settingsNotSaved),
   );
 }

@@ -54,7 +54,7 @@ const dark: Colors = {
 export const palettes = { light, dark };
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const radius = { field: 10, card: 12, dialog: 16, pill: 999 } as const;
+export const corners = { field: 10, card: 12, dialog: 16, pill: 999 } as const;
 export const iconSize = { small: 16, row: 20, toolbar: 24, empty: 48 } as const;
 
 /** The least width and height of anything that is tapped. */
@@ -71,7 +71,7 @@ export const FONT_NAMES = { regular: 'NotoSansJP_400Regular', semibold: 'NotoSan
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
 export const fonts = { regular: family(FONT_NAMES.regular), semibold: family(FONT_NAMES.semibold) };
 
-export const textStyles = {
+export const typeScale = {
   display: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 28 },
   header: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 24 },
   row: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24 },
@@ -82,4 +82,4 @@ export const textStyles = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
 } as const satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof textStyles;
+export type TextVariant = keyof typeof typeScale;

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '../../src/components/overlays/Overlays';
 import { useDialogStore } from '../../src/stores/dialogs';
-import { goTo, navigationRef, navigatorReady } from '../../src/stores/routing';
+import { goTo, stackRef, navigatorReady } from '../../src/stores/routing';
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
@@ -28,7 +28,7 @@ export function renderInApp(children) {
 
 export async function showSheet(name, Screen) {
   renderInApp(
-    <NavigationContainer ref={navigationRef} onReady={navigatorReady}>
+    <NavigationContainer ref={stackRef} onReady={navigatorReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Library" component={Blank} />
         <Stack.Screen name="Editor" component={Blank} />
@@ -40,7 +40,7 @@ export async function showSheet(name, Screen) {
   await settled(() => goTo(name));
 }
 
-export const currentRoute = () => navigationRef.getCurrentRoute().name;
+export const currentRoute = () => stackRef.getCurrentRoute().name;
 export const press = (testID) => settled(() => fireEvent.press(screen.getByTestId(testID)));
 export const type = (testID, text) => settled(() => fireEvent.changeText(screen.getByTestId(testID), text));
 export const shown = (text) => screen.queryAllByText(text, { includeHiddenElements: true }).length > 0;

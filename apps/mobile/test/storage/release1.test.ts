@@ -44,8 +44,8 @@ describe.each(PHONES)('what release 1 stored, on %s', (os) => {
 
   test('its settings all hold', async () => {
     phone.preferences.set('settings', SETTINGS);
-    const { loadSettings, useSettingsStore } = (await phone.launch()).load('stores/settings');
-    await loadSettings();
+    const { restoreSettings, useSettingsStore } = (await phone.launch()).load('stores/settings');
+    await restoreSettings();
     expect(useSettingsStore.getState()).toMatchObject(JSON.parse(SETTINGS));
   });
 });

@@ -1,7 +1,7 @@
 // Text in the app's typeface, sizes and colours.
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
-import { textStyles, useColors, type ColorName, type TextVariant } from '../../theme';
+import { typeScale, useColors, type ColorName, type TextVariant } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,7 +25,7 @@ export function AppText({
   );
 }
 
-const variants = StyleSheet.create(textStyles);
+const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },

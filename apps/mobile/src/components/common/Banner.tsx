@@ -1,7 +1,7 @@
 // A tinted notice within a screen. With `onPress` the whole of it is a button.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { iconSize, radius, space, useColors } from '../../theme';
+import { iconSize, corners, space, useColors } from '../../theme';
 import { ChevronRightIcon, InfoIcon, TriangleAlertIcon, type IconComponent } from '../icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: space.md,
     paddingVertical: 12,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
   },
   words: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 // A short tinted label. With `onPress` it is a button, with a thumb's height around it.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -58,7 +58,7 @@ export function Chip(props: ChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
+  chip: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: corners.pill },
   roomy: { paddingHorizontal: 12, paddingVertical: 6 },
   compact: { paddingVertical: 7 },
   target: { flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },

@@ -1,7 +1,7 @@
 // A thumb-sized button that shows only an icon.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { iconSize, radius, TOUCH_TARGET, useColors, type ColorName } from '../../theme';
+import { iconSize, corners, TOUCH_TARGET, useColors, type ColorName } from '../../theme';
 import type { IconComponent } from '../icons';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   face: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    borderRadius: radius.pill,
+    borderRadius: corners.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,7 @@
 // The browser has no system menu, so a popover shows the same items.
 import { useRef, useState, type ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FLOATING_SHADOW, iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { FLOATING_SHADOW, iconSize, corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import { raiseTapShield } from '../overlays/TapShield';
 import { AppText } from './AppText';
 import { IconFace } from './IconButton';
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     zIndex: 1,
     paddingVertical: space.xs,
-    borderRadius: radius.dialog,
+    borderRadius: corners.dialog,
     borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
     outlineOffset: -2,
   },
   title: { flex: 1 },

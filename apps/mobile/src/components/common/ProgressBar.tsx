@@ -1,7 +1,7 @@
 // How far a long task has come.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColors } from '../../theme';
+import { corners, space, useColors } from '../../theme';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -29,6 +29,6 @@ export function ProgressBar({ label, percent, testID }: ProgressBarProps): React
 }
 
 const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: radius.pill, overflow: 'hidden' },
+  track: { height: space.sm, borderRadius: corners.pill, overflow: 'hidden' },
   done: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { common } from '../../strings/common';
 import { iconSize, TOUCH_TARGET, useColors } from '../../theme';
 import { CircleXIcon, SearchIcon } from '../icons';
 import { IconButton, IconFace } from './IconButton';
-import { Input } from './Input';
+import { TextEntry } from './TextEntry';
 
 interface SearchFieldProps {
   label: string;
@@ -18,7 +18,7 @@ export function SearchField({ label, value, onChange, testID }: SearchFieldProps
   const colors = useColors();
   return (
     <View style={styles.frame}>
-      <Input
+      <TextEntry
         label={label}
         placeholder={label}
         value={value}

@@ -1,7 +1,7 @@
 // A small grey title over a rounded group of rows.
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColors } from '../../theme';
+import { corners, space, useColors } from '../../theme';
 import { AppText } from './AppText';
 
 interface SectionProps {
@@ -44,6 +44,6 @@ export function Section({ title, footer, children }: SectionProps): ReactElement
 const styles = StyleSheet.create({
   section: { gap: 6 },
   aside: { paddingHorizontal: space.md },
-  group: { borderRadius: radius.card, overflow: 'hidden' },
+  group: { borderRadius: corners.card, overflow: 'hidden' },
   separator: { height: 1, marginLeft: space.md },
 });

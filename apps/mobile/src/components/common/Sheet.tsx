@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { common } from '../../strings/common';
-import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { iconSize, corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import { XIcon } from '../icons';
 import { Overlays } from '../overlays/Overlays';
 import { AppText } from './AppText';
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: 18,
-    borderRadius: radius.pill,
+    borderRadius: corners.pill,
   },
   top: { paddingBottom: space.sm, gap: space.sm },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xl },

@@ -1,11 +1,11 @@
 export { AppText } from './AppText';
 export { Banner } from './Banner';
-export { Button } from './Button';
+export { WideButton } from './WideButton';
 export { Chip } from './Chip';
 export { column } from './column';
 export { Header } from './Header';
 export { IconButton, IconFace } from './IconButton';
-export { Input } from './Input';
+export { TextEntry } from './TextEntry';
 export { Menu } from './Menu';
 export type { MenuItem } from './menuTypes';
 export { NothingHere } from './NothingHere';

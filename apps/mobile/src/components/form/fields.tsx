@@ -2,9 +2,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
-import { AppText, Input, Row, SelectRow, SwitchRow, type Option } from '../common';
-import type { InputProps } from '../common/Input';
+import { iconSize, corners, space, TOUCH_TARGET, useColors } from '../../theme';
+import { AppText, TextEntry, Row, SelectRow, SwitchRow, type Option } from '../common';
+import type { TextEntryProps } from '../common/TextEntry';
 import type { RowProps } from '../common/Row';
 import { chosenLabel, Select } from '../common/Select';
 import { ChevronsUpDownIcon } from '../icons';
@@ -42,13 +42,13 @@ export function Sign({ children }: { children: string }): ReactElement {
   );
 }
 
-function TextBox({ name, ...input }: Bound & InputProps): ReactElement {
+function TextBox({ name, ...input }: Bound & TextEntryProps): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ name });
   return (
-    <Input
+    <TextEntry
       {...input}
       ref={ref}
       value={value}
@@ -59,7 +59,7 @@ function TextBox({ name, ...input }: Bound & InputProps): ReactElement {
   );
 }
 
-export function NumberBox(props: Bound & InputProps): ReactElement {
+export function NumberBox(props: Bound & TextEntryProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <TextBox
@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
   longText: { width: '100%' },
   shortText: { width: 168, textAlign: 'center' },
   number: { textAlign: 'center', paddingHorizontal: space.xs },
-  select: { borderRadius: radius.field, overflow: 'hidden' },
+  select: { borderRadius: corners.field, overflow: 'hidden' },
   selectFace: {
     minWidth: 68,
     minHeight: TOUCH_TARGET,

@@ -2,9 +2,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { common } from '../../strings/common';
-import { FLOATING_SHADOW, radius, space, useColors } from '../../theme';
+import { FLOATING_SHADOW, corners, space, useColors } from '../../theme';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { WideButton } from '../common/WideButton';
 import { TapShield } from './TapShield';
 
 interface DialogFrameProps {
@@ -53,7 +53,7 @@ export function DialogFrame({
           </View>
           {children}
           <View style={styles.buttons}>
-            <Button
+            <WideButton
               kind="neutral"
               label={cancelLabel}
               onPress={onCancel}
@@ -61,7 +61,7 @@ export function DialogFrame({
               style={styles.button}
             />
             {confirm && (
-              <Button
+              <WideButton
                 kind={confirm.destructive ? 'destructive' : 'filled'}
                 label={confirm.label}
                 onPress={confirm.onPress}
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     gap: space.md,
     padding: 20,
-    borderRadius: radius.dialog,
+    borderRadius: corners.dialog,
     borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },

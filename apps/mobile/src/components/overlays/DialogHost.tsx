@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDialogStore } from '../../stores/dialogs';
 import { space } from '../../theme';
-import { Button } from '../common/Button';
+import { WideButton } from '../common/WideButton';
 import { DialogFrame } from './DialogFrame';
 import { TextDialog } from './TextDialog';
 
@@ -34,7 +34,7 @@ export function DialogHost(): ReactElement | null {
     <DialogFrame title={dialog.title} onCancel={cancel}>
       <View style={styles.options}>
         {dialog.options.map(({ id, label, destructive }) => (
-          <Button
+          <WideButton
             key={id}
             kind={destructive ? 'cautious' : 'tinted'}
             label={label}

@@ -2,7 +2,7 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { useDialogStore } from '../../stores/dialogs';
-import { navigationRef } from '../../stores/routing';
+import { stackRef } from '../../stores/routing';
 import { DialogHost } from './DialogHost';
 import { raiseTapShield, TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
@@ -10,7 +10,7 @@ import { ToastHost } from './ToastHost';
 const useSheetHosts = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
 
 // Whenever a screen, sheet or dialog comes or goes, something new lies under the finger.
-navigationRef.addListener('state', raiseTapShield);
+stackRef.addListener('state', raiseTapShield);
 useDialogStore.subscribe(({ dialogs }, before) => {
   if (dialogs[0] !== before.dialogs[0]) raiseTapShield();
 });

@@ -5,7 +5,7 @@ import type { TextQuestion } from '../../stores/dialogs';
 import { common } from '../../strings/common';
 import { space } from '../../theme';
 import { AppText } from '../common/AppText';
-import { Input } from '../common/Input';
+import { TextEntry } from '../common/TextEntry';
 import { DialogFrame } from './DialogFrame';
 
 interface TextDialogProps extends TextQuestion {
@@ -39,7 +39,7 @@ export function TextDialog({
         <AppText variant="secondary" color="secondary">
           {label}
         </AppText>
-        <Input
+        <TextEntry
           label={label}
           value={text}
           onChangeText={setText}

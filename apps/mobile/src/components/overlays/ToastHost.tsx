@@ -4,7 +4,7 @@ import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { clearToast, useDialogStore, type ToastMessage } from '../../stores/dialogs';
-import { FLOATING_SHADOW, iconSize, radius, space, useColors } from '../../theme';
+import { FLOATING_SHADOW, iconSize, corners, space, useColors } from '../../theme';
 import { AppText } from '../common/AppText';
 import { CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon } from '../icons';
 
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: space.md,
     paddingVertical: 12,
-    borderRadius: radius.dialog,
+    borderRadius: corners.dialog,
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: FLOATING_SHADOW,
   },

@@ -1,7 +1,7 @@
 // What is shown when a screen fails to draw. It keeps the draft, and leads back to the Library.
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, NothingHere } from '../../components/common';
+import { WideButton, NothingHere } from '../../components/common';
 import { TriangleAlertIcon } from '../../components/icons';
 import { flushDraft } from '../../stores/session';
 import { setSessionAside } from '../../stores/session/opening';
@@ -23,7 +23,7 @@ export function ErrorScreen({ onRestart }: ErrorScreenProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <NothingHere icon={TriangleAlertIcon} title={words.title} message={message}>
-        <Button
+        <WideButton
           label={words.restart}
           onPress={() => setSessionAside().then(onRestart)}
           testID="error-restart"

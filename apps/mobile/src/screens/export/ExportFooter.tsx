@@ -1,13 +1,13 @@
 // The Export button, with every warning in brief beside it, so that none can be scrolled out of view.
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Button } from '../../components/common';
+import { AppText, WideButton } from '../../components/common';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { ShareIcon, TriangleAlertIcon } from '../../components/icons';
 import { cancelExport, useExportStore } from '../../stores/exporting';
 import { common } from '../../strings/common';
 import { exportText } from '../../strings/exporting';
-import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { iconSize, corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import type { Warning } from './warnings';
 
 interface ExportFooterProps {
@@ -27,7 +27,7 @@ export function ExportFooter({ warnings, onExport }: ExportFooterProps): ReactEl
     // Cancel is not where Export was, so that a double tap does not undo itself.
     return (
       <View style={styles.footer}>
-        <Button label={common.cancel} kind="neutral" onPress={cancelExport} testID="export-cancel" />
+        <WideButton label={common.cancel} kind="neutral" onPress={cancelExport} testID="export-cancel" />
         <View style={styles.progress}>
           <AppText variant="secondary" color="secondary" centered>
             {exportText.working}
@@ -57,7 +57,13 @@ export function ExportFooter({ warnings, onExport }: ExportFooterProps): ReactEl
           </View>
         </View>
       )}
-      <Button label={exportText.run} icon={ShareIcon} busy={busy} onPress={onExport} testID="export-run" />
+      <WideButton
+        label={exportText.run}
+        icon={ShareIcon}
+        busy={busy}
+        onPress={onExport}
+        testID="export-run"
+      />
     </View>
   );
 }
@@ -74,6 +80,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: 12,
     paddingVertical: space.sm,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
   },
 });

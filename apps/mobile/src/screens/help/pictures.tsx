@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Chip } from '../../components/common';
 import { ChevronsUpDownIcon, type IconComponent } from '../../components/icons';
 import { editorText } from '../../strings/editor';
-import { iconSize, radius, space, TOUCH_TARGET, type Colors } from '../../theme';
+import { iconSize, corners, space, TOUCH_TARGET, type Colors } from '../../theme';
 import { markKey } from '../editor/marks/kinds';
 import { iconFace, type Face } from '../editor/panel/faces';
 
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.field,
+    borderRadius: corners.field,
   },
   face: { minHeight: 26, justifyContent: 'center' },
   sign: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center' },

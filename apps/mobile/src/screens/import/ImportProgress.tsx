@@ -1,7 +1,7 @@
 // How far an import has come, with a way out.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button } from '../../components/common';
+import { AppText, WideButton } from '../../components/common';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { goBack } from '../../stores/routing';
 import { common } from '../../strings/common';
@@ -19,7 +19,7 @@ export function ImportProgress({ percent }: ImportProgressProps): ReactElement {
         {importText.working}
       </AppText>
       <ProgressBar label={importText.working} percent={percent} testID="import-progress" />
-      <Button label={common.cancel} kind="neutral" onPress={goBack} testID="import-cancel" />
+      <WideButton label={common.cancel} kind="neutral" onPress={goBack} testID="import-cancel" />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'reac
 import { ActivityIndicator, FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  Button,
+  WideButton,
   column,
   Header,
   IconButton,
@@ -69,8 +69,8 @@ function NothingListed({ searching }: { searching: boolean }): ReactElement {
     return <NothingHere icon={SearchIcon} title={words.noMatchTitle} message={words.noMatchMessage} />;
   return (
     <NothingHere icon={MusicIcon} title={words.emptyTitle} message={words.emptyMessage}>
-      <Button label={words.create} icon={PlusIcon} onPress={startScore} testID="empty-new" />
-      <Button label={words.import} kind="plain" onPress={importScore} testID="empty-import" />
+      <WideButton label={words.create} icon={PlusIcon} onPress={startScore} testID="empty-new" />
+      <WideButton label={words.import} kind="plain" onPress={importScore} testID="empty-import" />
     </NothingHere>
   );
 }

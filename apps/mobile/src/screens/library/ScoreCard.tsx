@@ -8,7 +8,7 @@ import { AppText, Chip, IconButton, Touchable } from '../../components/common';
 import { EllipsisIcon, TrashIcon } from '../../components/icons';
 import { openScoreFile, readFirst } from '../../stores/session';
 import { library as words } from '../../strings/library';
-import { iconSize, radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { iconSize, corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import { confirmAndDelete, offerActions } from './scoreActions';
 import { cardTitle, partNameOf, rowName, type ScoreRow } from './timeline';
 
@@ -94,12 +94,12 @@ export const ScoreCard = memo(function ScoreCard(row: ScoreRow): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, borderRadius: radius.card },
+  frame: { flex: 1, borderRadius: corners.card },
   card: {
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 14,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
     outlineOffset: -2,
   },
   title: { marginRight: TOUCH_TARGET - space.sm },
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: 1,
     marginRight: 1,
-    borderTopRightRadius: radius.card,
-    borderBottomRightRadius: radius.card,
+    borderTopRightRadius: corners.card,
+    borderBottomRightRadius: corners.card,
   },
 });

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common';
-import { radius, space, useColors } from '../../theme';
+import { corners, space, useColors } from '../../theme';
 import { ScoreCard } from './ScoreCard';
 import type { TimelineItem } from './timeline';
 
@@ -37,7 +37,7 @@ export function TimelineRow({ item }: TimelineRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: 20, paddingBottom: 10 },
   line: { position: 'absolute', top: 0, bottom: 0, left: 3, width: 2 },
-  dot: { position: 'absolute', borderRadius: radius.pill },
+  dot: { position: 'absolute', borderRadius: corners.pill },
   dayDot: { top: 14, left: 0, width: 8, height: 8 },
   scoreDot: { top: 23, left: 1, width: 6, height: 6 },
   day: { paddingTop: space.sm },

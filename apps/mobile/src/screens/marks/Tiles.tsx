@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../components/common';
-import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { corners, space, TOUCH_TARGET, useColors } from '../../theme';
 import type { Face } from '../editor/panel/faces';
 
 interface TileProps {
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.field,
+    borderRadius: corners.field,
   },
   bare: { width: '19.1%' },
   named: { width: '32.6%', paddingVertical: space.xs },

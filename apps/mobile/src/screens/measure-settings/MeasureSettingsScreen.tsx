@@ -11,7 +11,7 @@ import { measureSettings as words } from '../../strings/measureSettings';
 import { ActionSections } from './ActionSections';
 import { MarksSections } from './MarksSections';
 import { RareSection } from './RareSection';
-import { SettingsSection } from './SettingsSection';
+import { InForceSection } from './InForceSection';
 import { useMeasureSheet } from './useMeasureSheet';
 
 function MeasureSettings({
@@ -41,7 +41,7 @@ function MeasureSettings({
         </Section>
       </FormProvider>
       <FormProvider {...settingsForm}>
-        <SettingsSection state={state} first={first} last={last} />
+        <InForceSection state={state} first={first} last={last} />
         {!isFirstFrame && <MarksSections first={first} last={last} />}
         {!isFirstFrame && <RareSection state={state} rangeCount={rangeCount} last={last} />}
       </FormProvider>

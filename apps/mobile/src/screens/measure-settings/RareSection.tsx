@@ -8,7 +8,7 @@ import { NumberField, SelectField, SwitchField } from '../../components/form/fie
 import { NONE } from '../../components/form/settingsRules';
 import { measureSettings as words } from '../../strings/measureSettings';
 import { statesAtCursor, type MeasureValues } from './measureValues';
-import { RestateField } from './SettingsSection';
+import { RestateField } from './InForceSection';
 
 interface RareSectionProps {
   state: EditState;

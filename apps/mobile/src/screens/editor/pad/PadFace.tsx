@@ -9,7 +9,7 @@ import { useEditState } from '../../../stores/editor';
 import { useHoldStore } from '../../../stores/editor/entry';
 import { useSettingsStore } from '../../../stores/settings';
 import { editorText } from '../../../strings/editor';
-import { iconSize, radius, space, useColors } from '../../../theme';
+import { iconSize, corners, space, useColors } from '../../../theme';
 import { STEP_HEIGHT } from './padTouches';
 
 const LINES_HEIGHT = 20 * STEP_HEIGHT + 1;
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
     borderWidth: 1.5,
     overflow: 'hidden',
     pointerEvents: 'none',

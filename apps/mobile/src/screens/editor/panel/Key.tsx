@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
-import { radius, TOUCH_TARGET, useColors } from '../../../theme';
+import { corners, TOUCH_TARGET, useColors } from '../../../theme';
 import { KeyButton, type KeyBehaviour } from './KeyButton';
 
 interface KeyProps extends KeyBehaviour {
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.field,
+    borderRadius: corners.field,
   },
   face: { minHeight: 26, justifyContent: 'center', pointerEvents: 'none' },
   caption: { fontSize: 11, lineHeight: 15, letterSpacing: -0.25, pointerEvents: 'none' },
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     right: 2,
     width: 17,
     height: 17,
-    borderRadius: radius.pill,
+    borderRadius: corners.pill,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

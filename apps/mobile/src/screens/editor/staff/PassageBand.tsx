@@ -13,7 +13,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { dragSurfaceRef } from '../../../platform/dragSurface';
-import { radius, TOUCH_TARGET, type Colors } from '../../../theme';
+import { corners, TOUCH_TARGET, type Colors } from '../../../theme';
 import { Placed } from './Placed';
 import { linesWithin } from './placement';
 import { handleGesture } from './selectionGestures';
@@ -95,5 +95,5 @@ export function PassageHandle(props: PassageProps & { end: PassageEnd }): ReactE
 const styles = StyleSheet.create({
   stem: { position: 'absolute', pointerEvents: 'none', width: 2 },
   handle: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'center' },
-  knob: { pointerEvents: 'none', width: KNOB, height: KNOB, borderRadius: radius.pill },
+  knob: { pointerEvents: 'none', width: KNOB, height: KNOB, borderRadius: corners.pill },
 });

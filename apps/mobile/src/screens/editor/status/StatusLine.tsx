@@ -14,7 +14,7 @@ import { PlaybackOffer } from '../../playback/PlaybackOffer';
 import { Readout } from '../pad/Readout';
 import { PassageOffers } from '../passage/PassageOffers';
 import { FinishKeys } from './FinishKeys';
-import { Message } from './Message';
+import { StatusMessage } from './StatusMessage';
 import { MultiRestOffer } from './MultiRestOffer';
 import { OfferRow } from './OfferRow';
 import { AccidentalOffer, GapOffer } from './Offers';
@@ -61,9 +61,9 @@ export function StatusLine({ narrow, low, mirrored }: StatusLineProps): ReactEle
   const gap = useEditorStore((editor) => (editor.passage ? undefined : offeredGap(editor)));
   const dropped = useDroppedStore((offer) => offer.dropped?.written);
   const message = (
-    <Message gap={gap} accidentalDropped={dropped !== undefined}>
+    <StatusMessage gap={gap} accidentalDropped={dropped !== undefined}>
       {!narrow && <SaveState />}
-    </Message>
+    </StatusMessage>
   );
   const offers = (
     <>

@@ -1,7 +1,7 @@
 // A labelled button. The filled kind is a screen's main action.
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { iconSize, radius, space, TOUCH_TARGET, useColors, type ColorName } from '../../theme';
+import { iconSize, corners, space, TOUCH_TARGET, useColors, type ColorName } from '../../theme';
 import type { IconComponent } from '../icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -15,7 +15,7 @@ const KINDS = {
   plain: { ground: undefined, ink: 'tintText' },
 } as const satisfies Record<string, { ground: ColorName | undefined; ink: ColorName }>;
 
-interface ButtonProps {
+interface WideButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
@@ -26,7 +26,7 @@ interface ButtonProps {
   testID?: string;
 }
 
-export function Button({
+export function WideButton({
   label,
   onPress,
   kind = 'filled',
@@ -35,7 +35,7 @@ export function Button({
   busy,
   style,
   testID,
-}: ButtonProps): ReactElement {
+}: WideButtonProps): ReactElement {
   const colors = useColors();
   const { ground, ink } = KINDS[kind];
   return (
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.card,
+    borderRadius: corners.card,
   },
   label: { flexShrink: 1 },
 });

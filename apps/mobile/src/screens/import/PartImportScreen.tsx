@@ -13,7 +13,7 @@ import { storageText } from '../../strings/storage';
 import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
 
-export function ImportScreen(): ReactElement {
+export function PartImportScreen(): ReactElement {
   const { stage, fileName, partNames } = useImportStore();
   useEffect(() => endImport, []);
 

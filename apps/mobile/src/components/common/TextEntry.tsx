@@ -2,16 +2,16 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { common } from '../../strings/common';
-import { fonts, radius, TOUCH_TARGET, textStyles, useColors, useScheme } from '../../theme';
+import { fonts, corners, TOUCH_TARGET, typeScale, useColors, useScheme } from '../../theme';
 
-export interface InputProps extends TextInputProps {
+export interface TextEntryProps extends TextInputProps {
   /** Read by screen readers. */
   label: string;
   invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, invalid, style, onBlur, ...props }: InputProps): ReactElement {
+export function TextEntry({ label, invalid, style, onBlur, ...props }: TextEntryProps): ReactElement {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? colors.danger : focused ? colors.tint : 'transparent';
@@ -41,12 +41,12 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 10,
     paddingVertical: 0,
-    borderRadius: radius.field,
+    borderRadius: corners.field,
     borderWidth: 1.5,
     outlineWidth: 0,
     outlineStyle: 'solid',
     fontFamily: fonts.regular,
-    fontSize: textStyles.row.fontSize,
+    fontSize: typeScale.row.fontSize,
     includeFontPadding: false,
   },
 });

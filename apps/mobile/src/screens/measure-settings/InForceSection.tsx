@@ -25,7 +25,7 @@ import { clefNames, tempoInWords } from '../../strings/music';
 import { typedTempoSchema } from './measureForm';
 import { measureValues, statesAtCursor, typedBeat, type MeasureValues } from './measureValues';
 
-interface SettingsSectionProps {
+interface InForceSectionProps {
   state: EditState;
   first: number;
   last: number;
@@ -42,7 +42,7 @@ export function RestateField({ name }: { name: SettingName }): ReactElement {
   );
 }
 
-export function SettingsSection({ state, first, last }: SettingsSectionProps): ReactElement {
+export function InForceSection({ state, first, last }: InForceSectionProps): ReactElement {
   const { score, cursor } = state;
   const { setValue } = useFormContext<MeasureValues>();
   const values = useWatch() as MeasureValues;

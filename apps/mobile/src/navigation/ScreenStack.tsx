@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { useEditorStore } from '../stores/editor';
 import { useLibraryStore } from '../stores/library';
-import { navigationRef, navigatorReady, type Routes } from '../stores/routing';
+import { stackRef, navigatorReady, type Routes } from '../stores/routing';
 import { common } from '../strings/common';
 import { useColors, useScheme } from '../theme';
 import { screenLayout, SHEET_OPTIONS } from './beneathSheets';
@@ -30,7 +30,7 @@ function StartScreen(): ReactElement {
   return <LibraryScreen />;
 }
 
-export function RootNavigator(): ReactElement {
+export function ScreenStack(): ReactElement {
   const { tint, page, card, text, line } = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {
@@ -40,7 +40,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={stackRef}
       initialState={useEditorStore.getState().score ? IN_EDITOR : undefined}
       onReady={navigatorReady}
       theme={theme}

@@ -59,14 +59,14 @@ function keptScoreText(score: Score): string {
   return scoreTexts.get(score)!;
 }
 
-interface MessageProps {
+interface StatusMessageProps {
   gap: number | undefined;
   accidentalDropped: boolean;
   /** Shown beneath it while it has nothing to say about the moment. */
   children?: ReactNode;
 }
 
-export function Message({ gap, accidentalDropped, children }: MessageProps): ReactElement {
+export function StatusMessage({ gap, accidentalDropped, children }: StatusMessageProps): ReactElement {
   const failure = useSessionStore(({ saveFailed }) => saveFailed && editorText.saveFailed);
   const notice = useEditorStore((editor) => editor.notice);
   const passage = usePassageStatus();

@@ -33,7 +33,7 @@ import { iconSize, useColors } from '../../theme';
 const THEME_OPTIONS = THEME_CHOICES.map((value) => ({ value, label: words.themes[value] }));
 const NAMING_OPTIONS = NOTE_NAMINGS.map((value) => ({ value, label: words.namings[value] }));
 
-export function SettingsScreen(): ReactElement {
+export function PreferencesScreen(): ReactElement {
   const colors = useColors();
   const preferences = useSettingsStore();
   const mirror = useMirrorStore();
