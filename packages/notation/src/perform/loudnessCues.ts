@@ -41,22 +41,23 @@ function cuesOn(carrier: Carrier, onset: number, ticks: number): LoudnessCue[] {
 
 const cuesByMeasure = new WeakMap<Measure, readonly LoudnessCue[]>();
 
+function cuesFoundIn(measure: Measure): LoudnessCue[] {
+  const cues: LoudnessCue[] = [];
+  const add = (carrier: Carrier, onset: number, ticks: number): void =>
+    void ((carrier.marks ?? carrier.spannerEnds) && cues.push(...cuesOn(carrier, onset, ticks)));
+  for (const { event, onset, ticks } of placedEvents(measure)) {
+    if (event.kind === 'slot') continue;
+    const { gracesBefore, gracesAfter } = event as Note;
+    gracesBefore?.forEach((grace) => add(grace, onset, 0));
+    add(event, onset, ticks);
+    gracesAfter?.forEach((grace) => add(grace, onset + ticks, 0));
+  }
+  return cues.sort((a, b) => (Math.abs(a.tick - b.tick) < TICK_ERROR ? 0 : a.tick - b.tick));
+}
+
 function cuesIn(measure: Measure): readonly LoudnessCue[] {
   let cues = cuesByMeasure.get(measure);
-  if (!cues) {
-    cues = placedEvents(measure)
-      .flatMap(({ event, onset, ticks }) => {
-        if (event.kind === 'slot') return [];
-        const { gracesBefore = [], gracesAfter = [] } = event as Note;
-        return [
-          ...gracesBefore.flatMap((grace) => cuesOn(grace, onset, 0)),
-          ...cuesOn(event, onset, ticks),
-          ...gracesAfter.flatMap((grace) => cuesOn(grace, onset + ticks, 0)),
-        ];
-      })
-      .sort((a, b) => (Math.abs(a.tick - b.tick) < TICK_ERROR ? 0 : a.tick - b.tick));
-    cuesByMeasure.set(measure, cues);
-  }
+  if (!cues) cuesByMeasure.set(measure, (cues = cuesFoundIn(measure)));
   return cues;
 }
 
