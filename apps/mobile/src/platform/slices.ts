@@ -10,13 +10,14 @@ export async function breathe(): Promise<void> {
   if (isInUse()) await new Promise((resume) => setTimeout(resume));
 }
 
+/** A generator that does its own work needs no `visit`. */
 export async function inSlices<T>(
   items: Iterable<T>,
-  visit: (item: T) => void | Promise<void>,
+  visit?: (item: T) => void | Promise<void>,
 ): Promise<void> {
   let sliceStart = Date.now();
   for (const item of items) {
-    await visit(item);
+    await visit?.(item);
     if (Date.now() - sliceStart < SLICE_MS) continue;
     await breathe();
     sliceStart = Date.now();

@@ -1,5 +1,6 @@
 // The crescent that ties and slurs share. Heights are distances from the middle line towards the arc's side.
-import { clamp, outerEdge, type Obstacle, type Plate, type Role, type Side } from './plate';
+import { clamp } from '../model';
+import { outerEdge, type Obstacle, type Plate, type Role, type Side } from './plate';
 
 export interface Arc {
   readonly side: Side;

@@ -1,5 +1,5 @@
 // Engraves one system as a row of passes, from the notes outwards, and fits it into the room that it was given.
-import { isShort } from '../model';
+import { clamp, isShort } from '../model';
 import { drawBeams } from './beams';
 import { spaceSystem } from './columns';
 import { isGrace } from './figures';
@@ -9,7 +9,7 @@ import { drawMeasureMarks, drawSystemNumber } from './measureMarks';
 import { drawMultiRest, drawRestNumbers } from './multiRests';
 import { drawGap, drawNoteOrRest } from './notes';
 import type { Projection } from './paths';
-import { ABOVE, BELOW, clamp, Plate } from './plate';
+import { ABOVE, BELOW, Plate } from './plate';
 import { isExtra, lineWidth, SIDE_MARGIN, type System } from './system';
 
 export interface Engraving extends Line {

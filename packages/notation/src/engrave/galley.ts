@@ -1,9 +1,8 @@
 // The editor's one long page. Its measures are dealt into blocks, and a block is broken into lines only when it is
 // asked for, so that opening a score or changing all of it costs no more than what is shown.
-import { endOfRest, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
+import { clamp, endOfRest, isFull, lastMeasureWithMusic, type Measure, type Score } from '../model';
 import { brokenRun, carriedThrough, NOTHING_OPEN, type BrokenRun, type Run } from './breaking';
 import { formatOf, type LineSize } from './lineFormat';
-import { clamp } from './plate';
 import { extraMeasureAfter, lineWidth, sameCarry, type Carry, type LineFormat } from './system';
 
 export interface GalleyOptions extends LineSize {
@@ -138,9 +137,10 @@ export function linesOfBlock({ measures, format }: Galley, block: Block): Broken
   return broken;
 }
 
-/** Takes in the lines of up to `count` more blocks. It is the same galley once all have theirs. */
+export const hasAllLines = ({ blocks }: Galley): boolean => blocks.every(({ broken }) => broken);
+
+/** Takes in the lines of up to `count` more blocks. */
 export function withMoreLines(galley: Galley, count: number): Galley {
-  if (galley.blocks.every(({ broken }) => broken)) return galley;
   const takeIn = (block: Block): Block =>
     block.broken || count-- <= 0 ? block : blockWithLines(linesOfBlock(galley, block));
   return withBlocks(galley, galley.blocks.map(takeIn));

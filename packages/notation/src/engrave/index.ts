@@ -13,7 +13,7 @@ export {
   type GlyphName,
 } from './glyphs';
 export { drawSystem, measureBox, printSystem, type MeasureBox, type SystemDrawing } from './drawing';
-export { galleyOf, withMoreLines, type Galley } from './galley';
+export { galleyOf, hasAllLines, withMoreLines, type Galley } from './galley';
 export {
   compareLines,
   lineAtY,

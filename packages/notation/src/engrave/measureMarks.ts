@@ -1,5 +1,5 @@
 // Places the marks of measures above the staff. Endings lie nearest; labels stand in a row, just clear of the rest.
-import { isFull, sameEnding } from '../model';
+import { clamp, isFull, sameEnding } from '../model';
 import { MARK_GLYPHS } from './glyphs';
 import { glyphLabel, inRow, type Label } from './labels';
 import type { SpacedMeasure } from './line';
@@ -12,7 +12,7 @@ import {
   openingLabels,
   rowWidth,
 } from './measureLabels';
-import { ABOVE, clamp, STAFF_EDGE, type Plate } from './plate';
+import { ABOVE, STAFF_EDGE, type Plate } from './plate';
 import { measureNear, type System } from './system';
 import { textWidth } from './text';
 

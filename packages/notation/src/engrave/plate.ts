@@ -193,7 +193,3 @@ export function boundsRound(parts: readonly Bounds[]): Bounds {
 export function outerEdge(bounds: Bounds, side: Side): number {
   return side === ABOVE ? -bounds.top : bounds.bottom;
 }
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(most, value));
-}

@@ -1,5 +1,6 @@
 // A system: one line of music, with everything that its picture depends on.
 import {
+  clamp,
   clefAtEnd,
   eventAt,
   firstEventOf,
@@ -19,7 +20,7 @@ import {
   type Transposition,
 } from '../model';
 import type { DrawnMeasure } from './multiRests';
-import { clamp, type Reach } from './plate';
+import { type Reach } from './plate';
 
 /** What all the systems of a layout share. */
 export interface LineFormat {

@@ -1,11 +1,11 @@
 // A tie curves away from the stem of its first note. It is drawn in two halves where a system ends, or where
 // other signs than a plain barline stand between its notes.
-import { markOf, tiesOnward, type MarkKind } from '../model';
+import { clamp, markOf, tiesOnward, type MarkKind } from '../model';
 import { drawArc, drawArcOver } from './arcs';
 import { isGrace } from './figures';
 import type { Column, SpacedMeasure } from './line';
 import { headSide, headY, LEDGER_OVERHANG, widthBefore } from './noteSizes';
-import { BELOW, clamp, STAFF_EDGE, type Plate, type Side } from './plate';
+import { BELOW, STAFF_EDGE, type Plate, type Side } from './plate';
 
 const FROM_CENTRE = 0.3;
 const FROM_SIGN = 0.2;

@@ -1,8 +1,8 @@
 // A tuplet's bracket stands outside the staff on the side of its stems, with the number in a gap at its middle.
-import { tupletCount } from '../model';
+import { clamp, tupletCount } from '../model';
 import type { Column } from './line';
 import { digitGlyphs, glyphRow } from './glyphs';
-import { ABOVE, BELOW, clamp, outerEdge, STAFF_EDGE, type Plate } from './plate';
+import { ABOVE, BELOW, outerEdge, STAFF_EDGE, type Plate } from './plate';
 
 const LINE = 0.11;
 const HOOK = 0.6;

@@ -39,3 +39,9 @@ export const METER_DENOMINATORS = [1, 2, 4, 8, 16, 32] as const;
 export function within(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
+
+export const clampTo = (value: number, { min, max }: Range): number => clamp(value, min, max);

@@ -18,7 +18,7 @@ import { useMarksStore } from './marksPending';
 /** Long enough for an edit to be drawn, and too short to be seen. */
 const PAUSE_MS = 50;
 /** A long score that has just been opened is taken in by this many measures a pause. */
-const MEASURES_AT_ONCE = 100;
+const MEASURES_AT_ONCE = 60;
 
 const memory = new MusicMemory();
 

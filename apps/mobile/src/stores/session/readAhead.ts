@@ -51,7 +51,7 @@ const readWanted = coalesced(async () => {
     if (!reading) continue;
     readings.set(name, reading);
     room -= reading.size;
-    await inSlices(advancing(reading, names), () => {});
+    await inSlices(advancing(reading, names));
     if (wanted !== names) return;
   }
 });

@@ -1,7 +1,8 @@
 // Shares out the line among the directions on one side of the staff. Dynamics come first, hairpins run between
 // them, and words take what is left. Whatever finds no room in that row goes to an outer one.
+import { clamp } from '../../model';
 import type { Label } from '../labels';
-import { clamp, type Plate } from '../plate';
+import { type Plate } from '../plate';
 import type { DirectionLine, DirectionText, Extent } from './scene';
 
 export interface Direction extends Extent, Pick<Label, 'ascent' | 'descent'> {

@@ -1,11 +1,11 @@
 // Lines that belong to the notes under them: a trill's wave, an octave line and a glissando.
-import { markOf, type Marked } from '../../model';
+import { clamp, markOf, type Marked } from '../../model';
 import { MARK_GLYPHS, type GlyphName } from '../glyphs';
 import { GLYPHS } from '../glyphs.generated';
 import { baselineBeyond, glyphLabel, inRow } from '../labels';
 import type { Column } from '../line';
 import { headY } from '../noteSizes';
-import { ABOVE, clamp, STAFF_EDGE, type Side } from '../plate';
+import { ABOVE, STAFF_EDGE, type Side } from '../plate';
 import { piecesBetween } from './directionRows';
 import { drawDashes, LINE_THICKNESS } from './hairpins';
 import { figuresUnder } from './neighbours';

@@ -1,5 +1,5 @@
 // Symbols on one note or rest: articulations by the head, ornaments and pauses above, strokes on the stem.
-import { ornamentSigns, type Alter, type Auxiliaries, type Clef } from '../../model';
+import { clamp, ornamentSigns, type Alter, type Auxiliaries, type Clef } from '../../model';
 import { ACCIDENTAL_GLYPHS, CLEF_GLYPHS, tremoloGlyph, type GlyphName } from '../glyphs';
 import { GLYPHS } from '../glyphs.generated';
 import { baselineBeyond, glyphLabel, heightOf, inStack, type Label } from '../labels';
@@ -14,7 +14,7 @@ import {
   STROKES_START,
   widthBefore,
 } from '../noteSizes';
-import { ABOVE, clamp, STAFF_EDGE, type Side } from '../plate';
+import { ABOVE, STAFF_EDGE, type Side } from '../plate';
 import { clefY } from '../staffSigns';
 import type { Scene } from './scene';
 

@@ -1,5 +1,5 @@
 // Children of a parsed element, and their text and numbers.
-import { Refusal, within, type Range } from '../../model';
+import { clampTo, Refusal, within, type Range } from '../../model';
 import { importStrings } from '../../strings/musicxmlImport';
 import type { XmlElement } from '../xml';
 import type { Losses, LossKind } from './losses';
@@ -38,10 +38,6 @@ export function isFirstStaff(staff: string | undefined): boolean {
   return staff === undefined || Number(staff) === 1;
 }
 
-export function clamp(value: number, { min, max }: Range): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Cuts a text to its limit, and notes the loss. */
 export function shortened(text: string, { max }: Range, losses: Losses, loss: LossKind = 'longText'): string {
   const kept = [...text.slice(0, 2 * max)].slice(0, max).join('');
@@ -59,7 +55,7 @@ const MAX_RANGE = 100;
 /** The numbers of a list such as "1, 2" or "1.–3.", ascending. */
 export function numbersIn(list: string): number[] {
   const numbers = [...list.matchAll(/(\d+)(?:\.? ?[-–~〜] ?(\d+))?/g)].flatMap(([, first, last = first]) => {
-    const length = clamp(Number(last) - Number(first) + 1, { min: 1, max: MAX_RANGE });
+    const length = clampTo(Number(last) - Number(first) + 1, { min: 1, max: MAX_RANGE });
     return Array.from({ length }, (_, index) => Number(first) + index);
   });
   return [...new Set(numbers)].sort((a, b) => a - b);

@@ -1,5 +1,6 @@
 // A tempo as the page prints it. One that only playback has stays unprinted.
 import {
+  clampTo,
   LIMITS,
   patched,
   PLAIN_VALUES,
@@ -14,7 +15,7 @@ import {
   type Tempo,
 } from '../../model';
 import { tempoText } from '../musicxml/tempoText';
-import { clamp, halfWidth, shortened } from './elements';
+import { halfWidth, shortened } from './elements';
 import type { Losses } from './losses';
 import { textMark } from './read/printedText';
 import type { SourceMeasure, SourceTempo } from './sourceMeasure';
@@ -38,7 +39,7 @@ function counted(quarters: number, losses: Losses): Tempo {
     .map((beat) => inBeats(quarters, { beat }));
   const fitting = tempos.find(({ perMinute }) => within(perMinute, LIMITS.tempo));
   if (!fitting) losses.add('tempoLimited');
-  return fitting ?? { beat: QUARTER, perMinute: clamp(quarters, LIMITS.tempo) };
+  return fitting ?? { beat: QUARTER, perMinute: clampTo(quarters, LIMITS.tempo) };
 }
 
 function numbered(

@@ -6,6 +6,7 @@ import {
   drawEvent,
   fitLines,
   galleyOf,
+  hasAllLines,
   hitTest,
   lineAtY,
   lineIn,
@@ -21,6 +22,7 @@ import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { scrollAtOnce } from '../../../platform/scrolling';
+import { inSlices } from '../../../platform/slices';
 import { leadFor, LEDGER_ROOM, showsWhole } from './placement';
 
 /** What is drawn follows the scrolling in steps of this many points, so that most scroll events draw nothing. */
@@ -29,7 +31,6 @@ const SCROLL_STEP = 60;
 const DRAWN_AHEAD = 3 * SCROLL_STEP;
 /** Without a scroll event or an edit for this long, the view is at rest. */
 const AT_REST_MS = 200;
-const BLOCKS_AT_ONCE = 12;
 
 export interface Wanted {
   readonly score: Score;
@@ -121,11 +122,14 @@ export function createViewport(inset: number): Viewport {
     return true;
   }
 
+  function* breakingTheRest(): Generator<void> {
+    while (view.current && !hasAllLines(galley)) yield keepingView(() => withMoreLines(galley, 1));
+    if (view.current) catchUpAtRest();
+  }
+
   /** Does what no touch has waited for: the rest of the line breaks, the lines ahead, and scrolling for a shift. */
   const catchUpAtRest = debounce((): void => {
-    const before = galley;
-    keepingView(() => withMoreLines(galley, BLOCKS_AT_ONCE));
-    if (galley !== before) return catchUpAtRest();
+    if (!hasAllLines(galley)) return void inSlices(breakingTheRest());
     fitView(DRAWN_AHEAD);
     if (shift !== 0) moveTo(viewTop());
     if (scrollWaits || galley !== drawn!.galley) redraw();

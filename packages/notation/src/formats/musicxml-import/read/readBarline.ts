@@ -1,7 +1,7 @@
 // <barline>: its style, repeats, endings, and the signs that stand on it.
-import { LIMITS, type Barline } from '../../../model';
+import { clampTo, LIMITS, type Barline } from '../../../model';
 import type { XmlElement } from '../../xml';
-import { child, childText, clamp, halfWidth, numbersIn, textOf } from '../elements';
+import { child, childText, halfWidth, numbersIn, textOf } from '../elements';
 import { omission } from '../losses';
 import type { Shared, SourceMeasure } from '../sourceMeasure';
 import { CODA, SEGNO } from './printedText';
@@ -26,7 +26,7 @@ function readRepeat({ attributes }: XmlElement, onset: number, shared: Shared): 
     return;
   }
   const stated = Number(attributes.times ?? LIMITS.repeatTimes.min);
-  const times = clamp(Math.round(stated) || 0, LIMITS.repeatTimes);
+  const times = clampTo(Math.round(stated) || 0, LIMITS.repeatTimes);
   if (times !== stated) shared.losses.add('repeat');
   shared.closings.push({
     onset,

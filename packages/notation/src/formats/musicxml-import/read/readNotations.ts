@@ -1,5 +1,6 @@
 // The marks on a <note>: those that the app keeps, and the names of those that it does not.
 import {
+  clampTo,
   diatonicOf,
   excludes,
   LIMITS,
@@ -12,7 +13,7 @@ import {
   type Pitch,
 } from '../../../model';
 import type { XmlElement } from '../../xml';
-import { clamp, textOf } from '../elements';
+import { textOf } from '../elements';
 import { omission } from '../losses';
 import type { SourceNote } from '../sourceMeasure';
 import { markKindOf, readEnd, SPANNER_NAMES } from './markElements';
@@ -45,7 +46,7 @@ function readTremolo(element: XmlElement, note: SourceNote): void {
   const strokes = Math.round(Number(textOf(element))) || UNMEASURED_STROKES;
   if (type === 'start' || type === 'stop') return void note.losses.add('twoNoteTremolo');
   if (type !== 'single' || !within(strokes, LIMITS.tremoloStrokes)) note.losses.add('tremolo');
-  addMark(note, { kind: 'tremolo', strokes: clamp(strokes, LIMITS.tremoloStrokes) });
+  addMark(note, { kind: 'tremolo', strokes: clampTo(strokes, LIMITS.tremoloStrokes) });
 }
 
 /** It belongs to the ornament before it. A turn's first is its upper one, unless it is placed below. */
