@@ -1,4 +1,4 @@
-// Lets a long sheet show its top at once. What lies out of sight follows in slices that hold up no touch.
+// Lets a screen show what matters at once. The rest follows in slices that hold up no touch.
 import { useDeferredValue } from 'react';
 
 export function useIsFirstFrame(): boolean {

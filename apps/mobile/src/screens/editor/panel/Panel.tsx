@@ -2,6 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { DeleteIcon, RepeatIcon } from '../../../components/icons';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { pressDelete, pressRepeatMeasure } from '../../../stores/editor/panel';
 import { useHasPassage } from '../../../stores/editor/selecting';
 import { editorText } from '../../../strings/editor';
@@ -84,6 +85,8 @@ function EntryKeys({ marksKey }: { marksKey: ReactElement }): ReactElement {
 
 export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProps): ReactElement {
   const Keys = useHasPassage() ? PassageKeys : EntryKeys;
+  // The music is shown first. Its thirty keys are there before a finger can be.
+  const isFirstFrame = useIsFirstFrame();
   const marksKey = (
     <Key
       label={editorText.marks}
@@ -94,11 +97,7 @@ export const Panel = memo(function Panel({ marksOpen, onToggleMarks }: PanelProp
       testID="marks"
     />
   );
-  return (
-    <View style={styles.panel}>
-      <Keys marksKey={marksKey} />
-    </View>
-  );
+  return <View style={styles.panel}>{!isFirstFrame && <Keys marksKey={marksKey} />}</View>;
 });
 
 const styles = StyleSheet.create({
