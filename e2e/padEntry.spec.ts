@@ -213,3 +213,15 @@ test.describe('in a desktop browser', () => {
     expect(await savedMusic(page)).toBe('D5:8 A4:8.');
   });
 });
+
+test('Undo answers the other hand while a note is held, and that note takes the freed place', async ({
+  page,
+}) => {
+  const hand = await openScore(page);
+  await hand.enter(0, 1);
+  await hand.hold();
+  await hand.dragTo(1);
+  await hand.tap('undo');
+  await hand.lift();
+  expect(await savedMusic(page)).toBe('B4:4 D5:4');
+});

@@ -43,3 +43,11 @@ test('scrolling back through a long part moves the music by just that much, with
   await scrollUp(1e6);
   await expect(page.getByTestId('measure-1')).toBeInViewport();
 });
+
+test('the music stays still while the rest of a long part is laid out', async ({ page }) => {
+  await openScore(page, busyScore());
+  const opened = await linesInView(page);
+  await page.waitForTimeout(1500);
+  expect(await linesInView(page)).toEqual(opened);
+  await expect(page.getByTestId('staff-caret')).toBeInViewport();
+});

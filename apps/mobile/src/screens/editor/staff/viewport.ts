@@ -139,9 +139,11 @@ export function createViewport(inset: number): Viewport {
     if (!drawn || scrollWaits || Math.abs(y - offset) < 1) return;
     offset = y;
     catchUpAtRest();
-    if (Math.abs(viewTop() - aheadOf) < SCROLL_STEP) return;
-    fitView(DRAWN_AHEAD);
-    redraw();
+    const stepped = Math.abs(viewTop() - aheadOf) >= SCROLL_STEP;
+    if (stepped) fitView(DRAWN_AHEAD);
+    // A shift parts the top of the page from the top of the scrolling. Whichever comes first ends the fling at both.
+    if (shift !== 0 && Math.min(offset, offset - shift) <= 0) moveTo(-inset);
+    if (stepped || scrollWaits) redraw();
   }
 
   return {
