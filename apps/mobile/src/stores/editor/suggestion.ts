@@ -11,7 +11,7 @@ import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { useSettingsStore } from '../settings';
 import { editState, useEditorStore } from './document';
-import { useEntryStore } from './entry';
+import { isHeld, useEntryStore, useHoldStore } from './entry';
 import { finishMeasure } from './finishing';
 import { useMarksStore } from './marksPending';
 
@@ -46,6 +46,7 @@ export function pressSuggestion(): void {
 /** Keeps the store up to date until the function that it gives is called. */
 export function watchForSuggestions(): () => void {
   const refreshAtPause = debounce(() => {
+    if (isHeld()) return;
     const state = editState();
     const at = state && wanted() && suggestionPoint(state);
     const ready = !at || memory.learn(state.score.measures, at.measure, MEASURES_AT_ONCE);
@@ -55,7 +56,7 @@ export function watchForSuggestions(): () => void {
     if (!ready) refreshAtPause();
   }, PAUSE_MS);
 
-  const stops = [useEditorStore, useEntryStore, useMarksStore, useSettingsStore].map((store) =>
+  const stops = [useEditorStore, useEntryStore, useHoldStore, useMarksStore, useSettingsStore].map((store) =>
     store.subscribe(() => refreshAtPause()),
   );
   refreshAtPause();

@@ -55,8 +55,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corners.field,
   },
-  face: { minHeight: 26, justifyContent: 'center', pointerEvents: 'none' },
-  caption: { fontSize: 11, lineHeight: 15, letterSpacing: -0.25, pointerEvents: 'none' },
+  // Static, so that a browser paints a key as one piece.
+  face: { position: 'static', minHeight: 26, justifyContent: 'center', pointerEvents: 'none' },
+  caption: { position: 'static', fontSize: 11, lineHeight: 15, letterSpacing: -0.25, pointerEvents: 'none' },
   badge: {
     position: 'absolute',
     top: 2,

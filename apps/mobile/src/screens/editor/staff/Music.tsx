@@ -41,7 +41,14 @@ function OpenMusic({ viewport, width, height, state }: MusicProps & { state: Edi
       )}
       <SoundingTint lines={lines} colors={colors} />
       {lines.map(({ system, top }) => (
-        <SystemRow key={system.key} system={system} top={top} colors={colors} />
+        <SystemRow
+          key={system.key}
+          system={system}
+          top={top}
+          instrumentId={score.instrumentId}
+          passage={passage}
+          colors={colors}
+        />
       ))}
       {!selection && <CursorMark galley={galley} colors={colors} state={state} />}
       <SoundingMark galley={galley} colors={colors} />

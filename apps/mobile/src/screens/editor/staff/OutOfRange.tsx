@@ -4,11 +4,15 @@ import { drawEvent, drawSystem, isOnLine, type System } from '@shafu/notation/en
 import { instrumentOf, playableRange } from '@shafu/notation/model';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { useEditorStore } from '../../../stores/editor';
 import { InkOverlay } from './InkOverlay';
 
-export function OutOfRange({ system, color }: { system: System; color: string }): ReactElement | null {
-  const instrumentId = useEditorStore(({ score }) => score?.instrumentId ?? '');
+interface OutOfRangeProps {
+  system: System;
+  instrumentId: string;
+  color: string;
+}
+
+export function OutOfRange({ system, instrumentId, color }: OutOfRangeProps): ReactElement | null {
   const range = playableRange(instrumentOf(instrumentId));
   const inks = system.measures.flatMap((own, bar) =>
     placesOutOfRange(own, range)

@@ -1,8 +1,8 @@
 // A system in its place on the page, with a box for each measure for touch and screen readers.
-import { startOfMeasure } from '@shafu/notation/edit';
+import { startOfMeasure, type Passage } from '@shafu/notation/edit';
 import { drawSystem, type MeasureBox, type System } from '@shafu/notation/engrave';
 import { memo, type ReactElement } from 'react';
-import { moveCursor, useEditorStore } from '../../../stores/editor';
+import { moveCursor } from '../../../stores/editor';
 import { extendByTap, selectTouched } from '../../../stores/editor/selecting';
 import { editorText } from '../../../strings/editor';
 import { multiRestText } from '../../../strings/multiRests';
@@ -22,15 +22,16 @@ function perform(action: string, measure: number): void {
 interface SystemRowProps {
   system: System;
   top: number;
+  instrumentId: string;
+  passage: Passage | undefined;
   colors: Colors;
 }
 
-const MeasureTarget = memo(function MeasureTarget(props: MeasureBox): ReactElement {
-  const { index, count, number, extra, continued, ...box } = props;
-  const selected = useEditorStore(
-    ({ passage }) =>
-      passage !== undefined && index <= passage.last.measure && index + count > passage.first.measure,
-  );
+const reaches = (passage: Passage | undefined, { index, count }: MeasureBox): boolean =>
+  passage !== undefined && index <= passage.last.measure && index + count > passage.first.measure;
+
+const MeasureTarget = memo(function MeasureTarget(props: MeasureBox & { selected: boolean }): ReactElement {
+  const { index, count, number, extra, continued, selected, ...box } = props;
   const name = count > 1 ? multiRestText.spoken(number, number + count - 1) : editorText.measure(number);
   return (
     <Placed
@@ -45,13 +46,14 @@ const MeasureTarget = memo(function MeasureTarget(props: MeasureBox): ReactEleme
   );
 });
 
-export const SystemRow = memo(function SystemRow({ system, top, colors }: SystemRowProps): ReactElement {
+export const SystemRow = memo(function SystemRow(props: SystemRowProps): ReactElement {
+  const { system, top, instrumentId, passage, colors } = props;
   return (
     <Placed x={0} y={top} width={system.format.width} height={system.height}>
       <SystemPicture system={system} colors={colors} />
-      <OutOfRange system={system} color={colors.danger} />
+      <OutOfRange system={system} instrumentId={instrumentId} color={colors.danger} />
       {drawSystem(system).measures.map((box) => (
-        <MeasureTarget key={box.index} {...box} />
+        <MeasureTarget key={box.index} {...box} selected={reaches(passage, box)} />
       ))}
     </Placed>
   );
