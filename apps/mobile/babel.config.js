@@ -9,7 +9,7 @@ module.exports = {
       // A package is evaluated when the app first uses it, so a launch waits for no parser, engraver or picker.
       // The app's own modules load in their usual order, since stores subscribe to each other as they do.
       test: (file) => file?.startsWith(SOURCE),
-      plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: true }]],
+      presets: [['babel-preset-expo', { lazyImports: true, disableImportExportTransform: false }]],
     },
   ],
 };
