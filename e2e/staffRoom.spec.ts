@@ -3,12 +3,12 @@ import { openScore } from './support/editor';
 import { expect, test } from './support/test';
 
 /** Slurs, dynamics and high notes, so that systems differ from their guessed heights. */
-function busyScore() {
+function busyScore(times = 60) {
   const bars = ['G3:8 C4:8 E4:8 G4:8 C5:8 E5:8 G5:8 C6:8', 'E6:4 C6:4 G5:2', 'C5:2 D5:2'];
   const events = Object.fromEntries(
     Array.from({ length: 60 }, (_, index) => [13 * index + 9, { marks: [{ kind: 'dynamic', text: 'p' }] }]),
   );
-  return scoreOf(Array(60).fill(bars.join('|')).join('|'), { events });
+  return scoreOf(Array(times).fill(bars.join('|')).join('|'), { events });
 }
 
 /** The middle of each line's staff, from the top of the view, by its first measure. */
@@ -45,7 +45,7 @@ test('scrolling back through a long part moves the music by just that much, with
 });
 
 test('the music stays still while the rest of a long part is laid out', async ({ page }) => {
-  await openScore(page, busyScore());
+  await openScore(page, busyScore(200));
   const opened = await linesInView(page);
   await page.waitForTimeout(1500);
   expect(await linesInView(page)).toEqual(opened);

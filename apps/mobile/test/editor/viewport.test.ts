@@ -45,6 +45,7 @@ function staffShowing(measures) {
       drawn.lines
         .map(({ system, top }) => ({ system, y: TITLE + drawn.shift + top - offset }))
         .filter(({ system, y }) => y < HEIGHT && y + system.height > 0),
+    offset: () => offset,
     tapAt: (y) => viewport.placeAt(WIDTH / 2, y + offset - TITLE).measure,
   };
 }
@@ -74,7 +75,7 @@ test.each(seeds(12))(
   'edits, jumps and scrolling always leave music in view, which a pause never moves (%i)',
   async (seed) => {
     const dice = diceFor(seed);
-    const staff = staffShowing(someBars(dice, 300));
+    const staff = staffShowing(someBars(dice, dice.pick([60, 400])));
     const edits = [
       (score) => score,
       (score, at) => ({
@@ -106,8 +107,15 @@ test.each(seeds(12))(
 test.each([0, 2])(
   'one long fling straight after opening reaches the first measure (bar %i throughout)',
   (bar) => {
-    const staff = staffShowing(Array(200).fill(BARS[bar]));
-    for (let frames = 0; frames < 400; frames++) staff.scrollBy(-100);
+    const staff = staffShowing(Array(400).fill(BARS[bar]));
+    for (let frames = 0; frames < 1000; frames++) staff.scrollBy(-100);
     expect(places(staff)[0]).toEqual(['0', TITLE]);
   },
 );
+
+test('a long score that is opened and left alone is never scrolled', async () => {
+  const staff = staffShowing(Array(400).fill(BARS[2]));
+  const [offset, shown] = [staff.offset(), places(staff)];
+  await jest.advanceTimersByTimeAsync(3000);
+  expect([staff.offset(), places(staff)]).toEqual([offset, shown]);
+});

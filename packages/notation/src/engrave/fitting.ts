@@ -1,4 +1,4 @@
-// Layout only guesses at heights, since it engraves nothing. Systems that are about to be drawn take their exact
+// Line breaking only guesses at heights, since it engraves nothing. Systems that are about to be drawn take their exact
 // height at no extra cost, which wastes no room and shrinks none of them.
 import { engraveAtFullHeight, keepEngraving } from './engraving';
 import { blockWithLines, linesOfBlock, withBlocks, type Galley } from './galley';

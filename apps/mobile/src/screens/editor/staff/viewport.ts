@@ -31,8 +31,10 @@ const SCROLL_STEP = 60;
 const DRAWN_AHEAD = 3 * SCROLL_STEP;
 /** Without a scroll event or an edit for this long, the view is at rest. */
 const AT_REST_MS = 200;
+/** A part of so few blocks can be scrolled through at a stroke, too soon for rough guesses to be put right. */
+const FEW_BLOCKS = 12;
 
-export interface Wanted {
+interface Wanted {
   readonly score: Score;
   /** Absent while the view does not follow it. */
   readonly cursor: Cursor | undefined;
@@ -40,7 +42,7 @@ export interface Wanted {
   readonly height: number;
 }
 
-export interface Drawn {
+interface Drawn {
   readonly galley: Galley;
   /** Those in and near the view. */
   readonly lines: readonly GalleyLine[];
@@ -79,6 +81,8 @@ export function createViewport(inset: number): Viewport {
   /** The top of the view when lines were last drawn ahead of it. */
   let aheadOf = Infinity;
   let scrollWaits = false;
+  /** By the user. Until then a shift stays, since Android may show a frame between a render and its scrolling. */
+  let wasScrolled = false;
 
   const viewTop = (): number => offset - inset - shift;
   const redraw = (): void => revision.setState((count) => count + 1);
@@ -101,12 +105,13 @@ export function createViewport(inset: number): Viewport {
   /** Puts a y of the galley at the top of the view, with no shift. The scrolling waits for the page to be drawn. */
   function moveTo(y: number): void {
     shift = 0;
-    offset = withinPage(y + inset);
+    offset = Math.round(withinPage(y + inset));
     fitView();
     offset = Math.max(0, offset - shift);
     shift = 0;
     aheadOf = Infinity;
     scrollWaits = true;
+    wasScrolled = false;
   }
 
   /** False if it shows already. */
@@ -131,13 +136,14 @@ export function createViewport(inset: number): Viewport {
   const catchUpAtRest = debounce((): void => {
     if (!hasAllLines(galley)) return void inSlices(breakingTheRest());
     fitView(DRAWN_AHEAD);
-    if (shift !== 0) moveTo(viewTop());
+    if (shift !== 0 && wasScrolled) moveTo(viewTop());
     if (scrollWaits || galley !== drawn!.galley) redraw();
   }, AT_REST_MS);
 
   function scrolledTo(y: number): void {
     if (!drawn || scrollWaits || Math.abs(y - offset) < 1) return;
     offset = y;
+    wasScrolled = true;
     catchUpAtRest();
     const stepped = Math.abs(viewTop() - aheadOf) >= SCROLL_STEP;
     if (stepped) fitView(DRAWN_AHEAD);
@@ -157,9 +163,11 @@ export function createViewport(inset: number): Viewport {
     },
     layOut(next, focus) {
       const { score, width, height } = next;
-      if (!drawn || score !== wanted.score || width !== wanted.width) {
+      if (score !== wanted?.score || width !== wanted.width) {
         const options = { width, staffSpace: width < 600 ? 7.5 : 9, extraMeasure: hasExtraMeasure(score) };
         galley = galleyOf(score, options, galley);
+        if (width !== wanted?.width && galley.blocks.length <= FEW_BLOCKS)
+          galley = withMoreLines(galley, FEW_BLOCKS);
       }
       if (!shallow(next, wanted)) {
         wanted = next;
