@@ -76,11 +76,11 @@ export function placedCarriers(measure: Measure): PlacedCarrier[] {
 
 /** It builds nothing, so it suits a pass over a whole score. */
 export function someCarrier({ items }: Measure, test: (carrier: Carrier) => boolean): boolean {
-  return items.some((item) =>
-    item.kind === 'tuplet'
-      ? item.members.some((member) => someInEvent(member, test))
-      : someInEvent(item, test),
-  );
+  for (const item of items) {
+    if (item.kind === 'tuplet' ? item.members.some((own) => someInEvent(own, test)) : someInEvent(item, test))
+      return true;
+  }
+  return false;
 }
 
 function someInEvent(event: ScoreEvent, test: (carrier: Carrier) => boolean): boolean {

@@ -1,6 +1,6 @@
 // What the Editor does on arriving and leaving: readies sound, takes waiting files, and saves before it goes.
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import { audio } from '../../platform/audio';
 import { useEditorStore } from '../../stores/editor';
 import { cancelHold } from '../../stores/editor/pad';
@@ -18,7 +18,8 @@ export function useEditorLifecycle(): void {
 
   useEffect(() => watchForSuggestions(), []);
 
-  const instrumentId = useEditorStore(({ score }) => score?.instrumentId);
+  // A new instrument is shown before its sounds are fetched.
+  const instrumentId = useDeferredValue(useEditorStore(({ score }) => score?.instrumentId));
   useEffect(() => {
     if (instrumentId !== undefined) audio.prepare(instrumentId);
   }, [instrumentId]);
