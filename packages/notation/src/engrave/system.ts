@@ -20,7 +20,7 @@ import {
   type Transposition,
 } from '../model';
 import type { DrawnMeasure } from './multiRests';
-import { type Reach } from './plate';
+import type { Reach } from './plate';
 
 /** What all the systems of a layout share. */
 export interface LineFormat {

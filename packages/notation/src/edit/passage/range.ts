@@ -48,6 +48,7 @@ export function nextOutOfRange(
 /** How many notes there are of each pitch. */
 function notesByMidi(measures: readonly Measure[], passage: Passage): Map<number, number> {
   const notes = new Map<number, number>();
+  /** Never true, so `someCarrier` visits every note, and lists none. */
   function add(carrier: Carrier): false {
     if ('pitch' in carrier && counts(carrier))
       notes.set(carrier.pitch.midi, (notes.get(carrier.pitch.midi) ?? 0) + 1);

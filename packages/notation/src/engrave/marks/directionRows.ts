@@ -2,7 +2,7 @@
 // them, and words take what is left. Whatever finds no room in that row goes to an outer one.
 import { clamp } from '../../model';
 import type { Label } from '../labels';
-import { type Plate } from '../plate';
+import type { Plate } from '../plate';
 import type { DirectionLine, DirectionText, Extent } from './scene';
 
 export interface Direction extends Extent, Pick<Label, 'ascent' | 'descent'> {

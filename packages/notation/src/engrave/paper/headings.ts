@@ -1,6 +1,6 @@
 // What stands above the music: the title and credits on the first page, and a running head on the others.
 import { clamp, CONCERT_INSTRUMENT, instrumentOf, type Score } from '../../model';
-import { type TextRun } from '../plate';
+import type { TextRun } from '../plate';
 import { TEXT_ASCENT, textWidth, wrapText } from '../text';
 import { letteringOf, type Lettering } from './lettering';
 import type { PaperSheet } from './sheet';

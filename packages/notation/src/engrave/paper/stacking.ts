@@ -1,7 +1,7 @@
 // Places a page's systems under one another, with their staves as equally far apart as their ink allows.
 import { clamp } from '../../model';
 import type { Projection } from '../paths';
-import { type Reach, type Shape } from '../plate';
+import type { Reach, Shape } from '../plate';
 import { gapWidth, stretchToFill } from '../spacing';
 import type { Heading } from './headings';
 import { letteringOf, type Lettering } from './lettering';

@@ -8,7 +8,7 @@ import {
   type Galley,
   type GalleyLine,
 } from '@shafu/notation/engrave';
-import { comparePositions, type Measure } from '@shafu/notation/model';
+import { clamp, comparePositions, type Measure } from '@shafu/notation/model';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -72,7 +72,7 @@ export function PassageHandle(props: PassageProps & { end: PassageEnd }): ReactE
   const { x, top, height } = edgeOf(props, end);
   const gesture = useMemo(() => handleGesture(viewport, end), [viewport, end]);
   const knobY = end === 'first' ? top - KNOB / 2 : top + height + KNOB / 2;
-  const left = Math.max(0, Math.min(x - TOUCH_TARGET / 2, galley.format.width - TOUCH_TARGET));
+  const left = clamp(x - TOUCH_TARGET / 2, 0, galley.format.width - TOUCH_TARGET);
   const ink = { backgroundColor: colors.tint };
   return (
     <>

@@ -1,5 +1,6 @@
 // Which lines a stretch of music takes, and where in the view a line should lie.
 import { compareLines, lineBeside, type Galley, type GalleyLine } from '@shafu/notation/engrave';
+import { clamp } from '@shafu/notation/model';
 
 /** Kept in sight above and below the cursor's system, for a preview that goes beyond it. */
 export const LEDGER_ROOM = 32;
@@ -33,5 +34,5 @@ export function leadFor(galley: Galley, line: GalleyLine, height: number): numbe
   const [before, after] = [heightBeside(-1), heightBeside(1)];
   const spare = height - line.system.height;
   if (before + after <= spare) return (spare + before - after) / 2;
-  return Math.max(spare / 2, Math.min(before, spare - marginIn(spare)));
+  return clamp(before, spare / 2, spare - marginIn(spare));
 }

@@ -16,7 +16,7 @@ import {
   type Galley,
   type GalleyLine,
 } from '@shafu/notation/engrave';
-import type { Cursor, Position, Score } from '@shafu/notation/model';
+import { clamp, type Cursor, type Position, type Score } from '@shafu/notation/model';
 import debounce from 'lodash.debounce';
 import type { ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -87,7 +87,7 @@ export function createViewport(inset: number): Viewport {
   const viewTop = (): number => offset - inset - shift;
   const redraw = (): void => revision.setState((count) => count + 1);
   const withinPage = (y: number): number =>
-    Math.max(0, Math.min(y, galley.height + shift + inset + LEDGER_ROOM - wanted.height));
+    clamp(y, 0, galley.height + shift + inset + LEDGER_ROOM - wanted.height);
 
   /** Changes heights, and leaves the line at the top of the view where it is. */
   function keepingView(change: (topLine: GalleyLine) => Galley): void {
